@@ -1,0 +1,20 @@
+import { messages } from './messages.js';
+import { accept, refuse } from './rule.js';
+import { tidy } from './text.js';
+
+export const PLATE_LENGTH = { least: 2, most: 10 };
+
+/** Upper case with separators removed. Search text is tidied the same way. */
+export const tidyPlate = (typed) =>
+  tidy(typed)
+    .replace(/[\s./\u2212\p{Pd}]/gu, '')
+    .replace(/[a-z]+/g, (letters) => letters.toUpperCase());
+
+export function checkPlate(typed) {
+  const plate = tidyPlate(typed);
+  const { least, most } = PLATE_LENGTH;
+  if (!plate) return refuse(messages.required('the registration plate'));
+  if (/[^A-Z0-9]/.test(plate)) return refuse(messages.plateCharacters);
+  if (plate.length < least || plate.length > most) return refuse(messages.plateLength(least, most));
+  return accept(plate);
+}

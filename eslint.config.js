@@ -1,0 +1,85 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import hooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const forbid = (...rules) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: rules.map(([group, message]) => ({ group, message })) },
+  ],
+});
+
+const notServer = [['**/server/**', 'zod'], 'The app shares only domain/ with the server.'];
+const notAxios = [['axios', '**/api/client'], 'Only src/api calls the network; use its hooks.'];
+
+export default [
+  { ignores: ['web/', 'app/dist/', 'app/.expo/', 'bench/.work/', '**/node_modules/'] },
+  js.configs.recommended,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    ignores: ['domain/*.js', 'app/src/**', 'app/App.js'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['domain/*.js'],
+    rules: forbid([['../*', 'node:*', 'zod', 'react*'], 'domain/ is pure and stands alone.']),
+  },
+  {
+    files: ['server/**'],
+    rules: forbid([['**/app/**'], 'The server shares only domain/ with the app.']),
+  },
+  {
+    files: ['app/**/*.js'],
+    plugins: { react, 'react-hooks': hooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        ...globals['shared-node-browser'],
+        process: 'readonly',
+        require: 'readonly',
+        __DEV__: 'readonly',
+      },
+    },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      ...react.configs.flat.recommended.rules,
+      ...react.configs.flat['jsx-runtime'].rules,
+      ...hooks.configs.flat.recommended.rules,
+      'react-hooks/exhaustive-deps': 'error',
+      'react/prop-types': 'off',
+    },
+  },
+  { files: ['app/App.js', 'app/src/**'], rules: forbid(notServer) },
+  { files: ['app/src/screens/**'], rules: forbid(notServer, notAxios) },
+  {
+    files: ['app/src/components/**'],
+    rules: forbid(notServer, [['axios', '**/api/*'], 'Components get their data from screens.']),
+  },
+  {
+    files: ['app/src/**'],
+    ignores: ['app/src/styles/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colour values live in src/styles/theme.js.',
+        },
+      ],
+    },
+  },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    // Code that runs in a page: the web twins, and functions handed to Chromium.
+    files: ['app/**/*.web.js', 'e2e/**', 'bench/app*.js', 'scripts/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
+];
