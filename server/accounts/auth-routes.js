@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { signInForm, signUpForm } from '../../domain/account.js';
+import { answer, nothing, profile } from '../http/answers.js';
+import { invalid } from '../http/errors.js';
+import { accepted, text } from '../http/input.js';
+import { logStaffAction } from '../http/logging.js';
+import { logIn } from './login.js';
+import { hashSecret } from './secrets.js';
+import { endSession, startSession } from './sessions.js';
+import { createUser } from './users.js';
+
+const signedIn = answer({ token: z.string(), profile });
+
+export function authRoutes(app, { db }) {
+  app.post('/auth/signup', {
+    config: { access: 'public', perMinute: 30 },
+    schema: {
+      summary: 'Create a customer account and sign in',
+      body: z.object({ email: text, password: text, full_name: text, phone: text }),
+      response: { 201: signedIn },
+    },
+    async handler(request, reply) {
+      const { password, ...details } = accepted(signUpForm, request.body);
+      const password_hash = await hashSecret(password);
+      reply.code(201);
+      return db.transaction(async (tx) => {
+        const user = await createUser(tx, { ...details, password_hash, role: 'customer' });
+        if (!user) throw invalid({ email: 'An account with this e-mail already exists' });
+        return { token: await startSession(tx, user), profile: user };
+      });
+    },
+  });
+
+  app.post('/auth/login', {
+    config: { access: 'public', perMinute: 120 },
+    schema: {
+      summary: 'Sign in',
+      body: z.object({ email: text, password: text }),
+      response: { 200: signedIn },
+    },
+    async handler(request) {
+      const session = await logIn(db, accepted(signInForm, request.body));
+      const { id, role } = session.profile;
+      if (role === 'staff') logStaffAction(request.log, id, 'sign_in');
+      return session;
+    },
+  });
+
+  app.post('/auth/logout', {
+    schema: { summary: 'End this session and drop its device token', response: { 204: nothing } },
+    async handler(request, reply) {
+      await endSession(db, request.session);
+      reply.code(204);
+    },
+  });
+}

@@ -1,0 +1,19 @@
+import { hash as digest, randomBytes } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+
+// Argon2id, which is this library's default, at OWASP's recommended cost.
+const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+/** For what can be guessed: passwords and reset codes. */
+export const hashSecret = (secret) => hash(secret, COST);
+
+/** Takes as long when there is no hash to compare with, so that timing reveals no account. */
+export const matchesSecret = (secretHash, secret) =>
+  secretHash ? verify(secretHash, secret) : hashSecret(secret).then(() => false);
+
+/** For lookup keys that should not be stored as they are. */
+export const fingerprint = (text) => digest('sha256', text, 'base64url');
+
+export const newToken = () => randomBytes(32).toString('base64url');
+
+export const newPassword = () => randomBytes(12).toString('hex');

@@ -1,0 +1,33 @@
+import { checkPlate, tidyPlate } from '../../domain/plate.js';
+import { invalid } from '../http/errors.js';
+import { listQuery } from './list-query.js';
+import { termsOfSearch } from './search-terms.js';
+
+// A cursor holds the serial number of the last booking shown, so paging survives any change.
+const toCursor = (serial) => Buffer.from(`<${serial}`).toString('base64url');
+
+function fromCursor(cursor) {
+  const serial = /^<(\d{1,15})$/.exec(Buffer.from(cursor, 'base64url').toString())?.[1];
+  if (serial && toCursor(serial) === cursor) return Number(serial);
+  throw invalid({ cursor: 'Use the next_cursor of the page before' });
+}
+
+/** Codes keep to the characters and length of a plate, so nothing else can match either. */
+const canMatch = (text) => !checkPlate(text.padEnd(2, '0')).error;
+
+export async function listBookings(db, { role, user_id }, { status, route, q, limit, cursor }) {
+  const before = cursor ? fromCursor(cursor) : Number.MAX_SAFE_INTEGER;
+  const text = q ? tidyPlate(q) : '';
+  if (text && !canMatch(text)) return { bookings: [], next_cursor: null };
+
+  const terms = role === 'staff' ? termsOfSearch(text) : '';
+  const search = text ? (terms ? 'indexed' : 'scanned') : undefined;
+  const select = listQuery({ role, status, byRoute: route !== undefined, search });
+  const pattern = `%${text}%`;
+  const rows = await select(db, { user_id, route, pattern, terms, before, limit: limit + 1 });
+
+  const bookings = rows.slice(0, limit);
+  const next_cursor = rows.length > limit ? toCursor(bookings.at(-1).serial) : null;
+  for (const booking of bookings) booking.serial = undefined;
+  return { bookings, next_cursor };
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { cancelForm, statusNoteForm } from '../../domain/booking.js';
+import { answer, booking, conflict, listedBooking, money } from '../http/answers.js';
+import { accepted, idParams } from '../http/input.js';
+import { logStaffAction } from '../http/logging.js';
+import { createBooking } from './create.js';
+import { readBooking } from './detail.js';
+import { listBookings } from './list.js';
+import { cancelBody, confirmBody, eventBody, listFilters } from './shapes.js';
+import { changeStatus } from './status.js';
+
+const one = answer({ booking });
+const page = answer({ bookings: z.array(listedBooking), next_cursor: z.string().nullable() });
+const wrongStatus = conflict('invalid_transition, with the current booking', { booking });
+const notCreated = conflict(
+  'duplicate_request, with the original booking; duplicate_plate; or fare_changed, with price_myr',
+  { booking: booking.optional(), price_myr: money.optional() },
+);
+
+export function bookingRoutes(app, { db }) {
+  async function move({ session, params, log }, change) {
+    const moved = await changeStatus(db, session, params.id, change);
+    if (session.role === 'staff') {
+      const ids = { booking_id: moved.id, status: moved.status };
+      logStaffAction(log, session.user_id, 'change_status', ids);
+    }
+    return { booking: moved };
+  }
+
+  app.post('/bookings', {
+    config: { access: 'customer' },
+    schema: {
+      summary: 'Confirm a booking',
+      body: confirmBody,
+      response: { 201: one, 409: notCreated },
+    },
+    async handler({ session, body }, reply) {
+      reply.code(201);
+      return { booking: await createBooking(db, session, body) };
+    },
+  });
+
+  app.get('/bookings', {
+    schema: {
+      summary: "List your bookings, or as staff everyone's, newest first",
+      querystring: listFilters,
+      response: { 200: page },
+    },
+    handler: ({ session, query }) => listBookings(db, session, query),
+  });
+
+  app.get('/bookings/:id', {
+    schema: {
+      summary: 'Read a booking and its timeline',
+      params: idParams,
+      response: { 200: one },
+    },
+    handler: async ({ session, params }) => ({
+      booking: await readBooking(db, session, params.id),
+    }),
+  });
+
+  app.post('/bookings/:id/cancel', {
+    schema: {
+      summary: 'Cancel a booking that is still confirmed',
+      params: idParams,
+      body: cancelBody,
+      response: { 200: one, 409: wrongStatus },
+    },
+    handler: (request) =>
+      move(request, { status: 'cancelled', note: accepted(cancelForm, request.body).reason }),
+  });
+
+  app.post('/bookings/:id/events', {
+    config: { access: 'staff' },
+    schema: {
+      summary: 'Move a booking to its next status',
+      params: idParams,
+      body: eventBody,
+      response: { 201: one, 409: wrongStatus },
+    },
+    handler(request, reply) {
+      const { note } = accepted(statusNoteForm, request.body);
+      reply.code(201);
+      return move(request, { status: request.body.status, note });
+    },
+  });
+}

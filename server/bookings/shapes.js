@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { ROUTE_IDS } from '../../domain/routes.js';
+import { STATUSES } from '../../domain/status.js';
+import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
+import { choice, text, uuid } from '../http/input.js';
+import { STATUS_FILTERS } from './list-query.js';
+
+const PAGE = { usual: 30, most: 100 };
+const LIMIT_MESSAGE = `Use a whole number from 1 to ${PAGE.most}`;
+
+// The choices are only documented here: a repeated request is answered whatever it now holds.
+export const confirmBody = z.object({
+  request_id: uuid.describe('Made by the client, and the same for every retry of one booking'),
+  route_id: text.meta({ enum: ROUTE_IDS }),
+  vehicle_type: text.meta({ enum: VEHICLE_TYPES }),
+  size_class: text.meta({ enum: SIZE_CLASSES }),
+  plate: text,
+  make: text,
+  model: text,
+  colour: text,
+  note: text.nullish(),
+  dropoff_date: text.meta({ format: 'date' }),
+  expected_price_myr: text.nullish().describe('The fare that the customer saw, like "1850.00"'),
+});
+
+/** `?status=&q=` filters nothing. */
+const orBlank = (shape) => z.preprocess((value) => (value === '' ? undefined : value), shape);
+
+export const listFilters = z.object({
+  status: orBlank(choice(Object.keys(STATUS_FILTERS)).optional()),
+  route: orBlank(choice(ROUTE_IDS).optional()),
+  q: text.optional().describe('Part of a booking code or plate'),
+  limit: orBlank(
+    z.coerce
+      .number(LIMIT_MESSAGE)
+      .int(LIMIT_MESSAGE)
+      .min(1, LIMIT_MESSAGE)
+      .max(PAGE.most, LIMIT_MESSAGE)
+      .default(PAGE.usual),
+  ),
+  cursor: text.optional().describe('The next_cursor of the page before'),
+});
+
+export const cancelBody = z.object({ reason: text.nullish() });
+export const eventBody = z.object({ status: choice(STATUSES), note: text.nullish() });

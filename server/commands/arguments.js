@@ -1,0 +1,37 @@
+import { InvalidArgumentError } from 'commander';
+import { checkEmail, checkName } from '../../domain/account.js';
+import { checkPrice } from '../../domain/money.js';
+import { checkPhone } from '../../domain/phone.js';
+import { ROUTE_IDS } from '../../domain/routes.js';
+import { accept, refuse } from '../../domain/rule.js';
+import { tidy } from '../../domain/text.js';
+import { SIZE_CLASSES } from '../../domain/vehicles.js';
+
+/** Turns a rule into one of commander's argument parsers. */
+const parser = (rule) => (typed) => {
+  const { value, error } = rule(typed);
+  if (error) throw new InvalidArgumentError(`${error}.`);
+  return value;
+};
+
+const letters = (text) =>
+  tidy(text)
+    .toLowerCase()
+    .replace(/[\s_/>→\p{Pd}]/gu, '');
+
+/** Ignores case and separators, so "klg-kch" and "Big Car" are understood. */
+const looselyOneOf = (choices) => (typed) => {
+  const choice = choices.find((each) => letters(each) === letters(typed));
+  return choice ? accept(choice) : refuse(`Use one of: ${choices.join(', ')}`);
+};
+
+export const email = parser(checkEmail);
+export const name = parser(checkName);
+export const phone = parser(checkPhone);
+export const price = parser(checkPrice);
+export const route = parser(looselyOneOf(ROUTE_IDS));
+
+// The app calls small_car "Small".
+export const sizeClass = parser((typed) =>
+  looselyOneOf(SIZE_CLASSES)(letters(typed) === 'small' ? 'small_car' : typed),
+);

@@ -1,0 +1,22 @@
+import { openDatabase } from '../db/open.js';
+import { requirePurpose } from '../db/purpose.js';
+import { listen } from '../listen.js';
+
+// A database that hangs gives a 503 well before the app gives up at 15 seconds.
+const QUERY_TIMEOUT_MS = 8000;
+
+export const openForServing = (url, purpose) =>
+  openDatabase(url, {
+    inspect: (db) => requirePurpose(db, purpose),
+    queryTimeoutMs: QUERY_TIMEOUT_MS,
+  });
+
+/** Serves until told to stop, then finishes the requests in flight. Resolves to the port. */
+export async function runServer(options) {
+  const server = await listen(options);
+  // npm and the terminal can both pass on one Ctrl-C, so a second signal changes nothing.
+  let closing;
+  for (const signal of ['SIGTERM', 'SIGINT'])
+    process.on(signal, () => (closing ??= server.close()));
+  return server.port;
+}

@@ -1,0 +1,12 @@
+import { claim } from '../db/purpose.js';
+import { smtpMailer } from '../mail.js';
+import { serveSettings } from '../settings/read.js';
+import { openForServing, runServer } from './run-server.js';
+
+export async function serve() {
+  const { databaseUrl, smtpUrl, mailFrom, ...settings } = serveSettings(process.env);
+  const sendMail = smtpMailer(smtpUrl, mailFrom);
+  const db = await openForServing(databaseUrl, 'live');
+  await claim(db, 'live');
+  await runServer({ ...settings, db, sendMail, logStream: process.stdout });
+}

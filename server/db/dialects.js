@@ -1,0 +1,21 @@
+import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
+import { jsonArrayFrom as postgresJsonRows } from 'kysely/helpers/postgres';
+import { jsonArrayFrom as sqliteJsonRows } from 'kysely/helpers/sqlite';
+
+// All the SQL that differs between the databases, migrations aside. A `builder` only compiles.
+
+export const sqlite = {
+  name: 'sqlite',
+  builder: new Kysely({ dialect: new SqliteDialect({}) }),
+  jsonRows: sqliteJsonRows,
+  hasSearchTerms: (terms) =>
+    sql`serial in (select rowid from booking_search where booking_search match ${terms})`,
+};
+
+export const postgres = {
+  name: 'postgres',
+  builder: new Kysely({ dialect: new PostgresDialect({}) }),
+  jsonRows: (rows) => sql`${postgresJsonRows(rows)}::text`,
+  hasSearchTerms: (terms) =>
+    sql`string_to_array(search_terms, ' ') @> string_to_array(${terms}, ' ')`,
+};

@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+let statementCount = 0;
+
+function compile(build, dialect, replan) {
+  const { sql: text, parameters } = build(dialect.builder, slots, dialect).compile();
+  return {
+    text,
+    name: replan ? undefined : `seberang_${++statementCount}`,
+    bind: (values) => parameters.map((p) => (p instanceof Slot ? values[p.name] : p)),
+  };
+}
+
+/**
+ * Declares a query once for both databases. `build(kysely, $, dialect)` runs once per dialect,
+ * with `$.name` standing for a value given later, and the statement then stays prepared.
+ * `replan` is for the few whose best plan depends on those values.
+ *
+ * Returns `run(db, values)`, which resolves to the rows.
+ */
+export function query(build, { replan = false } = {}) {
+  const statements = {};
+  return (db, values) => {
+    const statement = (statements[db.dialect.name] ??= compile(build, db.dialect, replan));
+    return db.execute(statement, statement.bind(values));
+  };
+}
+
+/** Like `query`, resolving to the first row or undefined. */
+export function queryOne(build) {
+  const run = query(build);
+  return async (db, values) => (await run(db, values))[0];
+}
+
+/** `{ a: $.a, b: $.b }`, for columns that take the values of the same names. */
+export const slotsFor = (columns) => Object.fromEntries(columns.map((name) => [name, slots[name]]));

@@ -1,0 +1,56 @@
+import { IS_ACTIVE } from '../bookings/columns.js';
+import { query, queryOne, slotsFor } from '../db/query.js';
+import { instant, newId } from '../db/values.js';
+
+// Completing a request clears its user, so a request that has one is pending.
+
+const requests = (db) =>
+  db
+    .selectFrom('deletion_requests as request')
+    .select(['request.id', 'reason', 'state', 'request.created_at'])
+    .select(({ exists }) =>
+      exists(
+        db
+          .selectFrom('bookings')
+          .select('plate')
+          .whereRef('bookings.user_id', '=', 'request.user_id')
+          .where(IS_ACTIVE),
+      ).as('has_active_shipment'),
+    );
+
+const selectByUser = queryOne((db, $) => requests(db).where('user_id', '=', $.user_id));
+const selectById = queryOne((db, $) => requests(db).where('request.id', '=', $.id));
+const selectPending = query((db) =>
+  requests(db)
+    .innerJoin('users', 'users.id', 'request.user_id')
+    .select(['full_name', 'phone', 'email'])
+    .orderBy('request.created_at')
+    .orderBy('request.id'),
+);
+const insertRequest = queryOne((db) =>
+  db
+    .insertInto('deletion_requests')
+    .values({ ...slotsFor(['id', 'user_id', 'reason', 'created_at']), state: 'pending' })
+    .onConflict((conflict) => conflict.column('user_id').doNothing())
+    .returning('id'),
+);
+
+// SQLite answers with 0 or 1.
+const present = (row) =>
+  row ? { ...row, has_active_shipment: Boolean(row.has_active_shipment) } : null;
+
+export const findPendingRequest = (db, user_id) => selectByUser(db, { user_id }).then(present);
+
+export const findRequest = (db, id) => selectById(db, { id }).then(present);
+
+export async function listPendingRequests(db) {
+  return (await selectPending(db)).map(({ full_name, phone, email, ...request }) => ({
+    ...present(request),
+    customer: { full_name, phone, email },
+  }));
+}
+
+/** Resolves to false when the user already has a pending request, which is left as it is. */
+export async function addRequest(db, user_id, reason) {
+  return Boolean(await insertRequest(db, { id: newId(), user_id, reason, created_at: instant() }));
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { ROUTE_IDS, routePorts } from '../../domain/routes.js';
+import { SIZE_CLASSES } from '../../domain/vehicles.js';
+import { query, queryOne, slotsFor } from '../db/query.js';
+
+const FARE = ['route_id', 'size_class', 'price_myr'];
+
+const selectRoutes = query((db) => db.selectFrom('routes').select(['id', 'active']));
+const updateRoute = query((db, $) =>
+  db.updateTable('routes').set({ active: $.active }).where('id', '=', $.id),
+);
+const selectFares = query((db) => db.selectFrom('fares').select(FARE));
+
+export async function listRoutes(db) {
+  const rows = await selectRoutes(db);
+  const isOpen = (id) => rows.some((row) => row.id === id && row.active);
+  return ROUTE_IDS.map((id) => ({ id, ...routePorts(id), active: isOpen(id) }));
+}
+
+export const setRouteOpen = (db, id, open) => updateRoute(db, { id, active: Number(open) });
+
+const rank = ({ route_id, size_class }) =>
+  ROUTE_IDS.indexOf(route_id) * SIZE_CLASSES.length + SIZE_CLASSES.indexOf(size_class);
+
+export const listFares = async (db) => (await selectFares(db)).sort((a, b) => rank(a) - rank(b));
+
+export const setFare = query((db, $) =>
+  db
+    .insertInto('fares')
+    .values(slotsFor(FARE))
+    .onConflict((conflict) =>
+      conflict.columns(['route_id', 'size_class']).doUpdateSet({ price_myr: $.price_myr }),
+    ),
+);
+
+export const unsetFare = query((db, $) =>
+  db.deleteFrom('fares').where('route_id', '=', $.route_id).where('size_class', '=', $.size_class),
+);
+
+/** The start of a query for the fare on offer: one that is set, on a route that is open. */
+export const offeredFare = (db, $) =>
+  db
+    .selectFrom('fares')
+    .innerJoin('routes', 'routes.id', 'fares.route_id')
+    .where('fares.route_id', '=', $.route_id)
+    .where('fares.size_class', '=', $.size_class)
+    .where('routes.active', '=', sql.lit(1));
+
+export const findOfferedFare = queryOne((db, $) => offeredFare(db, $).select('price_myr'));

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { ROUTE_IDS } from '../../domain/routes.js';
+import { STATUSES } from '../../domain/status.js';
+import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
+
+// What the API answers with. These shapes make the OpenAPI document, and the tests hold every
+// answer to them; they are not applied while serving.
+
+const record = (id, fields) => z.strictObject(fields).meta({ id });
+const id = z.guid();
+const text = z.string();
+const instant = z.iso.datetime();
+const routeId = z.enum(ROUTE_IDS);
+const status = z.enum(STATUSES);
+const sizeClass = z.enum(SIZE_CLASSES);
+
+export const money = z.string().regex(/^\d+\.\d\d$/);
+export const answer = z.strictObject;
+export const nothing = z.undefined().describe('No content');
+
+export const profile = record('Profile', {
+  id,
+  full_name: text,
+  phone: text,
+  email: text,
+  role: z.enum(['customer', 'staff']),
+  created_at: instant,
+});
+
+export const route = record('Route', {
+  id: routeId,
+  origin_port: text,
+  destination_port: text,
+  active: z.boolean(),
+});
+
+export const fare = record('Fare', { route_id: routeId, size_class: sizeClass, price_myr: money });
+
+export const listedBooking = record('ListedBooking', {
+  id,
+  booking_code: z.string().regex(/^RR[0-9A-HJKMNP-TV-Z]{8}$/),
+  user_id: id,
+  route_id: routeId,
+  vehicle_type: z.enum(VEHICLE_TYPES),
+  size_class: sizeClass,
+  plate: text,
+  make: text,
+  model: text,
+  colour: text,
+  note: text.nullable(),
+  dropoff_date: z.iso.date(),
+  quoted_price_myr: money,
+  status,
+  cancelled_reason: text.nullable(),
+  created_at: instant,
+  updated_at: instant,
+});
+
+const event = record('StatusEvent', {
+  id,
+  status,
+  note: text.nullable(),
+  actor_id: id.nullable(),
+  created_at: instant,
+});
+
+export const booking = record('Booking', {
+  ...listedBooking.shape,
+  events: z.array(event).min(1).describe('Oldest first'),
+  customer: answer({ full_name: text, phone: text }).optional().describe('For staff only'),
+});
+
+export const deletionRequest = record('DeletionRequest', {
+  id,
+  reason: text.nullable(),
+  state: z.enum(['pending', 'done']),
+  created_at: instant,
+  has_active_shipment: z.boolean(),
+  customer: answer({ full_name: text, phone: text, email: text })
+    .optional()
+    .describe('In the staff list only'),
+});
+
+export const failure = record('Failure', {
+  error: answer({ code: text, message: text, fields: z.record(text, text).optional() }),
+});
+
+/** A 409 that lists its codes and what they send beside `error`. */
+export const conflict = (codes, beside = {}) =>
+  answer({ ...failure.shape, ...beside }).describe(codes);

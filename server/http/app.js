@@ -1,0 +1,40 @@
+import Fastify from 'fastify';
+import { api } from './api.js';
+import { handleConnectionError, handleError } from './error-handler.js';
+import { notFound } from './errors.js';
+import { BODY_LIMIT_KB, limitAddresses, REQUEST_TIMEOUT_MS } from './limits.js';
+import { loggingOptions } from './logging.js';
+import { web } from './web.js';
+
+/** Assembles the HTTP application without listening. With no `logStream` it logs nothing. */
+export async function buildApp({
+  db,
+  sendMail,
+  tls,
+  trustProxy,
+  rateLimit,
+  logStream,
+  logLevel,
+  webRoot,
+  requestTimeout = REQUEST_TIMEOUT_MS,
+}) {
+  // Node enforces the request's time limit only if the headers' is no longer.
+  const http = { headersTimeout: requestTimeout, connectionsCheckingInterval: requestTimeout / 10 };
+  const app = Fastify({
+    ...(tls ? { https: { ...http, ...tls, handshakeTimeout: requestTimeout } } : { http }),
+    ...loggingOptions(logStream, logLevel),
+    trustProxy,
+    requestTimeout,
+    bodyLimit: BODY_LIMIT_KB * 1024,
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+    clientErrorHandler: handleConnectionError,
+  });
+
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) => handleError(notFound('address'), request, reply));
+  if (rateLimit) await limitAddresses(app, rateLimit);
+  await app.register(api, { db, sendMail });
+  await app.register(web, { webRoot });
+  return app;
+}

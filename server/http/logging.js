@@ -1,0 +1,20 @@
+import { LogController } from 'fastify';
+
+/** Messages from drivers and mail servers quote what they were given, so only the rest is kept. */
+const describeError = (error) => ({
+  type: error.constructor?.name,
+  code: error.code,
+  smtp_status: error.responseCode,
+  stack: error.stack?.split('\n').filter((line) => /^ {4}at /.test(line)),
+});
+
+/** Fastify's options for logs that hold no personal data: no URLs, bodies or error messages. */
+export const loggingOptions = (stream, level = 'info') => ({
+  logger: stream ? { stream, level, serializers: { err: describeError } } : false,
+  logController: new LogController({ disableRequestLogging: true }),
+  childLoggerFactory: (logger) => logger,
+});
+
+/** Records what a member of staff did, by ids only. */
+export const logStaffAction = (log, staffId, action, ids) =>
+  log.info({ staff_id: staffId, action, ...ids }, 'staff action');

@@ -1,0 +1,40 @@
+import { sweepExpired } from './accounts/sweep.js';
+import { MINUTE } from './db/values.js';
+import { buildApp } from './http/app.js';
+import { gracefulCloser } from './http/closing.js';
+import { OperatorError } from './operator-error.js';
+
+const SWEEP_INTERVAL_MS = 10 * MINUTE;
+
+/** Serves `db` until `close()`, which closes the database too. */
+export async function listen({ host, port, ...options }) {
+  const { db } = options;
+  const app = await buildApp(options);
+  const closeApp = gracefulCloser(app);
+  try {
+    await app.listen({ host, port, listenTextResolver: (address) => `listening on ${address}` });
+  } catch (error) {
+    await db.close();
+    if (!error.syscall) throw error;
+    const reason = error.code === 'EADDRINUSE' ? 'the port is in use' : error.code;
+    throw new OperatorError(
+      `Cannot listen on ${host}, port ${port}: ${reason}. Check HOST and PORT.`,
+    );
+  }
+
+  let sweeping;
+  const sweep = () => {
+    sweeping = sweepExpired(db).catch((err) => app.log.error({ err }, 'sweep failed'));
+  };
+  const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
+  sweep();
+
+  return {
+    port: app.server.address().port,
+    async close() {
+      clearInterval(sweeper);
+      await Promise.all([closeApp(), sweeping]);
+      await db.close();
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import { checkEmail } from '../../domain/account.js';
+import { accept, refuse } from '../../domain/rule.js';
+import { sqlitePath } from '../db/open.js';
+import { isAddressOrSubnet, withoutBrackets } from './addresses.js';
+
+// One rule per setting, in the manner of domain/rule.js. No message repeats a value: URLs hold
+// passwords.
+
+const wholeNumber = (text) => (/^\d+$/.test(text) ? Number(text) : NaN);
+
+/** An open app makes about ten calls a minute, so this is 600 phones behind one carrier address. */
+const DEFAULT_RATE_LIMIT = 6000;
+
+const pemFile = (path) => {
+  try {
+    return accept(path && readFileSync(path));
+  } catch (error) {
+    return refuse(`must name a readable PEM file (${error.code})`);
+  }
+};
+
+export const RULES = {
+  HOST: (host = '127.0.0.1') => accept(withoutBrackets(host).toLowerCase()),
+
+  PORT: (port = '3000') =>
+    wholeNumber(port) <= 65_535 ? accept(Number(port)) : refuse('must be a number from 0 to 65535'),
+
+  DATABASE_URL: (url) =>
+    url === undefined || sqlitePath(url) || /^postgres(ql)?:\/\//i.test(url)
+      ? accept(url)
+      : refuse('must look like sqlite:data/seberang.db or postgres://user:password@host/database'),
+
+  SMTP_URL: (url = '') =>
+    /^smtps?:\/\/[^/]/i.test(url) && URL.canParse(url)
+      ? accept(url)
+      : refuse('must be set to your mail server, like smtps://user:password@mail.example.com'),
+
+  MAIL_FROM: (from = '') =>
+    checkEmail(/^[^<>\r\n]*<(.+)>$/.exec(from)?.[1] ?? from).error
+      ? refuse('must be set to the sender of reset codes, like Seberang <no-reply@example.com>')
+      : accept(from),
+
+  TLS_CERT: pemFile,
+  TLS_KEY: pemFile,
+
+  TRUST_PROXY(list) {
+    if (list === undefined) return accept(undefined);
+    const proxies = list.toLowerCase().match(/[^\s,]+/g);
+    return proxies?.every((proxy) => proxy === 'loopback' || isAddressOrSubnet(proxy))
+      ? accept(proxies)
+      : refuse('must list the addresses or subnets of your proxies, like loopback or 10.0.0.0/24');
+  },
+
+  RATE_LIMIT(limit = String(DEFAULT_RATE_LIMIT)) {
+    if (limit.toLowerCase() === 'off') return accept(false);
+    const perMinute = wholeNumber(limit.replace(/[,_ ](?=\d{3}(\D|$))/g, ''));
+    return perMinute > 0
+      ? accept(perMinute)
+      : refuse('must be a number of requests a minute, or off');
+  },
+};

@@ -1,0 +1,41 @@
+import { checkPrice } from '../../../domain/money.js';
+import { endAllSessions } from '../../accounts/sessions.js';
+import { findAccount } from '../../accounts/users.js';
+import { prepareTrial, renewTrialStaff } from '../../commands/trial.js';
+import { openDatabase } from '../../db/open.js';
+import { setFare, setRouteOpen, unsetFare } from '../../fares/queries.js';
+import { listen } from '../../listen.js';
+import { smtpMailer } from '../../mail.js';
+import { startMailbox } from './mailbox.js';
+
+/**
+ * The real server, in this process, on a free loopback port, with the trial's fares and staff
+ * account. Logs and per-address limits are off. Other options are those of `listen`.
+ */
+export async function startServer({ databaseUrl = 'sqlite::memory:', smtp, ...options } = {}) {
+  const mailbox = await startMailbox(smtp);
+  const db = await openDatabase(databaseUrl);
+  await prepareTrial(db);
+  const staff = await renewTrialStaff(db);
+  const sendMail = smtpMailer(mailbox.url, 'Seberang <no-reply@example.com>');
+  const server = await listen({ host: '127.0.0.1', port: 0, db, sendMail, ...options });
+
+  return {
+    url: `http://127.0.0.1:${server.port}`,
+    staff,
+    mails: mailbox.mails,
+    db,
+    setFare: (route_id, size_class, price) =>
+      setFare(db, { route_id, size_class, price_myr: checkPrice(String(price)).value }),
+    unsetFare: (route_id, size_class) => unsetFare(db, { route_id, size_class }),
+    setRouteOpen: (routeId, open) => setRouteOpen(db, routeId, open),
+    async endSessions(email) {
+      const { id } = await findAccount(db, { email });
+      await endAllSessions(db, { user_id: id });
+    },
+    async close() {
+      await server.close();
+      await mailbox.close();
+    },
+  };
+}
