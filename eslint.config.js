@@ -76,6 +76,7 @@ export default [
       ],
     },
   },
+  { files: ['app/src/styles/palette.js'], languageOptions: { sourceType: 'commonjs' } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   {
     // Code that runs in a page: the web twins, and functions handed to Chromium.

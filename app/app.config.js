@@ -1,0 +1,44 @@
+const { palette } = require('./src/styles/palette');
+const { version } = require('../package.json');
+
+const identifier = 'my.seberang.app';
+
+module.exports = {
+  name: 'Seberang',
+  slug: 'seberang',
+  version,
+  orientation: 'default',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: identifier,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+  },
+  android: {
+    package: identifier,
+    // The session token is in AsyncStorage, so the app's files stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: palette.orange },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // Declared by expo-notifications for scheduled and remote notices; ours are neither.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png', lang: 'en-MY', themeColor: palette.navy },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-status-bar',
+    ['expo-notifications', { icon: './assets/notice.png', color: palette.orange }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: palette.orange },
+    ],
+  ],
+};

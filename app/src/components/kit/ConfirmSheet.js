@@ -1,0 +1,31 @@
+import { colours } from '../../styles/theme';
+import { Button } from './Button';
+import { WriteError } from './Notice';
+import { OfflineBanner } from './OfflineBanner';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/**
+ * Asks before something that cannot be undone. The way out is the lowest button, where the second
+ * tap of a double tap on a screen's main button would land. `write` is the call that it confirms.
+ */
+export const ConfirmSheet = ({
+  title,
+  body,
+  confirm,
+  keep,
+  look = 'danger',
+  write,
+  onConfirm,
+  onClose,
+  children,
+}) => (
+  <Sheet title={title} onClose={onClose}>
+    <Text colour={colours.label}>{body}</Text>
+    {children}
+    {write && <OfflineBanner />}
+    <WriteError error={write?.error} />
+    <Button look={look} label={confirm} onPress={onConfirm} {...write?.button} />
+    <Button look="plain" label={keep} onPress={onClose} />
+  </Sheet>
+);

@@ -1,0 +1,33 @@
+import { Component } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { text } from '../../config/text';
+import { colours, space } from '../../styles/theme';
+import { EmptyState } from './EmptyState';
+
+/** A whole screen that says why the app cannot go on. */
+export const Halt = (props) => (
+  <View role="main" style={styles.page}>
+    <EmptyState icon="lifebuoy" {...props} />
+  </View>
+);
+
+/** After a render error, offers to start its children afresh. */
+export class ErrorBoundary extends Component {
+  state = { failed: false };
+
+  static getDerivedStateFromError() {
+    return { failed: true };
+  }
+
+  restart = () => this.setState({ failed: false });
+
+  render() {
+    if (!this.state.failed) return this.props.children;
+    const { title, body, action } = text.crash;
+    return <Halt title={title} body={body} action={{ label: action, onPress: this.restart }} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', padding: space.gutter, backgroundColor: colours.page },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { text } from '../../config/text';
+import { useOffline } from '../../stores/connection';
+import { layout } from '../../styles/layout';
+import { radius, space, tones } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Says how old a copy is, whenever it could not be refreshed. */
+export function LastUpdated({ resource }) {
+  const offline = useOffline();
+  if (!resource.data || !resource.updatedAt || !(offline || resource.failure)) return null;
+  const { ink } = tones.neutral;
+  return (
+    <View style={[layout.tightRow, styles.line]}>
+      <Icon name="history" size={16} colour={ink} />
+      <Text variant="caption" colour={ink} style={layout.fill}>
+        {offline ? '' : `${text.failure.stale}. `}
+        {text.lastUpdated(resource.updatedAt)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.field,
+    backgroundColor: tones.neutral.ground,
+  },
+});

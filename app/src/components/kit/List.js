@@ -1,0 +1,66 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { text } from '../../config/text';
+import { useOffline } from '../../stores/connection';
+import { layout } from '../../styles/layout';
+import { space } from '../../styles/theme';
+import { Button } from './Button';
+import { EmptyState, Missing } from './EmptyState';
+import { useGutter } from './gutter';
+import { LastUpdated } from './LastUpdated';
+import { usePullToRefresh } from './Refresh';
+
+/** A list resource in each of its states: loading, failed, empty, stale and full. */
+export function List({ resource, renderItem, header, empty }) {
+  const offline = useOffline();
+  return (
+    <FlatList
+      data={resource.data}
+      renderItem={renderItem}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      onEndReached={resource.failure ? undefined : resource.loadMore}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(resource)}
+      contentContainerStyle={[styles.content, useGutter()]}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <View style={styles.headerContent}>
+          {header}
+          <LastUpdated resource={resource} />
+        </View>
+      }
+      ListEmptyComponent={
+        resource.data ? <EmptyState {...empty} /> : <Missing resource={resource} />
+      }
+      CellRendererComponent={Cell}
+      ListFooterComponent={
+        resource.hasMore ? (
+          <Button
+            look="secondary"
+            label={text.history.loadMore}
+            disabled={offline}
+            busy={resource.loadingMore}
+            onPress={resource.loadMore}
+          />
+        ) : null
+      }
+      style={layout.fill}
+    />
+  );
+}
+
+// The space between cards belongs to the cell, so that the list measures it.
+const Cell = ({ style, onLayout, onFocusCapture, children }) => (
+  <View style={[style, styles.cell]} {...{ onLayout, onFocusCapture }}>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xs, paddingBottom: space.gutter },
+  header: { paddingBottom: space.m },
+  headerContent: { gap: space.m },
+  cell: { paddingBottom: space.m },
+});

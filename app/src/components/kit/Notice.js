@@ -1,0 +1,64 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { radius, space, tones } from '../../styles/theme';
+import { TextButton } from './Button';
+import { Icon } from './Icon';
+import { useReveal } from './ScrollArea';
+import { Text } from './Text';
+
+const ICONS = {
+  danger: 'alert-circle',
+  warning: 'alert',
+  success: 'check-circle',
+  info: 'information',
+  neutral: 'information',
+};
+
+/** A tinted panel with at most one `action`, `{ label, onPress }`. An `urgent` one is scrolled to. */
+export function Notice({
+  tone = 'info',
+  icon = ICONS[tone],
+  title,
+  message,
+  action,
+  urgent,
+  children,
+}) {
+  const { ink, ground } = tones[tone];
+  const panel = useRef(null);
+  const reveal = useReveal();
+  return (
+    <View
+      ref={panel}
+      onLayout={urgent ? () => reveal(panel) : undefined}
+      style={[styles.panel, { backgroundColor: ground }, action && styles.withAction]}
+    >
+      <Icon name={icon} colour={ink} />
+      <View style={layout.fill}>
+        <View role="alert" aria-live="polite" style={styles.words}>
+          {title && (
+            <Text variant="label" colour={ink}>
+              {title}
+            </Text>
+          )}
+          <Text variant="small" colour={ink}>
+            {message}
+          </Text>
+          {children}
+        </View>
+        {action && <TextButton icon="arrow-right-circle" colour={ink} {...action} />}
+      </View>
+    </View>
+  );
+}
+
+/** A failed write, unless its message is already beside a field. */
+export const WriteError = ({ error }) =>
+  error && !error.fields ? <Notice tone="danger" message={error.message} /> : null;
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', gap: space.s, padding: space.m, borderRadius: radius.button },
+  withAction: { paddingBottom: 0 },
+  words: { gap: 2 },
+});

@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../styles/layout';
+import { colours, gradients, radius, shadows, space } from '../../styles/theme';
+import { useGutter } from './gutter';
+import { OfflineBanner } from './OfflineBanner';
+import { Bar } from './Text';
+
+/**
+ * The frame of every screen: a header, the offline banner, the content, and a footer that stays
+ * above the keyboard. `ground` names a gradient; `inTabs` leaves the home bar to the tab bar.
+ */
+export function Screen({ ground, darkHeader, inTabs, header, footer, offlineText, children }) {
+  const focused = useIsFocused();
+  const gutter = useGutter();
+  const insets = useSafeAreaInsets();
+  const bottom = inTabs ? 0 : insets.bottom;
+
+  return (
+    <View role="main" style={styles.page}>
+      {ground && <LinearGradient {...gradients[ground]} style={StyleSheet.absoluteFill} />}
+      {focused && <StatusBar style={darkHeader || ground === 'backdrop' ? 'light' : 'dark'} />}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
+        <Bar>
+          {header}
+          <OfflineBanner message={offlineText} />
+        </Bar>
+        <View style={[layout.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
+        {footer && (
+          <View style={[styles.footer, gutter, { paddingBottom: bottom + space.m }]}>
+            <Bar>{footer}</Bar>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colours.page },
+  footer: {
+    gap: space.s,
+    paddingTop: space.m,
+    borderTopLeftRadius: radius.ticket,
+    borderTopRightRadius: radius.ticket,
+    backgroundColor: colours.card,
+    ...shadows.bar,
+  },
+});

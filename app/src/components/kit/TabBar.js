@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { colours, space } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Bar, Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const TabBar = ({ state, descriptors, navigation, insets }) => (
+  <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    {state.routes.map((route, index) => {
+      const { title, icon } = descriptors[route.key].options;
+      const selected = index === state.index;
+      return (
+        <Touchable
+          key={route.key}
+          role="tab"
+          aria-label={title}
+          aria-selected={selected}
+          onPress={() => navigation.navigate(route.name)}
+          style={[layout.centre, styles.tab]}
+        >
+          <Icon name={icon} size={26} colour={selected ? colours.brand : colours.fieldBorder} />
+          <Bar>
+            <Text variant="caption" colour={selected ? colours.accent : colours.secondary}>
+              {title}
+            </Text>
+          </Bar>
+          {selected && <View style={styles.mark} />}
+        </Touchable>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colours.muted,
+    backgroundColor: colours.card,
+  },
+  tab: { flex: 1, gap: 2, paddingVertical: space.s },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    width: 32,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colours.brand,
+  },
+});

@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText } from 'react-native';
+import { BAR_TEXT_GROWTH, barType, colours, type } from '../../styles/theme';
+
+const InBar = createContext(false);
+
+/** Wraps a bar that stays on screen, whose text grows less than the content's. */
+export const Bar = ({ children }) => <InBar value>{children}</InBar>;
+
+export function Text({ variant = 'body', colour = colours.heading, heading, style, ...props }) {
+  const inBar = useContext(InBar);
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={inBar ? BAR_TEXT_GROWTH : undefined}
+      style={[(inBar ? barType : type)[variant], { color: colour }, style]}
+      {...props}
+    />
+  );
+}
+
+/** A supporting line. On a tinted ground, give it `colours.label`. */
+export const Hint = (props) => <Text variant="small" colour={colours.secondary} {...props} />;

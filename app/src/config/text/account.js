@@ -1,0 +1,87 @@
+import {
+  PASSWORD_LENGTH,
+  RESET_CODE_LENGTH,
+  RESET_CODE_MINUTES,
+} from '../../../../domain/account.js';
+import { formatInstant } from '../../../../domain/dates.js';
+
+export const account = {
+  welcome: {
+    title: 'Your vehicle, across the sea',
+    body: 'Ship your car or motorcycle between Port Klang and Kota Kinabalu or Kuching. See the fare first, then follow it until you collect it.',
+  },
+  auth: {
+    signIn: 'Sign in',
+    signUp: 'Create account',
+    signInGreeting: 'Welcome back',
+    signUpGreeting: 'Welcome aboard',
+    toSignUp: 'New here? Create an account',
+    toSignIn: 'Have an account? Sign in',
+    forgot: 'Forgot password?',
+    phoneExample: '012-345 6789',
+    emailExample: 'name@example.com',
+    passwordHint: `At least ${PASSWORD_LENGTH.least} characters`,
+    expired: 'Your session has ended. Sign in again to pick up where you left off.',
+  },
+  forgot: {
+    title: 'Forgot password',
+    body: "Enter your account's e-mail and we'll send you a code to set a new password.",
+    send: 'Send code',
+  },
+  reset: {
+    title: 'Set a new password',
+    body: (email) =>
+      `If ${email} has an account, we have sent it a code. The code works for ${RESET_CODE_MINUTES} minutes.`,
+    code: `${RESET_CODE_LENGTH}-digit code`,
+    password: 'New password',
+    save: 'Save password',
+    resend: 'Send a new code',
+    resent: 'Check your mail. We send at most one code a minute.',
+    done: 'Password changed. Sign in with the new one.',
+  },
+  profile: {
+    title: 'Profile',
+    roles: { customer: 'Customer', staff: 'Port staff' },
+    details: 'Your details',
+    emailFixed: 'You sign in with this address. It cannot be changed.',
+    save: 'Save changes',
+    saved: 'Profile saved',
+    privacy: 'Privacy notice',
+    deletion: 'Request data deletion',
+    deletionPending: 'Request pending',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutBody: 'Your unfinished booking will be removed from this device.',
+    signOutConfirm: 'Yes, sign out',
+    signOutKeep: 'Stay signed in',
+  },
+  notices: {
+    channel: 'Shipment updates',
+    hint: 'Notifications are off',
+    unasked: 'Enable notifications to hear when your shipment moves. Tracking works either way.',
+    denied: 'Enable notifications for Seberang in your settings. Tracking works either way.',
+    unsupported: 'This browser cannot show them. Tracking still works here.',
+    enable: 'Enable notifications',
+  },
+  deletion: {
+    title: 'Data deletion',
+    warning: 'This cannot be undone',
+    removed: [
+      'Your name, e-mail, mobile number and password',
+      'Your past bookings, with their plates, notes and timelines',
+    ],
+    removedIntro: 'We will remove:',
+    processTitle: 'How it works',
+    process:
+      'You send a request and our staff complete it. Until then your account works as usual. A request cannot be completed while you have an active shipment. Once it is completed, you are signed out everywhere.',
+    submit: 'Submit request',
+    confirmTitle: 'Ask us to delete your data?',
+    confirmBody: 'A request cannot be taken back in the app.',
+    confirm: 'Yes, request deletion',
+    keep: 'Keep my data',
+    received: 'Deletion request received',
+    pending: 'Your request is pending',
+    pendingSince: (instant) => `Sent ${formatInstant(instant)}. Our staff will complete it.`,
+    heldUp: 'You have an active shipment. Deletion waits until it has been collected or cancelled.',
+  },
+};

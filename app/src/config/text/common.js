@@ -1,0 +1,83 @@
+import { formatInstant } from '../../../../domain/dates.js';
+import { routePorts } from '../../../../domain/routes.js';
+
+export const common = {
+  brand: 'Seberang',
+  back: 'Back',
+  close: 'Close',
+  loading: 'Loading',
+  refresh: 'Refresh',
+  retry: 'Try again',
+  clearSearch: 'Clear search',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  counter: (length, most) => `${length}/${most}`,
+  lastUpdated: (instant) => `Last updated ${formatInstant(instant)}`,
+  offline: "You're offline. We'll reconnect by ourselves.",
+  tabs: {
+    Home: 'Home',
+    History: 'History',
+    Profile: 'Profile',
+    Queue: 'Queue',
+    Deletions: 'Deletions',
+  },
+  failure: {
+    title: "Couldn't load this",
+    stale: "Couldn't refresh",
+    unreachable: "We couldn't reach Seberang. Check your connection and try again.",
+    broken: 'Something went wrong on our side. Please try again.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your bookings and your draft are safe.',
+    action: 'Back to the start',
+  },
+  insecureBuild: {
+    title: 'This app has no secure server',
+    body: 'It was built without an HTTPS address, so it will not send your details anywhere. Please ask the operator for a new version.',
+  },
+
+  route(routeId) {
+    const { origin_port, destination_port } = routePorts(routeId);
+    return `${origin_port} → ${destination_port}`;
+  },
+  vehicleName: ({ make, model }) => `${make} ${model}`.trim(),
+  vehicleTypes: { car: 'Car', motorcycle: 'Motorcycle' },
+  sizeClasses: {
+    small_car: 'Small',
+    sedan: 'Sedan',
+    big_car: 'Big Car',
+    small_bike: 'Small Bike',
+    big_bike: 'Big Bike',
+  },
+  statuses: {
+    confirmed: 'Confirmed',
+    received_at_port: 'Received at Port',
+    dispatched: 'Dispatched',
+    arrived: 'Arrived',
+    collected: 'Collected',
+    cancelled: 'Cancelled',
+  },
+  labels: {
+    bookingId: 'Booking ID',
+    route: 'Route',
+    from: 'From',
+    to: 'To',
+    dropoff: 'Drop-off',
+    vehicle: 'Vehicle',
+    vehicleType: 'Vehicle type',
+    sizeClass: 'Size class',
+    plate: 'Plate',
+    make: 'Make',
+    model: 'Model',
+    colour: 'Colour',
+    note: 'Note',
+    optionalNote: 'Note (optional)',
+    optionalReason: 'Reason (optional)',
+    fare: 'Fare',
+    name: 'Full name',
+    phone: 'Mobile number',
+    email: 'E-mail',
+    password: 'Password',
+  },
+};

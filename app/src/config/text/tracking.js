@@ -1,0 +1,66 @@
+import { formatDate } from '../../../../domain/dates.js';
+import { routePorts } from '../../../../domain/routes.js';
+import { common } from './common';
+
+const origin = (booking) => routePorts(booking.route_id).origin_port;
+const destination = (booking) => routePorts(booking.route_id).destination_port;
+
+export const tracking = {
+  home: {
+    greeting: (name) => `Hello, ${name}`,
+    newShipment: 'New shipment',
+    active: 'Active shipments',
+    empty: 'No active shipments',
+    emptyBody:
+      'Tap New shipment to book your car or motorcycle. You see the fare before you confirm.',
+  },
+  history: {
+    title: 'History',
+    tabs: { active: 'Active', past: 'Past' },
+    search: 'Search by booking ID or plate',
+    searchExample: 'Booking ID or plate',
+    empty: 'No shipments yet',
+    emptyBody: {
+      active: 'Shipments under way are listed here.',
+      past: 'Collected and cancelled shipments are listed here.',
+    },
+    noMatch: 'No matching shipments',
+    noMatchBody: 'Check the booking ID or plate, or look in the other tab.',
+    loadMore: 'Load more',
+  },
+  detail: {
+    title: 'Your booking',
+    copy: 'Copy',
+    copyLabel: 'Copy booking ID',
+    copied: 'Booking ID copied',
+    quoted: 'Quoted price',
+    timeline: 'Timeline',
+    timeZone: 'Malaysian time',
+    current: 'Now',
+    progress: (number, count) => `Stage ${number} of ${count}`,
+    next: {
+      confirmed: (booking) =>
+        `Next: bring your vehicle to ${origin(booking)} on ${formatDate(booking.dropoff_date)} and quote your booking ID.`,
+      received_at_port: (booking) =>
+        `Next: we load your vehicle and sail for ${destination(booking)}.`,
+      dispatched: (booking) => `Next: the ship docks at ${destination(booking)}.`,
+      arrived: (booking) =>
+        `Next: collect your vehicle at ${destination(booking)} with your booking ID.`,
+      collected: () => 'This shipment is complete. Safe travels!',
+      cancelled: () => 'This booking will not sail. You can book the vehicle again at any time.',
+    },
+  },
+  cancel: {
+    action: 'Cancel booking',
+    title: 'Cancel this booking?',
+    body: (booking) => `${booking.plate} will not be shipped. This cannot be undone.`,
+    confirm: 'Yes, cancel it',
+    keep: 'Keep booking',
+    done: 'Booking cancelled',
+    tooLate: (status) => `Not cancelled: this booking is now ${common.statuses[status]}.`,
+  },
+  notice: (booking, event) => ({
+    title: `${booking.booking_code}: ${common.statuses[event.status]}`,
+    body: event.note ?? `${common.vehicleName(booking)}, ${common.route(booking.route_id)}`,
+  }),
+};

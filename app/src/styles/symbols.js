@@ -1,0 +1,11 @@
+/** Each status has its own icon as well as a tone, so that colour is never the only sign. */
+export const statusLooks = {
+  confirmed: { icon: 'check-circle', tone: 'success' },
+  received_at_port: { icon: 'anchor', tone: 'info' },
+  dispatched: { icon: 'ferry', tone: 'brand' },
+  arrived: { icon: 'map-marker-check', tone: 'success' },
+  collected: { icon: 'key-variant', tone: 'neutral' },
+  cancelled: { icon: 'close-circle', tone: 'danger' },
+};
+
+export const vehicleIcons = { car: 'car-side', motorcycle: 'motorbike' };
