@@ -1,0 +1,36 @@
+import axios from 'axios';
+import { apiAddress } from '../config/address';
+import { REQUEST_LIMIT_MS } from '../config/timing';
+import { setOffline } from '../stores/connection';
+import { expireSession, useSession } from '../stores/session';
+import { ApiError, failureOf } from './ApiError';
+
+/** Makes one call and resolves with its JSON, or rejects with an ApiError. */
+export async function call(
+  method,
+  url,
+  { body, params, token = useSession.getState().token } = {},
+) {
+  // axios's own timeout can fail to fire on Android.
+  const limit = new AbortController();
+  const timer = setTimeout(() => limit.abort(), REQUEST_LIMIT_MS);
+  const response = await axios
+    .request({
+      baseURL: apiAddress(),
+      method,
+      url,
+      params,
+      data: body,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal: limit.signal,
+      validateStatus: null,
+    })
+    .catch(() => null);
+  clearTimeout(timer);
+
+  const failure = response ? failureOf(response) : new ApiError('unreachable');
+  setOffline(failure?.kind === 'unreachable');
+  if (failure?.code === 'unauthenticated') expireSession(token);
+  if (failure) throw failure;
+  return response.data;
+}

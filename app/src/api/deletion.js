@@ -1,0 +1,36 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { meKey } from './account';
+import { call } from './client';
+import { asResource, useLive } from './live';
+import { useWrite } from './useWrite';
+
+const requestsKey = ['deletion-requests'];
+
+export function useRequestDeletion() {
+  const cache = useQueryClient();
+  return useWrite(async (body) => {
+    const { deletion_request } = await call('post', '/deletion-requests', { body });
+    await cache.cancelQueries({ queryKey: meKey });
+    cache.setQueryData(meKey, (me) => ({ ...me, deletion_request }));
+  });
+}
+
+export const useDeletionRequests = () =>
+  asResource(
+    useQuery({
+      queryKey: requestsKey,
+      queryFn: async () => (await call('get', '/deletion-requests')).deletion_requests,
+      ...useLive(),
+    }),
+  );
+
+export function useCompleteDeletion() {
+  const cache = useQueryClient();
+  return useWrite(async (id) => {
+    await call('post', `/deletion-requests/${id}/complete`, { body: {} });
+    cache.setQueryData(requestsKey, (requests) => requests.filter((request) => request.id !== id));
+    // The copies on this device may hold the deleted customer's bookings, name and phone.
+    cache.resetQueries({ predicate: ({ queryKey }) => queryKey[0] === 'bookings' });
+    cache.invalidateQueries({ queryKey: requestsKey });
+  });
+}

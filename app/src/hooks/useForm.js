@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+import { checkForm } from '../../../domain/rule.js';
+
+function focusFirst(inputs, errors) {
+  const first = [...inputs].find(([name, input]) => input && errors[name]);
+  first?.[1].focus();
+}
+
+/**
+ * Binds inputs to a form of rules. A field's error shows once it has been left or the form
+ * submitted, and goes as soon as it is put right; an `eager` field's shows whenever it has a value.
+ * The server's word on a field stands until the field changes. `refusal`, `{ fields, values }`,
+ * is such a word that was received on another screen.
+ */
+export function useFields(form, values, change, { refusal, eager = [] } = {}) {
+  const [inputs] = useState(() => new Map(Object.keys(form).map((name) => [name, null])));
+  const [checked, setChecked] = useState({});
+  const [ownRefusal, setOwnRefusal] = useState();
+  const refused = ownRefusal ?? refusal;
+  const { errors } = checkForm(form, values);
+
+  useEffect(() => {
+    if (refused) focusFirst(inputs, refused.fields);
+  }, [inputs, refused]);
+
+  function errorOf(name) {
+    const due = checked[name] || (eager.includes(name) && values[name]);
+    if (due && errors?.[name]) return errors[name];
+    return refused?.values[name] === values[name] ? refused?.fields[name] : undefined;
+  }
+
+  /** Calls `proceed` with the tidied values, or shows every error and goes to the first. */
+  function submit(proceed) {
+    const result = checkForm(form, values);
+    if (!result.errors) return proceed(result.values);
+    setChecked(Object.fromEntries(Object.keys(form).map((name) => [name, true])));
+    return focusFirst(inputs, result.errors);
+  }
+
+  /** The `ref` of whatever takes the focus for a field. */
+  const anchor = (name) => (input) => void inputs.set(name, input);
+
+  return {
+    values,
+    anchor,
+    errorOf,
+    submit,
+    hideErrors: () => setChecked({}),
+    focus: (name) => inputs.get(name)?.focus(),
+    field: (name) => ({
+      ref: anchor(name),
+      value: values[name],
+      error: errorOf(name),
+      onChangeText: (typed) => change({ [name]: typed }),
+      onBlur: () => values[name] && setChecked((before) => ({ ...before, [name]: true })),
+    }),
+    /** A press handler that submits to a write, and shows its refusals at their fields. */
+    sender: (write, onSent) => () =>
+      submit((tidied) =>
+        write.send(tidied, {
+          onSuccess: () => onSent?.(tidied),
+          onError: ({ fields }) => fields && setOwnRefusal({ fields, values }),
+        }),
+      ),
+  };
+}
+
+/** The same, for a form that keeps its own values. Fields start empty unless `initial` has them. */
+export function useForm(form, initial) {
+  const [typed, setTyped] = useState({});
+  const blank = Object.fromEntries(Object.keys(form).map((name) => [name, '']));
+  const change = (edit) => setTyped((before) => ({ ...before, ...edit }));
+  const fields = useFields(form, { ...blank, ...initial, ...typed }, change);
+  function clear() {
+    setTyped({});
+    fields.hideErrors();
+  }
+  return { ...fields, clear };
+}

@@ -1,0 +1,74 @@
+import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
+import { bookingForm, vehicleForm } from '../../../domain/booking.js';
+import { checkForm } from '../../../domain/rule.js';
+import { useConfirmBooking } from '../api/confirm';
+import { useSteadyTariff } from '../api/tariff';
+import { text } from '../config/text';
+import { askAfterBooking } from '../notifier/permission';
+import { stepHolding } from '../shipment/steps';
+import { fareOf } from '../shipment/tariff';
+import { useDraft } from '../stores/draft';
+import { showToast } from '../stores/toast';
+import { useDropoffWindow } from './useDropoffWindow';
+
+/** What Review shows, and where each outcome of Confirm leads. */
+export function useReview(navigation) {
+  const draft = useDraft();
+  const tariff = useSteadyTariff();
+  const [fareChange, setFareChange] = useState(null);
+  useDropoffWindow();
+
+  const fields = { ...draft.fields, ...checkForm(vehicleForm, draft.fields).values };
+  const price = tariff.data && fareOf(tariff.data, fields.route_id, fields.size_class);
+
+  const write = useConfirmBooking((booking, editsIgnored) => {
+    const detail = { name: 'BookingDetail', params: { id: booking.id, editsIgnored } };
+    navigation.reset({ routes: [{ name: 'Tabs' }, detail] });
+    showToast(text.review.booked);
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    askAfterBooking();
+  });
+
+  function leadTo(refusedFields) {
+    const step = stepHolding(refusedFields);
+    if (step) navigation.popTo(step, { refusal: { fields: refusedFields, values: draft.fields } });
+  }
+
+  function confirm() {
+    // An attempt with no answer is sent again even if its date or fare has lapsed since: that is
+    // the only way to learn whether it went through.
+    const { errors } = checkForm(bookingForm, fields);
+    if (errors && !draft.sentPrice) return leadTo(errors);
+    const offered = price ?? draft.sentPrice;
+    return write.send(
+      { fields, price: offered },
+      {
+        onError(error) {
+          const changed = error.code === 'fare_changed';
+          setFareChange(changed ? { was: offered, now: error.body.price_myr } : null);
+          if (error.code !== 'no_fare') leadTo(error.fields);
+        },
+      },
+    );
+  }
+
+  const dateError = bookingForm.dropoff_date(fields.dropoff_date).error;
+  const explained =
+    ['fare_changed', 'no_fare'].includes(write.error?.code) || stepHolding(write.error?.fields);
+  return {
+    tariff,
+    fields,
+    price,
+    dateError,
+    confirm,
+    fareChange,
+    dismissFareChange: () => setFareChange(null),
+    unsure: Boolean(draft.sentPrice) && !write.button.busy && !write.done,
+    refusal: write.error?.kind === 'refused' && !explained ? write.error.message : undefined,
+    button: {
+      ...write.button,
+      disabled: write.button.disabled || (!draft.sentPrice && (!price || Boolean(dateError))),
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { saveDeviceToken } from '../api/account';
+import { text } from '../config/text';
+import { useNotices } from '../stores/notices';
+import { followStatuses } from './statusFeed';
+import { raiseNotice } from './systemNotices';
+
+function deviceToken() {
+  if (!useNotices.getState().installId) useNotices.setState({ installId: randomUUID() });
+  return `local:${useNotices.getState().installId}`;
+}
+
+/**
+ * A Notifier has two methods, each of which returns a function that undoes it:
+ * - `register(userId)` starts notices for that user on this device
+ * - `onStatusChange(handler)` calls `handler({ booking, event })` for each new status event
+ *
+ * This one has no delivery service: it raises a notice when a refresh finds a new event.
+ */
+export function createLocalNotifier(cache) {
+  const handlers = new Set();
+
+  function announce({ booking, event }) {
+    raiseNotice({ ...text.notice(booking, event), id: event.id, bookingId: booking.id });
+    handlers.forEach((handler) => handler({ booking, event }));
+  }
+
+  return {
+    register(userId) {
+      // Run as a query, this waits out an offline start and tries again.
+      cache.prefetchQuery({
+        queryKey: ['device-token'],
+        queryFn: () =>
+          saveDeviceToken({ token: deviceToken(), platform: Platform.OS }).then(() => true),
+        retry: 3,
+        meta: { fleeting: true },
+      });
+      return followStatuses(cache, userId, announce);
+    },
+    onStatusChange(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+  };
+}

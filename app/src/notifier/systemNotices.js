@@ -1,0 +1,59 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+import { text } from '../config/text';
+
+const CHANNEL = 'shipments';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+// Android shows the permission prompt, and any notice, only once a channel exists.
+const openChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: text.notices.channel,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+/** One of 'granted', 'unasked' and 'denied'. */
+export async function noticePermission() {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'unasked' : 'denied';
+}
+
+export async function askNoticePermission() {
+  await openChannel();
+  await Notifications.requestPermissionsAsync();
+}
+
+export const openNoticeSettings = () => Linking.openSettings();
+
+export async function raiseNotice({ id, title, body, bookingId }) {
+  if ((await noticePermission()) !== 'granted') return;
+  await openChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { bookingId } },
+    trigger: { channelId: CHANNEL },
+  });
+}
+
+export const clearNotices = () => Notifications.dismissAllNotificationsAsync();
+
+/** Calls `open(bookingId)` for a tapped notice, also for the one that started the app. */
+export function onNoticeTapped(open) {
+  function handle(response) {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    open(response.notification.request.content.data.bookingId);
+  }
+  handle(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+  return () => subscription.remove();
+}

@@ -1,0 +1,19 @@
+import { routeForm, vehicleForm } from '../../../domain/booking.js';
+import { messages } from '../../../domain/messages.js';
+import { refuse } from '../../../domain/rule.js';
+import { text } from '../config/text';
+import { fareOf, lowestFare } from './tariff';
+
+// The shared rules for route and class, narrowed to what the tariff on screen has a fare for.
+
+export const bookableRoute = (tariff) => (routeId) => {
+  const result = routeForm.route_id(routeId);
+  const gone = result.value && tariff && !lowestFare(tariff, routeId);
+  return gone ? refuse(text.routeStep.unavailable) : result;
+};
+
+export const bookableClass = (tariff) => (sizeClass, fields) => {
+  const result = vehicleForm.size_class(sizeClass, fields);
+  const gone = result.value && tariff && !fareOf(tariff, fields.route_id, sizeClass);
+  return gone ? refuse(messages.noFare) : result;
+};

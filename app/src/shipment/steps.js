@@ -1,0 +1,19 @@
+import { bookingForm, routeForm, vehicleForm } from '../../../domain/booking.js';
+import { checkForm } from '../../../domain/rule.js';
+
+/** The screens of a new shipment, in order. */
+export const STEPS = ['Route', 'Vehicle', 'Review'];
+
+/** The earliest step that holds one of these refused fields, if any does. */
+export function stepHolding(errors) {
+  const holds = (form) => Object.keys(errors ?? {}).some((field) => field in form);
+  if (holds(routeForm)) return 'Route';
+  return holds(vehicleForm) ? 'Vehicle' : undefined;
+}
+
+/** The steps up to the one at which a saved draft needs the customer next. */
+export function stepsToResume(draft) {
+  const unfinished = stepHolding(checkForm(bookingForm, draft.fields).errors);
+  const last = draft.sentPrice || !unfinished ? 'Review' : unfinished;
+  return STEPS.slice(0, STEPS.indexOf(last) + 1);
+}

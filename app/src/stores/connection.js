@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+/** Offline means that there is no network, or that the server did not answer. */
+export const useConnection = create(() => ({ offline: false }));
+
+export const useOffline = () => useConnection((connection) => connection.offline);
+
+export function setOffline(offline) {
+  if (offline !== useConnection.getState().offline) useConnection.setState({ offline });
+}

@@ -1,0 +1,6 @@
+import { create } from 'zustand';
+
+export const useToast = create(() => ({ toast: null }));
+
+export const showToast = (message) => useToast.setState({ toast: { message } });
+export const hideToast = () => useToast.setState({ toast: null });
