@@ -1,0 +1,59 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountCache } from './src/api/AccountCache';
+import { watchConnectivity } from './src/api/connectivity';
+import { Column } from './src/components/kit/Column';
+import { ErrorBoundary, Halt } from './src/components/kit/ErrorBoundary';
+import { Toast } from './src/components/kit/Toast';
+import { apiAddress } from './src/config/address';
+import { fontFiles } from './src/config/fonts';
+import { RootNavigator } from './src/config/navigation/RootNavigator';
+import { text } from './src/config/text';
+import { loadSavedStores } from './src/stores/savedStore';
+import { useSession } from './src/stores/session';
+
+SplashScreen.preventAutoHideAsync();
+
+/** The splash stays only until the fonts and what is saved on the phone have been read. */
+function useStartUp() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [storesLoaded, setStoresLoaded] = useState(false);
+  const ready = storesLoaded && Boolean(fontsLoaded || fontError);
+  useEffect(() => void loadSavedStores().then(() => setStoresLoaded(true)), []);
+  useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
+  return ready;
+}
+
+/** Everything below here starts afresh whenever the person using the app changes. */
+function Account() {
+  const userId = useSession(({ profile }) => profile?.id);
+  const role = useSession(({ profile }) => profile?.role);
+  useEffect(() => watchConnectivity(), []);
+  return (
+    <AccountCache key={userId} userId={userId}>
+      <ErrorBoundary>
+        <PortalProvider>
+          <RootNavigator role={role} />
+        </PortalProvider>
+      </ErrorBoundary>
+    </AccountCache>
+  );
+}
+
+export default function App() {
+  if (!useStartUp()) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Column>
+          {apiAddress() ? <Account /> : <Halt {...text.insecureBuild} />}
+          <Toast />
+        </Column>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,28 @@
+import { text } from '../../config/text';
+import { Button } from '../kit/Button';
+import { Card } from '../kit/Card';
+import { Notice } from '../kit/Notice';
+import { Rows } from '../kit/Rows';
+import { Hint } from '../kit/Text';
+import { CustomerContact } from './CustomerContact';
+
+/** A pending request, as staff see it. */
+export const DeletionCard = ({ request, disabled, onComplete }) => (
+  <Card>
+    <CustomerContact customer={request.customer} />
+    <Rows
+      rows={[
+        [text.labels.email, request.customer.email],
+        [text.deletions.reason, request.reason],
+      ]}
+    />
+    <Hint>{text.deletions.asked(request.created_at)}</Hint>
+    {request.has_active_shipment && <Notice tone="warning" message={text.deletions.heldUp} />}
+    <Button
+      look="cautious"
+      label={text.deletions.complete}
+      disabled={disabled || request.has_active_shipment}
+      onPress={onComplete}
+    />
+  </Card>
+);

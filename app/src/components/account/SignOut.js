@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { text } from '../../config/text';
+import { useSavedDraft } from '../../stores/draft';
+import { Button } from '../kit/Button';
+import { ConfirmSheet } from '../kit/ConfirmSheet';
+
+/** Signs out at once, unless that would take a draft with it. */
+export function SignOut({ onSignOut }) {
+  const draft = useSavedDraft();
+  const [asking, setAsking] = useState(false);
+  const words = text.profile;
+  return (
+    <>
+      <Button
+        look="secondary"
+        icon="logout"
+        label={words.signOut}
+        onPress={draft ? () => setAsking(true) : onSignOut}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={words.signOutTitle}
+          body={words.signOutBody}
+          confirm={words.signOutConfirm}
+          keep={words.signOutKeep}
+          onConfirm={onSignOut}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import * as Clipboard from 'expo-clipboard';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../../../domain/dates.js';
+import { isActive } from '../../../../domain/status.js';
+import { text } from '../../config/text';
+import { showToast } from '../../stores/toast';
+import { layout } from '../../styles/layout';
+import { colours, radius, space } from '../../styles/theme';
+import { TextButton } from '../kit/Button';
+import { Bar, Text } from '../kit/Text';
+import { RouteLine } from './RouteLine';
+import { StatusPill } from './StatusPill';
+import { Ticket, TicketTotal, VehicleRows } from './Ticket';
+
+function CodeBand({ booking }) {
+  async function copy() {
+    if (await Clipboard.setStringAsync(booking.booking_code)) showToast(text.detail.copied);
+  }
+  return (
+    <>
+      <View testID="current-status" style={layout.spread}>
+        <Text variant="label" colour={colours.onDark}>
+          {text.labels.bookingId}
+        </Text>
+        <StatusPill status={booking.status} ground={colours.card} />
+      </View>
+      <View style={layout.spread}>
+        <Bar>
+          <Text testID="booking-code" selectable variant="title" colour={colours.onDark}>
+            {booking.booking_code}
+          </Text>
+        </Bar>
+        <TextButton
+          icon="content-copy"
+          label={text.detail.copy}
+          spoken={text.detail.copyLabel}
+          onPress={copy}
+          style={styles.copy}
+        />
+      </View>
+    </>
+  );
+}
+
+export const BookingTicket = ({ booking }) => (
+  <Ticket band={<CodeBand booking={booking} />}>
+    <RouteLine routeId={booking.route_id} />
+    <VehicleRows
+      vehicle={booking}
+      before={[[text.labels.dropoff, formatDate(booking.dropoff_date)]]}
+    />
+    <TicketTotal
+      label={text.detail.quoted}
+      price={booking.quoted_price_myr}
+      payable={isActive(booking.status)}
+    />
+  </Ticket>
+);
+
+const styles = StyleSheet.create({
+  copy: { paddingHorizontal: space.m, borderRadius: radius.pill, backgroundColor: colours.card },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { routePorts } from '../../../../domain/routes.js';
+import { text } from '../../config/text';
+import { layout } from '../../styles/layout';
+import { colours, space } from '../../styles/theme';
+import { IconDisc } from '../kit/Icon';
+import { Bar, Text } from '../kit/Text';
+
+const Port = ({ label, name, textAlign }) => (
+  <View style={styles.port}>
+    <Text variant="caption" colour={colours.label} style={{ textAlign }}>
+      {label}
+    </Text>
+    <Text variant="strong" style={{ textAlign }}>
+      {name}
+    </Text>
+  </View>
+);
+
+/** Origin on the left, destination on the right, and a ringed boat on the line between. */
+export function RouteLine({ routeId, muted }) {
+  const { origin_port, destination_port } = routePorts(routeId);
+  const ink = muted ? colours.fieldBorder : colours.brand;
+  const line = <View style={[styles.line, { backgroundColor: ink }]} />;
+  return (
+    <View style={[layout.row, styles.route]}>
+      <Bar>
+        <Port label={text.labels.from} name={origin_port} textAlign="left" />
+        <View style={styles.crossing}>
+          {line}
+          <IconDisc
+            name="ferry"
+            size={34}
+            colour={ink}
+            ground={colours.card}
+            style={[styles.ring, { borderColor: ink }]}
+          />
+          {line}
+        </View>
+        <Port label={text.labels.to} name={destination_port} textAlign="right" />
+      </Bar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  route: { gap: space.xs },
+  port: { flex: 5, alignSelf: 'flex-start' },
+  crossing: { flex: 3, minWidth: 34, flexDirection: 'row', alignItems: 'center' },
+  line: { flex: 1, height: 2, borderRadius: 1 },
+  ring: { borderWidth: 2 },
+});

@@ -1,0 +1,21 @@
+import { text } from '../../config/text';
+import { classAdvice } from '../../shipment/advice';
+import { chooseClass } from '../../stores/draft';
+import { Notice } from '../kit/Notice';
+
+/** Says when the car usually ships in another class, and offers the switch. It never blocks. */
+export function ClassAdvice({ tariff, fields }) {
+  const advice = classAdvice(tariff, fields);
+  if (!advice) return null;
+  const message = text.size.advice(advice);
+  if (!advice.canSwitch)
+    return <Notice tone="warning" title={message} message={text.size.usualUnavailable} />;
+
+  const usual = advice.car.size_class;
+  const action = {
+    label: text.size.switchTo(usual),
+    icon: 'swap-horizontal',
+    onPress: () => chooseClass(usual),
+  };
+  return <Notice tone="warning" message={message} action={action} />;
+}

@@ -1,0 +1,104 @@
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { formatPrice } from '../../../../domain/money.js';
+import { text } from '../../config/text';
+import { suggestCars } from '../../shipment/carSearch';
+import { fareOf } from '../../shipment/tariff';
+import { fillFromSuggestion } from '../../stores/draft';
+import { layout } from '../../styles/layout';
+import { colours, radius, space } from '../../styles/theme';
+import { useReveal } from '../kit/ScrollArea';
+import { Hint, Text } from '../kit/Text';
+import { TextField } from '../kit/TextField';
+import { Touchable } from '../kit/Touchable';
+import { CarDrawing } from './CarDrawing';
+
+function Suggestion({ car, price, onPress }) {
+  const name = text.vehicleName(car);
+  const usual = `${text.sizeClasses[car.size_class]} · ${price ? formatPrice(price) : text.size.noFare}`;
+  return (
+    <Touchable
+      aria-label={`${name}, ${usual}`}
+      onPress={onPress}
+      style={[layout.row, styles.suggestion]}
+    >
+      <CarDrawing sizeClass={car.size_class} width={56} />
+      <View style={layout.fill}>
+        <Text variant="strong">{name}</Text>
+        <Hint>{usual}</Hint>
+      </View>
+    </Touchable>
+  );
+}
+
+/** The two fields side by side, with cars suggested below as either is typed in. */
+export function MakeAndModel({ form, tariff }) {
+  const fields = form.values;
+  const [typingIn, setTypingIn] = useState(null);
+  const pair = useRef(null);
+  const reveal = useReveal();
+  const cars = typingIn && fields.vehicle_type === 'car' ? suggestCars(fields, typingIn) : [];
+
+  function input(name, next) {
+    const field = form.field(name);
+    return (
+      <TextField
+        {...field}
+        label={text.labels[name]}
+        placeholder={text.vehicleStep.examples[fields.vehicle_type][name]}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="off"
+        style={styles.half}
+        onNext={() => form.focus(next)}
+        onChangeText={(typed) => {
+          field.onChangeText(typed);
+          setTypingIn(name);
+        }}
+      />
+    );
+  }
+
+  function pick(car) {
+    fillFromSuggestion(car);
+    setTypingIn(null);
+    Keyboard.dismiss();
+  }
+
+  return (
+    <View ref={pair} collapsable={false} style={layout.tightStack}>
+      <View style={layout.wrap}>
+        {input('make', 'model')}
+        {input('model', 'colour')}
+      </View>
+      {cars.length > 0 && (
+        <View
+          role="group"
+          aria-label={text.vehicleStep.suggestions}
+          onLayout={() => reveal(pair)}
+          style={styles.suggestions}
+        >
+          {cars.map((car) => (
+            <Suggestion
+              key={text.vehicleName(car)}
+              car={car}
+              price={fareOf(tariff, fields.route_id, car.size_class)}
+              onPress={() => pick(car)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexBasis: 110 },
+  suggestions: {
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.page,
+  },
+  suggestion: { paddingHorizontal: space.m, paddingVertical: 6 },
+});

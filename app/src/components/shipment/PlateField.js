@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { messages } from '../../../../domain/messages.js';
+import { checkPlate } from '../../../../domain/plate.js';
+import { text } from '../../config/text';
+import { TextButton } from '../kit/Button';
+import { TextField } from '../kit/TextField';
+
+/** Flags a plate that is on one of the `active` bookings. The server has the last word. */
+export function PlateField({ form, active }) {
+  const navigation = useNavigation();
+  const field = form.field('plate');
+  const plate = checkPlate(field.value).value;
+  const shipping = active?.find((booking) => booking.plate === plate);
+
+  return (
+    <View>
+      <TextField
+        {...field}
+        icon="card-text-outline"
+        label={text.vehicleStep.plate}
+        placeholder={text.vehicleStep.plateExample}
+        error={shipping ? messages.duplicatePlate : field.error}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        onNext={() => form.focus('make')}
+        // Not per keystroke: Android's predictions double letters when the text changes under them.
+        onBlur={() => {
+          if (plate && plate !== field.value) field.onChangeText(plate);
+          field.onBlur();
+        }}
+      />
+      {shipping && (
+        <TextButton
+          icon="arrow-right-circle"
+          label={text.vehicleStep.viewBooking(shipping.booking_code)}
+          onPress={() =>
+            navigation.navigate('BookingDetail', { id: shipping.id, listed: shipping })
+          }
+        />
+      )}
+    </View>
+  );
+}

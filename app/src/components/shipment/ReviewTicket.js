@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../../../domain/dates.js';
+import { text } from '../../config/text';
+import { layout } from '../../styles/layout';
+import { vehicleIcons } from '../../styles/symbols';
+import { colours, space } from '../../styles/theme';
+import { RouteLine } from '../booking/RouteLine';
+import { Ticket, TicketTotal, VehicleRows } from '../booking/Ticket';
+import { TextButton } from '../kit/Button';
+import { Pill } from '../kit/Pill';
+import { Rows } from '../kit/Rows';
+import { Text } from '../kit/Text';
+
+const SectionTitle = ({ title, spoken, onEdit }) => (
+  <View style={[layout.spread, styles.title]}>
+    <Text variant="lead" heading={3}>
+      {title}
+    </Text>
+    <TextButton icon="pencil" label={text.review.edit} spoken={spoken} onPress={onEdit} />
+  </View>
+);
+
+/** Every entry of the draft as it will be booked. `onEdit` is given the step to go back to. */
+export const ReviewTicket = ({ fields, price, onEdit }) => (
+  <Ticket
+    band={
+      <View style={layout.spread}>
+        <Text variant="lead" heading={2} colour={colours.onDark}>
+          {text.review.heading}
+        </Text>
+        <Pill
+          label={text.vehicleTypes[fields.vehicle_type]}
+          icon={vehicleIcons[fields.vehicle_type]}
+          ground={colours.card}
+        />
+      </View>
+    }
+  >
+    <SectionTitle
+      title={text.labels.route}
+      spoken={text.review.editRoute}
+      onEdit={() => onEdit('Route')}
+    />
+    <RouteLine routeId={fields.route_id} />
+    <Rows rows={[[text.labels.dropoff, formatDate(fields.dropoff_date)]]} />
+    <SectionTitle
+      title={text.labels.vehicle}
+      spoken={text.review.editVehicle}
+      onEdit={() => onEdit('Vehicle')}
+    />
+    <VehicleRows vehicle={fields} />
+    <TicketTotal label={text.labels.fare} price={price} />
+  </Ticket>
+);
+
+// The edit link's touch target is taller than the line that it stands on.
+const styles = StyleSheet.create({ title: { marginVertical: -space.s } });

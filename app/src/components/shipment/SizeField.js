@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { text } from '../../config/text';
+import { usualCar } from '../../shipment/advice';
+import { chooseClass } from '../../stores/draft';
+import { PickerField } from '../kit/PickerField';
+import { Spotlight } from '../kit/ScrollArea';
+import { SizeSheet } from './SizeSheet';
+
+function hintFor(fields) {
+  const car = usualCar(fields);
+  if (car) return car.size_class === fields.size_class ? text.size.suggestedFor(car) : undefined;
+  return fields.vehicle_type === 'car' && !fields.size_class ? text.size.unsure : undefined;
+}
+
+export function SizeField({ form, tariff }) {
+  const fields = form.values;
+  const [open, setOpen] = useState(false);
+  return (
+    <Spotlight ref={form.anchor('size_class')}>
+      <PickerField
+        icon="ruler"
+        label={text.labels.sizeClass}
+        value={text.sizeClasses[fields.size_class]}
+        placeholder={text.size.choose}
+        hint={hintFor(fields)}
+        error={form.errorOf('size_class')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SizeSheet
+          tariff={tariff}
+          fields={fields}
+          onClose={() => setOpen(false)}
+          onChoose={(sizeClass) => {
+            chooseClass(sizeClass);
+            setOpen(false);
+          }}
+        />
+      )}
+    </Spotlight>
+  );
+}

@@ -1,0 +1,94 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { messages } from '../../../../domain/messages.js';
+import { formatPrice } from '../../../../domain/money.js';
+import { CLASSES_BY_TYPE } from '../../../../domain/vehicles.js';
+import { text } from '../../config/text';
+import { usualCar } from '../../shipment/advice';
+import { fareOf } from '../../shipment/tariff';
+import { layout } from '../../styles/layout';
+import { colours, space } from '../../styles/theme';
+import { Choice, ChoiceGroup, ChoiceMark } from '../kit/Choice';
+import { IconDisc } from '../kit/Icon';
+import { Pill } from '../kit/Pill';
+import { Sheet } from '../kit/Sheet';
+import { Hint, Text } from '../kit/Text';
+import { CarDrawing } from './CarDrawing';
+
+const BIKE_ICONS = { small_bike: 'moped', big_bike: 'motorbike' };
+
+function Picture({ sizeClass, paint }) {
+  const width = useWindowDimensions().width < 360 ? 84 : 120;
+  if (BIKE_ICONS[sizeClass])
+    return <IconDisc tile name={BIKE_ICONS[sizeClass]} size={56} colour={paint} />;
+  return <CarDrawing sizeClass={sizeClass} width={width} paint={paint} />;
+}
+
+function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
+  const name = text.sizeClasses[sizeClass];
+  const rule = text.size.rules[sizeClass];
+  const examples = text.size.examples[sizeClass];
+  const fare = price ? formatPrice(price) : messages.noFare;
+  const spoken = [name, fare, suggested && text.size.suggested, rule, examples];
+  const state = { chosen: chosen && Boolean(price), disabled: !price };
+
+  return (
+    <Choice
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.option}
+      {...state}
+    >
+      <View style={layout.row}>
+        <Picture sizeClass={sizeClass} paint={price ? colours.brand : colours.fieldBorder} />
+        <View style={layout.fill}>
+          <Text variant="strong">{name}</Text>
+          {price && (
+            <Text variant="section" colour={colours.accent}>
+              {fare}
+            </Text>
+          )}
+        </View>
+        <ChoiceMark {...state} />
+      </View>
+      <View style={layout.spread}>
+        <View style={layout.shrink}>
+          <Text variant="label">{rule}</Text>
+          {examples && <Hint colour={colours.label}>{examples}</Hint>}
+        </View>
+        {!price && <Hint colour={colours.danger}>{fare}</Hint>}
+      </View>
+      {suggested && (
+        <View style={styles.badge}>
+          <Pill tone="success" icon="star" label={text.size.suggested} />
+        </View>
+      )}
+    </Choice>
+  );
+}
+
+/** The classes of the draft's vehicle type side by side, each with its fare on the draft's route. */
+export function SizeSheet({ tariff, fields, onChoose, onClose }) {
+  const suggested = usualCar(fields)?.size_class;
+  return (
+    <Sheet title={text.size.title} subtitle={text.route(fields.route_id)} onClose={onClose}>
+      <ChoiceGroup label={text.labels.sizeClass} style={styles.options}>
+        {CLASSES_BY_TYPE[fields.vehicle_type].map((sizeClass) => (
+          <SizeOption
+            key={sizeClass}
+            sizeClass={sizeClass}
+            price={fareOf(tariff, fields.route_id, sizeClass)}
+            suggested={sizeClass === suggested}
+            chosen={sizeClass === fields.size_class}
+            onPress={() => onChoose(sizeClass)}
+          />
+        ))}
+      </ChoiceGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: space.m, paddingTop: space.xs },
+  option: { gap: 6 },
+  badge: { position: 'absolute', top: -13, right: space.m },
+});

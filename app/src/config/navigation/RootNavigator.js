@@ -1,0 +1,84 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useNotifier } from '../../notifier/useNotifier';
+import { BookingDetailScreen } from '../../screens/BookingDetailScreen';
+import { DeletionScreen } from '../../screens/DeletionScreen';
+import { ForgotPasswordScreen } from '../../screens/ForgotPasswordScreen';
+import { PrivacyScreen } from '../../screens/PrivacyScreen';
+import { ResetPasswordScreen } from '../../screens/ResetPasswordScreen';
+import { ReviewScreen } from '../../screens/ReviewScreen';
+import { RouteScreen } from '../../screens/RouteScreen';
+import { SignInScreen } from '../../screens/SignInScreen';
+import { SignUpScreen } from '../../screens/SignUpScreen';
+import { StaffUpdateScreen } from '../../screens/StaffUpdateScreen';
+import { VehicleScreen } from '../../screens/VehicleScreen';
+import { WelcomeScreen } from '../../screens/WelcomeScreen';
+import { useSession } from '../../stores/session';
+import { layout } from '../../styles/layout';
+import { text } from '../text';
+import { CustomerTabs, StaffTabs } from './Tabs';
+
+const Stack = createStackNavigator();
+
+/** Each role's screens, starting with its first. */
+const SCREENS = {
+  visitor: {
+    Welcome: WelcomeScreen,
+    SignIn: SignInScreen,
+    SignUp: SignUpScreen,
+    ForgotPassword: ForgotPasswordScreen,
+    ResetPassword: ResetPasswordScreen,
+    Privacy: PrivacyScreen,
+  },
+  customer: {
+    Tabs: CustomerTabs,
+    Route: RouteScreen,
+    Vehicle: VehicleScreen,
+    Review: ReviewScreen,
+    BookingDetail: BookingDetailScreen,
+    Deletion: DeletionScreen,
+    Privacy: PrivacyScreen,
+  },
+  staff: { Tabs: StaffTabs, StaffUpdate: StaffUpdateScreen, Privacy: PrivacyScreen },
+};
+
+function stateAfterExpiry() {
+  const email = useSession.getState().expiredEmail;
+  if (!email) return undefined;
+  return { routes: [{ name: 'Welcome' }, { name: 'SignIn', params: { email, expired: true } }] };
+}
+
+function Notices({ navigation }) {
+  useNotifier(navigation);
+  return null;
+}
+
+export function RootNavigator({ role = 'visitor' }) {
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  const motion = useReducedMotion() ? { animation: 'none' } : {};
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      initialState={stateAfterExpiry()}
+      documentTitle={{ formatter: () => text.brand }}
+      onReady={() => setReady(true)}
+    >
+      {/* Without the card style, a tall screen does not scroll in a browser. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill, ...motion }}>
+        {Object.entries(SCREENS[role]).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            getId={({ params }) => params?.id}
+          />
+        ))}
+      </Stack.Navigator>
+      {ready && role === 'customer' && <Notices navigation={navigation} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { useBooking } from '../api/bookings';
+import { useCancelBooking } from '../api/statusChanges';
+import { BookingFrame } from '../components/booking/BookingFrame';
+import { BookingTicket } from '../components/booking/BookingTicket';
+import { CancelBooking } from '../components/booking/CancelBooking';
+import { Timeline } from '../components/booking/Timeline';
+import { Missing } from '../components/kit/EmptyState';
+import { Notice } from '../components/kit/Notice';
+import { text } from '../config/text';
+
+export function BookingDetailScreen({ route }) {
+  const { id, listed, editsIgnored } = route.params;
+  const resource = useBooking(id, listed);
+  const cancel = useCancelBooking(id);
+
+  return (
+    <BookingFrame title={text.detail.title} resource={resource}>
+      {(booking) => (
+        <>
+          {editsIgnored && (
+            <Notice
+              tone="warning"
+              title={text.review.editsIgnoredTitle}
+              message={text.review.editsIgnored}
+            />
+          )}
+          <BookingTicket booking={booking} />
+          {booking.events ? (
+            <Timeline booking={booking} next={text.detail.next[booking.status](booking)} />
+          ) : (
+            <Missing resource={resource} cards={1} />
+          )}
+          <CancelBooking booking={booking} write={cancel} />
+        </>
+      )}
+    </BookingFrame>
+  );
+}

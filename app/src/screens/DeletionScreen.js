@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { deletionForm, REASON_LIMIT } from '../../../domain/account.js';
+import { useMe } from '../api/account';
+import { useActiveBookings } from '../api/bookings';
+import { useRequestDeletion } from '../api/deletion';
+import { Button } from '../components/kit/Button';
+import { Card } from '../components/kit/Card';
+import { ConfirmSheet } from '../components/kit/ConfirmSheet';
+import { BackHeader } from '../components/kit/Header';
+import { Notice } from '../components/kit/Notice';
+import { Screen } from '../components/kit/Screen';
+import { ScrollArea } from '../components/kit/ScrollArea';
+import { Hint, Text } from '../components/kit/Text';
+import { TextField } from '../components/kit/TextField';
+import { text } from '../config/text';
+import { useForm } from '../hooks/useForm';
+import { showToast } from '../stores/toast';
+import { colours } from '../styles/theme';
+
+export function DeletionScreen() {
+  const request = useMe().data?.deletion_request;
+  const heldUp = useActiveBookings().data?.length > 0;
+  const write = useRequestDeletion();
+  const form = useForm(deletionForm);
+  const [asking, setAsking] = useState(false);
+  const words = text.deletion;
+  const ask = () => form.submit(() => setAsking(true));
+
+  return (
+    <Screen
+      header={<BackHeader title={words.title} />}
+      footer={
+        !request && (
+          <Button
+            look="danger"
+            label={words.submit}
+            disabled={write.button.disabled}
+            onPress={ask}
+          />
+        )
+      }
+    >
+      <ScrollArea>
+        {request && (
+          <Notice
+            urgent
+            tone="success"
+            title={words.pending}
+            message={words.pendingSince(request.created_at)}
+          />
+        )}
+        {heldUp && <Notice tone="warning" message={words.heldUp} />}
+        <Notice tone="danger" icon="alert" title={words.warning} message={words.removedIntro}>
+          {words.removed.map((item) => (
+            <Hint key={item} colour={colours.danger}>{`• ${item}`}</Hint>
+          ))}
+        </Notice>
+        <Card>
+          <Text variant="lead" heading={2}>
+            {words.processTitle}
+          </Text>
+          <Text colour={colours.label}>{words.process}</Text>
+          {!request && (
+            <TextField
+              {...form.field('reason')}
+              multiline
+              label={text.labels.optionalReason}
+              limit={REASON_LIMIT}
+            />
+          )}
+        </Card>
+      </ScrollArea>
+      {asking && !request && (
+        <ConfirmSheet
+          title={words.confirmTitle}
+          body={words.confirmBody}
+          confirm={words.confirm}
+          keep={words.keep}
+          write={write}
+          onConfirm={form.sender(write, () => showToast(words.received))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

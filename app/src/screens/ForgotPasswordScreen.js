@@ -1,0 +1,26 @@
+import { forgotForm } from '../../../domain/account.js';
+import { useRequestCode } from '../api/account';
+import { AuthFrame } from '../components/account/AuthFrame';
+import { EmailField } from '../components/account/fields';
+import { text } from '../config/text';
+import { useForm } from '../hooks/useForm';
+
+export function ForgotPasswordScreen({ navigation, route }) {
+  const form = useForm(forgotForm, route.params);
+  const requestCode = useRequestCode();
+  const submit = form.sender(requestCode, ({ email }) =>
+    navigation.navigate('ResetPassword', { email }),
+  );
+
+  return (
+    <AuthFrame
+      title={text.forgot.title}
+      intro={text.forgot.body}
+      label={text.forgot.send}
+      write={requestCode}
+      onSubmit={submit}
+    >
+      <EmailField {...form.field('email')} onDone={submit} />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useBookingList } from '../api/bookings';
+import { BookingList } from '../components/booking/BookingList';
+import { TitleHeader } from '../components/kit/Header';
+import { RefreshButton } from '../components/kit/Refresh';
+import { Screen } from '../components/kit/Screen';
+import { SearchField } from '../components/kit/SearchField';
+import { Segmented } from '../components/kit/Segmented';
+import { text } from '../config/text';
+import { useSearch } from '../hooks/useSearch';
+
+const TAB_ICONS = { active: 'ferry', past: 'history' };
+
+export function HistoryScreen() {
+  const [status, setStatus] = useState('active');
+  const { box, search } = useSearch();
+  const list = useBookingList({ status, search });
+  const words = text.history;
+  const empty = search
+    ? { icon: 'magnify', title: words.noMatch, body: words.noMatchBody }
+    : { icon: TAB_ICONS[status], title: words.empty, body: words.emptyBody[status] };
+
+  return (
+    <Screen
+      inTabs
+      header={<TitleHeader title={words.title} action={<RefreshButton resource={list} />} />}
+    >
+      <BookingList
+        resource={list}
+        opens="BookingDetail"
+        empty={empty}
+        header={
+          <>
+            <Segmented
+              tabs
+              label={words.title}
+              options={words.tabs}
+              icons={TAB_ICONS}
+              value={status}
+              onChange={setStatus}
+            />
+            <SearchField {...box} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

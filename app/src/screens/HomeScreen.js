@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { useActiveBookings } from '../api/bookings';
+import { useTariffAhead } from '../api/tariff';
+import { BookingList } from '../components/booking/BookingList';
+import { Button } from '../components/kit/Button';
+import { BrandHeader, onDark } from '../components/kit/Header';
+import { RefreshButton } from '../components/kit/Refresh';
+import { Screen } from '../components/kit/Screen';
+import { Text } from '../components/kit/Text';
+import { DraftCard } from '../components/shipment/DraftCard';
+import { text } from '../config/text';
+import { stepsToResume } from '../shipment/steps';
+import { useSavedDraft } from '../stores/draft';
+import { useProfile } from '../stores/session';
+import { layout } from '../styles/layout';
+import { colours, space } from '../styles/theme';
+
+export function HomeScreen({ navigation }) {
+  const profile = useProfile();
+  const draft = useSavedDraft();
+  const active = useActiveBookings();
+  useTariffAhead();
+
+  return (
+    <Screen
+      inTabs
+      darkHeader
+      header={
+        <BrandHeader title={text.brand} action={<RefreshButton resource={active} {...onDark} />}>
+          <Text colour={colours.onDark} numberOfLines={1} style={styles.greeting}>
+            {text.home.greeting(profile.full_name)}
+          </Text>
+          <Button
+            look="light"
+            icon="plus-circle"
+            label={text.home.newShipment}
+            onPress={() => navigation.navigate('Route')}
+          />
+        </BrandHeader>
+      }
+    >
+      <BookingList
+        resource={active}
+        opens="BookingDetail"
+        empty={{ icon: 'ferry', title: text.home.empty, body: text.home.emptyBody }}
+        header={
+          <View style={[layout.stack, styles.top]}>
+            {draft && (
+              <DraftCard
+                draft={draft}
+                onResume={() => stepsToResume(draft).forEach((step) => navigation.navigate(step))}
+              />
+            )}
+            <Text variant="section" heading={2}>
+              {text.home.active}
+            </Text>
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { marginBottom: space.m },
+  top: { paddingTop: space.m },
+});

@@ -1,0 +1,46 @@
+import { signOut, useMe, useSaveProfile } from '../api/account';
+import { IdentityCard } from '../components/account/IdentityCard';
+import { NoticeHint } from '../components/account/NoticeHint';
+import { ProfileForm } from '../components/account/ProfileForm';
+import { SignOut } from '../components/account/SignOut';
+import { Card } from '../components/kit/Card';
+import { TitleHeader } from '../components/kit/Header';
+import { MenuRow } from '../components/kit/MenuRow';
+import { Screen } from '../components/kit/Screen';
+import { ScrollArea } from '../components/kit/ScrollArea';
+import { text } from '../config/text';
+import { useProfile } from '../stores/session';
+
+export function ProfileScreen({ navigation }) {
+  const profile = useProfile();
+  const me = useMe();
+  const save = useSaveProfile();
+  const isCustomer = profile.role === 'customer';
+
+  return (
+    <Screen inTabs header={<TitleHeader title={text.profile.title} />}>
+      <ScrollArea>
+        <IdentityCard profile={profile} />
+        {isCustomer && <NoticeHint />}
+        <ProfileForm profile={profile} write={save} />
+        <Card>
+          <MenuRow
+            icon="shield-lock-outline"
+            label={text.profile.privacy}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          {isCustomer && (
+            <MenuRow
+              icon="account-remove-outline"
+              tone="danger"
+              label={text.profile.deletion}
+              detail={me.data?.deletion_request ? text.profile.deletionPending : undefined}
+              onPress={() => navigation.navigate('Deletion')}
+            />
+          )}
+        </Card>
+        <SignOut onSignOut={signOut} />
+      </ScrollArea>
+    </Screen>
+  );
+}

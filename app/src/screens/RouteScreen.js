@@ -1,0 +1,69 @@
+import { StyleSheet } from 'react-native';
+import { routeForm } from '../../../domain/booking.js';
+import { ROUTE_IDS } from '../../../domain/routes.js';
+import { useTariff } from '../api/tariff';
+import { Card } from '../components/kit/Card';
+import { ChoiceGroup } from '../components/kit/Choice';
+import { DateField } from '../components/kit/DateField';
+import { Notice } from '../components/kit/Notice';
+import { Spotlight } from '../components/kit/ScrollArea';
+import { RouteCard } from '../components/shipment/RouteCard';
+import { StepFrame } from '../components/shipment/StepFrame';
+import { text } from '../config/text';
+import { useDropoffWindow } from '../hooks/useDropoffWindow';
+import { useFields } from '../hooks/useForm';
+import { bookableRoute } from '../shipment/rules';
+import { editDraft, useDraft } from '../stores/draft';
+import { space } from '../styles/theme';
+
+export function RouteScreen({ navigation, route }) {
+  const { fields } = useDraft();
+  const tariff = useTariff();
+  const days = useDropoffWindow();
+  const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };
+  // What is wrong with a saved choice shows at once: time or the operator changed, not the customer.
+  const form = useFields(rules, fields, editDraft, {
+    refusal: route.params?.refusal,
+    eager: ['route_id', 'dropoff_date'],
+  });
+  const routeError = form.errorOf('route_id');
+  const next = () => form.submit(() => navigation.navigate('Vehicle'));
+
+  return (
+    <StepFrame
+      step="Route"
+      tariff={tariff}
+      fields={fields}
+      button={{ label: text.steps.next, onPress: next }}
+    >
+      <Spotlight ref={form.anchor('route_id')}>
+        {routeError && <Notice tone="danger" message={routeError} />}
+        <ChoiceGroup label={text.labels.route}>
+          {ROUTE_IDS.map((route_id) => (
+            <RouteCard
+              key={route_id}
+              tariff={tariff.data}
+              routeId={route_id}
+              chosen={route_id === fields.route_id}
+              onPress={() => editDraft({ route_id })}
+            />
+          ))}
+        </ChoiceGroup>
+      </Spotlight>
+      <Spotlight ref={form.anchor('dropoff_date')}>
+        <Card style={styles.date}>
+          <DateField
+            label={text.routeStep.date}
+            hint={text.routeStep.dateHint}
+            value={fields.dropoff_date}
+            error={form.errorOf('dropoff_date')}
+            onChange={(dropoff_date) => editDraft({ dropoff_date })}
+            {...days}
+          />
+        </Card>
+      </Spotlight>
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({ date: { padding: space.l } });

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useCompleteDeletion, useDeletionRequests } from '../api/deletion';
+import { DeletionCard } from '../components/account/DeletionCard';
+import { ConfirmSheet } from '../components/kit/ConfirmSheet';
+import { TitleHeader } from '../components/kit/Header';
+import { List } from '../components/kit/List';
+import { RefreshButton } from '../components/kit/Refresh';
+import { Screen } from '../components/kit/Screen';
+import { text } from '../config/text';
+import { showToast } from '../stores/toast';
+
+export function StaffDeletionsScreen() {
+  const requests = useDeletionRequests();
+  const write = useCompleteDeletion();
+  const [chosen, setChosen] = useState(null);
+  const words = text.deletions;
+
+  function choose(request) {
+    write.reset();
+    setChosen(request);
+  }
+  function onSuccess() {
+    setChosen(null);
+    showToast(words.done);
+  }
+
+  return (
+    <Screen
+      inTabs
+      header={<TitleHeader title={words.title} action={<RefreshButton resource={requests} />} />}
+    >
+      <List
+        resource={requests}
+        empty={{ icon: 'account-check-outline', title: words.empty, body: words.emptyBody }}
+        renderItem={({ item }) => (
+          <DeletionCard
+            request={item}
+            disabled={write.button.disabled}
+            onComplete={() => choose(item)}
+          />
+        )}
+      />
+      {chosen && (
+        <ConfirmSheet
+          title={words.confirmTitle}
+          body={words.confirmBody(chosen.customer.full_name)}
+          confirm={words.confirm}
+          keep={words.keep}
+          write={write}
+          onConfirm={() => write.send(chosen.id, { onSuccess })}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TitleRule } from '../components/account/AuthFrame';
+import { Harbour } from '../components/account/Harbour';
+import { Button } from '../components/kit/Button';
+import { IconDisc } from '../components/kit/Icon';
+import { Screen } from '../components/kit/Screen';
+import { ScrollArea } from '../components/kit/ScrollArea';
+import { Text } from '../components/kit/Text';
+import { text } from '../config/text';
+import { layout } from '../styles/layout';
+import { colours, space } from '../styles/theme';
+
+export function WelcomeScreen({ navigation }) {
+  const { height } = useWindowDimensions();
+  const paddingTop = useSafeAreaInsets().top + space.l;
+  return (
+    <Screen
+      ground="dawn"
+      header={
+        <View style={[layout.row, layout.centre, { paddingTop }]}>
+          <IconDisc tile name="ferry" size={36} colour={colours.onDark} ground={colours.brand} />
+          <Text variant="total" heading={1}>
+            {text.brand}
+          </Text>
+        </View>
+      }
+    >
+      <ScrollArea>
+        <View style={styles.pitch}>
+          <Harbour height={Math.min(280, height * (height < 640 ? 0.22 : 0.32))} />
+          <Text variant="title" heading={2} style={layout.centreText}>
+            {text.welcome.title}
+          </Text>
+          <TitleRule />
+          <Text colour={colours.label} style={layout.centreText}>
+            {text.welcome.body}
+          </Text>
+        </View>
+        <View style={layout.tightStack}>
+          <Button label={text.auth.signUp} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            look="secondary"
+            label={text.auth.signIn}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </View>
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: space.m },
+});
