@@ -8,8 +8,9 @@ export const sqlite = {
   name: 'sqlite',
   builder: new Kysely({ dialect: new SqliteDialect({}) }),
   jsonRows: sqliteJsonRows,
+  // In upper case, AND, OR and NOT would be operators.
   hasSearchTerms: (terms) =>
-    sql`serial in (select rowid from booking_search where booking_search match ${terms})`,
+    sql`serial in (select rowid from booking_search where booking_search match lower(${terms}))`,
 };
 
 export const postgres = {

@@ -8,7 +8,7 @@ import { deletionRoutes } from '../deletion/routes.js';
 import { fareRoutes } from '../fares/routes.js';
 import { requireSessions } from './access.js';
 import { answer } from './answers.js';
-import { compileValidator, readJsonBodies } from './input.js';
+import { compileValidator } from './input.js';
 
 // All that a JSON answer needs. The web build gets helmet's longer set, which is rebuilt for each
 // request.
@@ -24,7 +24,6 @@ const ping = query((db) => db.selectFrom('routes').select('id').limit(1));
 export async function api(app, services) {
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(() => JSON.stringify);
-  readJsonBodies(app);
   requireSessions(app, services.db);
   app.addHook('onRequest', (request, reply, next) => {
     reply.headers(HEADERS);

@@ -2,6 +2,7 @@ import Fastify from 'fastify';
 import { api } from './api.js';
 import { handleConnectionError, handleError } from './error-handler.js';
 import { notFound } from './errors.js';
+import { readJsonBodies } from './input.js';
 import { BODY_LIMIT_KB, limitAddresses, REQUEST_TIMEOUT_MS } from './limits.js';
 import { loggingOptions } from './logging.js';
 import { web } from './web.js';
@@ -31,6 +32,7 @@ export async function buildApp({
     clientErrorHandler: handleConnectionError,
   });
 
+  readJsonBodies(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(notFound('address'), request, reply));
   if (rateLimit) await limitAddresses(app, rateLimit);

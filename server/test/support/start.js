@@ -19,6 +19,7 @@ export async function startServer({ databaseUrl = 'sqlite::memory:', smtp, ...op
   const staff = await renewTrialStaff(db);
   const sendMail = smtpMailer(mailbox.url, 'Seberang <no-reply@example.com>');
   const server = await listen({ host: '127.0.0.1', port: 0, db, sendMail, ...options });
+  let closing;
 
   return {
     url: `http://127.0.0.1:${server.port}`,
@@ -33,9 +34,6 @@ export async function startServer({ databaseUrl = 'sqlite::memory:', smtp, ...op
       const { id } = await findAccount(db, { email });
       await endAllSessions(db, { user_id: id });
     },
-    async close() {
-      await server.close();
-      await mailbox.close();
-    },
+    close: () => (closing ??= server.close().then(mailbox.close)),
   };
 }

@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { test } from 'node:test';
+import { fingerprint } from '../accounts/secrets.js';
+import { sqlitePath } from '../db/open.js';
+import { atOnce, expect } from './support/client.js';
+import { dump, newDatabase, onPostgres, rowsOf } from './support/databases.js';
+import { eventually } from './support/time.js';
+import { worldFor } from './support/world.js';
+
+test('a request is pending, shown beside the profile, and the same on a repeat', async (t) => {
+  const { signUp, clerk } = await worldFor(t);
+  const [first, second] = await atOnce(2, () => signUp());
+  const request = await first.askForDeletion(' Moving  abroad ');
+  assert.deepEqual(
+    [request.state, request.reason, request.has_active_shipment],
+    ['pending', 'Moving abroad', false],
+  );
+  assert.deepEqual((await expect(first.get('/me'), 200)).deletion_request, request);
+  assert.deepEqual(await expect(first.post('/deletion-requests', { reason: 'Again' }), 200), {
+    deletion_request: request,
+  });
+
+  const later = await second.askForDeletion();
+  const listed = (each, { profile: { full_name, phone, email } }) => ({
+    ...each,
+    customer: { full_name, phone, email },
+  });
+  assert.deepEqual(await expect(clerk.get('/deletion-requests'), 200), {
+    deletion_requests: [listed(request, first), listed(later, second)],
+  });
+});
+
+test('an active shipment holds a request up, and a refusal deletes nothing', async (t) => {
+  const { signUp, clerk, db } = await worldFor(t);
+  const user = await signUp();
+  await user.cancel(await user.book());
+  const active = await user.book();
+  await clerk.advance(active, 'arrived');
+  const request = await user.askForDeletion('Moving abroad');
+  assert.equal(request.has_active_shipment, true);
+
+  const before = await dump(db);
+  await expect(clerk.complete(request), '409 active_shipment');
+  assert.equal(await dump(db), before);
+
+  await clerk.move(active, 'collected');
+  const done = {
+    deletion_request: { ...request, state: 'done', reason: null, has_active_shipment: false },
+  };
+  assert.deepEqual(await expect(clerk.complete(request), 200), done);
+  assert.deepEqual(await expect(clerk.complete(request), 200), done);
+  assert.deepEqual(await expect(clerk.get('/deletion-requests'), 200), { deletion_requests: [] });
+});
+
+test("completion leaves nothing of the person in any table, nor in SQLite's files", async (t) => {
+  const databaseUrl = await newDatabase();
+  const world = await worldFor(t, { databaseUrl });
+  const { clerk, stranger, db } = world;
+  const email = 'leaving.soon@example.com';
+  const user = await world.signUp({ email, full_name: 'Former Name', phone: '0198765432' });
+  await user.patch('/me', { full_name: 'Current Name' });
+  await user.put('/device-token', { token: 'local:their-install', platform: 'ios' });
+  await stranger.post('/auth/login', { email, password: 'a wrong guess' });
+  await stranger.post('/auth/forgot', { email });
+  await eventually(() => world.mails.length);
+
+  // Their rows share pages with someone else's, which must all survive.
+  const other = await world.signUp();
+  const bookings = [];
+  for (let n = 0; n < 30; n++) {
+    const booking = await user.book({ plate: `ULOI${n}`, note: 'Their own note' });
+    await (n % 2
+      ? user.cancel(booking, 'Their own reason')
+      : clerk.advance(booking, 'collected', 'About them'));
+    bookings.push(booking);
+    await other.book();
+  }
+  const request = await user.askForDeletion('Why they leave');
+
+  const traces = [
+    ...[
+      email,
+      fingerprint(email),
+      user.profile.id,
+      'Current Name',
+      '+60198765432',
+      'their-install',
+    ],
+    ...['ULO', 'Their own note', 'Their own reason', 'About them', 'Why they leave'],
+    ...bookings.flatMap(({ id, booking_code }) => [id, booking_code]),
+  ];
+  const tracesIn = (text, sought = traces) => sought.filter((trace) => text.includes(trace));
+  assert.deepEqual(tracesIn(await dump(db)), traces);
+
+  await expect(clerk.complete(request), 200);
+  assert.deepEqual(tracesIn(await dump(db)), []);
+  if (!onPostgres) {
+    const folder = dirname(sqlitePath(databaseUrl));
+    const bytes = readdirSync(folder).map((file) => readFileSync(join(folder, file), 'latin1'));
+    // The search index keeps its terms in lower case.
+    assert.deepEqual(tracesIn(bytes.join(), [...traces, 'Former Name', 'loi']), []);
+  }
+
+  assert.equal((await rowsOf(db, 'deletion_requests')).length, 1);
+  assert.equal((await clerk.list('q=WXY')).length, 30);
+  await expect(user.get('/me'), '401 unauthenticated');
+  assert.deepEqual(await (await world.signUp({ email })).list(), []);
+});

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { bookingDetails, PASSWORD, signUpDetails } from './people.js';
+
+/**
+ * A well-formed request for every call of the API, as `{ name, method, path, body }`, about one
+ * customer's records. The last ends the caller's session.
+ */
+function everyCall({ email, booking, request }) {
+  const bodies = {
+    'GET /health': undefined,
+    'POST /auth/signup': signUpDetails(),
+    'POST /auth/login': { email, password: PASSWORD },
+    'POST /auth/forgot': { email: `${randomUUID()}@example.com` },
+    'POST /auth/reset': { email, code: '00000000', password: PASSWORD },
+    'GET /me': undefined,
+    'PATCH /me': { full_name: 'New Name', phone: '0123456789' },
+    'PUT /device-token': { token: `local:${randomUUID()}`, platform: 'ios' },
+    'GET /routes': undefined,
+    'GET /fares': undefined,
+    'POST /bookings': bookingDetails({ note: 'A note', expected_price_myr: '1850.00' }),
+    'GET /bookings': undefined,
+    'GET /bookings/:id': undefined,
+    'POST /bookings/:id/cancel': { reason: 'A reason' },
+    'POST /bookings/:id/events': { status: 'received_at_port', note: 'A note' },
+    'POST /deletion-requests': { reason: 'A reason' },
+    'GET /deletion-requests': undefined,
+    'POST /deletion-requests/:id/complete': undefined,
+    'POST /auth/logout': undefined,
+  };
+  return Object.entries(bodies).map(([name, body]) => {
+    const [method, pattern] = name.split(' ');
+    const { id } = pattern.startsWith('/bookings') ? booking : request;
+    return { name, method, pattern, path: pattern.replace(':id', id), body };
+  });
+}
+
+/** A customer with a confirmed booking and a pending deletion request, and the calls about them. */
+export async function customerWithRecords(world) {
+  const owner = await world.signUp();
+  const [booking, request] = [await owner.book(), await owner.askForDeletion()];
+  return { owner, booking, calls: everyCall({ email: owner.profile.email, booking, request }) };
+}
