@@ -15,6 +15,7 @@ import { RootNavigator } from './src/config/navigation/RootNavigator';
 import { text } from './src/config/text';
 import { loadSavedStores } from './src/stores/savedStore';
 import { useSession } from './src/stores/session';
+import { hideToast } from './src/stores/toast';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -33,6 +34,7 @@ function Account() {
   const userId = useSession(({ profile }) => profile?.id);
   const role = useSession(({ profile }) => profile?.role);
   useEffect(() => watchConnectivity(), []);
+  useEffect(() => hideToast, [userId]);
   return (
     <AccountCache key={userId} userId={userId}>
       <ErrorBoundary>

@@ -1,10 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { bookingForm } from '../../../domain/booking.js';
 import { beginAttempt } from '../stores/draft';
 import { currentUserId } from '../stores/session';
 import { useBookingCall } from './bookings';
-import { correctFare } from './tariff';
 import { useWrite } from './useWrite';
+
+export const isAboutFare = (error) => ['fare_changed', 'no_fare'].includes(error?.code);
 
 /**
  * Books `{ fields, price }`, where `price` is the one on screen. `onBooked(booking, editsIgnored)`
@@ -12,7 +12,6 @@ import { useWrite } from './useWrite';
  * gone through, and the draft was changed since.
  */
 export function useConfirmBooking(onBooked) {
-  const cache = useQueryClient();
   const post = useBookingCall();
 
   return useWrite(async ({ fields, price }) => {
@@ -20,10 +19,8 @@ export function useConfirmBooking(onBooked) {
     const body = { ...fields, request_id: attempt.requestId, expected_price_myr: price };
 
     const { booking } = await post('/bookings', body).catch((error) => {
-      const aboutFare = ['fare_changed', 'no_fare'].includes(error.code);
-      if (aboutFare) correctFare(cache, fields, error.body.price_myr);
       // The server looks for the request id before it applies a rule, so nothing has been booked.
-      if (aboutFare || error.fields) attempt.refused();
+      if (isAboutFare(error) || error.fields) attempt.refused();
       else if (error.kind === 'refused') attempt.turnedAway();
       throw error;
     });

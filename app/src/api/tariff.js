@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { withFare } from '../shipment/tariff';
 import { call } from './client';
 import { asResource } from './live';
@@ -18,14 +19,14 @@ const tariffQuery = {
 /** Routes and fares, refreshed whenever the screen comes to the front. */
 export const useTariff = () => asResource(useQuery({ ...tariffQuery, subscribed: useIsFocused() }));
 
-/** The tariff as last loaded. It doesn't refresh, so no price moves under the customer's thumb. */
-export const useSteadyTariff = () => asResource(useQuery({ ...tariffQuery, staleTime: Infinity }));
-
-/** Takes the server's word on one fare; `price` is undefined when there is none. */
-export const correctFare = (cache, fields, price) =>
-  cache.setQueryData(tariffQuery.queryKey, (tariff) => withFare(tariff, fields, price));
-
-/** Loads the tariff before it is needed, so that a draft can be started at once, and offline. */
-export function useTariffAhead() {
-  useQuery({ ...tariffQuery, notifyOnChangeProps: [] });
+/**
+ * The tariff as it stood when the screen opened, so that no price moves under the customer's thumb.
+ * `correct` takes the server's word on one fare; `price` is undefined when there is none.
+ */
+export function useHeldTariff() {
+  const query = useQuery({ ...tariffQuery, staleTime: Infinity });
+  const [held, setHeld] = useState(query.data);
+  if (!held && query.data) setHeld(query.data);
+  const correct = (fields, price) => setHeld(withFare(held, fields, price));
+  return { ...asResource(query, held), correct };
 }

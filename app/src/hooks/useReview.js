@@ -2,8 +2,8 @@ import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { bookingForm, vehicleForm } from '../../../domain/booking.js';
 import { checkForm } from '../../../domain/rule.js';
-import { useConfirmBooking } from '../api/confirm';
-import { useSteadyTariff } from '../api/tariff';
+import { isAboutFare, useConfirmBooking } from '../api/confirm';
+import { useHeldTariff } from '../api/tariff';
 import { text } from '../config/text';
 import { askAfterBooking } from '../notifier/permission';
 import { stepHolding } from '../shipment/steps';
@@ -15,7 +15,7 @@ import { useDropoffWindow } from './useDropoffWindow';
 /** What Review shows, and where each outcome of Confirm leads. */
 export function useReview(navigation) {
   const draft = useDraft();
-  const tariff = useSteadyTariff();
+  const tariff = useHeldTariff();
   const [fareChange, setFareChange] = useState(null);
   useDropoffWindow();
 
@@ -47,15 +47,15 @@ export function useReview(navigation) {
         onError(error) {
           const changed = error.code === 'fare_changed';
           setFareChange(changed ? { was: offered, now: error.body.price_myr } : null);
-          if (error.code !== 'no_fare') leadTo(error.fields);
+          if (isAboutFare(error)) tariff.correct(fields, error.body.price_myr);
+          else leadTo(error.fields);
         },
       },
     );
   }
 
   const dateError = bookingForm.dropoff_date(fields.dropoff_date).error;
-  const explained =
-    ['fare_changed', 'no_fare'].includes(write.error?.code) || stepHolding(write.error?.fields);
+  const explained = isAboutFare(write.error) || stepHolding(write.error?.fields);
   return {
     tariff,
     fields,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { deletionForm, REASON_LIMIT } from '../../../domain/account.js';
 import { useMe } from '../api/account';
 import { useActiveBookings } from '../api/bookings';
@@ -15,7 +16,8 @@ import { TextField } from '../components/kit/TextField';
 import { text } from '../config/text';
 import { useForm } from '../hooks/useForm';
 import { showToast } from '../stores/toast';
-import { colours } from '../styles/theme';
+import { layout } from '../styles/layout';
+import { colours, space } from '../styles/theme';
 
 export function DeletionScreen() {
   const request = useMe().data?.deletion_request;
@@ -40,7 +42,7 @@ export function DeletionScreen() {
         )
       }
     >
-      <ScrollArea>
+      <ScrollArea readOnly={Boolean(request)}>
         {request && (
           <Notice
             urgent
@@ -52,7 +54,12 @@ export function DeletionScreen() {
         {heldUp && <Notice tone="warning" message={words.heldUp} />}
         <Notice tone="danger" icon="alert" title={words.warning} message={words.removedIntro}>
           {words.removed.map((item) => (
-            <Hint key={item} colour={colours.danger}>{`• ${item}`}</Hint>
+            <View key={item} style={styles.bullet}>
+              <Hint colour={colours.danger}>•</Hint>
+              <Hint colour={colours.danger} style={layout.fill}>
+                {item}
+              </Hint>
+            </View>
           ))}
         </Notice>
         <Card>
@@ -84,3 +91,5 @@ export function DeletionScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ bullet: { flexDirection: 'row', gap: space.s } });

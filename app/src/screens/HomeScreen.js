@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useActiveBookings } from '../api/bookings';
-import { useTariffAhead } from '../api/tariff';
+import { useTariff } from '../api/tariff';
 import { BookingList } from '../components/booking/BookingList';
 import { Button } from '../components/kit/Button';
 import { BrandHeader, onDark } from '../components/kit/Header';
@@ -19,7 +19,7 @@ export function HomeScreen({ navigation }) {
   const profile = useProfile();
   const draft = useSavedDraft();
   const active = useActiveBookings();
-  useTariffAhead();
+  useTariff(); // Loaded ahead, so that a draft can be started at once, and offline.
 
   return (
     <Screen

@@ -29,6 +29,11 @@ export function RouteScreen({ navigation, route }) {
   const routeError = form.errorOf('route_id');
   const next = () => form.submit(() => navigation.navigate('Vehicle'));
 
+  function choose(route_id) {
+    editDraft({ route_id });
+    form.focus('dropoff_date'); // On a short screen the date would otherwise pass unseen.
+  }
+
   return (
     <StepFrame
       step="Route"
@@ -45,7 +50,7 @@ export function RouteScreen({ navigation, route }) {
               tariff={tariff.data}
               routeId={route_id}
               chosen={route_id === fields.route_id}
-              onPress={() => editDraft({ route_id })}
+              onPress={() => choose(route_id)}
             />
           ))}
         </ChoiceGroup>

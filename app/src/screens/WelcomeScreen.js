@@ -17,6 +17,16 @@ export function WelcomeScreen({ navigation }) {
   return (
     <Screen
       ground="dawn"
+      footer={
+        <>
+          <Button label={text.auth.signUp} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            look="secondary"
+            label={text.auth.signIn}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
       header={
         <View style={[layout.row, layout.centre, { paddingTop }]}>
           <IconDisc tile name="ferry" size={36} colour={colours.onDark} ground={colours.brand} />
@@ -26,7 +36,7 @@ export function WelcomeScreen({ navigation }) {
         </View>
       }
     >
-      <ScrollArea>
+      <ScrollArea readOnly>
         <View style={styles.pitch}>
           <Harbour height={Math.min(280, height * (height < 640 ? 0.22 : 0.32))} />
           <Text variant="title" heading={2} style={layout.centreText}>
@@ -36,14 +46,6 @@ export function WelcomeScreen({ navigation }) {
           <Text colour={colours.label} style={layout.centreText}>
             {text.welcome.body}
           </Text>
-        </View>
-        <View style={layout.tightStack}>
-          <Button label={text.auth.signUp} onPress={() => navigation.navigate('SignUp')} />
-          <Button
-            look="secondary"
-            label={text.auth.signIn}
-            onPress={() => navigation.navigate('SignIn')}
-          />
         </View>
       </ScrollArea>
     </Screen>

@@ -84,9 +84,9 @@ const scalable = (points, growth) =>
 
 const STYLES = {
   title: [fonts.heavy, 28, 34, -0.5],
-  total: [fonts.heavy, 24, 30, -0.4],
-  section: [fonts.heavy, 20, 26, -0.3],
-  lead: [fonts.heavy, 18, 24, -0.2],
+  total: [fonts.heavy, 24, 30],
+  section: [fonts.heavy, 20, 26],
+  lead: [fonts.heavy, 18, 24],
   strong: [fonts.bold, 16, 22],
   body: [fonts.medium, 16, 22],
   label: [fonts.bold, 14, 20],

@@ -7,12 +7,14 @@ import { showToast } from '../../stores/toast';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { TextButton } from '../kit/Button';
+import { useNarrow } from '../kit/measures';
 import { Bar, Text } from '../kit/Text';
 import { RouteLine } from './RouteLine';
 import { StatusPill } from './StatusPill';
 import { Ticket, TicketTotal, VehicleRows } from './Ticket';
 
 function CodeBand({ booking }) {
+  const narrow = useNarrow();
   async function copy() {
     if (await Clipboard.setStringAsync(booking.booking_code)) showToast(text.detail.copied);
   }
@@ -32,7 +34,7 @@ function CodeBand({ booking }) {
         </Bar>
         <TextButton
           icon="content-copy"
-          label={text.detail.copy}
+          label={narrow ? undefined : text.detail.copy}
           spoken={text.detail.copyLabel}
           onPress={copy}
           style={styles.copy}

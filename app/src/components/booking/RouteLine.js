@@ -4,10 +4,11 @@ import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { IconDisc } from '../kit/Icon';
-import { Bar, Text } from '../kit/Text';
+import { useTextColumn } from '../kit/measures';
+import { Text } from '../kit/Text';
 
 const Port = ({ label, name, textAlign }) => (
-  <View style={styles.port}>
+  <View style={[useTextColumn(92), styles.port]}>
     <Text variant="caption" colour={colours.label} style={{ textAlign }}>
       {label}
     </Text>
@@ -24,29 +25,27 @@ export function RouteLine({ routeId, muted }) {
   const line = <View style={[styles.line, { backgroundColor: ink }]} />;
   return (
     <View style={[layout.row, styles.route]}>
-      <Bar>
-        <Port label={text.labels.from} name={origin_port} textAlign="left" />
-        <View style={styles.crossing}>
-          {line}
-          <IconDisc
-            name="ferry"
-            size={34}
-            colour={ink}
-            ground={colours.card}
-            style={[styles.ring, { borderColor: ink }]}
-          />
-          {line}
-        </View>
-        <Port label={text.labels.to} name={destination_port} textAlign="right" />
-      </Bar>
+      <Port label={text.labels.from} name={origin_port} textAlign="left" />
+      <View style={styles.crossing}>
+        {line}
+        <IconDisc
+          name="ferry"
+          size={34}
+          colour={ink}
+          ground={colours.card}
+          style={[styles.ring, { borderColor: ink }]}
+        />
+        {line}
+      </View>
+      <Port label={text.labels.to} name={destination_port} textAlign="right" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  route: { gap: space.xs },
-  port: { flex: 5, alignSelf: 'flex-start' },
-  crossing: { flex: 3, minWidth: 34, flexDirection: 'row', alignItems: 'center' },
+  route: { flexWrap: 'wrap', gap: space.xs },
+  port: { alignSelf: 'flex-start' },
+  crossing: { flexGrow: 0.5, flexBasis: 48, flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 2, borderRadius: 1 },
   ring: { borderWidth: 2 },
 });

@@ -60,7 +60,7 @@ export const TicketTotal = ({ label, price, payable = true }) => (
 const styles = StyleSheet.create({
   ticket: { borderRadius: radius.ticket, backgroundColor: colours.card },
   band: {
-    gap: space.xs,
+    gap: space.s,
     paddingHorizontal: space.gutter,
     paddingVertical: space.m,
     borderTopLeftRadius: radius.ticket - 1,

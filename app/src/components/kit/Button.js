@@ -54,9 +54,11 @@ export const TextButton = ({
 }) => (
   <Touchable aria-label={spoken} style={[layout.tightRow, styles.text, style]} {...props}>
     {icon && <Icon name={icon} size={18} colour={colour} />}
-    <Text variant="label" colour={colour} style={layout.shrink}>
-      {label}
-    </Text>
+    {label && (
+      <Text variant="label" colour={colour} style={layout.shrink}>
+        {label}
+      </Text>
+    )}
   </Touchable>
 );
 

@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
     paddingHorizontal: space.m,
+    paddingVertical: 6,
     borderRadius: radius.card + 2,
     borderWidth: 1.5,
     borderColor: colours.border,

@@ -6,7 +6,7 @@ import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { colours, gradients, radius, space, TOUCH_TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
-import { useGutter } from './gutter';
+import { useGutter } from './measures';
 import { Text } from './Text';
 
 /** Colours for an icon button on navy or orange. */

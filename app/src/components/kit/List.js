@@ -5,7 +5,7 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
 import { Button } from './Button';
 import { EmptyState, Missing } from './EmptyState';
-import { useGutter } from './gutter';
+import { useGutter } from './measures';
 import { LastUpdated } from './LastUpdated';
 import { usePullToRefresh } from './Refresh';
 

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { colours, gradients, radius, shadows, space } from '../../styles/theme';
-import { useGutter } from './gutter';
+import { useGutter } from './measures';
 import { OfflineBanner } from './OfflineBanner';
 import { Bar } from './Text';
 

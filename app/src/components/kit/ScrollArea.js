@@ -1,8 +1,9 @@
 import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
-import { useGutter } from './gutter';
+import { useGutter } from './measures';
 import { usePullToRefresh } from './Refresh';
 
 const KEYBOARD_AT_LEAST = 100;
@@ -24,16 +25,18 @@ export function Spotlight({ ref, children }) {
   );
 }
 
-export function ScrollArea({ resource, style, children }) {
+/** `readOnly` content has no control in it, so the area itself takes the keyboard's focus. */
+export function ScrollArea({ resource, readOnly, children }) {
   const scroll = useRef(null);
   const content = useRef(null);
   const revealed = useRef(null);
   const height = useRef(0);
+  const animated = !useReducedMotion();
 
   function reveal(view) {
     revealed.current = view;
     view?.current?.measureLayout(content.current, (_, y) =>
-      scroll.current?.scrollTo({ y: Math.max(0, y - space.m), animated: Platform.OS !== 'web' }),
+      scroll.current?.scrollTo({ y: Math.max(0, y - space.m), animated }),
     );
   }
 
@@ -46,13 +49,14 @@ export function ScrollArea({ resource, style, children }) {
   return (
     <ScrollView
       ref={scroll}
+      tabIndex={readOnly ? 0 : undefined}
       style={layout.fill}
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(resource)}
       onLayout={Platform.OS === 'web' ? undefined : revealIfShrunk}
     >
-      <View ref={content} collapsable={false} style={[styles.content, useGutter(), style]}>
+      <View ref={content} collapsable={false} style={[styles.content, useGutter()]}>
         <Reveal value={reveal}>{children}</Reveal>
       </View>
     </ScrollView>

@@ -6,7 +6,7 @@ import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { IconButton } from './Button';
-import { useGutter } from './gutter';
+import { useGutter } from './measures';
 import { SheetLayer } from './SheetLayer';
 import { Bar, Hint, Text } from './Text';
 

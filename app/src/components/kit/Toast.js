@@ -8,10 +8,12 @@ import { colours, radius, shadows, space, TOUCH_TARGET } from '../../styles/them
 import { Icon } from './Icon';
 import { Bar, Text } from './Text';
 
-/** A short word of success, over the header and never in the way of a tap. */
+const ABOVE_BARS = 88;
+
+/** A short word of success, never in the way of a tap. */
 export function Toast() {
   const { toast } = useToast();
-  const top = useSafeAreaInsets().top + space.s;
+  const bottom = useSafeAreaInsets().bottom + ABOVE_BARS;
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -21,7 +23,7 @@ export function Toast() {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.layer, { top }]}>
+    <View role="status" style={[styles.layer, { bottom }]}>
       {toast && (
         <View style={[layout.tightRow, styles.toast]}>
           <Icon name="check-circle" colour={colours.onDark} />
@@ -37,7 +39,13 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: 60, right: 60, alignItems: 'center', pointerEvents: 'none' },
+  layer: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: {
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',

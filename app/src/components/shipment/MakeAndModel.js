@@ -7,6 +7,7 @@ import { fareOf } from '../../shipment/tariff';
 import { fillFromSuggestion } from '../../stores/draft';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
+import { useTextColumn } from '../kit/measures';
 import { useReveal } from '../kit/ScrollArea';
 import { Hint, Text } from '../kit/Text';
 import { TextField } from '../kit/TextField';
@@ -15,17 +16,23 @@ import { CarDrawing } from './CarDrawing';
 
 function Suggestion({ car, price, onPress }) {
   const name = text.vehicleName(car);
-  const usual = `${text.sizeClasses[car.size_class]} · ${price ? formatPrice(price) : text.size.noFare}`;
+  const size = text.sizeClasses[car.size_class];
+  const fare = price ? formatPrice(price) : text.size.noFare;
   return (
     <Touchable
-      aria-label={`${name}, ${usual}`}
+      aria-label={[name, size, fare].join(', ')}
       onPress={onPress}
       style={[layout.row, styles.suggestion]}
     >
       <CarDrawing sizeClass={car.size_class} width={56} />
       <View style={layout.fill}>
         <Text variant="strong">{name}</Text>
-        <Hint>{usual}</Hint>
+        <View style={layout.spread}>
+          <Hint>{size}</Hint>
+          <Text variant="label" colour={colours.accent}>
+            {fare}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -36,6 +43,7 @@ export function MakeAndModel({ form, tariff }) {
   const fields = form.values;
   const [typingIn, setTypingIn] = useState(null);
   const pair = useRef(null);
+  const half = useTextColumn(110);
   const reveal = useReveal();
   const cars = typingIn && fields.vehicle_type === 'car' ? suggestCars(fields, typingIn) : [];
 
@@ -49,7 +57,7 @@ export function MakeAndModel({ form, tariff }) {
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"
-        style={styles.half}
+        style={half}
         onNext={() => form.focus(next)}
         onChangeText={(typed) => {
           field.onChangeText(typed);
@@ -93,7 +101,6 @@ export function MakeAndModel({ form, tariff }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 110 },
   suggestions: {
     borderRadius: radius.field,
     borderWidth: 1,

@@ -11,25 +11,29 @@ import { Hint, Text } from '../kit/Text';
 export function RouteCard({ tariff, routeId, chosen, onPress }) {
   const lowest = lowestFare(tariff, routeId);
   const reason = isOpen(tariff, routeId) ? text.routeStep.noFares : text.routeStep.closed;
-  const lead = lowest ? `${text.routeStep.from(lowest.vehicleType)} ` : reason;
+  const lead = lowest ? text.routeStep.from(lowest.vehicleType) : reason;
   const price = lowest ? formatPrice(lowest.price) : '';
   const state = { chosen: chosen && Boolean(lowest), disabled: !lowest };
 
   return (
     <Choice
-      label={`${text.route(routeId)}, ${lead}${price}`}
+      label={`${text.route(routeId)}, ${lead} ${price}`.trim()}
       onPress={onPress}
       style={styles.card}
       {...state}
     >
       <RouteLine routeId={routeId} muted={!lowest} />
       <View style={layout.row}>
-        <Hint colour={colours.label} style={layout.fill}>
-          {lead}
-          <Text variant="lead" colour={colours.accent}>
-            {price}
-          </Text>
-        </Hint>
+        <View style={[layout.fill, styles.fare]}>
+          <Hint colour={colours.label} style={layout.shrink}>
+            {lead}
+          </Hint>
+          {lowest && (
+            <Text variant="lead" colour={colours.accent}>
+              {price}
+            </Text>
+          )}
+        </View>
         <ChoiceMark {...state} />
       </View>
     </Choice>
@@ -37,6 +41,7 @@ export function RouteCard({ tariff, routeId, chosen, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  fare: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   card: {
     gap: space.xs,
     paddingHorizontal: space.l,

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { messages } from '../../../../domain/messages.js';
 import { formatPrice } from '../../../../domain/money.js';
 import { CLASSES_BY_TYPE } from '../../../../domain/vehicles.js';
@@ -8,16 +8,17 @@ import { fareOf } from '../../shipment/tariff';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { Choice, ChoiceGroup, ChoiceMark } from '../kit/Choice';
+import { useNarrow, useTextColumn } from '../kit/measures';
 import { IconDisc } from '../kit/Icon';
 import { Pill } from '../kit/Pill';
 import { Sheet } from '../kit/Sheet';
-import { Hint, Text } from '../kit/Text';
+import { Bar, Hint, Text } from '../kit/Text';
 import { CarDrawing } from './CarDrawing';
 
 const BIKE_ICONS = { small_bike: 'moped', big_bike: 'motorbike' };
 
 function Picture({ sizeClass, paint }) {
-  const width = useWindowDimensions().width < 360 ? 84 : 120;
+  const width = useNarrow() ? 84 : 120;
   if (BIKE_ICONS[sizeClass])
     return <IconDisc tile name={BIKE_ICONS[sizeClass]} size={56} colour={paint} />;
   return <CarDrawing sizeClass={sizeClass} width={width} paint={paint} />;
@@ -29,6 +30,7 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
   const examples = text.size.examples[sizeClass];
   const fare = price ? formatPrice(price) : messages.noFare;
   const spoken = [name, fare, suggested && text.size.suggested, rule, examples];
+  const nameColumn = useTextColumn(136);
   const state = { chosen: chosen && Boolean(price), disabled: !price };
 
   return (
@@ -38,28 +40,30 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
       style={styles.option}
       {...state}
     >
-      <View style={layout.row}>
+      <View style={[layout.row, styles.top]}>
         <Picture sizeClass={sizeClass} paint={price ? colours.brand : colours.fieldBorder} />
-        <View style={layout.fill}>
-          <Text variant="strong">{name}</Text>
-          {price && (
-            <Text variant="section" colour={colours.accent}>
-              {fare}
-            </Text>
-          )}
+        <View style={[layout.row, nameColumn]}>
+          <View style={layout.fill}>
+            <Text variant="strong">{name}</Text>
+            {price && (
+              <Text variant="section" colour={colours.accent}>
+                {fare}
+              </Text>
+            )}
+          </View>
+          <ChoiceMark {...state} />
         </View>
-        <ChoiceMark {...state} />
       </View>
-      <View style={layout.spread}>
-        <View style={layout.shrink}>
-          <Text variant="label">{rule}</Text>
-          {examples && <Hint colour={colours.label}>{examples}</Hint>}
-        </View>
-        {!price && <Hint colour={colours.danger}>{fare}</Hint>}
+      <View>
+        <Text variant="label">{rule}</Text>
+        {examples && <Hint colour={colours.label}>{examples}</Hint>}
       </View>
+      {!price && <Hint colour={colours.danger}>{fare}</Hint>}
       {suggested && (
         <View style={styles.badge}>
-          <Pill tone="success" icon="star" label={text.size.suggested} />
+          <Bar>
+            <Pill tone="success" icon="star" label={text.size.suggested} />
+          </Bar>
         </View>
       )}
     </Choice>
@@ -89,6 +93,7 @@ export function SizeSheet({ tariff, fields, onChoose, onClose }) {
 
 const styles = StyleSheet.create({
   options: { gap: space.m, paddingTop: space.xs },
+  top: { flexWrap: 'wrap' },
   option: { gap: 6 },
   badge: { position: 'absolute', top: -13, right: space.m },
 });

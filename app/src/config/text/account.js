@@ -7,7 +7,7 @@ import { formatInstant } from '../../../../domain/dates.js';
 
 export const account = {
   welcome: {
-    title: 'Your vehicle, across the sea',
+    title: 'Your vehicle,\nacross the sea',
     body: 'Ship your car or motorcycle between Port Klang and Kota Kinabalu or Kuching. See the fare first, then follow it until you collect it.',
   },
   auth: {
@@ -18,7 +18,7 @@ export const account = {
     toSignUp: 'New here? Create an account',
     toSignIn: 'Have an account? Sign in',
     forgot: 'Forgot password?',
-    phoneExample: '012-345 6789',
+    phoneExample: 'e.g. 012-345 6789',
     emailExample: 'name@example.com',
     passwordHint: `At least ${PASSWORD_LENGTH.least} characters`,
     expired: 'Your session has ended. Sign in again to pick up where you left off.',

@@ -35,10 +35,10 @@ export const shipment = {
   vehicleStep: {
     earlier: 'Ship one again',
     plate: 'Registration plate',
-    plateExample: 'ABC 1234',
+    plateExample: 'e.g. ABC 1234',
     examples: {
-      car: { make: 'Perodua', model: 'Myvi' },
-      motorcycle: { make: 'Yamaha', model: 'Y15ZR' },
+      car: { make: 'e.g. Perodua', model: 'e.g. Myvi' },
+      motorcycle: { make: 'e.g. Yamaha', model: 'e.g. Y15ZR' },
     },
     suggestions: 'Suggested cars',
     otherColour: 'Tap one below, or type it',
@@ -56,7 +56,7 @@ export const shipment = {
     next: 'Review booking',
   },
   size: {
-    choose: 'Compare sizes and fares',
+    choose: 'Compare sizes',
     unsure: "Not sure? Type your car's model below and we'll suggest one.",
     suggestedFor: (car) => `The usual class for the ${common.vehicleName(car)}`,
     title: 'Choose a size class',
@@ -78,7 +78,7 @@ export const shipment = {
     usualUnavailable: 'That class is not available on this route.',
     switchTo: (sizeClass) => `Switch to ${common.sizeClasses[sizeClass]}`,
     noFare: 'No fare',
-    fareFor: (sizeClass) => `${common.sizeClasses[sizeClass]} fare`,
+    fareFor: (sizeClass) => `Fare for ${common.sizeClasses[sizeClass]}`,
   },
   review: {
     heading: 'Check your booking',

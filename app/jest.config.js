@@ -1,0 +1,10 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  setupFiles: ['<rootDir>/test/support/setup.js'],
+  // Its Node build, so that tests call a real server on loopback.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 90_000 };

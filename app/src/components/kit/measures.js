@@ -1,0 +1,14 @@
+import { Platform, useWindowDimensions } from 'react-native';
+import { space } from '../../styles/theme';
+
+export const useNarrow = () => useWindowDimensions().width < 360;
+
+/** The side margins of a screen. The narrowest phones need the room for content. */
+export const useGutter = () => ({ paddingHorizontal: useNarrow() ? space.m : space.gutter });
+
+/** A flexible width that grows with the reader's text size, so that a row wraps before words break. */
+export function useTextColumn(points) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = Platform.OS === 'web' ? `${points / 16}rem` : points * fontScale;
+  return { flexGrow: 1, flexShrink: 1, flexBasis };
+}

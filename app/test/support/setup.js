@@ -1,0 +1,17 @@
+// Stand-ins for what only a phone has. All else, the server included, is real.
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
+jest.mock('@react-native-async-storage/async-storage', () => require('../mocks/storage'));
+jest.mock('@react-native-community/netinfo', () => require('../mocks/netInfo'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-notifications', () => require('../mocks/notifications'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-clipboard', () => ({
+  async setStringAsync(text) {
+    global.device.clipboard = text;
+    return true;
+  },
+}));

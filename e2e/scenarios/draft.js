@@ -1,0 +1,190 @@
+import assert from 'node:assert/strict';
+import { dropoffWindow, formatDate } from '../../domain/dates.js';
+import {
+  asCustomer,
+  backToHome,
+  enterPassword,
+  fillVehicle,
+  KLANG_TO_KK,
+  KLANG_TO_KUCHING,
+  OFFLINE,
+  seeStatus,
+  signIn,
+  signOut,
+  toReview,
+  toVehicleStep,
+} from '../support/steps.js';
+import { eventually } from '../support/user.js';
+
+const DAY_MS = 86_400_000;
+const CONFIRM = '^POST /bookings$';
+const UNSURE = 'Your booking may have gone through';
+
+async function loseFirstReply(scene) {
+  const { user, world } = scene;
+  await asCustomer(scene);
+  await toReview(user);
+  await world.spoil({ call: CONFIRM, times: 1, reply: 'lost' });
+  await user.tap('Confirm booking');
+  await user.see(UNSURE);
+}
+
+export default {
+  async 'bad vehicle details are named at their fields, and nothing typed is lost'(scene) {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toVehicleStep(user);
+    await user.type('Registration plate', 'Putrajaya 1234');
+    await user.type('Note (optional)', 'x'.repeat(201));
+    await user.see('201/200');
+    await user.tap('Review booking');
+    await user.see(
+      /Choose a size class.*2 to 10.*Enter the make.*Enter the model.*Enter the colour.*at most 200/s,
+    );
+    await user.seeValue('Registration plate', 'Putrajaya 1234');
+    await user.seeValue('Note (optional)', 'x'.repeat(201));
+  },
+
+  async 'field case 13: the plate is tidied on leaving it, not per keystroke'(scene) {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toVehicleStep(user);
+    await user.type('Registration plate', 'abc 1234');
+    await user.seeValue('Registration plate', 'abc 1234');
+    await user.leave('Registration plate');
+    await user.seeValue('Registration plate', 'ABC1234');
+  },
+
+  async 'field case 1: the day picked is the day booked, and notes stay text'(scene) {
+    const { user, world } = scene;
+    const { latest } = dropoffWindow();
+    const note = '<b>kunci</b> & "100%"';
+    await asCustomer(scene);
+    await user.tap('New shipment');
+    await user.tap(KLANG_TO_KUCHING);
+    await user.pickDate(latest);
+    await user.see(formatDate(latest));
+    await user.tap('Continue');
+    await fillVehicle(user);
+    await user.type('Note (optional)', note);
+    await user.tap('Review booking');
+    await user.tap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    await user.see(note);
+    assert.equal((await world.bookings())[0].dropoff_date, latest);
+  },
+
+  async 'a draft survives a restart, and goes when discarded'(scene) {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toReview(user);
+    await user.restart();
+    await user.tap('Continue booking');
+    await user.see(/Check your booking.*Honda City.*Sedan.*ABC1234.*White/s);
+    await user.tap('Edit vehicle');
+    await user.seeValue('Make', 'Honda');
+    await user.tap('Discard draft');
+    await user.tap('Yes, discard');
+    await user.see('No active shipments');
+    await user.restart();
+    await user.see('No active shipments');
+    await user.seeNo('unfinished booking');
+  },
+
+  async 'field case 4: a date that lapsed overnight is flagged before Confirm'(scene) {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toReview(user);
+    user.shiftClock(DAY_MS);
+    await user.restart();
+    await user.tap('Continue booking');
+    await user.see('The drop-off date must be tomorrow or later');
+  },
+
+  async "the server's refusal of a field leads to that field"(scene) {
+    const { user, world } = scene;
+    user.shiftClock(-2 * DAY_MS);
+    await user.restart();
+    await asCustomer(scene);
+    await toReview(user);
+    await user.tap('Confirm booking');
+    await user.see(/Preferred drop-off date.*must be tomorrow or later/s);
+    assert.deepEqual(await world.bookings(), []);
+  },
+
+  async 'field case 10: two presses in one frame, on a slow link, book and navigate once'(scene) {
+    const { user, world } = scene;
+    await asCustomer(scene);
+    await toReview(user);
+    await world.spoil({ call: CONFIRM, delay: 2000 });
+    await user.doubleTap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    await user.seeNo(/already|not applied|may have/);
+    assert.equal((await world.calls(CONFIRM)).length, 1);
+    await backToHome(user, 1);
+  },
+
+  async 'a lost reply is settled by the same request id, even after a restart'(scene) {
+    const { user, world } = scene;
+    await loseFirstReply(scene);
+    await user.restart();
+    await user.tap('Continue booking');
+    await user.see(UNSURE);
+    await user.tap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    await user.seeNo('not applied');
+    const ids = (await world.calls(CONFIRM)).map(({ body }) => body.request_id);
+    assert.deepEqual(ids, [ids[0], ids[0]]);
+    assert.equal((await world.bookings()).length, 1);
+  },
+
+  async 'field case 12: an edit after a lost reply shows the first booking, and says so'(scene) {
+    const { user, world } = scene;
+    await loseFirstReply(scene);
+    await user.tap('Edit route');
+    await user.tap(KLANG_TO_KK);
+    await user.tap('Continue');
+    await user.tap('Review booking');
+    await user.seeNo(OFFLINE);
+    await user.tap('Confirm booking');
+    await user.see(/Your edits were not applied.*Port Kuching/s);
+    assert.deepEqual(
+      (await world.bookings()).map(({ route_id }) => route_id),
+      ['KLG-KCH'],
+    );
+  },
+
+  async 'after a session ends, the draft returns to its owner only'(scene) {
+    const { user, world } = scene;
+    const { customer } = await asCustomer(scene);
+    await toReview(user);
+    await world.endSessions(customer.email);
+    await user.tap('Confirm booking');
+    await user.see('Your session has ended');
+    await user.seeValue('E-mail', customer.email);
+
+    await enterPassword(user, await world.customer());
+    await user.see('No active shipments');
+    await user.seeNo('Honda City');
+    await signOut(user);
+
+    await signIn(user, customer);
+    await user.tap('Continue booking');
+    await user.see(/Check your booking.*Honda City/s);
+    await user.seeNo(UNSURE);
+  },
+
+  async 'signing out, offline too, wipes the draft and the cache'(scene) {
+    const { user } = scene;
+    const { booking, customer } = await asCustomer(scene, {});
+    await toReview(user);
+    await backToHome(user, 3);
+    const kept = new RegExp(['Honda', booking.booking_code, booking.id, customer.email].join('|'));
+    await eventually(async () => assert.ok((await user.storage()).includes(booking.booking_code)));
+    await user.setAirplaneMode(true);
+    await signOut(user);
+    await user.tap('Yes, sign out');
+    await user.seeEnabled('Create account');
+    await eventually(async () => assert.doesNotMatch(await user.storage(), kept));
+  },
+};

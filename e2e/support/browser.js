@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { userOf } from './user.js';
+
+export const LAYOUTS = {
+  phone: { viewport: { width: 390, height: 844 } },
+  'small-phone': { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' },
+  'large-text': { viewport: { width: 390, height: 844 }, textSize: '200%' },
+};
+
+/** Runs in the page before the app: sets the text size and the clock, and records notices. */
+function preparePage({ permission, clockShift, textSize }) {
+  addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = textSize));
+  const now = Date.now;
+  Date.now = () => now() + clockShift;
+  window.notices = [];
+  window.Notification = class {
+    static get permission() {
+      return localStorage.asked ? permission : 'default';
+    }
+    static async requestPermission() {
+      localStorage.asked = 'yes';
+    }
+    constructor(title, { body }) {
+      window.notices.push(Object.assign(this, { title, body }));
+    }
+    close() {}
+  };
+}
+
+/** Runs in the page: what a screen reader would reach. A sheet hides all that is behind it. */
+function readPage([what, selector]) {
+  const root = document.querySelector('[aria-modal="true"]') ?? document.body;
+  const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
+  function textOf(element) {
+    const words = [...element.querySelectorAll('[dir="auto"]')].filter(shown);
+    return (words.length ? words : [element]).map(({ textContent }) => textContent).join('\n');
+  }
+  if (what === 'text') return textOf(document.body);
+  const found = [...root.querySelectorAll(selector)].filter(shown);
+  if (what === 'parts') return found.map(textOf);
+  return found.map(({ role, ariaLabel, ariaDisabled }) => ({
+    role,
+    label: ariaLabel,
+    disabled: ariaDisabled === 'true',
+  }));
+}
+
+const CONTROLS = '[role="button"], [role="radio"], [role="tab"]';
+
+/** A user of the web build. Any uncaught error or blocked resource fails `finish()`. */
+export function browserUser(browser, url, { textSize = '100%', ...contextOptions } = {}) {
+  const devices = new Map();
+  const settings = { permission: 'granted', clockShift: 0, textSize };
+  const problems = [];
+  let context;
+  let page;
+
+  const read = (...args) => page.evaluate(readPage, args);
+  const reachable = (label, selector) =>
+    page
+      .locator(
+        `:is(${selector})[aria-label=${JSON.stringify(label)}]:not([aria-hidden="true"] *):visible`,
+      )
+      .last();
+  const input = (label) => reachable(label, 'input, textarea');
+
+  return userOf({
+    platform: 'web',
+    page: () => page,
+    async open(device) {
+      if (device || !context) {
+        const name = device ?? 'own';
+        // The browser's zone is far from Malaysia's, to show that it makes no difference.
+        const options = {
+          ...LAYOUTS.phone,
+          timezoneId: 'America/Los_Angeles',
+          permissions: ['clipboard-read', 'clipboard-write'],
+          ...contextOptions,
+        };
+        if (!devices.has(name)) devices.set(name, await browser.newContext(options));
+        context = devices.get(name);
+      }
+      page = await context.newPage();
+      page.setDefaultTimeout(10_000);
+      page.on('pageerror', (error) => problems.push(error.stack));
+      page.on(
+        'console',
+        (message) =>
+          /Content.Security.Policy/.test(message.text()) && problems.push(message.text()),
+      );
+      await page.addInitScript(preparePage, settings);
+      await page.goto(url);
+    },
+    close: () => page.close(),
+    async finish() {
+      await Promise.all([...devices.values()].map((device) => device.close()));
+      assert.deepEqual(problems, []);
+    },
+
+    text: () => read('text'),
+    parts: (testId) => read('parts', `[data-testid="${testId}"]`),
+    controls: () => read('controls', CONTROLS),
+    press: (label, times) =>
+      times === 1
+        ? reachable(label, CONTROLS).click()
+        : reachable(label, CONTROLS).evaluate((button) => [button.click(), button.click()]),
+    type: (label, text) => input(label).fill(text),
+    leave: (label) => input(label).blur(),
+    valueOf: (label) => input(label).inputValue(),
+    pickDate: (date) => input('Preferred drop-off date').fill(date),
+    refresh: () => reachable('Refresh', CONTROLS).click(),
+    async scrollToEnd() {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 3000);
+    },
+
+    setAirplaneMode: (on) => context.setOffline(on),
+    /** These two take effect at the next start. */
+    shiftClock: (ms) => void (settings.clockShift = ms),
+    answerPermission: (answer) => void (settings.permission = answer),
+    notices: () => page.evaluate(() => window.notices.map(({ title, body }) => ({ title, body }))),
+    tapNotice: () => page.evaluate(() => window.notices.at(-1).onclick()),
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+    storage: () => page.evaluate(() => JSON.stringify(localStorage)),
+  });
+}

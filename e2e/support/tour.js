@@ -1,0 +1,183 @@
+import {
+  card,
+  chooseClass,
+  enterPassword,
+  fillSignUp,
+  KLANG_TO_KUCHING,
+  signIn,
+  signOut,
+} from './steps.js';
+
+const LONG_NAME =
+  'Wan Nur Contoh Ujian Percubaan Panjang binti Wan Muhammad Contoh Ujian Percubaan';
+const LONGEST = {
+  route_id: 'BKI-KLG',
+  plate: 'WWWWWWWWWW',
+  make: 'W'.repeat(40),
+  model: 'Grand Tourer Long Wheelbase Limited Spec',
+  colour: 'Pearl white with a black roof and stripe',
+  note: 'Spare key in the glovebox, please keep it dry. '.repeat(5).slice(0, 200),
+};
+
+async function visitor(user, stop) {
+  await user.see('across the sea');
+  await stop('welcome');
+  await fillSignUp(user, '12345');
+  await user.tap('Create account');
+  await user.see('Malaysian mobile');
+  await stop('sign-up');
+  await user.tap('Privacy notice');
+  await user.tap('Bahasa Melayu');
+  await stop('privacy');
+  await user.tap('Back');
+  await user.tap(/^Have an account/);
+  await enterPassword(user, { email: 'nobody@example.com', password: 'wrong password' });
+  await user.see(/e-mail or password/i);
+  await stop('sign-in');
+  await user.tap('Forgot password?');
+  await stop('forgot');
+  await user.tap('Send code');
+  await user.see('Set a new password');
+  await stop('reset');
+  await user.restart();
+}
+
+async function booking(user, world, stop) {
+  await user.see('No active shipments');
+  await stop('home-empty');
+  await user.tap('New shipment');
+  await user.tap(KLANG_TO_KUCHING);
+  await stop('route');
+  await user.tap('Continue');
+  await stop('vehicle');
+  await user.tap('Motorcycle');
+  await user.tap(/^Size class/);
+  await stop('size-sheet-bikes');
+  await user.tap('Close');
+  await user.tap('Car');
+  await user.type('Registration plate', 'vab 1234');
+  await user.type('Make', 'perodua');
+  await stop('suggestions');
+  await user.tap(/^Perodua Myvi/);
+  await user.tap(/^Size class/);
+  await stop('size-sheet');
+  await user.tap('Close');
+  await chooseClass(user, 'Sedan');
+  await user.tap('Red');
+  await stop('vehicle-advice');
+  await user.tap('Switch to Small');
+  await user.tap('Review booking');
+  await user.seeEnabled('Confirm booking');
+  await stop('review');
+  await user.tap('Discard draft');
+  await stop('discard-sheet');
+  await user.tap('Keep draft');
+  await user.setAirplaneMode(true);
+  await user.seeDisabled('Confirm booking');
+  await stop('review-offline');
+  await user.setAirplaneMode(false);
+  await world.setFare('KLG-KCH', 'small_car', 1500);
+  await user.tap('Confirm booking');
+  await user.see('The fare has changed');
+  await stop('fare-changed-sheet');
+  await user.tap(/^Confirm at/);
+  await user.see('Timeline');
+  await stop('detail-confirmed');
+  await user.tap('Cancel booking');
+  await stop('cancel-sheet');
+  await user.tap('Keep booking');
+}
+
+async function tracking(user, world, stop, customer) {
+  const [myvi] = await world.bookings();
+  await world.move(myvi, ['received_at_port'], 'Checked in at gate 3. Keys received.');
+  await world.move(myvi, ['dispatched'], 'Sailed this evening, due in about four days.');
+  await user.refresh();
+  await user.see('Sailed this evening');
+  await stop('detail');
+  await user.scrollToEnd();
+  await stop('timeline');
+  const longest = await world.book(customer, LONGEST);
+  await world.setRouteOpen('KLG-BKI', false);
+  await world.unsetFare('KLG-KCH', 'big_car');
+  await user.tap('Back');
+  await user.tap('New shipment');
+  await user.see('Closed to new bookings');
+  await user.tap(KLANG_TO_KUCHING);
+  await stop('route-closed');
+  await user.tap('Continue');
+  await user.tap('Myvi · VAB1234');
+  await stop('vehicle-earlier');
+  await user.tap(/^Size class/);
+  await stop('size-sheet-no-fare');
+  await user.restart();
+  await user.see(longest.booking_code);
+  await stop('home');
+  await user.tap(card(longest));
+  await user.see('Timeline');
+  await stop('detail-longest');
+  await user.tap('Back');
+  await user.tap('History');
+  await user.see(longest.booking_code);
+  await stop('history');
+  await world.spoil({
+    call: 'status=past',
+    reply: { status: 500, body: '{"error":{"code":"internal"}}' },
+  });
+  await user.tap('Past');
+  await user.see("Couldn't load");
+  await stop('history-failed');
+  await world.mend();
+  return longest;
+}
+
+async function profile(user, stop) {
+  await user.tap('Profile');
+  await user.see('Notifications are off');
+  await stop('profile');
+  await user.tap('Request data deletion');
+  await stop('deletion');
+  await user.tap('Submit request');
+  await stop('deletion-sheet');
+  await user.tap('Yes, request deletion');
+  await user.see('pending');
+  await stop('deletion-pending');
+  await user.tap('Back');
+  await signOut(user);
+  await stop('sign-out-sheet');
+  await user.tap('Yes, sign out');
+}
+
+async function staff(user, world, stop, longest) {
+  await world.askDeletion(await world.customer({ full_name: LONG_NAME }), 'I have sold my car.');
+  await signIn(user, await world.staff());
+  await user.see(longest.booking_code);
+  await stop('queue');
+  await user.tap(/^State/);
+  await stop('filter-sheet');
+  await user.tap('Confirmed');
+  await user.tap(card(longest));
+  await user.tap('Received at Port');
+  await user.type('Note (optional)', 'Checked in at gate 3.');
+  await stop('staff-update');
+  await user.tap('Save update');
+  await stop('staff-sheet');
+  await user.tap('Go back');
+  await user.tap('Back');
+  await user.tap('Deletions');
+  await user.see('sold my car');
+  await stop('staff-deletions');
+}
+
+/** Visits every screen and sheet, and calls `stop(name)` at each. */
+export async function tour(user, world, stop) {
+  user.answerPermission('denied');
+  await user.restart();
+  await visitor(user, stop);
+  const customer = await world.customer({ full_name: 'Devi a/p Contoh' });
+  await signIn(user, customer);
+  await booking(user, world, stop);
+  const longest = await tracking(user, world, stop, customer);
+  await profile(user, stop);
+  await staff(user, world, stop, longest);
+}
