@@ -1,4 +1,6 @@
-import { query, queryOne, slotsFor } from '../db/query.js';
+import { sql } from 'kysely';
+import { gather } from '../db/gather.js';
+import { query, slotsFor } from '../db/query.js';
 import { DAY, HOUR, instant } from '../db/values.js';
 import { fingerprint, newToken } from './secrets.js';
 
@@ -17,17 +19,27 @@ export async function startSession(db, { id, role }) {
   return token;
 }
 
-const selectSession = queryOne((db, $) =>
+const selectSessions = query((db, $, { anyOf }) =>
   db
     .selectFrom('sessions')
     .select(['token_hash', 'user_id', 'role'])
-    .where('token_hash', '=', $.token_hash)
+    .where(sql`token_hash ${anyOf($.hashes)}`)
     .where('expires_at', '>', $.now),
 );
 
-/** Asks the database every time, so a session ends at once for every server process. */
-export const findSession = (db, token) =>
-  selectSession(db, { token_hash: fingerprint(token), now: instant() });
+/**
+ * Returns `findSession(token)`. Nothing is cached, so a session ends at once for every server
+ * process; calls that arrive together share one query instead.
+ */
+export function sessionFinder(db) {
+  const lookUp = gather((hashes) =>
+    selectSessions(db, { hashes: JSON.stringify(hashes), now: instant() }),
+  );
+  return async (token) => {
+    const hash = fingerprint(token);
+    return (await lookUp(hash)).find(({ token_hash }) => token_hash === hash);
+  };
+}
 
 export const endSession = query((db, $) =>
   db.deleteFrom('sessions').where('token_hash', '=', $.token_hash),

@@ -54,6 +54,23 @@ function allBookings(db, $, dialect, { status, byRoute, search }) {
   );
 }
 
+const COMMON = 4000;
+
+const selectBeyondRare = query(
+  (db, $, { hasSearchTerms }) =>
+    db
+      .selectFrom('bookings')
+      .select('serial')
+      .where(hasSearchTerms($.terms))
+      .limit(1)
+      .offset(COMMON),
+  { replan: true },
+);
+
+/** The index costs a row read for each match, so what is common is found sooner by scanning. */
+export const isWorthIndex = async (db, terms) =>
+  terms !== '' && (await selectBeyondRare(db, { terms })).length === 0;
+
 const queries = new Map();
 
 /** The query for one combination of filters. `search` is "indexed", "scanned" or undefined. */

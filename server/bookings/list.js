@@ -1,6 +1,6 @@
 import { checkPlate, tidyPlate } from '../../domain/plate.js';
 import { invalid } from '../http/errors.js';
-import { listQuery } from './list-query.js';
+import { isWorthIndex, listQuery } from './list-query.js';
 import { termsOfSearch } from './search-terms.js';
 
 // A cursor holds the serial number of the last booking shown, so paging survives any change.
@@ -21,7 +21,7 @@ export async function listBookings(db, { role, user_id }, { status, route, q, li
   if (text && !canMatch(text)) return { bookings: [], next_cursor: null };
 
   const terms = role === 'staff' ? termsOfSearch(text) : '';
-  const search = text ? (terms ? 'indexed' : 'scanned') : undefined;
+  const search = text ? ((await isWorthIndex(db, terms)) ? 'indexed' : 'scanned') : undefined;
   const select = listQuery({ role, status, byRoute: route !== undefined, search });
   const pattern = `%${text}%`;
   const rows = await select(db, { user_id, route, pattern, terms, before, limit: limit + 1 });

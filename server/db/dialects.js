@@ -8,6 +8,7 @@ export const sqlite = {
   name: 'sqlite',
   builder: new Kysely({ dialect: new SqliteDialect({}) }),
   jsonRows: sqliteJsonRows,
+  anyOf: (jsonArray) => sql`in (select value from json_each(${jsonArray}))`,
   // In upper case, AND, OR and NOT would be operators.
   hasSearchTerms: (terms) =>
     sql`serial in (select rowid from booking_search where booking_search match lower(${terms}))`,
@@ -17,6 +18,7 @@ export const postgres = {
   name: 'postgres',
   builder: new Kysely({ dialect: new PostgresDialect({}) }),
   jsonRows: (rows) => sql`${postgresJsonRows(rows)}::text`,
+  anyOf: (jsonArray) => sql`= any (array(select json_array_elements_text(${jsonArray})))`,
   hasSearchTerms: (terms) =>
     sql`string_to_array(search_terms, ' ') @> string_to_array(${terms}, ' ')`,
 };

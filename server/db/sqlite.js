@@ -9,6 +9,14 @@ import { groupCommit } from './group-commit.js';
 
 const BUSY_TIMEOUT_MS = 5000;
 
+export const PRAGMAS = [
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  // Savepoints would otherwise copy pages of personal data to a temporary file.
+  'temp_store = MEMORY',
+];
+
 function translate(error) {
   if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return new BrokenReference(error);
   const outage = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|PROTOCOL)/.test(error.code);
@@ -35,7 +43,7 @@ async function switchToWal(connection, triesLeft = 50) {
 export function connectSqlite(path) {
   if (path !== ':memory:' && !existsSync(path)) createPrivately(path);
   const connection = new Database(path, { timeout: BUSY_TIMEOUT_MS });
-  connection.exec('pragma synchronous = FULL; pragma foreign_keys = ON; pragma secure_delete = ON');
+  for (const pragma of PRAGMAS) connection.pragma(pragma);
 
   const statements = new Map();
   const prepared = (text) =>

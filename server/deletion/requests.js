@@ -22,8 +22,10 @@ const selectByUser = queryOne((db, $) => requests(db).where('user_id', '=', $.us
 const selectById = queryOne((db, $) => requests(db).where('request.id', '=', $.id));
 const selectPending = query((db) =>
   requests(db)
-    .innerJoin('users', 'users.id', 'request.user_id')
+    // With an inner join, SQLite would start from every user.
+    .leftJoin('users', 'users.id', 'request.user_id')
     .select(['full_name', 'phone', 'email'])
+    .where('state', '=', 'pending')
     .orderBy('request.created_at')
     .orderBy('request.id'),
 );

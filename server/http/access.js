@@ -1,4 +1,4 @@
-import { findSession } from '../accounts/sessions.js';
+import { sessionFinder } from '../accounts/sessions.js';
 import { forbidden, unauthenticated } from './errors.js';
 
 const BEARER = /^Bearer +([\w-]{43})$/i;
@@ -8,9 +8,10 @@ const BEARER = /^Bearer +([\w-]{43})$/i;
  * `config.access` can instead be "public", or the one role that may call it.
  */
 export function requireSessions(app, db) {
+  const findSession = sessionFinder(db);
   const guard = (role) => async (request) => {
     const token = BEARER.exec(request.headers.authorization)?.[1];
-    request.session = token && (await findSession(db, token));
+    request.session = token && (await findSession(token));
     if (!request.session) throw unauthenticated();
     if (role && request.session.role !== role) throw forbidden(role);
   };
