@@ -1,6 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { eventually } from './time.js';
 
 export const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
@@ -55,3 +56,12 @@ export async function spawnListener(args, env, cwd) {
 /** `seberang serve` in a process of its own. */
 export const spawnServe = (env) =>
   spawnListener([CLI, 'serve'], { ...MAIL_SETTINGS, RATE_LIMIT: 'off', ...env });
+
+/** `seberang trial` in a process of its own, with the staff sign-in that it prints. */
+export async function spawnTrial(env, cwd, cli = CLI) {
+  const trial = await spawnListener([cli, 'trial'], env, cwd);
+  const [, email, password] = await eventually(() =>
+    /Staff e-mail: +(\S+)\s+Staff password: +(\S+)\n/.exec(trial.output()),
+  );
+  return { ...trial, staff: { email, password } };
+}

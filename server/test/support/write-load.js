@@ -7,10 +7,10 @@ const WRITERS = 8;
 const ROUNDS_AT_MOST = 5000;
 
 /**
- * Books and moves shipments until `stop()` or until the server goes away. Every answer is pushed
- * to `acknowledged`.
+ * Books and moves shipments until `stop()`, or a failure that matches `ending`. Every success is
+ * pushed to `acknowledged`.
  */
-export function startWriteLoad(customer, clerk, acknowledged) {
+export function startWriteLoad(customer, clerk, acknowledged, ending = /fetch failed|terminated/) {
   let stopped = false;
   async function write() {
     for (let round = 0; round < ROUNDS_AT_MOST && !stopped; round++) {
@@ -22,9 +22,8 @@ export function startWriteLoad(customer, clerk, acknowledged) {
       }
     }
   }
-  // fetch reports a lost connection as a TypeError.
   const writers = atOnce(WRITERS, () =>
-    write().catch((error) => assert.ok(error instanceof TypeError, error)),
+    write().catch((error) => assert.match(error.message, ending)),
   );
   return {
     stop() {

@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import pg from 'pg';
+import { openDatabase, sqlitePath } from '../db/open.js';
+import { listen } from '../listen.js';
+import { atOnce, client, expect } from './support/client.js';
+import { dump, newDatabase, newFolder, onPostgres, rowsOf } from './support/databases.js';
+import { signIn } from './support/people.js';
+import { MAIL_SETTINGS, runCli } from './support/processes.js';
+import { stopClock } from './support/time.js';
+
+const FIXTURES = join(import.meta.dirname, 'fixtures');
+const formats = readdirSync(FIXTURES);
+
+test('processes that start together migrate once, and every format has a fixture', async (t) => {
+  const DATABASE_URL = await newDatabase();
+  for (const { code, stderr } of await atOnce(6, () =>
+    runCli(['fares', 'list'], { DATABASE_URL }),
+  )) {
+    assert.equal(code, 0, stderr);
+  }
+  const db = await openDatabase(DATABASE_URL);
+  t.after(db.close);
+  assert.equal((await rowsOf(db, 'routes')).length, 4);
+  assert.deepEqual(
+    (await rowsOf(db, 'kysely_migration')).map(({ name }) => `format-${Number(name)}`),
+    formats,
+  );
+});
+
+test('a database from a newer release is refused untouched', async (t) => {
+  const DATABASE_URL = await newDatabase();
+  const db = await openDatabase(DATABASE_URL);
+  await db.kysely
+    .insertInto('kysely_migration')
+    .values({ name: '9999', timestamp: new Date().toISOString() })
+    .execute();
+  if (onPostgres) t.after(db.close);
+  else await db.close();
+  const contents = () => (onPostgres ? dump(db) : readFileSync(sqlitePath(DATABASE_URL), 'base64'));
+
+  const before = await contents();
+  for (const args of [['serve'], ['trial'], ['routes', 'close', 'KLG-KCH']]) {
+    const { code, stderr } = await runCli(args, { DATABASE_URL, ...MAIL_SETTINGS, PORT: '0' });
+    assert.equal(code, 1);
+    assert.match(stderr, /newer release/);
+  }
+  assert.ok((await contents()) === before, 'the database changed');
+});
+
+test('a file that is not a database is refused untouched', async () => {
+  const file = join(newFolder(), 'notes.txt');
+  writeFileSync(file, 'Not a database');
+  await assert.rejects(
+    openDatabase(`sqlite:${file}`),
+    /Cannot open .*notes\.txt: file is not a database/,
+  );
+  assert.equal(readFileSync(file, 'utf8'), 'Not a database');
+});
+
+async function restore(stored) {
+  const url = await newDatabase();
+  if (onPostgres) {
+    const connection = new pg.Client(url);
+    await connection.connect();
+    await connection.query(stored.toString()).finally(() => connection.end());
+  } else {
+    writeFileSync(sqlitePath(url), stored);
+  }
+  return url;
+}
+
+for (const format of formats) {
+  test(`a ${format} database opens whole, and goes on working`, async (t) => {
+    const file = (kind) =>
+      readFileSync(join(FIXTURES, format, `${onPostgres ? 'postgres' : 'sqlite'}.${kind}`));
+    const { made_at, customer, staff, answers } = JSON.parse(file('json'));
+    stopClock(t, made_at);
+    const db = await openDatabase(await restore(gunzipSync(file('gz'))));
+    const server = await listen({ host: '127.0.0.1', port: 0, db });
+    t.after(server.close);
+    const url = `http://127.0.0.1:${server.port}`;
+
+    for (const { token, path, body } of answers) {
+      assert.deepEqual(await expect(client(url, token).get(path), 200), body, path);
+    }
+    const [user, clerk] = [await signIn(url, customer), await signIn(url, staff)];
+    await expect(user.confirm({ request_id: customer.request_id }), '409 duplicate_request');
+    await expect(user.confirm({ plate: customer.active_plate }), '409 duplicate_plate');
+    const booking = await user.book({ plate: 'NEW 1' });
+    await clerk.advance(booking, 'collected');
+    assert.equal((await clerk.list())[0].id, booking.id);
+  });
+}
