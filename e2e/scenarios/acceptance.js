@@ -84,7 +84,7 @@ export default {
     await user.tap('History');
     await user.see('No shipments yet');
     await user.tap('Past');
-    await user.seeEnabled(new RegExp(`^${booking.booking_code}, Cancelled`));
+    await user.seeEnabled(card(booking, 'Cancelled'));
   },
 
   async 'check 8, Staff update'(scene) {

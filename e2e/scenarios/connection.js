@@ -53,11 +53,11 @@ export default {
     await asCustomer(scene);
     await toReview(user);
     await world.spoil({
-      call: EVERY_API_CALL,
+      call: '^POST /bookings',
       reply: { status: 200, body: '<h1>Hotel Wi-Fi</h1>' },
     });
     await user.tap('Confirm booking');
-    await user.see("You're offline, connect to confirm");
+    await user.see('Your booking may have gone through');
     await user.seeNo('Booking confirmed');
   },
 

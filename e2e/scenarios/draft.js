@@ -11,6 +11,7 @@ import {
   seeStatus,
   signIn,
   signOut,
+  slowRefreshes,
   toReview,
   toVehicleStep,
 } from '../support/steps.js';
@@ -158,9 +159,12 @@ export default {
     const { user, world } = scene;
     const { customer } = await asCustomer(scene);
     await toReview(user);
+    await user.seeEnabled('Confirm booking');
+    await slowRefreshes(world);
     await world.endSessions(customer.email);
     await user.tap('Confirm booking');
     await user.see('Your session has ended');
+    await world.mend();
     await user.seeValue('E-mail', customer.email);
 
     await enterPassword(user, await world.customer());

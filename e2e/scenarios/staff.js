@@ -52,7 +52,7 @@ export default {
     }
     await user.see('takes no more updates');
     await user.tap('Back');
-    await user.seeEnabled(new RegExp(`^${booking.booking_code}, Collected`));
+    await user.seeEnabled(card(booking, 'Collected'));
     await signOut(user);
     await user.seeEnabled('Create account');
   },

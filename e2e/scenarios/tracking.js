@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { asCustomer, card, seeStatus, signIn, toReview } from '../support/steps.js';
+import { asCustomer, card, seeStatus, signIn, slowRefreshes, toReview } from '../support/steps.js';
 import { eventually } from '../support/user.js';
 
 const seeNotices = (user, booking, states) =>
@@ -91,6 +91,7 @@ export default {
     await user.tap(card(booking));
     await user.see('Timeline');
     await user.tap('Cancel booking');
+    await slowRefreshes(world);
     await world.move(booking, ['received_at_port']);
     await user.tap('Yes, cancel it');
     await user.see('Not cancelled: this booking is now Received at Port');

@@ -32,7 +32,7 @@ function readPage([what, selector]) {
   const root = document.querySelector('[aria-modal="true"]') ?? document.body;
   const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
   function textOf(element) {
-    const words = [...element.querySelectorAll('[dir="auto"]')].filter(shown);
+    const words = [...element.querySelectorAll('[dir="auto"]:not(input, textarea)')].filter(shown);
     return (words.length ? words : [element]).map(({ textContent }) => textContent).join('\n');
   }
   if (what === 'text') return textOf(document.body);

@@ -5,7 +5,8 @@ export const KLANG_TO_KK = /^Port Klang → Port Kota Kinabalu/;
 export const OFFLINE = "You're offline";
 export const NO_FARE = 'This route is not available for this vehicle';
 
-export const card = (booking) => new RegExp(`^${booking.booking_code}`);
+export const card = (booking, status = '') =>
+  new RegExp(`${status}, Booking ID ${booking.booking_code}`);
 
 export async function enterPassword(user, { email, password }) {
   await user.type('E-mail', email);
@@ -82,3 +83,7 @@ export const seeStatus = (user, status, patience) =>
 /** One booking is listed and the other is not, at the same moment. */
 export const seeOnly = (user, wanted, other) =>
   user.see(new RegExp(`^(?!.*${other.booking_code}).*${wanted.booking_code}`, 's'));
+
+/** Slows the app's own refreshes, so that the next tap is what learns of a change. */
+export const slowRefreshes = (world) =>
+  world.spoil({ call: '^GET /(bookings|routes|fares)', delay: 5000 });

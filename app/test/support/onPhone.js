@@ -13,12 +13,14 @@ export function phoneTests(scenarios) {
     test(name, async () => {
       const user = phoneUser(world, await world.start());
       const errors = jest.spyOn(console, 'error').mockClear();
+      // React Navigation's stack warns of its own use of a deprecated API at every start.
+      jest.spyOn(console, 'warn').mockImplementation(() => {});
       try {
         await user.open();
-        await scenario({ user, world });
+        await scenario({ user, world, errors });
         expect(errors.mock.calls).toEqual([]);
       } finally {
-        user.finish();
+        await user.finish();
         await world.close();
       }
     });

@@ -1,7 +1,23 @@
-import { eventually, userOf } from '../../../e2e/support/user.js';
 import { Platform } from 'react-native';
+import { eventually, userOf } from '../../../e2e/support/user.js';
 
-const newDevice = () => ({ storage: new Map(), readDelay: 0, notices: [], permissionAnswer: 'granted' });
+const newDevice = () => ({
+  storage: new Map(),
+  readDelay: 0,
+  notices: [],
+  permissionAnswer: 'granted',
+});
+
+/** An app's timers end with it. Returns the function that ends those set from now on. */
+function trackTimers() {
+  const { setTimeout } = global;
+  const timers = [];
+  global.setTimeout = (...args) => timers[timers.push(setTimeout(...args)) - 1];
+  return () => {
+    global.setTimeout = setTimeout;
+    timers.forEach(clearTimeout);
+  };
+}
 
 const isHost = (type) => (node) => node.type === type;
 const wordsOf = (node) => (typeof node === 'string' ? node : node.children.map(wordsOf).join(''));
@@ -13,9 +29,14 @@ export function phoneUser(world, url) {
   let device = devices.own;
   let library;
   let screen;
+  let focused;
+  let stopTimers;
 
   const shown = (test, root = screen.root) =>
-    root.findAll((node) => typeof node.type === 'string' && test(node) && !library.isHiddenFromAccessibility(node));
+    root.findAll(
+      (node) =>
+        typeof node.type === 'string' && test(node) && !library.isHiddenFromAccessibility(node),
+    );
   const textIn = (root) => shown(isHost('Text'), root).map(wordsOf).join('\n');
   const controls = () => shown(({ props }) => ['button', 'radio', 'tab'].includes(props.role));
   const nameOf = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
@@ -33,6 +54,7 @@ export function phoneUser(world, url) {
       global.device = device;
       device.notices = [];
       process.env.EXPO_PUBLIC_API_URL = url;
+      stopTimers = trackTimers();
       jest.resetModules();
       library = require('@testing-library/react-native/pure');
       prepare?.();
@@ -42,17 +64,20 @@ export function phoneUser(world, url) {
     },
     async close() {
       screen.unmount();
+      stopTimers();
       // A closed app's late callbacks must not reach the storage of its next start.
-      device = devices[Object.keys(devices).find((name) => devices[name] === device)] = { ...device, storage: new Map(device.storage) };
+      device = devices[Object.keys(devices).find((name) => devices[name] === device)] = {
+        ...device,
+        storage: new Map(device.storage),
+      };
     },
     finish() {
       Date.now = realNow;
-      screen.unmount();
+      return user.close();
     },
 
     text: () => textIn(screen.root),
-    parts: (testID) =>
-      shown(({ props }) => props.testID === testID).map(textIn),
+    parts: (testID) => shown(({ props }) => props.testID === testID).map(textIn),
     controls: () =>
       controls().map((node) => ({
         role: node.props.role,
@@ -66,7 +91,12 @@ export function phoneUser(world, url) {
         for (let count = 0; count < times; count += 1) library.fireEvent.press(control);
       });
     },
-    type: (label, text) => library.fireEvent.changeText(input(label), text),
+    type(label, text) {
+      if (focused !== label && screen.queryByLabelText(focused ?? '')) user.leave(focused);
+      focused = label;
+      fire(input(label), 'focus');
+      library.fireEvent.changeText(input(label), text);
+    },
     leave: (label) => fire(input(label), 'blur'),
     valueOf: (label) => input(label).props.value,
     async pickDate(date) {
@@ -85,9 +115,15 @@ export function phoneUser(world, url) {
       const height = 200 * list.props.data.length;
       fire(list, 'layout', { nativeEvent: { layout: { width: 390, height: 800 } } });
       fire(list, 'contentSizeChange', 390, height);
-      list.findAll((node) => node.props.cellKey && node.props.onCellLayout).forEach(({ props }) =>
-        props.onCellLayout({ nativeEvent: { layout: { x: 0, y: 200 * props.index, width: 390, height: 200 } } }, props.cellKey, props.index),
-      );
+      list
+        .findAll((node) => node.props.cellKey && node.props.onCellLayout)
+        .forEach(({ props }) =>
+          props.onCellLayout(
+            { nativeEvent: { layout: { x: 0, y: 200 * props.index, width: 390, height: 200 } } },
+            props.cellKey,
+            props.index,
+          ),
+        );
       library.fireEvent.scroll(list, {
         nativeEvent: {
           contentOffset: { x: 0, y: height - 800 },
@@ -105,7 +141,8 @@ export function phoneUser(world, url) {
     shiftClock: (ms) => void (Date.now = () => realNow() + ms),
     answerPermission: (answer) => void (device.permissionAnswer = answer),
     notices: () => device.notices.map(({ title, body }) => ({ title, body })),
-    tapNotice: () => device.onNoticeTapped({ notification: { request: { content: device.notices.at(-1) } } }),
+    tapNotice: () =>
+      device.onNoticeTapped({ notification: { request: { content: device.notices.at(-1) } } }),
     clipboard: () => device.clipboard,
     storage: () => JSON.stringify([...device.storage]),
   });

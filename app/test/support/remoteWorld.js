@@ -12,7 +12,15 @@ export function remoteWorld() {
     new Promise((resolve, reject) => {
       child.send({ id: waiting.push({ resolve, reject }) - 1, name, args });
     });
-  const world = new Proxy({}, { get: (_, name) => (...args) => call(name, args) });
+  const world = new Proxy(
+    {},
+    {
+      get:
+        (_, name) =>
+        (...args) =>
+          call(name, args),
+    },
+  );
   return { world, stop: () => child.disconnect() };
 }
 

@@ -2,7 +2,10 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
 jest.mock('@react-native-async-storage/async-storage', () => require('../mocks/storage'));
 jest.mock('@react-native-community/netinfo', () => require('../mocks/netInfo'));

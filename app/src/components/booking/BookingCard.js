@@ -14,14 +14,12 @@ import { StatusPill } from './StatusPill';
 
 export const BookingCard = memo(function BookingCard({ booking, onOpen }) {
   const route = text.route(booking.route_id);
-  const vehicle = text.vehicleName(booking);
-  const spoken = [
-    booking.booking_code,
-    text.statuses[booking.status],
-    route,
-    vehicle,
-    booking.plate,
+  const rows = [
+    [text.labels.bookingId, booking.booking_code],
+    [text.labels.vehicle, `${text.vehicleName(booking)} · ${booking.plate}`],
+    [text.labels.dropoff, formatDate(booking.dropoff_date)],
   ];
+  const spoken = [route, text.statuses[booking.status], ...rows.map((row) => row.join(' '))];
   return (
     <Touchable
       aria-label={spoken.join(', ')}
@@ -35,13 +33,7 @@ export const BookingCard = memo(function BookingCard({ booking, onOpen }) {
           <StatusPill status={booking.status} />
         </View>
       </View>
-      <Rows
-        rows={[
-          [text.labels.bookingId, booking.booking_code],
-          [text.labels.vehicle, `${vehicle} · ${booking.plate}`],
-          [text.labels.dropoff, formatDate(booking.dropoff_date)],
-        ]}
-      />
+      <Rows rows={rows} />
     </Touchable>
   );
 });

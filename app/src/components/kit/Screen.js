@@ -20,7 +20,8 @@ export function Screen({ ground, darkHeader, inTabs, header, footer, offlineText
   const bottom = inTabs ? 0 : insets.bottom;
 
   return (
-    <View role="main" style={styles.page}>
+    // In a browser, a tab that is not in front stays in the page, where Tab would reach it.
+    <View role="main" inert={!focused} style={styles.page}>
       {ground && <LinearGradient {...gradients[ground]} style={StyleSheet.absoluteFill} />}
       {focused && <StatusBar style={darkHeader || ground === 'backdrop' ? 'light' : 'dark'} />}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>

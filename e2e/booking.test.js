@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { formatPrice } from '../domain/money.js';
+import { routePorts } from '../domain/routes.js';
+import { LAYOUTS } from './support/browser.js';
+import { browserTest } from './support/inChromium.js';
+import {
+  asCustomer,
+  card,
+  fillVehicle,
+  KLANG_TO_KUCHING,
+  seeStatus,
+  toVehicleStep,
+} from './support/steps.js';
+import { eventually } from './support/user.js';
+
+const CAR_CLASSES = { small_car: 'Small', sedan: 'Sedan', big_car: 'Big Car' };
+
+browserTest('a Myvi is booked from Home in at most 8 taps, plus typing', async (scene) => {
+  const { user, world } = scene;
+  await asCustomer(scene);
+  const page = user.page();
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+  await toVehicleStep(user);
+  await page.getByLabel('Registration plate').click();
+  await page.keyboard.type('vab 1234\nmyv');
+  await user.tap(/^Perodua Myvi/);
+  await user.tap('Red');
+  await user.tap('Review booking');
+  await user.tap('Confirm booking');
+  await seeStatus(user, 'Confirmed');
+
+  assert.equal(await page.evaluate(() => window.taps), 8);
+  const [{ plate, make, model, size_class, quoted_price_myr }] = await world.bookings();
+  assert.deepEqual(
+    [plate, make, model, size_class, quoted_price_myr],
+    ['VAB1234', 'Perodua', 'Myvi', 'small_car', '1450.00'],
+  );
+});
+
+browserTest('each of the 12 route and car class pairs has one fare everywhere', async (scene) => {
+  const { user, world } = scene;
+  const fares = (await world.fares()).filter(({ size_class }) => CAR_CLASSES[size_class]);
+  assert.equal(new Set(fares.map(({ price_myr }) => price_myr)).size, 12);
+  await asCustomer(scene);
+
+  for (const [index, { route_id, size_class, price_myr }] of fares.entries()) {
+    const { origin_port, destination_port } = routePorts(route_id);
+    const [size, price] = [CAR_CLASSES[size_class], formatPrice(price_myr)];
+    const shown = [new RegExp(`\n${price}$`)];
+    await toVehicleStep(user, new RegExp(`^${origin_port} → ${destination_port}`));
+    await user.tap(/^Size class/);
+    await user.see(`${size}\n${price}\n`);
+    await user.tap('Close');
+    await fillVehicle(user, { size, plate: `ABC ${index + 1}` });
+    await user.seeParts('running-fare', shown);
+    await user.tap('Review booking');
+    await user.seeParts('ticket-total', shown);
+    await user.tap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    await user.seeParts('ticket-total', shown);
+    assert.equal((await world.bookings())[0].quoted_price_myr, price_myr);
+    await user.tap('Back');
+  }
+});
+
+browserTest('a double tap on Review booking does not confirm it', async (scene) => {
+  const { user, world } = scene;
+  await asCustomer(scene);
+  await toVehicleStep(user, KLANG_TO_KUCHING);
+  await fillVehicle(user);
+  await user.page().getByRole('button', { name: 'Review booking' }).dblclick({ delay: 40 });
+  await user.seeEnabled('Confirm booking');
+  assert.deepEqual(await world.calls('^POST /bookings'), []);
+});
+
+async function assertInView(page, role, count) {
+  await eventually(async () => {
+    const boxes = await Promise.all(
+      (await page.getByRole('dialog').getByRole(role).all()).map((one) => one.boundingBox()),
+    );
+    assert.equal(boxes.length, count);
+    for (const { y, height } of boxes)
+      assert.ok(y >= 0 && y + height <= page.viewportSize().height);
+  });
+}
+
+browserTest(
+  "field case 7: on a small screen, a sheet's options, field and buttons stay visible",
+  async (scene) => {
+    const { user } = scene;
+    const { booking } = await asCustomer(scene, {});
+    const page = user.page();
+    await user.tap(card(booking));
+    await user.tap('Cancel booking');
+    await user.type('Reason (optional)', 'Plans changed');
+    await assertInView(page, 'textbox', 1);
+    await assertInView(page, 'button', 3);
+    // What is left of this screen above a keyboard.
+    await page.setViewportSize({ width: 320, height: 380 });
+    await assertInView(page, 'textbox', 1);
+    await assertInView(page, 'button', 3);
+    await page.setViewportSize(LAYOUTS['small-phone'].viewport);
+    await user.tap('Keep booking');
+    await user.tap('Back');
+
+    await toVehicleStep(user);
+    await user.type('Make', 'Pro');
+    await user.tap(/^Size class/);
+    await assertInView(page, 'radio', 3);
+  },
+  LAYOUTS['small-phone'],
+);
