@@ -1,13 +1,12 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountCache } from './src/api/AccountCache';
 import { watchConnectivity } from './src/api/connectivity';
 import { Column } from './src/components/kit/Column';
 import { ErrorBoundary, Halt } from './src/components/kit/ErrorBoundary';
+import { SheetHost } from './src/components/kit/SheetLayer';
 import { Toast } from './src/components/kit/Toast';
 import { apiAddress } from './src/config/address';
 import { fontFiles } from './src/config/fonts';
@@ -38,9 +37,9 @@ function Account() {
   return (
     <AccountCache key={userId} userId={userId}>
       <ErrorBoundary>
-        <PortalProvider>
+        <SheetHost>
           <RootNavigator role={role} />
-        </PortalProvider>
+        </SheetHost>
       </ErrorBoundary>
     </AccountCache>
   );
@@ -49,13 +48,11 @@ function Account() {
 export default function App() {
   if (!useStartUp()) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Column>
-          {apiAddress() ? <Account /> : <Halt {...text.insecureBuild} />}
-          <Toast />
-        </Column>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Column>
+        {apiAddress() ? <Account /> : <Halt {...text.insecureBuild} />}
+        <Toast />
+      </Column>
+    </SafeAreaProvider>
   );
 }

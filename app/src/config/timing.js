@@ -4,6 +4,7 @@ export const REQUEST_LIMIT_MS = 15_000;
 export const REFRESH_MS = 12_000;
 export const PROBE_MS = 3_000;
 export const SEARCH_PAUSE_MS = 250;
+export const SHEET_MS = 200;
 export const TOAST_MS = 4_000;
 /** How long the second tap of a double tap can trail the first. */
 export const DOUBLE_TAP_MS = 400;

@@ -1,6 +1,6 @@
 import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
 import { useGutter } from './measures';

@@ -1,4 +1,3 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +9,6 @@ import { useGutter } from './measures';
 import { SheetLayer } from './SheetLayer';
 import { Bar, Hint, Text } from './Text';
 
-// The library's own handle and background announce themselves as sliders.
-const Handle = () => <View style={styles.handle} />;
-const Ground = ({ style }) => <View style={[style, styles.ground]} />;
-
 /** A bottom sheet, open while it is rendered. It is as tall as its content, and scrolls if need be. */
 export function Sheet({ title, subtitle, onClose, children }) {
   const insets = useSafeAreaInsets();
@@ -21,63 +16,37 @@ export function Sheet({ title, subtitle, onClose, children }) {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <SheetLayer title={title} onClose={onClose}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
-        keyboardBlurBehavior="restore"
-        animationConfigs={OPENING}
-        topInset={insets.top + space.s}
-        handleComponent={Handle}
-        backgroundComponent={Ground}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, gutter, { paddingBottom: insets.bottom + space.l }]}>
-            <View style={layout.row}>
-              <View style={layout.fill}>
-                <Bar>
-                  <Text variant="section" heading={2}>
-                    {title}
-                  </Text>
-                  {subtitle && <Hint>{subtitle}</Hint>}
-                </Bar>
-              </View>
-              <IconButton
-                icon="close"
-                label={text.close}
-                ground={colours.track}
-                onPress={onClose}
-              />
-            </View>
-            {children}
+    <SheetLayer
+      title={title}
+      topInset={insets.top + space.s}
+      panelStyle={styles.panel}
+      scrim={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />}
+      onClose={onClose}
+    >
+      <View style={[styles.content, gutter, { paddingBottom: insets.bottom + space.l }]}>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Bar>
+              <Text variant="section" heading={2}>
+                {title}
+              </Text>
+              {subtitle && <Hint>{subtitle}</Hint>}
+            </Bar>
           </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <IconButton icon="close" label={text.close} ground={colours.track} onPress={onClose} />
+        </View>
+        {children}
+      </View>
     </SheetLayer>
   );
 }
 
-const OPENING = { duration: 220 };
-
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colours.scrim },
-  ground: {
+  panel: {
     backgroundColor: colours.card,
     borderTopLeftRadius: radius.ticket,
     borderTopRightRadius: radius.ticket,
-    pointerEvents: 'none',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: space.s,
-    borderRadius: 2,
-    backgroundColor: colours.muted,
   },
   content: { gap: space.m },
 });

@@ -1,11 +1,27 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useEffect, useState } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeOut } from 'react-native-reanimated';
+import { SHEET_MS } from '../../config/timing';
+import { colours, space } from '../../styles/theme';
 
-/** Lifts a sheet above the screen and the tab bar. Android's back button closes it. */
-export function SheetLayer({ onClose, children }) {
+const OPENING = { duration: SHEET_MS };
+
+/** Where sheets are drawn: above its children, the tab bar included. */
+export const SheetHost = ({ children }) => (
+  <GestureHandlerRootView>
+    <PortalProvider>{children}</PortalProvider>
+  </GestureHandlerRootView>
+);
+
+// The library's own handle and background announce themselves as sliders.
+const Handle = () => <View style={styles.handle} />;
+const Ground = ({ style }) => <View style={[style, styles.ground]} />;
+
+/** A panel that is dragged down, or closed by Android's back button. */
+export function SheetLayer({ topInset, panelStyle, scrim, onClose, children }) {
   useEffect(() => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
@@ -16,8 +32,29 @@ export function SheetLayer({ onClose, children }) {
 
   return (
     <Portal>
-      <Animated.View aria-modal exiting={FadeOut.duration(150)} style={StyleSheet.absoluteFill}>
-        {children}
+      <Animated.View
+        aria-modal
+        exiting={FadeOut.duration(SHEET_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        {scrim}
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          animationConfigs={OPENING}
+          topInset={topInset}
+          handleComponent={Handle}
+          backgroundComponent={Ground}
+          backgroundStyle={panelStyle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
       </Animated.View>
     </Portal>
   );
@@ -31,3 +68,15 @@ export function SheetInput({ value, ...props }) {
   const [initial] = useState(value);
   return <BottomSheetTextInput defaultValue={initial} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  ground: { pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: space.s,
+    borderRadius: 2,
+    backgroundColor: colours.muted,
+  },
+});

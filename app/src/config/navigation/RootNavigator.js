@@ -1,7 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useNotifier } from '../../notifier/useNotifier';
 import { BookingDetailScreen } from '../../screens/BookingDetailScreen';
 import { DeletionScreen } from '../../screens/DeletionScreen';

@@ -1,0 +1,3 @@
+const preference = window.matchMedia('(prefers-reduced-motion: reduce)');
+
+export const useReducedMotion = () => preference.matches;
