@@ -54,22 +54,16 @@ function allBookings(db, $, dialect, { status, byRoute, search }) {
   );
 }
 
-const COMMON = 4000;
-
-const selectBeyondRare = query(
-  (db, $, { hasSearchTerms }) =>
-    db
-      .selectFrom('bookings')
-      .select('serial')
-      .where(hasSearchTerms($.terms))
-      .limit(1)
-      .offset(COMMON),
-  { replan: true },
-);
-
-/** The index costs a row read for each match, so what is common is found sooner by scanning. */
-export const isWorthIndex = async (db, terms) =>
-  terms !== '' && (await selectBeyondRare(db, { terms })).length === 0;
+/** The database writes each booking as JSON, which is far cheaper than decoding its columns here. */
+function asJson(db, page, { jsonObject }) {
+  // A numeric would become a JSON number.
+  const shown = (name) =>
+    name === 'quoted_price_myr' ? sql`cast(${sql.ref(name)} as text)`.as(name) : name;
+  return db
+    .selectFrom(page.as('page'))
+    .select(['serial', jsonObject(db.selectNoFrom(BOOKING.map(shown))).as('json')])
+    .orderBy('serial', 'desc');
+}
 
 const queries = new Map();
 
@@ -81,7 +75,7 @@ export function listQuery(shape) {
     const replan = shape.search === 'indexed';
     queries.set(
       key,
-      query((db, $, dialect) => build(db, $, dialect, shape), { replan }),
+      query((db, $, dialect) => asJson(db, build(db, $, dialect, shape), dialect), { replan }),
     );
   }
   return queries.get(key);

@@ -46,7 +46,10 @@ export function bookingRoutes(app, { db }) {
       querystring: listFilters,
       response: { 200: page },
     },
-    handler: ({ session, query }) => listBookings(db, session, query),
+    async handler({ session, query }, reply) {
+      reply.type('application/json; charset=utf-8');
+      return listBookings(db, session, query);
+    },
   });
 
   app.get('/bookings/:id', {

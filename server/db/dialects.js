@@ -1,6 +1,12 @@
 import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
-import { jsonArrayFrom as postgresJsonRows } from 'kysely/helpers/postgres';
-import { jsonArrayFrom as sqliteJsonRows } from 'kysely/helpers/sqlite';
+import {
+  jsonArrayFrom as postgresJsonRows,
+  jsonObjectFrom as postgresJsonObject,
+} from 'kysely/helpers/postgres';
+import {
+  jsonArrayFrom as sqliteJsonRows,
+  jsonObjectFrom as sqliteJsonObject,
+} from 'kysely/helpers/sqlite';
 
 // All the SQL that differs between the databases, migrations aside. A `builder` only compiles.
 
@@ -8,6 +14,7 @@ export const sqlite = {
   name: 'sqlite',
   builder: new Kysely({ dialect: new SqliteDialect({}) }),
   jsonRows: sqliteJsonRows,
+  jsonObject: sqliteJsonObject,
   anyOf: (jsonArray) => sql`in (select value from json_each(${jsonArray}))`,
   // In upper case, AND, OR and NOT would be operators.
   hasSearchTerms: (terms) =>
@@ -18,6 +25,7 @@ export const postgres = {
   name: 'postgres',
   builder: new Kysely({ dialect: new PostgresDialect({}) }),
   jsonRows: (rows) => sql`${postgresJsonRows(rows)}::text`,
+  jsonObject: (row) => sql`${postgresJsonObject(row)}::text`,
   anyOf: (jsonArray) => sql`= any (array(select json_array_elements_text(${jsonArray})))`,
   hasSearchTerms: (terms) =>
     sql`string_to_array(search_terms, ' ') @> string_to_array(${terms}, ' ')`,
