@@ -26,5 +26,5 @@ export async function sweepExpired(db) {
     oldestLiveCode: instant(-RESET_CODE_MINUTES * MINUTE),
   };
   for (const step of STEPS) await step(db, times);
-  await db.eraseDeleted();
+  await db.emptyLog();
 }

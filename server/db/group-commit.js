@@ -49,5 +49,5 @@ export function groupCommit(run, inTransaction) {
     return transaction.result;
   }
 
-  return { read: whenFree, write };
+  return { whenFree, write };
 }

@@ -32,7 +32,12 @@ const executeOn =
     client.query({ name, text, values }).then(({ rows }) => rows, rethrow);
 
 export function connectPostgres(connectionString, { queryTimeoutMs } = {}) {
-  const pool = createPool({ connectionString, query_timeout: queryTimeoutMs });
+  // PostgreSQL cancels a slow statement itself. The client's own limit is for a silent server.
+  const pool = createPool({
+    connectionString,
+    statement_timeout: queryTimeoutMs,
+    query_timeout: queryTimeoutMs && queryTimeoutMs + 1000,
+  });
   // Migrations have a connection of their own, which no time limit cuts short.
   const migrationPool = createPool({ connectionString, max: 1 });
 
@@ -63,6 +68,7 @@ export function connectPostgres(connectionString, { queryTimeoutMs } = {}) {
     // Kysely's migrator locks and opens a transaction itself, and vacuum reclaims deleted rows.
     whileMigrating: (work) => work(),
     afterMigrating: async () => {},
+    emptyLog: async () => {},
     eraseDeleted: async () => {},
     close: () => Promise.all([pool.end(), migrationPool.end()]),
   };

@@ -1,13 +1,10 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
-import { dirname } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { sqlite as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';
 import { groupCommit } from './group-commit.js';
-
-const BUSY_TIMEOUT_MS = 5000;
+import * as file from './sqlite-file.js';
 
 export const PRAGMAS = [
   'synchronous = FULL',
@@ -17,63 +14,50 @@ export const PRAGMAS = [
   'temp_store = MEMORY',
 ];
 
-function translate(error) {
-  if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return new BrokenReference(error);
-  const outage = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|PROTOCOL)/.test(error.code);
-  return outage ? new DatabaseUnavailable(error) : error;
-}
-
-/** SQLite gives its -wal and -shm files the permissions of the database file. */
-function createPrivately(path) {
-  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  closeSync(openSync(path, 'a', 0o600));
-}
-
-/** This switch ignores the busy timeout when another process is making it too. */
-async function switchToWal(connection, triesLeft = 50) {
+function translatingErrors(action) {
   try {
-    connection.pragma('journal_mode = WAL');
+    return action();
   } catch (error) {
-    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw translate(error);
-    await sleep(100);
-    await switchToWal(connection, triesLeft - 1);
+    if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') throw new BrokenReference(error);
+    const outage = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|PROTOCOL)/.test(error.code);
+    throw outage ? new DatabaseUnavailable(error) : error;
   }
 }
 
 export function connectSqlite(path) {
-  if (path !== ':memory:' && !existsSync(path)) createPrivately(path);
-  const connection = new Database(path, { timeout: BUSY_TIMEOUT_MS });
+  if (path !== ':memory:' && !existsSync(path)) file.createPrivately(path);
+  const connection = new Database(path, { timeout: file.BUSY_TIMEOUT_MS });
   for (const pragma of PRAGMAS) connection.pragma(pragma);
 
   const statements = new Map();
-  const prepared = (text) =>
-    statements.get(text) ?? statements.set(text, connection.prepare(text)).get(text);
-
-  function run(text, parameters = []) {
-    try {
-      const statement = prepared(text);
+  const run = (text, parameters = []) =>
+    translatingErrors(() => {
+      if (!statements.has(text)) statements.set(text, connection.prepare(text));
+      const statement = statements.get(text);
       if (statement.reader) return statement.all(parameters);
       statement.run(parameters);
       return [];
-    } catch (error) {
-      throw translate(error);
-    }
-  }
+    });
 
-  const { read, write } = groupCommit(run, () => connection.inTransaction);
+  const { whenFree, write } = groupCommit(run, () => connection.inTransaction);
+  const maintain = (...steps) =>
+    whenFree(() => translatingErrors(() => steps.forEach((step) => step(connection))));
   const inside = { dialect, execute: async ({ text }, parameters) => run(text, parameters) };
 
   return {
     dialect,
     kysely: new Kysely({ dialect: new SqliteDialect({ database: connection }) }),
     execute: ({ text }, parameters) =>
-      (text.startsWith('select') ? read : write)(() => run(text, parameters)),
+      (text.startsWith('select') ? whenFree : write)(() => run(text, parameters)),
     transaction: (work) => write(() => work(inside)),
     // Kysely's migrator takes no lock and opens no transaction on SQLite.
     whileMigrating: write,
-    afterMigrating: () => switchToWal(connection),
-    // Deleted rows are zeroed in the file, but their old pages stay in the log until it is emptied.
-    eraseDeleted: () => read(() => run('pragma wal_checkpoint(truncate)')),
-    close: () => read(() => connection.close()),
+    async afterMigrating() {
+      file.keepPrivate(path);
+      await file.switchToWal(connection);
+    },
+    emptyLog: () => maintain(file.emptyLog),
+    eraseDeleted: () => maintain(file.rewriteIfSmall, file.emptyLog),
+    close: () => whenFree(() => connection.close()),
   };
 }

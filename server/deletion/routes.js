@@ -45,10 +45,10 @@ export function deletionRoutes(app, { db }) {
     async handler({ session, params: { id }, log }) {
       if (await completeRequest(db, id)) {
         logStaffAction(log, session.user_id, 'complete_deletion', { deletion_request_id: id });
-        await db.eraseDeleted();
       }
       const deletion_request = await findRequest(db, id);
       if (!deletion_request) throw notFound('deletion request');
+      await db.eraseDeleted();
       return { deletion_request };
     },
   });

@@ -21,7 +21,13 @@ const pemFile = (path) => {
 };
 
 export const RULES = {
-  HOST: (host = '127.0.0.1') => accept(withoutBrackets(host).toLowerCase()),
+  // For "localhost", Fastify would add a second server that shutdown does not drain.
+  HOST: (host = 'localhost') =>
+    accept(
+      withoutBrackets(host)
+        .toLowerCase()
+        .replace(/^localhost$/, '127.0.0.1'),
+    ),
 
   PORT: (port = '3000') =>
     wholeNumber(port) <= 65_535 ? accept(Number(port)) : refuse('must be a number from 0 to 65535'),

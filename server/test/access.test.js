@@ -74,6 +74,10 @@ for (const [column, [who, find]] of Object.entries(CALLERS).entries()) {
   });
 }
 
+test('HEAD needs a session just as GET does', async () => {
+  assert.equal((await fetch(`${world.url}/deletion-requests`, { method: 'HEAD' })).status, 401);
+});
+
 test('only a whole, current bearer token is a session', async () => {
   const { token } = await world.signUp();
   const wrong = [

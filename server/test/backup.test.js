@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
@@ -31,8 +31,11 @@ test(
     await load.stop();
     assert.equal(statSync(file).mode & 0o777, 0o600);
 
+    // As a careless copy would leave it.
+    chmodSync(file, 0o644);
     const restored = await spawnServe({ DATABASE_URL: `sqlite:${file}` });
     t.after(() => restored.stop());
+    assert.equal(statSync(file).mode & 0o777, 0o600);
     const db = await openDatabase(`sqlite:${file}`);
     t.after(db.close);
     await assertIntact(db, earlier);

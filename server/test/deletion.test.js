@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { fingerprint } from '../accounts/secrets.js';
 import { sqlitePath } from '../db/open.js';
 import { atOnce, expect } from './support/client.js';
@@ -101,6 +102,8 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
     const bytes = readdirSync(folder).map((file) => readFileSync(join(folder, file), 'latin1'));
     // The search index keeps its terms in lower case.
     assert.deepEqual(tracesIn(bytes.join(), [...traces, 'Former Name', 'loi']), []);
+    const { rows } = await sql`pragma freelist_count`.execute(db.kysely);
+    assert.deepEqual(rows, [{ freelist_count: 0 }], 'the file was rewritten');
   }
 
   assert.equal((await rowsOf(db, 'deletion_requests')).length, 1);

@@ -23,7 +23,7 @@ test('the defaults are loopback, a limit per address, and no trusted proxy', () 
 for (const [name, typed, key, expected] of [
   ['PORT', ' 8080\r', 'port', 8080],
   ['HOST', '[::1]', 'host', '::1'],
-  ['HOST', 'LocalHost', 'host', 'localhost'],
+  ['HOST', 'LocalHost', 'host', '127.0.0.1'],
   ['RATE_LIMIT', 'OFF', 'rateLimit', false],
   ['RATE_LIMIT', '12,000', 'rateLimit', 12_000],
   ['TRUST_PROXY', 'Loopback, 10.0.0.0/24 ::1', 'trustProxy', ['loopback', '10.0.0.0/24', '::1']],

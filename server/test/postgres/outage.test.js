@@ -42,7 +42,7 @@ test('while PostgreSQL is down every call gets 503, and service resumes with not
   await assertIntact(db, acknowledged).finally(db.close);
 });
 
-test('a query that hangs gets 503, and a retry makes no second booking', async (t) => {
+test('a write that hangs gets 503 and is cancelled, so its retry succeeds', async (t) => {
   const { env } = await stockedDatabase(await newDatabase());
   const server = await spawnServe(env);
   t.after(() => server.stop());
@@ -55,6 +55,6 @@ test('a query that hangs gets 503, and a retry makes no second booking', async (
     await sql`lock table bookings`.execute(tx);
     await expect(user.confirm(details), '503 unavailable');
   });
-  assert.match(outcome(await user.confirm(details)), /^(201|409 duplicate_request)$/);
+  await expect(user.confirm(details), 201);
   assert.equal((await user.list()).length, 1);
 });
