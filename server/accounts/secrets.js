@@ -15,9 +15,12 @@ function inTurn(work) {
 /** For what can be guessed: passwords and reset codes. */
 export const hashSecret = (secret) => inTurn(() => hash(secret, COST));
 
+// Well formed, with a salt and digest of zeros, which nothing hashes to.
+const DECOY = `$argon2id$v=19$m=${COST.memoryCost},t=${COST.timeCost},p=${COST.parallelism}$${'A'.repeat(22)}$${'A'.repeat(43)}`;
+
 /** Takes as long when there is no hash to compare with, so that timing reveals no account. */
 export const matchesSecret = (secretHash, secret) =>
-  secretHash ? inTurn(() => verify(secretHash, secret)) : hashSecret(secret).then(() => false);
+  inTurn(() => verify(secretHash ?? DECOY, secret));
 
 /** For lookup keys that should not be stored as they are. */
 export const fingerprint = (text) => digest('sha256', text, 'base64url');

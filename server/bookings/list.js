@@ -30,7 +30,8 @@ export async function listBookings(db, { role, user_id }, { status, route, q, li
   if (text && !canMatch(text)) return pageJson([], limit);
 
   const terms = role === 'staff' ? termsOfSearch(text) : '';
-  const search = text ? ((await isWorthIndex(db, terms)) ? 'indexed' : 'scanned') : undefined;
+  const method = (await isWorthIndex(db, terms)) ? 'indexed' : 'scanned';
+  const search = text ? method : undefined;
   const select = listQuery({ role, status, byRoute: route !== undefined, search });
   const pattern = `%${text}%`;
   const rows = await select(db, { user_id, route, pattern, terms, before, limit: limit + 1 });

@@ -31,6 +31,15 @@ test('processes that start together migrate once, and every format has a fixture
   );
 });
 
+// Processes rarely collide exactly; these do every time.
+test('connections that open a new database in step migrate once', async () => {
+  const url = await newDatabase();
+  for (const db of await atOnce(4, () => openDatabase(url))) {
+    assert.equal((await rowsOf(db, 'routes')).length, 4);
+    await db.close();
+  }
+});
+
 test('a database from a newer release is refused untouched', async (t) => {
   const DATABASE_URL = await newDatabase();
   const db = await openDatabase(DATABASE_URL);
