@@ -9,6 +9,7 @@ module.exports = {
   version,
   orientation: 'default',
   userInterfaceStyle: 'light',
+  primaryColor: palette.orangeDeep,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: identifier,
@@ -32,6 +33,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'en-MY', themeColor: palette.navy },
   plugins: [
+    './plugins/withoutRemotePush', // First in the list is last to run.
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-status-bar',

@@ -9,6 +9,7 @@ import {
   fillVehicle,
   KLANG_TO_KUCHING,
   seeStatus,
+  toReview,
   toVehicleStep,
 } from './support/steps.js';
 import { eventually } from './support/user.js';
@@ -75,6 +76,26 @@ browserTest('a double tap on Review booking does not confirm it', async (scene) 
   await user.seeEnabled('Confirm booking');
   assert.deepEqual(await world.calls('^POST /bookings'), []);
 });
+
+browserTest(
+  "the browser's Back closes one screen at a time, and keeps the draft",
+  async (scene) => {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toReview(user);
+    const page = user.page();
+    await page.goBack();
+    await user.seeValue('Model', 'City');
+    await user.tap('Back');
+    await eventually(async () => assert.equal(await page.evaluate(() => history.state.depth), 1));
+    await page.goBack();
+    await user.tap('Continue booking');
+    await user.tap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    await page.goBack();
+    await user.seeEnabled('New shipment');
+  },
+);
 
 async function assertInView(page, role, count) {
   await eventually(async () => {

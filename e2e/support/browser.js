@@ -12,6 +12,7 @@ function preparePage({ permission, clockShift, textSize }) {
   addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = textSize));
   const now = Date.now;
   Date.now = () => now() + clockShift;
+  delete Crypto.prototype.randomUUID; // As on a page served over plain HTTP.
   window.notices = [];
   window.Notification = class {
     static get permission() {

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { discardDraft } from '../stores/draft';
 import { endSession, rememberProfile, startSession, useSession } from '../stores/session';
 import { call } from './client';
-import { asResource, useLive } from './live';
+import { useLive, useResource } from './resource';
 import { useWrite } from './useWrite';
 
 export const meKey = ['me'];
@@ -30,7 +30,7 @@ async function callMe(method, body) {
 
 /** `{ profile, deletion_request }` */
 export const useMe = () =>
-  asResource(useQuery({ queryKey: meKey, queryFn: () => callMe('get'), ...useLive() }));
+  useResource(useQuery({ queryKey: meKey, queryFn: () => callMe('get'), ...useLive() }));
 
 export function useSaveProfile() {
   const cache = useQueryClient();

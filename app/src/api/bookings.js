@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useMemo } from 'react';
 import { isActive } from '../../../domain/status.js';
 import { call } from './client';
-import { asResource, useLive } from './live';
+import { useLive, useResource } from './resource';
 
 const FIRST_PAGE = 30;
 const LARGEST_PAGE = 100;
@@ -31,7 +31,7 @@ export const detailQuery = (id) => ({
   queryFn: async () => (await call('get', `/bookings/${id}`)).booking,
 });
 
-export const useActiveBookings = () => asResource(useQuery({ ...activeQuery, ...useLive() }));
+export const useActiveBookings = () => useResource(useQuery({ ...activeQuery, ...useLive() }));
 
 const rowsOf = (list) => list?.pages.flatMap((page) => page.bookings);
 
@@ -49,7 +49,7 @@ export function useBookingList({ status, route, search }) {
   });
   const rows = useMemo(() => rowsOf(query.data), [query.data]);
   return {
-    ...asResource(query, rows),
+    ...useResource(query, rows),
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage(),
@@ -60,7 +60,7 @@ export function useBookingList({ status, route, search }) {
 export function useBooking(id, listed) {
   const query = useQuery({ ...detailQuery(id), ...useLive() });
   const newer = listed && !(query.data?.updated_at >= listed.updated_at);
-  return asResource(query, newer ? listed : query.data);
+  return useResource(query, newer ? listed : query.data);
 }
 
 const belongsIn = ({ status }, booking) =>

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { meKey } from './account';
 import { call } from './client';
-import { asResource, useLive } from './live';
+import { useLive, useResource } from './resource';
 import { useWrite } from './useWrite';
 
 const requestsKey = ['deletion-requests'];
@@ -16,7 +16,7 @@ export function useRequestDeletion() {
 }
 
 export const useDeletionRequests = () =>
-  asResource(
+  useResource(
     useQuery({
       queryKey: requestsKey,
       queryFn: async () => (await call('get', '/deletion-requests')).deletion_requests,

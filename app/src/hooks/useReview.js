@@ -8,18 +8,19 @@ import { text } from '../config/text';
 import { askAfterBooking } from '../notifier/permission';
 import { stepHolding } from '../shipment/steps';
 import { fareOf } from '../shipment/tariff';
-import { useDraft } from '../stores/draft';
+import { useDraft, useDraftFields } from '../stores/draft';
 import { showToast } from '../stores/toast';
 import { useDropoffWindow } from './useDropoffWindow';
 
 /** What Review shows, and where each outcome of Confirm leads. */
 export function useReview(navigation) {
-  const draft = useDraft();
+  const typed = useDraftFields();
+  const sentPrice = useDraft((draft) => draft.sentPrice);
   const tariff = useHeldTariff();
   const [fareChange, setFareChange] = useState(null);
   useDropoffWindow();
 
-  const fields = { ...draft.fields, ...checkForm(vehicleForm, draft.fields).values };
+  const fields = { ...typed, ...checkForm(vehicleForm, typed).values };
   const price = tariff.data && fareOf(tariff.data, fields.route_id, fields.size_class);
 
   const write = useConfirmBooking((booking, editsIgnored) => {
@@ -32,15 +33,15 @@ export function useReview(navigation) {
 
   function leadTo(refusedFields) {
     const step = stepHolding(refusedFields);
-    if (step) navigation.popTo(step, { refusal: { fields: refusedFields, values: draft.fields } });
+    if (step) navigation.popTo(step, { refusal: { fields: refusedFields, values: typed } });
   }
 
   function confirm() {
     // An attempt with no answer is sent again even if its date or fare has lapsed since: that is
     // the only way to learn whether it went through.
     const { errors } = checkForm(bookingForm, fields);
-    if (errors && !draft.sentPrice) return leadTo(errors);
-    const offered = price ?? draft.sentPrice;
+    if (errors && !sentPrice) return leadTo(errors);
+    const offered = price ?? sentPrice;
     return write.send(
       { fields, price: offered },
       {
@@ -64,11 +65,11 @@ export function useReview(navigation) {
     confirm,
     fareChange,
     dismissFareChange: () => setFareChange(null),
-    unsure: Boolean(draft.sentPrice) && !write.button.busy && !write.done,
+    unsure: Boolean(sentPrice) && !write.button.busy && !write.done,
     refusal: write.error?.kind === 'refused' && !explained ? write.error.message : undefined,
     button: {
       ...write.button,
-      disabled: write.button.disabled || (!draft.sentPrice && (!price || Boolean(dateError))),
+      disabled: write.button.disabled || (!sentPrice && (!price || Boolean(dateError))),
     },
   };
 }

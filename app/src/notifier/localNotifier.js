@@ -1,13 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { saveDeviceToken } from '../api/account';
 import { text } from '../config/text';
+import { newId } from '../stores/newId';
 import { useNotices } from '../stores/notices';
 import { followStatuses } from './statusFeed';
 import { raiseNotice } from './systemNotices';
 
 function deviceToken() {
-  if (!useNotices.getState().installId) useNotices.setState({ installId: randomUUID() });
+  if (!useNotices.getState().installId) useNotices.setState({ installId: newId() });
   return `local:${useNotices.getState().installId}`;
 }
 

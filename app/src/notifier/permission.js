@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from '@react-navigation/native';
+import { useResource } from '../api/resource';
 import { useNotices } from '../stores/notices';
 import { askNoticePermission, noticePermission, openNoticeSettings } from './systemNotices';
 
@@ -12,13 +12,13 @@ export async function askAfterBooking() {
 
 /** The permission, read again on return from the settings, with `enable` where there is a way. */
 export function useNoticePermission() {
-  const { data: permission, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ['notice-permission'],
     queryFn: noticePermission,
     networkMode: 'always',
     meta: { fleeting: true },
-    subscribed: useIsFocused(),
   });
-  const ask = () => askNoticePermission().then(() => refetch());
+  const permission = useResource(query).data;
+  const ask = () => askNoticePermission().then(() => query.refetch());
   return { permission, enable: { unasked: ask, denied: openNoticeSettings }[permission] };
 }

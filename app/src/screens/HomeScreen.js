@@ -9,15 +9,12 @@ import { Screen } from '../components/kit/Screen';
 import { Text } from '../components/kit/Text';
 import { DraftCard } from '../components/shipment/DraftCard';
 import { text } from '../config/text';
-import { stepsToResume } from '../shipment/steps';
-import { useSavedDraft } from '../stores/draft';
 import { useProfile } from '../stores/session';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 
 export function HomeScreen({ navigation }) {
   const profile = useProfile();
-  const draft = useSavedDraft();
   const active = useActiveBookings();
   useTariff(); // Loaded ahead, so that a draft can be started at once, and offline.
 
@@ -45,12 +42,7 @@ export function HomeScreen({ navigation }) {
         empty={{ icon: 'ferry', title: text.home.empty, body: text.home.emptyBody }}
         header={
           <View style={[layout.stack, styles.top]}>
-            {draft && (
-              <DraftCard
-                draft={draft}
-                onResume={() => stepsToResume(draft).forEach((step) => navigation.navigate(step))}
-              />
-            )}
+            <DraftCard />
             <Text variant="section" heading={2}>
               {text.home.active}
             </Text>

@@ -13,11 +13,17 @@ import { text } from '../config/text';
 import { useDropoffWindow } from '../hooks/useDropoffWindow';
 import { useFields } from '../hooks/useForm';
 import { bookableRoute } from '../shipment/rules';
-import { editDraft, useDraft } from '../stores/draft';
+import { editDraft, useDraftFields } from '../stores/draft';
 import { space } from '../styles/theme';
 
+const shownHere = ({ route_id, dropoff_date, size_class }) => ({
+  route_id,
+  dropoff_date,
+  size_class,
+});
+
 export function RouteScreen({ navigation, route }) {
-  const { fields } = useDraft();
+  const fields = useDraftFields(shownHere);
   const tariff = useTariff();
   const days = useDropoffWindow();
   const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };

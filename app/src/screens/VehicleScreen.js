@@ -15,11 +15,11 @@ import { StepFrame } from '../components/shipment/StepFrame';
 import { text } from '../config/text';
 import { useFields } from '../hooks/useForm';
 import { bookableClass } from '../shipment/rules';
-import { chooseVehicleType, editDraft, useDraft } from '../stores/draft';
+import { chooseVehicleType, editDraft, useDraftFields } from '../stores/draft';
 import { vehicleIcons } from '../styles/symbols';
 
 export function VehicleScreen({ navigation, route }) {
-  const { fields } = useDraft();
+  const fields = useDraftFields();
   const tariff = useTariff();
   const active = useActiveBookings();
   const earlier = useBookingList({});

@@ -1,7 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { dropoffWindow } from '../../../domain/dates.js';
 import { classFitsType } from '../../../domain/vehicles.js';
+import { newId } from './newId';
 import { savedStore } from './savedStore';
 import { currentUserId, useProfile } from './session';
 
@@ -28,15 +29,21 @@ const blankDraft = () => ({
   sentPrice: null,
 });
 
-export function useSavedDraft() {
+/** The user's draft or undefined, or the part of it that `select` picks. */
+export function useDraft(select = (draft) => draft) {
   const userId = useProfile()?.id;
-  return useDrafts((drafts) => drafts[userId]);
+  return useDrafts(useShallow((drafts) => drafts[userId] && select(drafts[userId])));
 }
 
-/** The draft being edited. A step that is sliding away keeps showing the last one it had. */
-export function useDraft() {
-  const saved = useSavedDraft();
-  const [shown, setShown] = useState(() => saved ?? blankDraft());
+export const useHasDraft = () => Boolean(useDraft(() => true));
+
+/**
+ * The fields being edited, or the part of them that `select` picks. A step that is sliding away
+ * after its draft has gone keeps showing the last ones it had.
+ */
+export function useDraftFields(select = (fields) => fields) {
+  const saved = useDraft((draft) => select(draft.fields));
+  const [shown, setShown] = useState(() => saved ?? select(blankDraft().fields));
   if (saved && saved !== shown) setShown(saved);
   return saved ?? shown;
 }
@@ -74,7 +81,7 @@ export function fillFromEarlier({ vehicle_type, size_class, plate, make, model, 
 export async function beginAttempt(price) {
   const userId = currentUserId();
   const before = currentDraft();
-  const requestId = before.requestId ?? randomUUID();
+  const requestId = before.requestId ?? newId();
   await change({}, { requestId, sentPrice: price });
 
   function record(edit) {

@@ -11,7 +11,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('../mocks/s
 jest.mock('@react-native-community/netinfo', () => require('../mocks/netInfo'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-notifications', () => require('../mocks/notifications'));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-clipboard', () => ({
   async setStringAsync(text) {
     global.device.clipboard = text;

@@ -23,12 +23,9 @@ export const Harbour = ({ height }) => (
     />
     <Path d="M273 106 h30 l4 14 h-34Z" fill={colours.sea} />
     {DECK_CARS.map(([sizeClass, x, paint]) => (
-      <Car
-        key={sizeClass}
-        sizeClass={sizeClass}
-        paint={paint}
-        transform={`translate(${x} 121.5) scale(0.15)`}
-      />
+      <G key={sizeClass} transform={`translate(${x} 121.5) scale(0.15)`}>
+        <Car sizeClass={sizeClass} paint={paint} />
+      </G>
     ))}
     <Path d="M30 152 L14 116" stroke={colours.sea} strokeWidth={6} strokeLinecap="round" />
     <Path d="M28 150 H326 l22 -8 q-8 40 -38 60 H52 q-20 -18 -24 -52Z" fill={colours.sea} />

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { text } from '../../config/text';
-import { useSavedDraft } from '../../stores/draft';
+import { useHasDraft } from '../../stores/draft';
 import { Button } from '../kit/Button';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 
 /** Signs out at once, unless that would take a draft with it. */
 export function SignOut({ onSignOut }) {
-  const draft = useSavedDraft();
+  const hasDraft = useHasDraft();
   const [asking, setAsking] = useState(false);
   const words = text.profile;
   return (
@@ -15,7 +15,7 @@ export function SignOut({ onSignOut }) {
         look="secondary"
         icon="logout"
         label={words.signOut}
-        onPress={draft ? () => setAsking(true) : onSignOut}
+        onPress={hasDraft ? () => setAsking(true) : onSignOut}
       />
       {asking && (
         <ConfirmSheet

@@ -9,14 +9,14 @@ import { Text } from './Text';
 /** Says how old a copy is, whenever it could not be refreshed. */
 export function LastUpdated({ resource }) {
   const offline = useOffline();
-  if (!resource.data || !resource.updatedAt || !(offline || resource.failure)) return null;
+  if (!resource.staleSince) return null;
   const { ink } = tones.neutral;
   return (
     <View style={[layout.tightRow, styles.line]}>
       <Icon name="history" size={16} colour={ink} />
       <Text variant="caption" colour={ink} style={layout.fill}>
         {offline ? '' : `${text.failure.stale}. `}
-        {text.lastUpdated(resource.updatedAt)}
+        {text.lastUpdated(resource.staleSince)}
       </Text>
     </View>
   );

@@ -1,41 +1,35 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { colours } from '../../styles/theme';
-import { CAR_SHAPES, ROAD } from './carShapes';
+import { CAR_SHAPES, LONGEST, ROAD } from './carShapes';
 
-const LONGEST = CAR_SHAPES.big_car.length;
+/** A disc at each axle, as one path: a drawing costs by its number of elements. */
+const discs = ({ radius, at }, r) =>
+  at
+    .map(
+      (x) => `M${x - r} ${ROAD - radius} a${r} ${r} 0 1 0 ${2 * r} 0 a${r} ${r} 0 1 0 ${-2 * r} 0`,
+    )
+    .join('');
 
 /** One car as SVG elements, for use inside a larger picture. */
-export function Car({ sizeClass, paint = colours.brand, transform }) {
-  const { body, windows, doors, headlamp, tailLamp, wheel } = CAR_SHAPES[sizeClass];
-  const axle = ROAD - wheel.radius;
+export function Car({ sizeClass, paint = colours.brand }) {
+  const { body, windows, lamps, trim, wheel } = CAR_SHAPES[sizeClass];
   return (
-    <G transform={transform}>
+    <>
       <Path d={body} fill={paint} />
-      <Path d={windows} fill={colours.glass} />
-      <Path
-        d={doors}
-        fill="none"
-        stroke={colours.navy}
-        strokeOpacity={0.25}
-        strokeWidth={4}
-        strokeLinecap="round"
-      />
-      <Path d={headlamp} fill={colours.tint} />
-      <Path d={tailLamp} fill={colours.navy} fillOpacity={0.35} />
-      {wheel.at.map((x) => (
-        <G key={x}>
-          <Circle cx={x} cy={axle} r={wheel.radius} fill={colours.heading} />
-          <Circle cx={x} cy={axle} r={wheel.radius * 0.5} fill={colours.muted} />
-        </G>
-      ))}
-    </G>
+      <Path d={trim} fill="none" stroke={colours.navy} strokeOpacity={0.25} strokeWidth={4} />
+      <Path d={discs(wheel, wheel.radius)} fill={colours.heading} />
+      <Path d={windows + lamps + discs(wheel, wheel.radius / 2)} fill={colours.glass} />
+    </>
   );
 }
 
 /** A class of car on a road as long as the longest class, so that the three can be compared. */
-export const CarDrawing = ({ sizeClass, width, paint }) => (
-  <Svg aria-hidden width={width} height={(width * 200) / LONGEST} viewBox={`0 0 ${LONGEST} 200`}>
-    <Rect y={ROAD} width={LONGEST} height={7} rx={3.5} fill={colours.muted} />
-    <Car sizeClass={sizeClass} paint={paint} />
-  </Svg>
-);
+export const CarDrawing = memo(function CarDrawing({ sizeClass, width, paint }) {
+  return (
+    <Svg aria-hidden width={width} height={(width * 200) / LONGEST} viewBox={`0 0 ${LONGEST} 200`}>
+      <Path d={`M0 ${ROAD} h${LONGEST} v7 H0Z`} fill={colours.muted} />
+      <Car sizeClass={sizeClass} paint={paint} />
+    </Svg>
+  );
+});

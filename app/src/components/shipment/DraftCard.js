@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { text } from '../../config/text';
+import { stepsToResume } from '../../shipment/steps';
+import { useDraft } from '../../stores/draft';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { TextButton } from '../kit/Button';
@@ -9,8 +12,13 @@ import { IconDisc } from '../kit/Icon';
 import { Hint, Text } from '../kit/Text';
 import { DiscardSheet } from './DiscardSheet';
 
-export function DraftCard({ draft, onResume }) {
+export function DraftCard() {
+  const navigation = useNavigation();
+  const draft = useDraft();
   const [discarding, setDiscarding] = useState(false);
+  if (!draft) return null;
+
+  const resume = () => stepsToResume(draft).forEach((step) => navigation.navigate(step));
   const { fields } = draft;
   const summary = [fields.route_id && text.route(fields.route_id), text.vehicleName(fields)];
   return (
@@ -25,7 +33,7 @@ export function DraftCard({ draft, onResume }) {
         </View>
       </View>
       <View style={layout.spread}>
-        <TextButton icon="arrow-right-circle" label={text.draft.resume} onPress={onResume} />
+        <TextButton icon="arrow-right-circle" label={text.draft.resume} onPress={resume} />
         <TextButton
           label={text.draft.discard}
           colour={colours.secondary}

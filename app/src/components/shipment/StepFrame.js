@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { formatPrice } from '../../../../domain/money.js';
 import { text } from '../../config/text';
 import { fareOf } from '../../shipment/tariff';
-import { useSavedDraft } from '../../stores/draft';
+import { useHasDraft } from '../../stores/draft';
 import { layout } from '../../styles/layout';
 import { colours } from '../../styles/theme';
 import { Button, IconButton } from '../kit/Button';
@@ -35,8 +35,10 @@ function RunningFare({ tariff, fields }) {
 /** The frame of a booking step. Its content shows once the tariff, a resource, has loaded. */
 export function StepFrame({ step, tariff, fields, button, offlineText, children }) {
   const navigation = useNavigation();
-  const hasDraft = Boolean(useSavedDraft());
+  const hasDraft = useHasDraft();
   const [discarding, setDiscarding] = useState(false);
+  // The frame answers the tap at once, and the content follows a moment later.
+  const framePainted = useDeferredValue(true, false);
   const discard = hasDraft && (
     <IconButton
       icon="trash-can-outline"
@@ -63,7 +65,7 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
       }
     >
       <ScrollArea>
-        {tariff.data ? children : <Missing resource={tariff} cards={3} />}
+        {tariff.data ? framePainted && children : <Missing resource={tariff} cards={3} />}
         <LastUpdated resource={tariff} />
       </ScrollArea>
       {discarding && (

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useNotifier } from '../../notifier/useNotifier';
 import { BookingDetailScreen } from '../../screens/BookingDetailScreen';
@@ -18,6 +18,7 @@ import { WelcomeScreen } from '../../screens/WelcomeScreen';
 import { useSession } from '../../stores/session';
 import { layout } from '../../styles/layout';
 import { text } from '../text';
+import { followHistory } from './followHistory';
 import { CustomerTabs, StaffTabs } from './Tabs';
 
 const Stack = createStackNavigator();
@@ -58,6 +59,7 @@ function Notices({ navigation }) {
 export function RootNavigator({ role = 'visitor' }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
+  useEffect(() => (ready ? followHistory(navigation) : undefined), [navigation, ready]);
   const motion = useReducedMotion() ? { animation: 'none' } : {};
 
   return (
