@@ -22,14 +22,7 @@ module.exports = {
     // The session token is in AsyncStorage, so the app's files stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: palette.orange },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      // Declared by expo-notifications for scheduled and remote notices; ours are neither.
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: require('./plugins/unusedPermissions'),
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'en-MY', themeColor: palette.navy },
   plugins: [

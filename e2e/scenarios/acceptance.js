@@ -162,7 +162,7 @@ export default {
     await seeOnly(user, wanted, other);
     await user.type('Search by booking ID or plate', 'sab 7');
     await seeOnly(user, other, wanted);
-    await user.type('Search by booking ID or plate', '%');
+    await user.type('Search by booking ID or plate', '%'.repeat(20_000));
     await user.see('No matching shipments');
   },
 

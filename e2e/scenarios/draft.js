@@ -113,6 +113,19 @@ export default {
     assert.deepEqual(await world.bookings(), []);
   },
 
+  async 'a plate is no longer flagged once its other booking has been cancelled'(scene) {
+    const { user } = scene;
+    const { booking } = await asCustomer(scene, { plate: 'ABC1234' });
+    await toReview(user);
+    await user.tap('Confirm booking');
+    await user.tap(`View ${booking.booking_code}`);
+    await user.tap('Cancel booking');
+    await user.tap('Yes, cancel it');
+    await user.tap('Back');
+    await user.seeValue('Registration plate', 'ABC1234');
+    await user.seeNo('already has an active shipment');
+  },
+
   async 'field case 10: two presses in one frame, on a slow link, book and navigate once'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);

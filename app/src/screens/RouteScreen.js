@@ -12,6 +12,7 @@ import { StepFrame } from '../components/shipment/StepFrame';
 import { text } from '../config/text';
 import { useDropoffWindow } from '../hooks/useDropoffWindow';
 import { useFields } from '../hooks/useForm';
+import { useRefusal } from '../hooks/useRefusal';
 import { bookableRoute } from '../shipment/rules';
 import { editDraft, useDraftFields } from '../stores/draft';
 import { space } from '../styles/theme';
@@ -22,14 +23,14 @@ const shownHere = ({ route_id, dropoff_date, size_class }) => ({
   size_class,
 });
 
-export function RouteScreen({ navigation, route }) {
+export function RouteScreen({ navigation }) {
   const fields = useDraftFields(shownHere);
   const tariff = useTariff();
   const days = useDropoffWindow();
   const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };
   // What is wrong with a saved choice shows at once: time or the operator changed, not the customer.
   const form = useFields(rules, fields, editDraft, {
-    refusal: route.params?.refusal,
+    refusal: useRefusal(),
     eager: ['route_id', 'dropoff_date'],
   });
   const routeError = form.errorOf('route_id');

@@ -14,18 +14,19 @@ import { SizeField } from '../components/shipment/SizeField';
 import { StepFrame } from '../components/shipment/StepFrame';
 import { text } from '../config/text';
 import { useFields } from '../hooks/useForm';
+import { useRefusal } from '../hooks/useRefusal';
 import { bookableClass } from '../shipment/rules';
 import { chooseVehicleType, editDraft, useDraftFields } from '../stores/draft';
 import { vehicleIcons } from '../styles/symbols';
 
-export function VehicleScreen({ navigation, route }) {
+export function VehicleScreen({ navigation }) {
   const fields = useDraftFields();
   const tariff = useTariff();
   const active = useActiveBookings();
   const earlier = useBookingList({});
   const rules = { ...vehicleForm, size_class: bookableClass(tariff.data) };
   const form = useFields(rules, fields, editDraft, {
-    refusal: route.params?.refusal,
+    refusal: useRefusal(),
     eager: ['size_class', 'note'],
   });
   const next = () => form.submit(() => navigation.navigate('Review'));

@@ -4,17 +4,28 @@ import { useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeOut } from 'react-native-reanimated';
+import { create } from 'zustand';
 import { SHEET_MS } from '../../config/timing';
+import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 
 const OPENING = { duration: SHEET_MS };
 
-/** Where sheets are drawn: above its children, the tab bar included. */
-export const SheetHost = ({ children }) => (
-  <GestureHandlerRootView>
-    <PortalProvider>{children}</PortalProvider>
-  </GestureHandlerRootView>
-);
+const useOpenSheets = create(() => 0);
+
+/** Where sheets are drawn: above its children, which a screen reader then passes over. */
+export function SheetHost({ children }) {
+  const covered = useOpenSheets((count) => count > 0);
+  return (
+    <GestureHandlerRootView>
+      <PortalProvider>
+        <View aria-hidden={covered} collapsable={false} style={layout.fill}>
+          {children}
+        </View>
+      </PortalProvider>
+    </GestureHandlerRootView>
+  );
+}
 
 // The library's own handle and background announce themselves as sliders.
 const Handle = () => <View style={styles.handle} />;
@@ -22,6 +33,10 @@ const Ground = ({ style }) => <View style={[style, styles.ground]} />;
 
 /** A panel that is dragged down, or closed by Android's back button. */
 export function SheetLayer({ topInset, panelStyle, scrim, onClose, children }) {
+  useEffect(() => {
+    useOpenSheets.setState((count) => count + 1);
+    return () => useOpenSheets.setState((count) => count - 1);
+  }, []);
   useEffect(() => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();

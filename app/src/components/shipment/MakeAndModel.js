@@ -38,6 +38,10 @@ function Suggestion({ car, price, onPress }) {
   );
 }
 
+/** A suggestion that would change nothing. */
+const isFilledIn = (car, fields) =>
+  fields.size_class && car.make === fields.make && car.model === fields.model;
+
 /** The two fields side by side, with cars suggested below as either is typed in. */
 export function MakeAndModel({ form, tariff }) {
   const fields = form.values;
@@ -45,7 +49,8 @@ export function MakeAndModel({ form, tariff }) {
   const pair = useRef(null);
   const half = useTextColumn(110);
   const reveal = useReveal();
-  const cars = typingIn && fields.vehicle_type === 'car' ? suggestCars(fields, typingIn) : [];
+  const matching = typingIn && fields.vehicle_type === 'car' ? suggestCars(fields, typingIn) : [];
+  const cars = matching.filter((car) => !isFilledIn(car, fields));
 
   function input(name, next) {
     const field = form.field(name);
