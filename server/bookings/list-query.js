@@ -3,6 +3,8 @@ import { ACTIVE_STATUSES, PAST_STATUSES, STATUSES } from '../../domain/status.js
 import { query } from '../db/query.js';
 import { BOOKING, literals } from './columns.js';
 
+export const PAGE = { usual: 30, most: 100 };
+
 /** The statuses that each value of the `status` filter stands for. */
 export const STATUS_FILTERS = {
   active: ACTIVE_STATUSES,
@@ -10,11 +12,11 @@ export const STATUS_FILTERS = {
   ...Object.fromEntries(STATUSES.map((status) => [status, [status]])),
 };
 
-// SQLite would prepare the statement again for each value bound to a bare LIMIT.
-const newestFirst = (rows, $) =>
-  rows.orderBy('serial', 'desc').limit(sql`cast(${$.limit} as integer)`);
+// Both databases plan a statement afresh for every LIMIT that is bound rather than written in it.
+const newestFirst = (rows, { pageSize }) =>
+  rows.orderBy('serial', 'desc').limit(sql.lit(pageSize + 1));
 
-function candidates(db, $, search) {
+function candidates(db, $, { search }) {
   return db
     .selectFrom('bookings')
     .select([...BOOKING, 'serial'])
@@ -24,34 +26,32 @@ function candidates(db, $, search) {
     );
 }
 
-/** `|| ''` keeps the planner off the staff indexes: a customer's own rows are always fewer. */
-function ownBookings(db, $, dialect, { status, byRoute, search }) {
-  const own = candidates(db, $, search)
-    .where('user_id', '=', $.user_id)
-    .$if(status !== undefined, (rows) =>
-      rows.where(sql`status || ''`, 'in', literals(STATUS_FILTERS[status])),
+/** Sorts the few rows that `narrow` finds. `|| ''` keeps the planner off the queue's indexes. */
+function fromFew(rows, narrow, $, shape) {
+  const filtered = rows
+    .where(narrow)
+    .$if(shape.status !== undefined, (few) =>
+      few.where(sql`status || ''`, 'in', literals(STATUS_FILTERS[shape.status])),
     )
-    .$if(byRoute, (rows) => rows.where(sql`route_id || ''`, '=', $.route));
-  return newestFirst(own, $);
+    .$if(shape.byRoute, (few) => few.where(sql`route_id || ''`, '=', $.route));
+  return newestFirst(filtered, shape);
 }
 
 /** Takes a page from each status, in index order, and merges them: the table's size is no matter. */
-function allBookings(db, $, dialect, { status, byRoute, search }) {
-  const statuses = STATUS_FILTERS[status] ?? STATUSES;
-  const matches = candidates(db, $, search).$if(byRoute, (rows) =>
-    rows.where('route_id', '=', $.route),
-  );
-  if (search === 'indexed') {
-    const found = matches.where(dialect.hasSearchTerms($.terms));
-    return newestFirst(found.where('status', 'in', literals(statuses)), $);
-  }
-  const pages = statuses
-    .map((each) => newestFirst(matches.where('status', '=', sql.lit(each)), $))
-    .map((page) => db.selectFrom(page.as('page')).selectAll());
-  return newestFirst(
-    pages.reduce((merged, page) => merged.unionAll(page)),
-    $,
-  );
+function fromQueue(db, rows, $, shape) {
+  const onRoute = shape.byRoute ? rows.where('route_id', '=', $.route) : rows;
+  const merged = (STATUS_FILTERS[shape.status] ?? STATUSES)
+    .map((status) => newestFirst(onRoute.where('status', '=', sql.lit(status)), shape))
+    .map((page) => db.selectFrom(page.as('page')).selectAll())
+    .reduce((pages, page) => pages.unionAll(page));
+  return newestFirst(merged, shape);
+}
+
+function selectPage(db, $, { hasSearchTerms }, shape) {
+  const rows = candidates(db, $, shape);
+  if (shape.role !== 'staff') return fromFew(rows, sql`user_id = ${$.user_id}`, $, shape);
+  if (shape.search === 'indexed') return fromFew(rows, hasSearchTerms($.terms), $, shape);
+  return fromQueue(db, rows, $, shape);
 }
 
 /** The database writes each booking as JSON, which is far cheaper than decoding its columns here. */
@@ -65,18 +65,20 @@ function asJson(db, page, { jsonObject }) {
     .orderBy('serial', 'desc');
 }
 
+const declare = (shape) =>
+  query((db, $, dialect) => asJson(db, selectPage(db, $, dialect, shape), dialect), {
+    replan: shape.role === 'staff' && shape.search !== undefined,
+  });
+
 const queries = new Map();
 
-/** The query for one combination of filters. `search` is "indexed", "scanned" or undefined. */
-export function listQuery(shape) {
-  const key = `${shape.role} ${shape.status} ${shape.byRoute} ${shape.search}`;
-  if (!queries.has(key)) {
-    const build = shape.role === 'staff' ? allBookings : ownBookings;
-    const replan = shape.search === 'indexed';
-    queries.set(
-      key,
-      query((db, $, dialect) => asJson(db, build(db, $, dialect, shape), dialect), { replan }),
-    );
-  }
+/**
+ * The query for one combination of filters. It finds more rows than `limit` if there are any.
+ * `search` is "indexed", "scanned" or undefined.
+ */
+export function listQuery({ role, status, byRoute, search, limit }) {
+  const pageSize = limit <= PAGE.usual ? PAGE.usual : PAGE.most;
+  const key = `${role} ${status} ${byRoute} ${search} ${pageSize}`;
+  if (!queries.has(key)) queries.set(key, declare({ role, status, byRoute, search, pageSize }));
   return queries.get(key);
 }

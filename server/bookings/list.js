@@ -16,7 +16,7 @@ function fromCursor(cursor) {
 /** Codes keep to the characters and length of a plate, so nothing else can match either. */
 const canMatch = (text) => !checkPlate(text.padEnd(2, '0')).error;
 
-/** `rows` holds one more than the limit when there is another page. */
+/** `rows` holds more than the limit when there is another page. */
 function pageJson(rows, limit) {
   const bookings = rows.slice(0, limit).map(({ json }) => json);
   const cursor = rows.length > limit ? toCursor(rows[limit - 1].serial) : null;
@@ -32,8 +32,8 @@ export async function listBookings(db, { role, user_id }, { status, route, q, li
   const terms = role === 'staff' ? termsOfSearch(text) : '';
   const method = (await isWorthIndex(db, terms)) ? 'indexed' : 'scanned';
   const search = text ? method : undefined;
-  const select = listQuery({ role, status, byRoute: route !== undefined, search });
+  const select = listQuery({ role, status, byRoute: route !== undefined, search, limit });
   const pattern = `%${text}%`;
-  const rows = await select(db, { user_id, route, pattern, terms, before, limit: limit + 1 });
+  const rows = await select(db, { user_id, route, pattern, terms, before });
   return pageJson(rows, limit);
 }

@@ -3,9 +3,8 @@ import { ROUTE_IDS } from '../../domain/routes.js';
 import { STATUSES } from '../../domain/status.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
 import { choice, text, uuid } from '../http/input.js';
-import { STATUS_FILTERS } from './list-query.js';
+import { PAGE, STATUS_FILTERS } from './list-query.js';
 
-const PAGE = { usual: 30, most: 100 };
 const LIMIT_MESSAGE = `Use a whole number from 1 to ${PAGE.most}`;
 
 // The choices are only documented here: a repeated request is answered whatever it now holds.
