@@ -3,9 +3,9 @@ import { checkPhone } from './phone.js';
 import { accept, ifGiven, refuse } from './rule.js';
 import { characterCount, optionalText, tidy, withinLimit } from './text.js';
 
-export const NAME_LENGTH = { least: 2, most: 80 };
+const NAME_LENGTH = { least: 2, most: 80 };
 export const PASSWORD_LENGTH = { least: 8, most: 128 };
-export const EMAIL_LIMIT = 254;
+const EMAIL_LIMIT = 254;
 export const REASON_LIMIT = 500;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_MINUTES = 10;
@@ -33,7 +33,7 @@ function checkPassword(typed) {
   return withinLimit(typed.normalize('NFKC'), PASSWORD_LENGTH.most);
 }
 
-export function checkNewPassword(typed) {
+function checkNewPassword(typed) {
   const { least } = PASSWORD_LENGTH;
   if (typeof typed !== 'string' || characterCount(typed) < least) {
     return refuse(messages.passwordTooShort(least));

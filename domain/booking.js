@@ -7,7 +7,7 @@ import { accept, oneOf, refuse } from './rule.js';
 import { optionalText, requiredText } from './text.js';
 import { classFitsType, SIZE_CLASSES, VEHICLE_TYPES } from './vehicles.js';
 
-export const VEHICLE_TEXT_LIMIT = 40;
+const VEHICLE_TEXT_LIMIT = 40;
 export const NOTE_LIMIT = 200;
 
 function checkSizeClass(sizeClass, { vehicle_type }) {

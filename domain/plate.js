@@ -2,7 +2,7 @@ import { messages } from './messages.js';
 import { accept, refuse } from './rule.js';
 import { tidy } from './text.js';
 
-export const PLATE_LENGTH = { least: 2, most: 10 };
+const PLATE_LENGTH = { least: 2, most: 10 };
 
 /** Upper case with separators removed. Search text is tidied the same way. */
 export const tidyPlate = (typed) =>

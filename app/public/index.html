@@ -19,6 +19,17 @@
       #root {
         display: flex;
       }
+      /* Shown on a slow link, until the app has loaded. */
+      #root:empty::before {
+        content: 'Seberang';
+        margin: auto;
+        font: 800 1.5rem system-ui;
+        color: GrayText;
+      }
+      /* A screen that is not in front costs no style or layout work. */
+      [inert] {
+        content-visibility: hidden;
+      }
       /* A field's whole box shows the focus, in place of the bare input. */
       input,
       textarea {

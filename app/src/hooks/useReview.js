@@ -8,13 +8,21 @@ import { text } from '../config/text';
 import { askAfterBooking } from '../notifier/permission';
 import { stepHolding } from '../shipment/steps';
 import { fareOf } from '../shipment/tariff';
-import { useDraft, useDraftFields } from '../stores/draft';
+import { useDraft } from '../stores/draft';
 import { showToast } from '../stores/toast';
 import { useDropoffWindow } from './useDropoffWindow';
 
+/** Once its draft is booked or discarded, Review keeps showing it while it slides away. */
+function useLastFields() {
+  const saved = useDraft((draft) => draft.fields);
+  const [last, setLast] = useState(saved);
+  if (saved && saved !== last) setLast(saved);
+  return saved ?? last;
+}
+
 /** What Review shows, and where each outcome of Confirm leads. */
 export function useReview(navigation) {
-  const typed = useDraftFields();
+  const typed = useLastFields();
   const sentPrice = useDraft((draft) => draft.sentPrice);
   const tariff = useHeldTariff();
   const [fareChange, setFareChange] = useState(null);

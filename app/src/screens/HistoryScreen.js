@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useBookingList } from '../api/bookings';
 import { BookingList } from '../components/booking/BookingList';
-import { TitleHeader } from '../components/kit/Header';
-import { RefreshButton } from '../components/kit/Refresh';
-import { Screen } from '../components/kit/Screen';
+import { ListScreen } from '../components/kit/ListScreen';
 import { SearchField } from '../components/kit/SearchField';
 import { Segmented } from '../components/kit/Segmented';
 import { text } from '../config/text';
@@ -21,10 +19,7 @@ export function HistoryScreen() {
     : { icon: TAB_ICONS[status], title: words.empty, body: words.emptyBody[status] };
 
   return (
-    <Screen
-      inTabs
-      header={<TitleHeader title={words.title} action={<RefreshButton resource={list} />} />}
-    >
+    <ListScreen title={words.title} resource={list}>
       <BookingList
         resource={list}
         opens="BookingDetail"
@@ -43,6 +38,6 @@ export function HistoryScreen() {
           </>
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }

@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { useCompleteDeletion, useDeletionRequests } from '../api/deletion';
 import { DeletionCard } from '../components/account/DeletionCard';
 import { ConfirmSheet } from '../components/kit/ConfirmSheet';
-import { TitleHeader } from '../components/kit/Header';
 import { List } from '../components/kit/List';
-import { RefreshButton } from '../components/kit/Refresh';
-import { Screen } from '../components/kit/Screen';
+import { ListScreen } from '../components/kit/ListScreen';
 import { text } from '../config/text';
 import { showToast } from '../stores/toast';
 
@@ -25,10 +23,7 @@ export function StaffDeletionsScreen() {
   }
 
   return (
-    <Screen
-      inTabs
-      header={<TitleHeader title={words.title} action={<RefreshButton resource={requests} />} />}
-    >
+    <ListScreen title={words.title} resource={requests}>
       <List
         resource={requests}
         empty={{ icon: 'account-check-outline', title: words.empty, body: words.emptyBody }}
@@ -51,6 +46,6 @@ export function StaffDeletionsScreen() {
           onClose={() => setChosen(null)}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

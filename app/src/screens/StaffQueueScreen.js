@@ -4,9 +4,7 @@ import { ROUTE_IDS } from '../../../domain/routes.js';
 import { STATUSES } from '../../../domain/status.js';
 import { useBookingList } from '../api/bookings';
 import { BookingList } from '../components/booking/BookingList';
-import { TitleHeader } from '../components/kit/Header';
-import { RefreshButton } from '../components/kit/Refresh';
-import { Screen } from '../components/kit/Screen';
+import { ListScreen } from '../components/kit/ListScreen';
 import { SearchField } from '../components/kit/SearchField';
 import { SelectField } from '../components/kit/SelectField';
 import { text } from '../config/text';
@@ -27,10 +25,7 @@ export function StaffQueueScreen() {
   const list = useBookingList({ status, route, search });
 
   return (
-    <Screen
-      inTabs
-      header={<TitleHeader title={words.title} action={<RefreshButton resource={list} />} />}
-    >
+    <ListScreen title={words.title} resource={list}>
       <BookingList
         resource={list}
         opens="StaffUpdate"
@@ -57,7 +52,7 @@ export function StaffQueueScreen() {
           </>
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { dropoffWindow } from '../../../domain/dates.js';
 import { classFitsType } from '../../../domain/vehicles.js';
@@ -37,16 +36,9 @@ export function useDraft(select = (draft) => draft) {
 
 export const useHasDraft = () => Boolean(useDraft(() => true));
 
-/**
- * The fields being edited, or the part of them that `select` picks. A step that is sliding away
- * after its draft has gone keeps showing the last ones it had.
- */
-export function useDraftFields(select = (fields) => fields) {
-  const saved = useDraft((draft) => select(draft.fields));
-  const [shown, setShown] = useState(() => saved ?? select(blankDraft().fields));
-  if (saved && saved !== shown) setShown(saved);
-  return saved ?? shown;
-}
+/** The fields being edited, or the part of them that `select` picks. Blank until the first edit. */
+export const useDraftFields = (select = (fields) => fields) =>
+  useDraft((draft) => select(draft.fields)) ?? select(blankDraft().fields);
 
 const currentDraft = () => useDrafts.getState()[currentUserId()] ?? blankDraft();
 

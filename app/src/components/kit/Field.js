@@ -3,7 +3,7 @@ import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { Hint, Text } from './Text';
 
-export const FieldError = ({ error, id }) =>
+const FieldError = ({ error, id }) =>
   error ? (
     <Text id={id} role="alert" aria-live="polite" variant="small" colour={colours.danger}>
       {error}

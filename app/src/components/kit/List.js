@@ -17,7 +17,8 @@ export function List({ resource, renderItem, header, empty }) {
       data={resource.data}
       renderItem={renderItem}
       initialNumToRender={5}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={20}
       windowSize={7}
       onEndReached={resource.failure ? undefined : resource.loadMore}
       onEndReachedThreshold={2}

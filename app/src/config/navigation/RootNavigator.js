@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useNotifier } from '../../notifier/useNotifier';
 import { BookingDetailScreen } from '../../screens/BookingDetailScreen';
@@ -45,6 +46,14 @@ const SCREENS = {
   staff: { Tabs: StaffTabs, StaffUpdate: StaffUpdateScreen, Privacy: PrivacyScreen },
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Without this, a tall screen does not scroll in a browser.
+  cardStyle: layout.fill,
+  // A browser measures a detached list as empty, and the list then loses its place.
+  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+};
+
 function stateAfterExpiry() {
   const email = useSession.getState().expiredEmail;
   if (!email) return undefined;
@@ -69,8 +78,7 @@ export function RootNavigator({ role = 'visitor' }) {
       documentTitle={{ formatter: () => text.brand }}
       onReady={() => setReady(true)}
     >
-      {/* Without the card style, a tall screen does not scroll in a browser. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill, ...motion }}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, ...motion }}>
         {Object.entries(SCREENS[role]).map(([name, component]) => (
           <Stack.Screen
             key={name}

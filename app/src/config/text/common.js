@@ -13,7 +13,7 @@ export const common = {
   hidePassword: 'Hide password',
   counter: (length, most) => `${length}/${most}`,
   lastUpdated: (instant) => `Last updated ${formatInstant(instant)}`,
-  offline: "You're offline. We'll reconnect by ourselves.",
+  offline: "You're offline. Trying to reconnect…",
   tabs: {
     Home: 'Home',
     History: 'History',

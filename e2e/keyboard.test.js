@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { browserTest } from './support/inChromium.js';
+import { asCustomer, card, seeStatus } from './support/steps.js';
+import { eventually, matches } from './support/user.js';
+
+/** `use(name, key)` tabs to the control or field of that name, and presses the key on it. */
+function atKeyboard(user) {
+  const page = user.page();
+  const focused = () =>
+    page.evaluate(() => ({
+      name: document.activeElement.ariaLabel ?? '',
+      hidden: Boolean(document.activeElement.closest('[aria-hidden="true"]')),
+    }));
+
+  async function use(name, key) {
+    if (key) await user.seeEnabled(name);
+    for (let presses = 0; !matches(name, (await focused()).name); presses += 1) {
+      assert.ok(presses < 30, `${name} cannot be reached by Tab`);
+      await page.keyboard.press('Tab');
+      assert.equal((await focused()).hidden, false, 'the focus went to something hidden');
+    }
+    if (key) await page.keyboard.press(key);
+  }
+  return { page, focused, use };
+}
+
+browserTest('a car is booked by keyboard alone', async (scene) => {
+  const { user } = scene;
+  await asCustomer(scene);
+  const { page, focused, use } = atKeyboard(user);
+  await use('New shipment', 'Enter');
+  await use(/^Port Klang → Port Kuching/, 'Space');
+  await use('Continue', 'Enter');
+  await use(/^Size class/, 'Enter');
+  await user.see('Choose a size class');
+  await page.keyboard.press('Escape');
+  await eventually(async () => assert.match((await focused()).name, /^Size class/));
+  await page.keyboard.press('Space');
+  await use(/^Sedan, RM/, 'Space');
+  await use('Registration plate');
+  await page.keyboard.type('abc 1234\nvios');
+  await use(/^Toyota Vios/, 'Enter');
+  await use('Blue', 'Space');
+  await use('Review booking', 'Enter');
+  await use('Confirm booking', 'Enter');
+  await seeStatus(user, 'Confirmed');
+});
+
+browserTest('a clerk finds and updates a booking by keyboard alone', async ({ user, world }) => {
+  const booking = await world.book(await world.customer());
+  const { email, password } = await world.staff();
+  const { page, use } = atKeyboard(user);
+  await use('Sign in', 'Enter');
+  await user.see('Welcome back');
+  await use('E-mail');
+  await page.keyboard.type(`${email}\n${password}\n`);
+  await user.see('Staff queue');
+  await use('Search by booking ID or plate');
+  await page.keyboard.type('wxy 1234');
+  await eventually(async () => assert.equal((await world.calls('q=WXY1234'))[0].status, 200));
+  await use(card(booking), 'Enter');
+  await use('Received at Port', 'Space');
+  await use('Save update', 'Enter');
+  await use('Yes, save', 'Enter');
+  await seeStatus(user, 'Received at Port');
+  await use('Back', 'Enter');
+  await user.seeEnabled(card(booking, 'Received at Port'));
+});
