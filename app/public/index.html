@@ -27,7 +27,7 @@
         color: GrayText;
       }
       /* A screen that is not in front costs no style or layout work. */
-      [inert] {
+      main[inert] {
         content-visibility: hidden;
       }
       /* A field's whole box shows the focus, in place of the bare input. */

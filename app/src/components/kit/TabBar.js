@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
@@ -6,7 +7,12 @@ import { Bar, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export const TabBar = ({ state, descriptors, navigation, insets }) => (
-  <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+  // As with a screen, Tab must not reach it from the screen above.
+  <View
+    role="tablist"
+    inert={!useIsFocused()}
+    style={[styles.bar, { paddingBottom: insets.bottom }]}
+  >
     {state.routes.map((route, index) => {
       const { title, icon } = descriptors[route.key].options;
       const selected = index === state.index;
