@@ -43,10 +43,8 @@ export function userOf(driver) {
 
   const user = {
     ...driver,
-    taps: 0,
     async tap(name) {
       await driver.press(await ready(name, false), 1);
-      user.taps += 1;
     },
     doubleTap: async (name) => driver.press(await ready(name, false), 2),
     seeEnabled: (name, patience) => ready(name, false, patience),
