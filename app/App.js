@@ -5,12 +5,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AccountCache } from './src/api/AccountCache';
 import { watchConnectivity } from './src/api/connectivity';
 import { Column } from './src/components/kit/Column';
-import { ErrorBoundary, Halt } from './src/components/kit/ErrorBoundary';
+import { ErrorBoundary, ErrorScreen } from './src/components/kit/ErrorBoundary';
 import { SheetHost } from './src/components/kit/SheetLayer';
 import { Toast } from './src/components/kit/Toast';
 import { apiAddress } from './src/config/address';
 import { fontFiles } from './src/config/fonts';
-import { RootNavigator } from './src/config/navigation/RootNavigator';
+import { RootNavigator } from './src/navigation/RootNavigator';
 import { text } from './src/config/text';
 import { loadSavedStores } from './src/stores/savedStore';
 import { useSession } from './src/stores/session';
@@ -50,7 +50,7 @@ export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Column>
-        {apiAddress() ? <Account /> : <Halt {...text.insecureBuild} />}
+        {apiAddress() ? <Account /> : <ErrorScreen {...text.insecureBuild} />}
         <Toast />
       </Column>
     </SafeAreaProvider>

@@ -30,7 +30,7 @@ module.exports = {
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-status-bar',
-    ['expo-notifications', { icon: './assets/notice.png', color: palette.orange }],
+    ['expo-notifications', { icon: './assets/notification.png', color: palette.orange }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: palette.orange },

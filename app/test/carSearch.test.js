@@ -1,4 +1,4 @@
-import { CLASSES_BY_TYPE } from '../../domain/vehicles.js';
+import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
 import { CARS } from '../src/config/cars';
 import { text } from '../src/config/text';
 import { classAdvice } from '../src/shipment/advice';

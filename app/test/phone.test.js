@@ -1,5 +1,5 @@
 // What only the phone app does. The scenarios shared with the browser are in flows/.
-import { dropoffWindow, formatDate } from '../../domain/dates.js';
+import { dropoffWindow, formatDate } from '@seberang/domain/dates';
 import { asCustomer, card, OFFLINE, toReview, toVehicleStep } from '../../e2e/support/steps.js';
 import savedByFormat1 from './fixtures/saved-format-1.json';
 import { phoneTests } from './support/onPhone';
@@ -90,7 +90,7 @@ phoneTests({
     );
   },
 
-  async 'the notice that started the app opens its booking'(scene) {
+  async 'the notification that started the app opens its booking'(scene) {
     const { user } = scene;
     const { booking } = await asCustomer(scene, {});
     user.device().lastResponse = {

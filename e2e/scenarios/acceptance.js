@@ -106,12 +106,12 @@ export default {
     await seeStatus(user, 'Received at Port');
 
     await user.switchTo('own');
-    const notice = {
+    const notification = {
       title: `${booking.booking_code}: Received at Port`,
       body: 'Gate 3, keys received',
     };
-    await eventually(async () => assert.deepEqual(await user.notices(), [notice]));
-    await user.tapNotice();
+    await eventually(async () => assert.deepEqual(await user.notifications(), [notification]));
+    await user.tapNotification();
     await user.seeParts('timeline-entry', [
       /^Received at Port.*Gate 3, keys received/s,
       /^Confirmed/,

@@ -5,7 +5,7 @@ import { eventually } from '../support/user.js';
 const seeNotices = (user, booking, states) =>
   eventually(async () =>
     assert.deepEqual(
-      (await user.notices()).map(({ title }) => title),
+      (await user.notifications()).map(({ title }) => title),
       states.map((state) => `${booking.booking_code}: ${state}`),
     ),
   );
@@ -19,7 +19,7 @@ async function bookInApp(scene) {
 }
 
 export default {
-  async 'a change reaches the open screen by itself, with one notice per event'(scene) {
+  async 'a change reaches the open screen by itself, with one notification per event'(scene) {
     const { user, world } = scene;
     const { booking } = await bookInApp(scene);
     await world.move(booking, ['received_at_port', 'dispatched']);
@@ -34,7 +34,7 @@ export default {
     await seeNotices(user, booking, ['Received at Port', 'Dispatched', 'Arrived', 'Collected']);
   },
 
-  async "no notice comes on first load or for the customer's own action"(scene) {
+  async "no notification comes on first load or for the customer's own action"(scene) {
     const { user, world } = scene;
     const { customer } = await bookInApp(scene);
     await user.tap('Cancel booking');
@@ -62,10 +62,10 @@ export default {
     await user.tap('Back');
     await user.tap('Profile');
     await user.see('Enable notifications for Seberang in your settings');
-    assert.deepEqual(await user.notices(), []);
+    assert.deepEqual(await user.notifications(), []);
   },
 
-  async 'the device is registered, and the hint goes once notices are allowed'(scene) {
+  async 'the device is registered, and the hint goes once notifications are allowed'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);
     await user.tap('Profile');

@@ -7,13 +7,13 @@ export const LAYOUTS = {
   'large-text': { viewport: { width: 390, height: 844 }, textSize: '200%' },
 };
 
-/** Runs in the page before the app: sets the text size and the clock, and records notices. */
+/** Runs in the page before the app: sets the text size and the clock, and records notifications. */
 function preparePage({ permission, clockShift, textSize }) {
   addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = textSize));
   const now = Date.now;
   Date.now = () => now() + clockShift;
   delete Crypto.prototype.randomUUID; // As on a page served over plain HTTP.
-  window.notices = [];
+  window.notifications = [];
   window.Notification = class {
     static get permission() {
       return localStorage.asked ? permission : 'default';
@@ -22,7 +22,7 @@ function preparePage({ permission, clockShift, textSize }) {
       localStorage.asked = 'yes';
     }
     constructor(title, { body }) {
-      window.notices.push(Object.assign(this, { title, body }));
+      window.notifications.push(Object.assign(this, { title, body }));
     }
     close() {}
   };
@@ -119,8 +119,9 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
     /** These two take effect at the next start. */
     shiftClock: (ms) => void (settings.clockShift = ms),
     answerPermission: (answer) => void (settings.permission = answer),
-    notices: () => page.evaluate(() => window.notices.map(({ title, body }) => ({ title, body }))),
-    tapNotice: () => page.evaluate(() => window.notices.at(-1).onclick()),
+    notifications: () =>
+      page.evaluate(() => window.notifications.map(({ title, body }) => ({ title, body }))),
+    tapNotification: () => page.evaluate(() => window.notifications.at(-1).onclick()),
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     storage: () => page.evaluate(() => JSON.stringify(localStorage)),
   });

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { authRoutes } from '../accounts/auth-routes.js';
-import { profileRoutes } from '../accounts/profile-routes.js';
-import { resetRoutes } from '../accounts/reset-routes.js';
-import { bookingRoutes } from '../bookings/routes.js';
+import { authEndpoints } from '../accounts/auth-endpoints.js';
+import { profileEndpoints } from '../accounts/profile-endpoints.js';
+import { resetEndpoints } from '../accounts/reset-endpoints.js';
+import { bookingEndpoints } from '../bookings/endpoints.js';
 import { query } from '../db/query.js';
-import { deletionRoutes } from '../deletion/routes.js';
-import { fareRoutes } from '../fares/routes.js';
+import { deletionEndpoints } from '../deletion/endpoints.js';
+import { fareEndpoints } from '../fares/endpoints.js';
 import { requireSessions } from './access.js';
-import { answer } from './answers.js';
+import { response } from './responses.js';
 import { compileValidator } from './input.js';
 
 // All that a JSON answer needs. The web build gets helmet's longer set, which is rebuilt for each
@@ -34,18 +34,18 @@ export async function api(app, services) {
     config: { access: 'public' },
     schema: {
       summary: 'Check that the server and its database answer',
-      response: { 200: answer({ status: z.literal('ok') }) },
+      response: { 200: response({ status: z.literal('ok') }) },
     },
     handler: () => ping(services.db).then(() => ({ status: 'ok' })),
   });
 
   const subjects = [
-    authRoutes,
-    resetRoutes,
-    profileRoutes,
-    fareRoutes,
-    bookingRoutes,
-    deletionRoutes,
+    authEndpoints,
+    resetEndpoints,
+    profileEndpoints,
+    fareEndpoints,
+    bookingEndpoints,
+    deletionEndpoints,
   ];
-  for (const addRoutes of subjects) addRoutes(app, services);
+  for (const addEndpoints of subjects) addEndpoints(app, services);
 }

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { forgetSeen } from '../stores/notices';
+import { forgetSeen } from '../stores/notifications';
 import { STORAGE_VERSION } from '../stores/savedStore';
 import { currentUserId, useSession } from '../stores/session';
 

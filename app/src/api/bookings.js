@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { isActive } from '../../../domain/status.js';
+import { isActive } from '@seberang/domain/status';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 

@@ -1,4 +1,4 @@
-import { bookingForm } from '../../../domain/booking.js';
+import { bookingForm } from '@seberang/domain/booking';
 import { beginAttempt } from '../stores/draft';
 import { currentUserId } from '../stores/session';
 import { useBookingCall } from './bookings';

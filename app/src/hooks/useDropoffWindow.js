@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { dropoffWindow } from '../../../domain/dates.js';
+import { dropoffWindow } from '@seberang/domain/dates';
 
 function onTimePassing(listener) {
   const timer = setInterval(listener, 30_000);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { checkForm } from '../../../domain/rule.js';
+import { checkForm } from '@seberang/domain/rule';
 
 function focusFirst(inputs, errors) {
   const first = [...inputs].find(([name, input]) => input && errors[name]);

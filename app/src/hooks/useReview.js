@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { bookingForm, vehicleForm } from '../../../domain/booking.js';
-import { checkForm } from '../../../domain/rule.js';
+import { bookingForm, vehicleForm } from '@seberang/domain/booking';
+import { checkForm } from '@seberang/domain/rule';
 import { isAboutFare, useConfirmBooking } from '../api/confirm';
 import { useHeldTariff } from '../api/tariff';
 import { text } from '../config/text';

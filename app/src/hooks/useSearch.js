@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { tidyPlate } from '../../../domain/plate.js';
+import { tidyPlate } from '@seberang/domain/plate';
 import { SEARCH_PAUSE_MS } from '../config/timing';
-import { useSettled } from './useSettled';
+import { useDebouncedValue } from './useDebouncedValue';
 
 // A pasted page of text finds nothing, as does its start, which is short enough for an address.
 const LONGER_THAN_ANY_MATCH = 20;
@@ -10,5 +10,5 @@ const LONGER_THAN_ANY_MATCH = 20;
 export function useSearch() {
   const [value, onChangeText] = useState('');
   const search = Array.from(tidyPlate(value)).slice(0, LONGER_THAN_ANY_MATCH).join('');
-  return { box: { value, onChangeText }, search: useSettled(search, SEARCH_PAUSE_MS) };
+  return { box: { value, onChangeText }, search: useDebouncedValue(search, SEARCH_PAUSE_MS) };
 }

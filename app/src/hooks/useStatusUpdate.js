@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { statusNoteForm } from '../../../domain/booking.js';
-import { oneOf } from '../../../domain/rule.js';
-import { nextStatuses } from '../../../domain/status.js';
+import { statusNoteForm } from '@seberang/domain/booking';
+import { oneOf } from '@seberang/domain/rule';
+import { nextStatuses } from '@seberang/domain/status';
 import { useAddEvent } from '../api/statusChanges';
 import { text } from '../config/text';
 import { showToast } from '../stores/toast';

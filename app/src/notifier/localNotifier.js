@@ -2,27 +2,31 @@ import { Platform } from 'react-native';
 import { saveDeviceToken } from '../api/account';
 import { text } from '../config/text';
 import { newId } from '../stores/newId';
-import { useNotices } from '../stores/notices';
+import { useNotifications } from '../stores/notifications';
 import { followStatuses } from './statusFeed';
-import { raiseNotice } from './systemNotices';
+import { raiseNotification } from './systemNotifications';
 
 function deviceToken() {
-  if (!useNotices.getState().installId) useNotices.setState({ installId: newId() });
-  return `local:${useNotices.getState().installId}`;
+  if (!useNotifications.getState().installId) useNotifications.setState({ installId: newId() });
+  return `local:${useNotifications.getState().installId}`;
 }
 
 /**
  * A Notifier has two methods, each of which returns a function that undoes it:
- * - `register(userId)` starts notices for that user on this device
+ * - `register(userId)` starts notifications for that user on this device
  * - `onStatusChange(handler)` calls `handler({ booking, event })` for each new status event
  *
- * This one has no delivery service: it raises a notice when a refresh finds a new event.
+ * This one has no delivery service: it raises a notification when a refresh finds a new event.
  */
 export function createLocalNotifier(cache) {
   const handlers = new Set();
 
   function announce({ booking, event }) {
-    raiseNotice({ ...text.notice(booking, event), id: event.id, bookingId: booking.id });
+    raiseNotification({
+      ...text.notification(booking, event),
+      id: event.id,
+      bookingId: booking.id,
+    });
     handlers.forEach((handler) => handler({ booking, event }));
   }
 

@@ -1,24 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
 import { useResource } from '../api/resource';
-import { useNotices } from '../stores/notices';
-import { askNoticePermission, noticePermission, openNoticeSettings } from './systemNotices';
+import { useNotifications } from '../stores/notifications';
+import {
+  askNotificationPermission,
+  notificationPermission,
+  openNotificationSettings,
+} from './systemNotifications';
 
 /** Asks once on this device, after the first booking, when the reason for asking is plain. */
 export async function askAfterBooking() {
-  if (useNotices.getState().asked || (await noticePermission()) !== 'unasked') return;
-  useNotices.setState({ asked: true });
-  await askNoticePermission();
+  if (useNotifications.getState().asked || (await notificationPermission()) !== 'unasked') return;
+  useNotifications.setState({ asked: true });
+  await askNotificationPermission();
 }
 
 /** The permission, read again on return from the settings, with `enable` where there is a way. */
-export function useNoticePermission() {
+export function useNotificationPermission() {
   const query = useQuery({
-    queryKey: ['notice-permission'],
-    queryFn: noticePermission,
+    queryKey: ['notification-permission'],
+    queryFn: notificationPermission,
     networkMode: 'always',
     meta: { fleeting: true },
   });
   const permission = useResource(query).data;
-  const ask = () => askNoticePermission().then(() => query.refetch());
-  return { permission, enable: { unasked: ask, denied: openNoticeSettings }[permission] };
+  const ask = () => askNotificationPermission().then(() => query.refetch());
+  return { permission, enable: { unasked: ask, denied: openNotificationSettings }[permission] };
 }

@@ -1,8 +1,8 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { isActive } from '../../../domain/status.js';
+import { isActive } from '@seberang/domain/status';
 import { activeQuery, detailQuery } from '../api/bookings';
 import { REFRESH_MS } from '../config/timing';
-import { markSeen, seenStatuses } from '../stores/notices';
+import { markSeen, seenStatuses } from '../stores/notifications';
 
 /**
  * Calls `announce({ booking, event })` once for each status event that a refresh finds, but not for

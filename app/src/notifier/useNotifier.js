@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { storeBooking } from '../api/bookings';
 import { currentUserId } from '../stores/session';
 import { createLocalNotifier } from './localNotifier';
-import { clearNotices, onNoticeTapped } from './systemNotices';
+import { clearNotifications, onNotificationTapped } from './systemNotifications';
 
 /** Runs the Notifier for the signed-in customer. A delivery service would be swapped in here. */
 export function useNotifier(navigation) {
@@ -17,11 +17,11 @@ export function useNotifier(navigation) {
     const stops = [
       notifier.onStatusChange(({ booking }) => storeBooking(cache, booking)),
       notifier.register(userId),
-      onNoticeTapped((id) => navigation.navigate('BookingDetail', { id })),
+      onNotificationTapped((id) => navigation.navigate('BookingDetail', { id })),
     ];
     return () => {
       stops.forEach((stop) => stop());
-      if (currentUserId() !== userId) clearNotices();
+      if (currentUserId() !== userId) clearNotifications();
     };
   }, [cache, navigation, restoring]);
 }

@@ -4,8 +4,8 @@ import { BookingFrame } from '../components/booking/BookingFrame';
 import { BookingTicket } from '../components/booking/BookingTicket';
 import { CancelBooking } from '../components/booking/CancelBooking';
 import { Timeline } from '../components/booking/Timeline';
-import { Missing } from '../components/kit/EmptyState';
-import { Notice } from '../components/kit/Notice';
+import { Placeholder } from '../components/kit/EmptyState';
+import { Banner } from '../components/kit/Banner';
 import { text } from '../config/text';
 
 export function BookingDetailScreen({ route }) {
@@ -18,7 +18,7 @@ export function BookingDetailScreen({ route }) {
       {(booking) => (
         <>
           {editsIgnored && (
-            <Notice
+            <Banner
               tone="warning"
               title={text.review.editsIgnoredTitle}
               message={text.review.editsIgnored}
@@ -28,7 +28,7 @@ export function BookingDetailScreen({ route }) {
           {booking.events ? (
             <Timeline booking={booking} next={text.detail.next[booking.status](booking)} />
           ) : (
-            <Missing resource={resource} cards={1} />
+            <Placeholder resource={resource} cards={1} />
           )}
           <CancelBooking booking={booking} write={cancel} />
         </>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { deletionForm, REASON_LIMIT } from '../../../domain/account.js';
+import { deletionForm, REASON_LIMIT } from '@seberang/domain/account';
 import { useMe } from '../api/account';
 import { useActiveBookings } from '../api/bookings';
 import { useRequestDeletion } from '../api/deletion';
@@ -8,7 +8,7 @@ import { Button } from '../components/kit/Button';
 import { Card } from '../components/kit/Card';
 import { ConfirmSheet } from '../components/kit/ConfirmSheet';
 import { BackHeader } from '../components/kit/Header';
-import { Notice } from '../components/kit/Notice';
+import { Banner } from '../components/kit/Banner';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Hint, Text } from '../components/kit/Text';
@@ -44,15 +44,15 @@ export function DeletionScreen() {
     >
       <ScrollArea readOnly={Boolean(request)}>
         {request && (
-          <Notice
+          <Banner
             urgent
             tone="success"
             title={words.pending}
             message={words.pendingSince(request.created_at)}
           />
         )}
-        {heldUp && <Notice tone="warning" message={words.heldUp} />}
-        <Notice tone="danger" icon="alert" title={words.warning} message={words.removedIntro}>
+        {heldUp && <Banner tone="warning" message={words.heldUp} />}
+        <Banner tone="danger" icon="alert" title={words.warning} message={words.removedIntro}>
           {words.removed.map((item) => (
             <View key={item} style={styles.bullet}>
               <Hint colour={colours.danger}>•</Hint>
@@ -61,7 +61,7 @@ export function DeletionScreen() {
               </Hint>
             </View>
           ))}
-        </Notice>
+        </Banner>
         <Card>
           <Text variant="lead" heading={2}>
             {words.processTitle}

@@ -1,4 +1,4 @@
-import { forgotForm } from '../../../domain/account.js';
+import { forgotForm } from '@seberang/domain/account';
 import { useRequestCode } from '../api/account';
 import { AuthFrame } from '../components/account/AuthFrame';
 import { EmailField } from '../components/account/fields';

@@ -1,6 +1,6 @@
 import { signOut, useMe, useSaveProfile } from '../api/account';
 import { IdentityCard } from '../components/account/IdentityCard';
-import { NoticeHint } from '../components/account/NoticeHint';
+import { NotificationHint } from '../components/account/NotificationHint';
 import { ProfileForm } from '../components/account/ProfileForm';
 import { SignOut } from '../components/account/SignOut';
 import { Card } from '../components/kit/Card';
@@ -21,7 +21,7 @@ export function ProfileScreen({ navigation }) {
     <Screen inTabs header={<TitleHeader title={text.profile.title} />}>
       <ScrollArea>
         <IdentityCard profile={profile} />
-        {isCustomer && <NoticeHint />}
+        {isCustomer && <NotificationHint />}
         <ProfileForm profile={profile} write={save} />
         <Card>
           <MenuRow

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { resetForm } from '../../../domain/account.js';
+import { resetForm } from '@seberang/domain/account';
 import { useRequestCode, useResetPassword } from '../api/account';
 import { AuthFrame } from '../components/account/AuthFrame';
 import { TextButton } from '../components/kit/Button';
-import { WriteError } from '../components/kit/Notice';
+import { WriteError } from '../components/kit/Banner';
 import { PasswordField, TextField } from '../components/kit/TextField';
 import { text } from '../config/text';
 import { useForm } from '../hooks/useForm';

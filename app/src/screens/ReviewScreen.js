@@ -1,5 +1,5 @@
-import { messages } from '../../../domain/messages.js';
-import { Notice } from '../components/kit/Notice';
+import { messages } from '@seberang/domain/messages';
+import { Banner } from '../components/kit/Banner';
 import { ClassAdvice } from '../components/shipment/ClassAdvice';
 import { FareChangedSheet } from '../components/shipment/FareChangedSheet';
 import { ReviewTicket } from '../components/shipment/ReviewTicket';
@@ -7,13 +7,13 @@ import { StepFrame } from '../components/shipment/StepFrame';
 import { text } from '../config/text';
 import { DOUBLE_TAP_MS } from '../config/timing';
 import { useReview } from '../hooks/useReview';
-import { useSettled } from '../hooks/useSettled';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 
 export function ReviewScreen({ navigation }) {
   const review = useReview(navigation);
   const { tariff, fields, price, button, confirm } = review;
   // Confirm appears where the last step's button was, so a double tap there must not reach it.
-  const held = useSettled(false, DOUBLE_TAP_MS, true);
+  const held = useDebouncedValue(false, DOUBLE_TAP_MS, true);
   const toRoute = (label) => ({ label, onPress: () => navigation.popTo('Route') });
 
   return (
@@ -25,16 +25,16 @@ export function ReviewScreen({ navigation }) {
       button={{ ...button, held, label: text.review.confirm, onPress: confirm }}
     >
       {review.unsure && (
-        <Notice
+        <Banner
           urgent
           tone="warning"
           title={text.review.unsureTitle}
           message={text.review.unsure}
         />
       )}
-      {review.refusal && <Notice urgent tone="danger" message={review.refusal} />}
+      {review.refusal && <Banner urgent tone="danger" message={review.refusal} />}
       {review.dateError && (
-        <Notice
+        <Banner
           urgent
           tone="danger"
           message={review.dateError}
@@ -42,7 +42,7 @@ export function ReviewScreen({ navigation }) {
         />
       )}
       {!price && (
-        <Notice
+        <Banner
           urgent
           tone="danger"
           message={messages.noFare}

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { routeForm } from '../../../domain/booking.js';
-import { ROUTE_IDS } from '../../../domain/routes.js';
+import { routeForm } from '@seberang/domain/booking';
+import { ROUTE_IDS } from '@seberang/domain/routes';
 import { useTariff } from '../api/tariff';
 import { Card } from '../components/kit/Card';
 import { ChoiceGroup } from '../components/kit/Choice';
 import { DateField } from '../components/kit/DateField';
-import { Notice } from '../components/kit/Notice';
-import { Spotlight } from '../components/kit/ScrollArea';
+import { Banner } from '../components/kit/Banner';
+import { ScrollTarget } from '../components/kit/ScrollArea';
 import { RouteCard } from '../components/shipment/RouteCard';
 import { StepFrame } from '../components/shipment/StepFrame';
 import { text } from '../config/text';
@@ -48,8 +48,8 @@ export function RouteScreen({ navigation }) {
       fields={fields}
       button={{ label: text.steps.next, onPress: next }}
     >
-      <Spotlight ref={form.anchor('route_id')}>
-        {routeError && <Notice tone="danger" message={routeError} />}
+      <ScrollTarget ref={form.anchor('route_id')}>
+        {routeError && <Banner tone="danger" message={routeError} />}
         <ChoiceGroup label={text.labels.route}>
           {ROUTE_IDS.map((route_id) => (
             <RouteCard
@@ -61,8 +61,8 @@ export function RouteScreen({ navigation }) {
             />
           ))}
         </ChoiceGroup>
-      </Spotlight>
-      <Spotlight ref={form.anchor('dropoff_date')}>
+      </ScrollTarget>
+      <ScrollTarget ref={form.anchor('dropoff_date')}>
         <Card style={styles.date}>
           <DateField
             label={text.routeStep.date}
@@ -73,7 +73,7 @@ export function RouteScreen({ navigation }) {
             {...days}
           />
         </Card>
-      </Spotlight>
+      </ScrollTarget>
     </StepFrame>
   );
 }

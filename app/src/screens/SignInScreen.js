@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { signInForm } from '../../../domain/account.js';
+import { signInForm } from '@seberang/domain/account';
 import { useSignIn } from '../api/account';
 import { AuthFrame } from '../components/account/AuthFrame';
 import { EmailField } from '../components/account/fields';
 import { TextButton } from '../components/kit/Button';
-import { Notice } from '../components/kit/Notice';
+import { Banner } from '../components/kit/Banner';
 import { PasswordField } from '../components/kit/TextField';
 import { text } from '../config/text';
 import { useForm } from '../hooks/useForm';
@@ -23,7 +23,7 @@ export function SignInScreen({ navigation, route }) {
       write={signIn}
       onSubmit={submit}
     >
-      {expired && <Notice message={text.auth.expired} />}
+      {expired && <Banner message={text.auth.expired} />}
       <EmailField {...form.field('email')} onNext={() => form.focus('password')} />
       <PasswordField
         {...form.field('password')}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { signUpForm } from '../../../domain/account.js';
+import { signUpForm } from '@seberang/domain/account';
 import { useSignUp } from '../api/account';
 import { AuthFrame } from '../components/account/AuthFrame';
 import { EmailField, NameField, PhoneField } from '../components/account/fields';

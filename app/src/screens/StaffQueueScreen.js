@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ROUTE_IDS } from '../../../domain/routes.js';
-import { STATUSES } from '../../../domain/status.js';
+import { ROUTE_IDS } from '@seberang/domain/routes';
+import { STATUSES } from '@seberang/domain/status';
 import { useBookingList } from '../api/bookings';
 import { BookingList } from '../components/booking/BookingList';
 import { ListScreen } from '../components/kit/ListScreen';

@@ -7,8 +7,8 @@ import { UpdateForm } from '../components/booking/UpdateForm';
 import { Button } from '../components/kit/Button';
 import { Card } from '../components/kit/Card';
 import { ConfirmSheet } from '../components/kit/ConfirmSheet';
-import { Missing } from '../components/kit/EmptyState';
-import { Notice } from '../components/kit/Notice';
+import { Placeholder } from '../components/kit/EmptyState';
+import { Banner } from '../components/kit/Banner';
 import { Rows } from '../components/kit/Rows';
 import { text } from '../config/text';
 import { useStatusUpdate } from '../hooks/useStatusUpdate';
@@ -30,7 +30,7 @@ export function StaffUpdateScreen({ route }) {
           <BookingTicket booking={booking} />
           <Card>
             {update.overtaken && (
-              <Notice urgent tone="danger" message={words.overtaken(booking.status)} />
+              <Banner urgent tone="danger" message={words.overtaken(booking.status)} />
             )}
             <UpdateForm choices={choices} form={update.form} />
           </Card>
@@ -42,7 +42,7 @@ export function StaffUpdateScreen({ route }) {
               <Timeline booking={booking} />
             </>
           ) : (
-            <Missing resource={resource} cards={1} />
+            <Placeholder resource={resource} cards={1} />
           )}
           {proposal && (
             <ConfirmSheet

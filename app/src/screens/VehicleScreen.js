@@ -1,4 +1,4 @@
-import { NOTE_LIMIT, vehicleForm } from '../../../domain/booking.js';
+import { NOTE_LIMIT, vehicleForm } from '@seberang/domain/booking';
 import { useActiveBookings, useBookingList } from '../api/bookings';
 import { useTariff } from '../api/tariff';
 import { Card } from '../components/kit/Card';

@@ -1,4 +1,4 @@
-import { toSen } from '../../../domain/money.js';
+import { toSen } from '@seberang/domain/money';
 import { recogniseCar } from './carSearch';
 import { fareOf } from './tariff';
 

@@ -1,4 +1,4 @@
-import { tidy } from '../../../domain/text.js';
+import { tidy } from '@seberang/domain/text';
 import { CARS } from '../config/cars';
 
 const MOST_SUGGESTIONS = 4;

@@ -1,6 +1,6 @@
-import { routeForm, vehicleForm } from '../../../domain/booking.js';
-import { messages } from '../../../domain/messages.js';
-import { refuse } from '../../../domain/rule.js';
+import { routeForm, vehicleForm } from '@seberang/domain/booking';
+import { messages } from '@seberang/domain/messages';
+import { refuse } from '@seberang/domain/rule';
 import { text } from '../config/text';
 import { fareOf, lowestFare } from './tariff';
 

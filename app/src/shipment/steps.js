@@ -1,5 +1,5 @@
-import { bookingForm, routeForm, vehicleForm } from '../../../domain/booking.js';
-import { checkForm } from '../../../domain/rule.js';
+import { bookingForm, routeForm, vehicleForm } from '@seberang/domain/booking';
+import { checkForm } from '@seberang/domain/rule';
 
 /** The screens of a new shipment, in order. */
 export const STEPS = ['Route', 'Vehicle', 'Review'];

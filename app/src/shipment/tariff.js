@@ -1,5 +1,5 @@
-import { toSen } from '../../../domain/money.js';
-import { CLASSES_BY_TYPE, VEHICLE_TYPES } from '../../../domain/vehicles.js';
+import { toSen } from '@seberang/domain/money';
+import { CLASSES_BY_TYPE, VEHICLE_TYPES } from '@seberang/domain/vehicles';
 
 // A tariff is `{ routes, fares }`, as the API gives them. Every price on screen comes from here.
 

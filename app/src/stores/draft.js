@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
-import { dropoffWindow } from '../../../domain/dates.js';
-import { classFitsType } from '../../../domain/vehicles.js';
+import { dropoffWindow } from '@seberang/domain/dates';
+import { classFitsType } from '@seberang/domain/vehicles';
 import { newId } from './newId';
 import { savedStore } from './savedStore';
 import { currentUserId, useProfile } from './session';

@@ -9,12 +9,12 @@ module.exports = {
     canAskAgain: device.permission !== 'denied',
   }),
   requestPermissionsAsync: async () => void (device.permission = device.permissionAnswer),
-  scheduleNotificationAsync: async ({ content }) => void device.notices.push(content),
-  dismissAllNotificationsAsync: async () => void device.notices.splice(0),
+  scheduleNotificationAsync: async ({ content }) => void device.notifications.push(content),
+  dismissAllNotificationsAsync: async () => void device.notifications.splice(0),
   getLastNotificationResponse: () => device.lastResponse ?? null,
   clearLastNotificationResponse: () => void (device.lastResponse = null),
   addNotificationResponseReceivedListener(listener) {
-    device.onNoticeTapped = listener;
+    device.onNotificationTapped = listener;
     return { remove() {} };
   },
 };

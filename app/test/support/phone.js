@@ -36,7 +36,7 @@ export function phoneUser(world, url) {
     /** `prepare` runs when the modules are fresh but nothing has been rendered. */
     async open(name = inHand, prepare) {
       inHand = name;
-      global.device = Object.assign((devices[name] ??= newDevice()), { notices: [] });
+      global.device = Object.assign((devices[name] ??= newDevice()), { notifications: [] });
       process.env.EXPO_PUBLIC_API_URL = url;
       stopTimers = trackTimers();
       jest.resetModules();
@@ -97,9 +97,11 @@ export function phoneUser(world, url) {
     },
     shiftClock: (ms) => void (Date.now = () => realNow() + ms),
     answerPermission: (answer) => void (device().permissionAnswer = answer),
-    notices: () => device().notices.map(({ title, body }) => ({ title, body })),
-    tapNotice: () =>
-      device().onNoticeTapped({ notification: { request: { content: device().notices.at(-1) } } }),
+    notifications: () => device().notifications.map(({ title, body }) => ({ title, body })),
+    tapNotification: () =>
+      device().onNotificationTapped({
+        notification: { request: { content: device().notifications.at(-1) } },
+      }),
     clipboard: () => device().clipboard,
     storage: () => JSON.stringify([...device().storage]),
   });

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import { failure } from '../../http/answers.js';
+import { failure } from '../../http/responses.js';
 import { api } from '../../http/api.js';
 import { version } from '../../version.js';
 

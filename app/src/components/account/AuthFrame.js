@@ -4,7 +4,7 @@ import { colours, radius, space } from '../../styles/theme';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { BackHeader } from '../kit/Header';
-import { WriteError } from '../kit/Notice';
+import { WriteError } from '../kit/Banner';
 import { Screen } from '../kit/Screen';
 import { ScrollArea } from '../kit/ScrollArea';
 import { Text } from '../kit/Text';

@@ -1,5 +1,5 @@
 import { Linking, View } from 'react-native';
-import { formatPhone } from '../../../../domain/phone.js';
+import { formatPhone } from '@seberang/domain/phone';
 import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { TextButton } from '../kit/Button';

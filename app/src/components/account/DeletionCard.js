@@ -1,7 +1,7 @@
 import { text } from '../../config/text';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
-import { Notice } from '../kit/Notice';
+import { Banner } from '../kit/Banner';
 import { Rows } from '../kit/Rows';
 import { Hint } from '../kit/Text';
 import { CustomerContact } from './CustomerContact';
@@ -17,7 +17,7 @@ export const DeletionCard = ({ request, disabled, onComplete }) => (
       ]}
     />
     <Hint>{text.deletions.asked(request.created_at)}</Hint>
-    {request.has_active_shipment && <Notice tone="warning" message={text.deletions.heldUp} />}
+    {request.has_active_shipment && <Banner tone="warning" message={text.deletions.heldUp} />}
     <Button
       look="cautious"
       label={text.deletions.complete}

@@ -1,11 +1,11 @@
-import { profileForm } from '../../../../domain/account.js';
-import { formatPhone } from '../../../../domain/phone.js';
+import { profileForm } from '@seberang/domain/account';
+import { formatPhone } from '@seberang/domain/phone';
 import { text } from '../../config/text';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../stores/toast';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
-import { WriteError } from '../kit/Notice';
+import { WriteError } from '../kit/Banner';
 import { Text } from '../kit/Text';
 import { EmailField, NameField, PhoneField } from './fields';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../../domain/dates.js';
+import { formatDate } from '@seberang/domain/dates';
 import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';

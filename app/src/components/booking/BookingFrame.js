@@ -1,4 +1,4 @@
-import { Missing } from '../kit/EmptyState';
+import { Placeholder } from '../kit/EmptyState';
 import { BackHeader, onDark } from '../kit/Header';
 import { LastUpdated } from '../kit/LastUpdated';
 import { RefreshButton } from '../kit/Refresh';
@@ -16,7 +16,7 @@ export function BookingFrame({ title, resource, footer, children }) {
     >
       <ScrollArea resource={resource}>
         <LastUpdated resource={resource} />
-        {resource.data ? children(resource.data) : <Missing resource={resource} />}
+        {resource.data ? children(resource.data) : <Placeholder resource={resource} />}
       </ScrollArea>
     </Screen>
   );

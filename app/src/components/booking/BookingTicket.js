@@ -1,14 +1,14 @@
 import * as Clipboard from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../../domain/dates.js';
-import { isActive } from '../../../../domain/status.js';
+import { formatDate } from '@seberang/domain/dates';
+import { isActive } from '@seberang/domain/status';
 import { text } from '../../config/text';
 import { showToast } from '../../stores/toast';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { TextButton } from '../kit/Button';
 import { useNarrow } from '../kit/measures';
-import { Bar, Text } from '../kit/Text';
+import { CappedText, Text } from '../kit/Text';
 import { RouteLine } from './RouteLine';
 import { StatusPill } from './StatusPill';
 import { Ticket, TicketTotal, VehicleRows } from './Ticket';
@@ -27,11 +27,11 @@ function CodeBand({ booking }) {
         <StatusPill status={booking.status} ground={colours.card} />
       </View>
       <View style={layout.spread}>
-        <Bar>
+        <CappedText>
           <Text testID="booking-code" selectable variant="title" colour={colours.onDark}>
             {booking.booking_code}
           </Text>
-        </Bar>
+        </CappedText>
         <TextButton
           icon="content-copy"
           label={narrow ? undefined : text.detail.copy}

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { REASON_LIMIT } from '../../../../domain/account.js';
-import { cancelForm } from '../../../../domain/booking.js';
-import { canCancel } from '../../../../domain/status.js';
+import { REASON_LIMIT } from '@seberang/domain/account';
+import { cancelForm } from '@seberang/domain/booking';
+import { canCancel } from '@seberang/domain/status';
 import { text } from '../../config/text';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../stores/toast';
 import { Button } from '../kit/Button';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
-import { Notice } from '../kit/Notice';
+import { Banner } from '../kit/Banner';
 import { SheetInput } from '../kit/SheetLayer';
 import { TextField } from '../kit/TextField';
 
@@ -19,7 +19,7 @@ export function CancelBooking({ booking, write }) {
   if (!canCancel(booking.status)) {
     const overtaken = asking && booking.status !== 'cancelled';
     return (
-      overtaken && <Notice urgent tone="danger" message={text.cancel.tooLate(booking.status)} />
+      overtaken && <Banner urgent tone="danger" message={text.cancel.tooLate(booking.status)} />
     );
   }
   return (

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { STAGES } from '../../../../domain/status.js';
+import { STAGES } from '@seberang/domain/status';
 import { text } from '../../config/text';
 import { statusLooks } from '../../styles/symbols';
 import { colours, space } from '../../styles/theme';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { routePorts } from '../../../../domain/routes.js';
+import { routePorts } from '@seberang/domain/routes';
 import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';

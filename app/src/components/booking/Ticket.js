@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { formatPrice } from '../../../../domain/money.js';
+import { formatPrice } from '@seberang/domain/money';
 import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { colours, gradients, radius, space } from '../../styles/theme';

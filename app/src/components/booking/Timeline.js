@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { formatInstant } from '../../../../domain/dates.js';
-import { STAGES } from '../../../../domain/status.js';
+import { formatInstant } from '@seberang/domain/dates';
+import { STAGES } from '@seberang/domain/status';
 import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { statusLooks } from '../../styles/symbols';

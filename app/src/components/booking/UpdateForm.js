@@ -1,19 +1,19 @@
-import { NOTE_LIMIT } from '../../../../domain/booking.js';
+import { NOTE_LIMIT } from '@seberang/domain/booking';
 import { text } from '../../config/text';
 import { Choices } from '../kit/Choice';
 import { Field } from '../kit/Field';
-import { Notice } from '../kit/Notice';
-import { Spotlight } from '../kit/ScrollArea';
+import { Banner } from '../kit/Banner';
+import { ScrollTarget } from '../kit/ScrollArea';
 import { TextField } from '../kit/TextField';
 
 /** The allowed next states and a note. */
 export function UpdateForm({ choices, form }) {
   const words = text.update;
-  if (!choices.length) return <Notice tone="neutral" message={words.finished} />;
+  if (!choices.length) return <Banner tone="neutral" message={words.finished} />;
   const { value, error, onChangeText } = form.field('status');
   return (
     <>
-      <Spotlight ref={form.anchor('status')}>
+      <ScrollTarget ref={form.anchor('status')}>
         <Field label={words.nextState} error={error}>
           <Choices
             label={words.nextState}
@@ -22,7 +22,7 @@ export function UpdateForm({ choices, form }) {
             onChange={onChangeText}
           />
         </Field>
-      </Spotlight>
+      </ScrollTarget>
       <TextField
         {...form.field('note')}
         multiline

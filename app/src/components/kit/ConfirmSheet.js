@@ -1,6 +1,6 @@
 import { colours } from '../../styles/theme';
 import { Button } from './Button';
-import { WriteError } from './Notice';
+import { WriteError } from './Banner';
 import { OfflineBanner } from './OfflineBanner';
 import { Sheet } from './Sheet';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { formatDate, fromPickerDate, toPickerDate } from '../../../../domain/dates.js';
+import { formatDate, fromPickerDate, toPickerDate } from '@seberang/domain/dates';
 import { colours } from '../../styles/theme';
 import { PickerField } from './PickerField';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatDate } from '../../../../domain/dates.js';
+import { formatDate } from '@seberang/domain/dates';
 import { Field, fieldBox } from './Field';
 import { PickerFace } from './PickerField';
 

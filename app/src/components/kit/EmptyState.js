@@ -21,7 +21,7 @@ export const EmptyState = ({ icon, title, body, action }) => (
 const Block = ({ style }) => <View style={[styles.block, style]} />;
 
 /** What stands in for a resource that has no data: card-shaped blocks, or why it failed. */
-export function Missing({ resource, cards = 2 }) {
+export function Placeholder({ resource, cards = 2 }) {
   if (resource.failure) {
     const retry = { label: text.retry, icon: 'refresh', onPress: resource.refresh };
     return (

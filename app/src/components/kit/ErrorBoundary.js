@@ -5,7 +5,7 @@ import { colours, space } from '../../styles/theme';
 import { EmptyState } from './EmptyState';
 
 /** A whole screen that says why the app cannot go on. */
-export const Halt = (props) => (
+export const ErrorScreen = (props) => (
   <View role="main" style={styles.page}>
     <EmptyState icon="lifebuoy" {...props} />
   </View>
@@ -24,7 +24,9 @@ export class ErrorBoundary extends Component {
   render() {
     if (!this.state.failed) return this.props.children;
     const { title, body, action } = text.crash;
-    return <Halt title={title} body={body} action={{ label: action, onPress: this.restart }} />;
+    return (
+      <ErrorScreen title={title} body={body} action={{ label: action, onPress: this.restart }} />
+    );
   }
 }
 

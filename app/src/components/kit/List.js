@@ -4,7 +4,7 @@ import { useOffline } from '../../stores/connection';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
 import { Button } from './Button';
-import { EmptyState, Missing } from './EmptyState';
+import { EmptyState, Placeholder } from './EmptyState';
 import { useGutter } from './measures';
 import { LastUpdated } from './LastUpdated';
 import { usePullToRefresh } from './Refresh';
@@ -33,7 +33,7 @@ export function List({ resource, renderItem, header, empty }) {
         </View>
       }
       ListEmptyComponent={
-        resource.data ? <EmptyState {...empty} /> : <Missing resource={resource} />
+        resource.data ? <EmptyState {...empty} /> : <Placeholder resource={resource} />
       }
       CellRendererComponent={Cell}
       ListFooterComponent={

@@ -7,7 +7,7 @@ import { layout } from '../../styles/layout';
 import { colours, gradients, radius, shadows, space } from '../../styles/theme';
 import { useGutter } from './measures';
 import { OfflineBanner } from './OfflineBanner';
-import { Bar } from './Text';
+import { CappedText } from './Text';
 
 /**
  * The frame of every screen: a header, the offline banner, the content, and a footer that stays
@@ -25,14 +25,14 @@ export function Screen({ ground, darkHeader, inTabs, header, footer, offlineText
       {ground && <LinearGradient {...gradients[ground]} style={StyleSheet.absoluteFill} />}
       {focused && <StatusBar style={darkHeader || ground === 'backdrop' ? 'light' : 'dark'} />}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
-        <Bar>
+        <CappedText>
           {header}
           <OfflineBanner message={offlineText} />
-        </Bar>
+        </CappedText>
         <View style={[layout.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
         {footer && (
           <View style={[styles.footer, gutter, { paddingBottom: bottom + space.m }]}>
-            <Bar>{footer}</Bar>
+            <CappedText>{footer}</CappedText>
           </View>
         )}
       </KeyboardAvoidingView>

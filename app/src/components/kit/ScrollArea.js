@@ -14,7 +14,7 @@ const Reveal = createContext(() => {});
 export const useReveal = () => useContext(Reveal);
 
 /** Gives a control that is not a text input a `focus()`, which scrolls to it. */
-export function Spotlight({ ref, children }) {
+export function ScrollTarget({ ref, children }) {
   const view = useRef(null);
   const reveal = useReveal();
   useImperativeHandle(ref, () => ({ focus: () => reveal(view) }));

@@ -7,7 +7,7 @@ import { colours, radius, space } from '../../styles/theme';
 import { IconButton } from './Button';
 import { useGutter } from './measures';
 import { SheetLayer } from './SheetLayer';
-import { Bar, Hint, Text } from './Text';
+import { CappedText, Hint, Text } from './Text';
 
 /** A bottom sheet, open while it is rendered. It is as tall as its content, and scrolls if need be. */
 export function Sheet({ title, subtitle, onClose, children }) {
@@ -26,12 +26,12 @@ export function Sheet({ title, subtitle, onClose, children }) {
       <View style={[styles.content, gutter, { paddingBottom: insets.bottom + space.l }]}>
         <View style={layout.row}>
           <View style={layout.fill}>
-            <Bar>
+            <CappedText>
               <Text variant="section" heading={2}>
                 {title}
               </Text>
               {subtitle && <Hint>{subtitle}</Hint>}
-            </Bar>
+            </CappedText>
           </View>
           <IconButton icon="close" label={text.close} ground={colours.track} onPress={onClose} />
         </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Bar, Text } from './Text';
+import { CappedText, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export const TabBar = ({ state, descriptors, navigation, insets }) => (
@@ -26,11 +26,11 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
           style={[layout.centre, styles.tab]}
         >
           <Icon name={icon} size={26} colour={selected ? colours.brand : colours.fieldBorder} />
-          <Bar>
+          <CappedText>
             <Text variant="caption" colour={selected ? colours.accent : colours.secondary}>
               {title}
             </Text>
-          </Bar>
+          </CappedText>
           {selected && <View style={styles.mark} />}
         </Touchable>
       );

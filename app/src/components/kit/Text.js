@@ -2,18 +2,18 @@ import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { BAR_TEXT_GROWTH, barType, colours, type } from '../../styles/theme';
 
-const InBar = createContext(false);
+const IsCapped = createContext(false);
 
 /** Wraps a bar that stays on screen, whose text grows less than the content's. */
-export const Bar = ({ children }) => <InBar value>{children}</InBar>;
+export const CappedText = ({ children }) => <IsCapped value>{children}</IsCapped>;
 
 export function Text({ variant = 'body', colour = colours.heading, heading, style, ...props }) {
-  const inBar = useContext(InBar);
+  const capped = useContext(IsCapped);
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={inBar ? BAR_TEXT_GROWTH : undefined}
-      style={[(inBar ? barType : type)[variant], { color: colour }, style]}
+      maxFontSizeMultiplier={capped ? BAR_TEXT_GROWTH : undefined}
+      style={[(capped ? barType : type)[variant], { color: colour }, style]}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import { useId, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { characterCount, tidy } from '../../../../domain/text.js';
+import { characterCount, tidy } from '@seberang/domain/text';
 import { text } from '../../config/text';
 import { colours } from '../../styles/theme';
 import { IconButton } from './Button';

@@ -6,7 +6,7 @@ import { hideToast, useToast } from '../../stores/toast';
 import { layout } from '../../styles/layout';
 import { colours, radius, shadows, space, TOUCH_TARGET } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Bar, Text } from './Text';
+import { CappedText, Text } from './Text';
 
 const ABOVE_BARS = 88;
 
@@ -27,11 +27,11 @@ export function Toast() {
       {toast && (
         <View style={[layout.tightRow, styles.toast]}>
           <Icon name="check-circle" colour={colours.onDark} />
-          <Bar>
+          <CappedText>
             <Text variant="label" colour={colours.onDark} style={layout.shrink}>
               {toast.message}
             </Text>
-          </Bar>
+          </CappedText>
         </View>
       )}
     </View>

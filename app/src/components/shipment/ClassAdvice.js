@@ -1,7 +1,7 @@
 import { text } from '../../config/text';
 import { classAdvice } from '../../shipment/advice';
 import { chooseClass } from '../../stores/draft';
-import { Notice } from '../kit/Notice';
+import { Banner } from '../kit/Banner';
 
 /** Says when the car usually ships in another class, and offers the switch. It never blocks. */
 export function ClassAdvice({ tariff, fields }) {
@@ -9,7 +9,7 @@ export function ClassAdvice({ tariff, fields }) {
   if (!advice) return null;
   const message = text.size.advice(advice);
   if (!advice.canSwitch)
-    return <Notice tone="warning" title={message} message={text.size.usualUnavailable} />;
+    return <Banner tone="warning" title={message} message={text.size.usualUnavailable} />;
 
   const usual = advice.car.size_class;
   const action = {
@@ -17,5 +17,5 @@ export function ClassAdvice({ tariff, fields }) {
     icon: 'swap-horizontal',
     onPress: () => chooseClass(usual),
   };
-  return <Notice tone="warning" message={message} action={action} />;
+  return <Banner tone="warning" message={message} action={action} />;
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { tidy } from '../../../../domain/text.js';
+import { tidy } from '@seberang/domain/text';
 import { text } from '../../config/text';
 import { layout } from '../../styles/layout';
 import { colours, paints } from '../../styles/theme';

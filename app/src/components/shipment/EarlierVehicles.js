@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tidyPlate } from '../../../../domain/plate.js';
+import { tidyPlate } from '@seberang/domain/plate';
 import { text } from '../../config/text';
 import { fillFromEarlier } from '../../stores/draft';
 import { layout } from '../../styles/layout';

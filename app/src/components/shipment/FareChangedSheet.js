@@ -1,4 +1,4 @@
-import { formatPrice } from '../../../../domain/money.js';
+import { formatPrice } from '@seberang/domain/money';
 import { text } from '../../config/text';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Rows } from '../kit/Rows';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { formatPrice } from '../../../../domain/money.js';
+import { formatPrice } from '@seberang/domain/money';
 import { text } from '../../config/text';
 import { suggestCars } from '../../shipment/carSearch';
 import { fareOf } from '../../shipment/tariff';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { messages } from '../../../../domain/messages.js';
-import { checkPlate } from '../../../../domain/plate.js';
+import { messages } from '@seberang/domain/messages';
+import { checkPlate } from '@seberang/domain/plate';
 import { text } from '../../config/text';
 import { TextButton } from '../kit/Button';
 import { TextField } from '../kit/TextField';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatPrice } from '../../../../domain/money.js';
+import { formatPrice } from '@seberang/domain/money';
 import { text } from '../../config/text';
 import { isOpen, lowestFare } from '../../shipment/tariff';
 import { layout } from '../../styles/layout';

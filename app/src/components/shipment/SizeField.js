@@ -3,7 +3,7 @@ import { text } from '../../config/text';
 import { usualCar } from '../../shipment/advice';
 import { chooseClass } from '../../stores/draft';
 import { PickerField } from '../kit/PickerField';
-import { Spotlight } from '../kit/ScrollArea';
+import { ScrollTarget } from '../kit/ScrollArea';
 import { SizeSheet } from './SizeSheet';
 
 function hintFor(fields) {
@@ -16,7 +16,7 @@ export function SizeField({ form, tariff }) {
   const fields = form.values;
   const [open, setOpen] = useState(false);
   return (
-    <Spotlight ref={form.anchor('size_class')}>
+    <ScrollTarget ref={form.anchor('size_class')}>
       <PickerField
         icon="ruler"
         label={text.labels.sizeClass}
@@ -37,6 +37,6 @@ export function SizeField({ form, tariff }) {
           }}
         />
       )}
-    </Spotlight>
+    </ScrollTarget>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { messages } from '../../../../domain/messages.js';
-import { formatPrice } from '../../../../domain/money.js';
-import { CLASSES_BY_TYPE } from '../../../../domain/vehicles.js';
+import { messages } from '@seberang/domain/messages';
+import { formatPrice } from '@seberang/domain/money';
+import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
 import { text } from '../../config/text';
 import { usualCar } from '../../shipment/advice';
 import { fareOf } from '../../shipment/tariff';
@@ -12,7 +12,7 @@ import { useNarrow, useTextColumn } from '../kit/measures';
 import { IconDisc } from '../kit/Icon';
 import { Pill } from '../kit/Pill';
 import { Sheet } from '../kit/Sheet';
-import { Bar, Hint, Text } from '../kit/Text';
+import { CappedText, Hint, Text } from '../kit/Text';
 import { CarDrawing } from './CarDrawing';
 
 const BIKE_ICONS = { small_bike: 'moped', big_bike: 'motorbike' };
@@ -61,9 +61,9 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
       {!price && <Hint colour={colours.danger}>{fare}</Hint>}
       {suggested && (
         <View style={styles.badge}>
-          <Bar>
+          <CappedText>
             <Pill tone="success" icon="star" label={text.size.suggested} />
-          </Bar>
+          </CappedText>
         </View>
       )}
     </Choice>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { formatPrice } from '../../../../domain/money.js';
+import { formatPrice } from '@seberang/domain/money';
 import { text } from '../../config/text';
 import { fareOf } from '../../shipment/tariff';
 import { useHasDraft } from '../../stores/draft';
 import { layout } from '../../styles/layout';
 import { colours } from '../../styles/theme';
 import { Button, IconButton } from '../kit/Button';
-import { Missing } from '../kit/EmptyState';
+import { Placeholder } from '../kit/EmptyState';
 import { BackHeader, onDark } from '../kit/Header';
 import { LastUpdated } from '../kit/LastUpdated';
 import { Screen } from '../kit/Screen';
@@ -65,7 +65,7 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
       }
     >
       <ScrollArea>
-        {tariff.data ? framePainted && children : <Missing resource={tariff} cards={3} />}
+        {tariff.data ? framePainted && children : <Placeholder resource={tariff} cards={3} />}
         <LastUpdated resource={tariff} />
       </ScrollArea>
       {discarding && (

@@ -1,9 +1,5 @@
-import {
-  PASSWORD_LENGTH,
-  RESET_CODE_LENGTH,
-  RESET_CODE_MINUTES,
-} from '../../../../domain/account.js';
-import { formatInstant } from '../../../../domain/dates.js';
+import { PASSWORD_LENGTH, RESET_CODE_LENGTH, RESET_CODE_MINUTES } from '@seberang/domain/account';
+import { formatInstant } from '@seberang/domain/dates';
 
 export const account = {
   welcome: {

@@ -1,5 +1,5 @@
-import { formatInstant } from '../../../../domain/dates.js';
-import { routePorts } from '../../../../domain/routes.js';
+import { formatInstant } from '@seberang/domain/dates';
+import { routePorts } from '@seberang/domain/routes';
 
 export const common = {
   brand: 'Seberang',

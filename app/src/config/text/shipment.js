@@ -1,5 +1,5 @@
-import { DROPOFF_DAYS_AHEAD } from '../../../../domain/dates.js';
-import { formatPrice, fromSen } from '../../../../domain/money.js';
+import { DROPOFF_DAYS_AHEAD } from '@seberang/domain/dates';
+import { formatPrice, fromSen } from '@seberang/domain/money';
 import { common } from './common';
 
 function difference(extraSen) {

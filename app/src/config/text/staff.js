@@ -1,4 +1,4 @@
-import { formatInstant } from '../../../../domain/dates.js';
+import { formatInstant } from '@seberang/domain/dates';
 import { common } from './common';
 
 export const staff = {

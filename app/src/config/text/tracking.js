@@ -1,5 +1,5 @@
-import { formatDate } from '../../../../domain/dates.js';
-import { routePorts } from '../../../../domain/routes.js';
+import { formatDate } from '@seberang/domain/dates';
+import { routePorts } from '@seberang/domain/routes';
 import { common } from './common';
 
 const origin = (booking) => routePorts(booking.route_id).origin_port;

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { deletionForm } from '../../domain/account.js';
-import { answer, conflict, deletionRequest } from '../http/answers.js';
+import { response, conflictResponse, deletionRequest } from '../http/responses.js';
 import { notFound, unauthenticated } from '../http/errors.js';
 import { accepted, idParams, text } from '../http/input.js';
 import { logStaffAction } from '../http/logging.js';
 import { completeRequest } from './complete.js';
 import { addRequest, findPendingRequest, findRequest, listPendingRequests } from './requests.js';
 
-const one = answer({ deletion_request: deletionRequest });
+const one = response({ deletion_request: deletionRequest });
 
-export function deletionRoutes(app, { db }) {
+export function deletionEndpoints(app, { db }) {
   app.post('/deletion-requests', {
     config: { access: 'customer' },
     schema: {
@@ -30,7 +30,7 @@ export function deletionRoutes(app, { db }) {
     config: { access: 'staff' },
     schema: {
       summary: 'List pending deletion requests, oldest first',
-      response: { 200: answer({ deletion_requests: z.array(deletionRequest) }) },
+      response: { 200: response({ deletion_requests: z.array(deletionRequest) }) },
     },
     handler: async () => ({ deletion_requests: await listPendingRequests(db) }),
   });
@@ -40,7 +40,7 @@ export function deletionRoutes(app, { db }) {
     schema: {
       summary: "Delete the customer's data; a repeat changes nothing",
       params: idParams,
-      response: { 200: one, 409: conflict('active_shipment') },
+      response: { 200: one, 409: conflictResponse('active_shipment') },
     },
     async handler({ session, params: { id }, log }) {
       if (await completeRequest(db, id)) {

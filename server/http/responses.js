@@ -15,7 +15,7 @@ const status = z.enum(STATUSES);
 const sizeClass = z.enum(SIZE_CLASSES);
 
 export const money = z.string().regex(/^\d+\.\d\d$/);
-export const answer = z.strictObject;
+export const response = z.strictObject;
 export const nothing = z.undefined().describe('No content');
 
 export const profile = record('Profile', {
@@ -67,7 +67,7 @@ const event = record('StatusEvent', {
 export const booking = record('Booking', {
   ...listedBooking.shape,
   events: z.array(event).min(1).describe('Oldest first'),
-  customer: answer({ full_name: text, phone: text }).optional().describe('For staff only'),
+  customer: response({ full_name: text, phone: text }).optional().describe('For staff only'),
 });
 
 export const deletionRequest = record('DeletionRequest', {
@@ -76,15 +76,15 @@ export const deletionRequest = record('DeletionRequest', {
   state: z.enum(['pending', 'done']),
   created_at: instant,
   has_active_shipment: z.boolean(),
-  customer: answer({ full_name: text, phone: text, email: text })
+  customer: response({ full_name: text, phone: text, email: text })
     .optional()
     .describe('In the staff list only'),
 });
 
 export const failure = record('Failure', {
-  error: answer({ code: text, message: text, fields: z.record(text, text).optional() }),
+  error: response({ code: text, message: text, fields: z.record(text, text).optional() }),
 });
 
 /** A 409 that lists its codes and what they send beside `error`. */
-export const conflict = (codes, beside = {}) =>
-  answer({ ...failure.shape, ...beside }).describe(codes);
+export const conflictResponse = (codes, extra = {}) =>
+  response({ ...failure.shape, ...extra }).describe(codes);

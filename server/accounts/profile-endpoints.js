@@ -2,16 +2,16 @@ import { z } from 'zod';
 import { profileForm } from '../../domain/account.js';
 import { requiredText } from '../../domain/text.js';
 import { findPendingRequest } from '../deletion/requests.js';
-import { answer, deletionRequest, nothing, profile } from '../http/answers.js';
+import { response, deletionRequest, nothing, profile } from '../http/responses.js';
 import { unauthenticated } from '../http/errors.js';
 import { accepted, choice, text } from '../http/input.js';
 import { registerDevice } from './device-tokens.js';
 import { findProfile, updateProfile } from './users.js';
 
-const me = answer({ profile, deletion_request: deletionRequest.nullable() });
+const me = response({ profile, deletion_request: deletionRequest.nullable() });
 const deviceForm = { token: requiredText('the device token', 512) };
 
-export function profileRoutes(app, { db }) {
+export function profileEndpoints(app, { db }) {
   async function describe(user) {
     if (!user) throw unauthenticated();
     return { profile: user, deletion_request: await findPendingRequest(db, user.id) };

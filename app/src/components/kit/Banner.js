@@ -16,7 +16,7 @@ const ICONS = {
 };
 
 /** A tinted panel with at most one `action`, `{ label, onPress }`. An `urgent` one is scrolled to. */
-export function Notice({
+export function Banner({
   tone = 'info',
   icon = ICONS[tone],
   title,
@@ -55,7 +55,7 @@ export function Notice({
 
 /** A failed write, unless its message is already beside a field. */
 export const WriteError = ({ error }) =>
-  error && !error.fields ? <Notice tone="danger" message={error.message} /> : null;
+  error && !error.fields ? <Banner tone="danger" message={error.message} /> : null;
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', gap: space.s, padding: space.m, borderRadius: radius.button },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { forgotForm, RESET_CODE_MINUTES, resetForm } from '../../domain/account.js';
-import { answer, nothing } from '../http/answers.js';
+import { response, nothing } from '../http/responses.js';
 import { invalid } from '../http/errors.js';
 import { accepted, text } from '../http/input.js';
 import { issueCode, redeemCode, withdrawCode } from './reset-codes.js';
@@ -17,7 +17,7 @@ If you did not ask for it, ignore this mail. Your password is unchanged.
 `,
 });
 
-export function resetRoutes(app, { db, sendMail }) {
+export function resetEndpoints(app, { db, sendMail }) {
   async function mailCode({ id, email }) {
     const issued = await issueCode(db, id);
     if (!issued) return;
@@ -44,7 +44,7 @@ export function resetRoutes(app, { db, sendMail }) {
     schema: {
       summary: 'Mail a reset code, if the e-mail has an account',
       body: z.object({ email: text }),
-      response: { 202: answer({}) },
+      response: { 202: response({}) },
     },
     async handler(request, reply) {
       const account = await findAccount(db, accepted(forgotForm, request.body));

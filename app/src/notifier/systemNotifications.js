@@ -13,29 +13,29 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android shows the permission prompt, and any notice, only once a channel exists.
+// Android shows the permission prompt, and any notification, only once a channel exists.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: text.notices.channel,
+    name: text.notifications.channel,
     importance: Notifications.AndroidImportance.HIGH,
   });
 
 /** One of 'granted', 'unasked' and 'denied'. */
-export async function noticePermission() {
+export async function notificationPermission() {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'granted';
   return canAskAgain ? 'unasked' : 'denied';
 }
 
-export async function askNoticePermission() {
+export async function askNotificationPermission() {
   await openChannel();
   await Notifications.requestPermissionsAsync();
 }
 
-export const openNoticeSettings = () => Linking.openSettings();
+export const openNotificationSettings = () => Linking.openSettings();
 
-export async function raiseNotice({ id, title, body, bookingId }) {
-  if ((await noticePermission()) !== 'granted') return;
+export async function raiseNotification({ id, title, body, bookingId }) {
+  if ((await notificationPermission()) !== 'granted') return;
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -44,10 +44,10 @@ export async function raiseNotice({ id, title, body, bookingId }) {
   });
 }
 
-export const clearNotices = () => Notifications.dismissAllNotificationsAsync();
+export const clearNotifications = () => Notifications.dismissAllNotificationsAsync();
 
-/** Calls `open(bookingId)` for a tapped notice, also for the one that started the app. */
-export function onNoticeTapped(open) {
+/** Calls `open(bookingId)` for a tapped notification, also for the one that started the app. */
+export function onNotificationTapped(open) {
   function handle(response) {
     if (!response) return;
     Notifications.clearLastNotificationResponse();

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** `value`, once it has stayed the same for `pause` milliseconds; `initial` until then. */
-export function useSettled(value, pause, initial = value) {
+export function useDebouncedValue(value, pause, initial = value) {
   const [settled, setSettled] = useState(initial);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), pause);

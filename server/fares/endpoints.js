@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { answer, fare, route } from '../http/answers.js';
+import { response, fare, route } from '../http/responses.js';
 import { listFares, listRoutes } from './queries.js';
 
-export function fareRoutes(app, { db }) {
+export function fareEndpoints(app, { db }) {
   app.get('/routes', {
     schema: {
       summary: 'List the four routes, closed ones included',
-      response: { 200: answer({ routes: z.array(route) }) },
+      response: { 200: response({ routes: z.array(route) }) },
     },
     handler: async () => ({ routes: await listRoutes(db) }),
   });
@@ -14,7 +14,7 @@ export function fareRoutes(app, { db }) {
   app.get('/fares', {
     schema: {
       summary: 'List the fares that are set',
-      response: { 200: answer({ fares: z.array(fare) }) },
+      response: { 200: response({ fares: z.array(fare) }) },
     },
     handler: async () => ({ fares: await listFares(db) }),
   });

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { TabBar } from '../../components/kit/TabBar';
-import { HistoryScreen } from '../../screens/HistoryScreen';
-import { HomeScreen } from '../../screens/HomeScreen';
-import { ProfileScreen } from '../../screens/ProfileScreen';
-import { StaffDeletionsScreen } from '../../screens/StaffDeletionsScreen';
-import { StaffQueueScreen } from '../../screens/StaffQueueScreen';
-import { text } from '../text';
+import { TabBar } from '../components/kit/TabBar';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { StaffDeletionsScreen } from '../screens/StaffDeletionsScreen';
+import { StaffQueueScreen } from '../screens/StaffQueueScreen';
+import { text } from '../config/text';
 
 const Tab = createBottomTabNavigator();
 

@@ -2,23 +2,23 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useNotifier } from '../../notifier/useNotifier';
-import { BookingDetailScreen } from '../../screens/BookingDetailScreen';
-import { DeletionScreen } from '../../screens/DeletionScreen';
-import { ForgotPasswordScreen } from '../../screens/ForgotPasswordScreen';
-import { PrivacyScreen } from '../../screens/PrivacyScreen';
-import { ResetPasswordScreen } from '../../screens/ResetPasswordScreen';
-import { ReviewScreen } from '../../screens/ReviewScreen';
-import { RouteScreen } from '../../screens/RouteScreen';
-import { SignInScreen } from '../../screens/SignInScreen';
-import { SignUpScreen } from '../../screens/SignUpScreen';
-import { StaffUpdateScreen } from '../../screens/StaffUpdateScreen';
-import { VehicleScreen } from '../../screens/VehicleScreen';
-import { WelcomeScreen } from '../../screens/WelcomeScreen';
-import { useSession } from '../../stores/session';
-import { layout } from '../../styles/layout';
-import { text } from '../text';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useNotifier } from '../notifier/useNotifier';
+import { BookingDetailScreen } from '../screens/BookingDetailScreen';
+import { DeletionScreen } from '../screens/DeletionScreen';
+import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { ReviewScreen } from '../screens/ReviewScreen';
+import { RouteScreen } from '../screens/RouteScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { StaffUpdateScreen } from '../screens/StaffUpdateScreen';
+import { VehicleScreen } from '../screens/VehicleScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useSession } from '../stores/session';
+import { layout } from '../styles/layout';
+import { text } from '../config/text';
 import { followHistory } from './followHistory';
 import { CustomerTabs, StaffTabs } from './Tabs';
 
@@ -60,7 +60,7 @@ function stateAfterExpiry() {
   return { routes: [{ name: 'Welcome' }, { name: 'SignIn', params: { email, expired: true } }] };
 }
 
-function Notices({ navigation }) {
+function Notifications({ navigation }) {
   useNotifier(navigation);
   return null;
 }
@@ -88,7 +88,7 @@ export function RootNavigator({ role = 'visitor' }) {
           />
         ))}
       </Stack.Navigator>
-      {ready && role === 'customer' && <Notices navigation={navigation} />}
+      {ready && role === 'customer' && <Notifications navigation={navigation} />}
     </NavigationContainer>
   );
 }

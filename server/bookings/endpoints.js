@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cancelForm, statusNoteForm } from '../../domain/booking.js';
-import { answer, booking, conflict, listedBooking, money } from '../http/answers.js';
+import { response, booking, conflictResponse, listedBooking, money } from '../http/responses.js';
 import { accepted, idParams } from '../http/input.js';
 import { logStaffAction } from '../http/logging.js';
 import { createBooking } from './create.js';
@@ -9,15 +9,15 @@ import { listBookings } from './list.js';
 import { cancelBody, confirmBody, eventBody, listFilters } from './shapes.js';
 import { changeStatus } from './status.js';
 
-const one = answer({ booking });
-const page = answer({ bookings: z.array(listedBooking), next_cursor: z.string().nullable() });
-const wrongStatus = conflict('invalid_transition, with the current booking', { booking });
-const notCreated = conflict(
+const one = response({ booking });
+const page = response({ bookings: z.array(listedBooking), next_cursor: z.string().nullable() });
+const wrongStatus = conflictResponse('invalid_transition, with the current booking', { booking });
+const notCreated = conflictResponse(
   'duplicate_request, with the original booking; duplicate_plate; or fare_changed, with price_myr',
   { booking: booking.optional(), price_myr: money.optional() },
 );
 
-export function bookingRoutes(app, { db }) {
+export function bookingEndpoints(app, { db }) {
   async function move({ session, params, log }, change) {
     const moved = await changeStatus(db, session, params.id, change);
     if (session.role === 'staff') {

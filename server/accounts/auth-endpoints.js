@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { signInForm, signUpForm } from '../../domain/account.js';
-import { answer, nothing, profile } from '../http/answers.js';
+import { response, nothing, profile } from '../http/responses.js';
 import { invalid } from '../http/errors.js';
 import { accepted, text } from '../http/input.js';
 import { logStaffAction } from '../http/logging.js';
@@ -9,9 +9,9 @@ import { hashSecret } from './secrets.js';
 import { endSession, startSession } from './sessions.js';
 import { createUser } from './users.js';
 
-const signedIn = answer({ token: z.string(), profile });
+const signedIn = response({ token: z.string(), profile });
 
-export function authRoutes(app, { db }) {
+export function authEndpoints(app, { db }) {
   app.post('/auth/signup', {
     config: { access: 'public', perMinute: 30 },
     schema: {

@@ -1,0 +1,17 @@
+import { text } from '../../config/text';
+import { useNotificationPermission } from '../../notifier/permission';
+import { Banner } from '../kit/Banner';
+
+export function NotificationHint() {
+  const { permission, enable } = useNotificationPermission();
+  if (!permission || permission === 'granted') return null;
+  const action = enable && { label: text.notifications.enable, onPress: enable };
+  return (
+    <Banner
+      icon="bell-off-outline"
+      title={text.notifications.hint}
+      message={text.notifications[permission]}
+      action={action}
+    />
+  );
+}
