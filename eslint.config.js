@@ -13,6 +13,27 @@ const forbid = (...rules) => ({
 const notServer = [['**/server/**', 'zod'], 'The app shares only domain/ with the server.'];
 const notAxios = [['axios', '**/api/client'], 'Only src/api calls the network; use its hooks.'];
 
+const WORDS = '/[A-Za-z]{2}/';
+const TEXT_PROPS =
+  '/^(aria-label|accessibilityHint|label|spoken|title|subtitle|body|message|hint|placeholder|intro|confirm|keep|detail)$/';
+const TEXT_PLACES = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${TEXT_PROPS}]`,
+  `JSXAttribute[name.name=${TEXT_PROPS}] > JSXExpressionContainer`,
+];
+const LITERAL_TEXT = [
+  `JSXText[value=${WORDS}]`,
+  `Property[key.name=${TEXT_PROPS}] > Literal.value[value=${WORDS}]`,
+  `CallExpression[callee.name='showToast'] > Literal:first-child`,
+  ...TEXT_PLACES.flatMap((place) => [
+    place,
+    `${place} > :matches(ConditionalExpression, LogicalExpression)`,
+  ]).flatMap((place) => [
+    `${place} > Literal[value=${WORDS}]`,
+    `${place} > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+  ]),
+];
+
 export default [
   { ignores: ['web/', 'app/dist/', 'app/.expo/', 'bench/.work/', '**/node_modules/'] },
   js.configs.recommended,
@@ -25,12 +46,16 @@ export default [
     },
   },
   {
-    ignores: ['domain/*.js', 'app/src/**', 'app/App.js'],
+    ignores: ['domain/**', '!domain/test/**', 'app/src/**', 'app/App.js'],
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['domain/*.js'],
-    rules: forbid([['../*', 'node:*', 'zod', 'react*'], 'domain/ is pure and stands alone.']),
+    files: ['domain/**'],
+    ignores: ['domain/test/**'],
+    rules: forbid([
+      ['**/app/**', '**/server/**', 'node:*', 'zod', 'react*'],
+      'domain/ is pure and stands alone.',
+    ]),
   },
   {
     files: ['server/**'],
@@ -73,6 +98,10 @@ export default [
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colour values live in src/styles/theme.js.',
         },
+        ...LITERAL_TEXT.map((selector) => ({
+          selector,
+          message: 'Words live in domain/catalogue.',
+        })),
       ],
     },
   },

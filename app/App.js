@@ -11,7 +11,7 @@ import { Toast } from './src/components/kit/Toast';
 import { apiAddress } from './src/config/address';
 import { fontFiles } from './src/config/fonts';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { text } from './src/config/text';
+import { useText } from './src/stores/language';
 import { loadSavedStores } from './src/stores/savedStore';
 import { useSession } from './src/stores/session';
 import { hideToast } from './src/stores/toast';
@@ -46,6 +46,7 @@ function Account() {
 }
 
 export default function App() {
+  const text = useText();
   if (!useStartUp()) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

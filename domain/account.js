@@ -1,4 +1,3 @@
-import { messages } from './messages.js';
 import { checkPhone } from './phone.js';
 import { accept, ifGiven, refuse } from './rule.js';
 import { characterCount, optionalText, tidy, withinLimit } from './text.js';
@@ -13,8 +12,8 @@ export const RESET_CODE_MINUTES = 10;
 export function checkName(typed) {
   const name = tidy(typed);
   const { least, most } = NAME_LENGTH;
-  if (characterCount(name) < least) return refuse(messages.nameTooShort(least));
-  if (!/\p{L}/u.test(name)) return refuse(messages.nameNeedsLetter);
+  if (characterCount(name) < least) return refuse('nameTooShort', { least });
+  if (!/\p{L}/u.test(name)) return refuse('nameNeedsLetter');
   return withinLimit(name, most);
 }
 
@@ -24,19 +23,19 @@ const EMAIL = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9-]+\
 export function checkEmail(typed) {
   const email = tidy(typed).toLowerCase();
   if (email.length > EMAIL_LIMIT) return withinLimit(email, EMAIL_LIMIT);
-  return EMAIL.test(email) ? accept(email) : refuse(messages.email);
+  return EMAIL.test(email) ? accept(email) : refuse('email');
 }
 
 /** Spaces in a password count. NFKC lets different keyboards type the same one. */
 function checkPassword(typed) {
-  if (typeof typed !== 'string' || !typed) return refuse(messages.required('your password'));
+  if (typeof typed !== 'string' || !typed) return refuse('passwordMissing');
   return withinLimit(typed.normalize('NFKC'), PASSWORD_LENGTH.most);
 }
 
 function checkNewPassword(typed) {
   const { least } = PASSWORD_LENGTH;
   if (typeof typed !== 'string' || characterCount(typed) < least) {
-    return refuse(messages.passwordTooShort(least));
+    return refuse('passwordTooShort', { least });
   }
   return checkPassword(typed);
 }
@@ -45,7 +44,7 @@ function checkResetCode(typed) {
   const code = tidy(typed).replace(/[\s.\p{Pd}]/gu, '');
   return code.length === RESET_CODE_LENGTH && /^\d+$/.test(code)
     ? accept(code)
-    : refuse(messages.resetCode(RESET_CODE_LENGTH));
+    : refuse('resetCode', { length: RESET_CODE_LENGTH });
 }
 
 export const signUpForm = {

@@ -1,6 +1,5 @@
 import { REASON_LIMIT } from './account.js';
 import { checkDropoffDate } from './dates.js';
-import { messages } from './messages.js';
 import { checkPlate } from './plate.js';
 import { ROUTE_IDS } from './routes.js';
 import { accept, oneOf, refuse } from './rule.js';
@@ -11,24 +10,22 @@ const VEHICLE_TEXT_LIMIT = 40;
 export const NOTE_LIMIT = 200;
 
 function checkSizeClass(sizeClass, { vehicle_type }) {
-  if (!SIZE_CLASSES.includes(sizeClass)) return refuse(messages.sizeClass);
-  return classFitsType(sizeClass, vehicle_type)
-    ? accept(sizeClass)
-    : refuse(messages.sizeClassForType);
+  if (!SIZE_CLASSES.includes(sizeClass)) return refuse('sizeClass');
+  return classFitsType(sizeClass, vehicle_type) ? accept(sizeClass) : refuse('sizeClassForType');
 }
 
 export const routeForm = {
-  route_id: oneOf(ROUTE_IDS, messages.route),
+  route_id: oneOf(ROUTE_IDS, 'route'),
   dropoff_date: (date) => checkDropoffDate(date),
 };
 
 export const vehicleForm = {
-  vehicle_type: oneOf(VEHICLE_TYPES, messages.vehicleType),
+  vehicle_type: oneOf(VEHICLE_TYPES, 'vehicleType'),
   size_class: checkSizeClass,
   plate: checkPlate,
-  make: requiredText('the make', VEHICLE_TEXT_LIMIT),
-  model: requiredText('the model', VEHICLE_TEXT_LIMIT),
-  colour: requiredText('the colour', VEHICLE_TEXT_LIMIT),
+  make: requiredText('makeMissing', VEHICLE_TEXT_LIMIT),
+  model: requiredText('modelMissing', VEHICLE_TEXT_LIMIT),
+  colour: requiredText('colourMissing', VEHICLE_TEXT_LIMIT),
   note: optionalText(NOTE_LIMIT),
 };
 

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
-import { messages } from './messages.js';
 import { accept, refuse } from './rule.js';
 
 dayjs.extend(utc);
@@ -15,32 +14,39 @@ const malaysianClock = (instant) => new Date(new Date(instant).getTime() + MALAY
 const calendarDate = (clock) => clock.toISOString().slice(0, 10);
 const malaysianDate = (now, daysAhead) => calendarDate(malaysianClock(now + daysAhead * DAY_MS));
 
+/** The date in Malaysia. */
+export const today = (now = Date.now()) => malaysianDate(now, 0);
+
 /** The first and last day on which a vehicle booked at `now` may be dropped off. */
 export const dropoffWindow = (now = Date.now()) => ({
   earliest: malaysianDate(now, 1),
   latest: malaysianDate(now, DROPOFF_DAYS_AHEAD),
 });
 
-function isCalendarDate(date) {
+export function isCalendarDate(date) {
   if (typeof date !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(date)) return false;
   const midnight = new Date(date);
   return !Number.isNaN(midnight.getTime()) && calendarDate(midnight) === date;
 }
 
 export function checkDropoffDate(date, now = Date.now()) {
-  if (!isCalendarDate(date)) return refuse(messages.date);
+  if (!isCalendarDate(date)) return refuse('date');
   const { earliest, latest } = dropoffWindow(now);
-  if (date < earliest) return refuse(messages.dateTooEarly);
-  if (date > latest) return refuse(messages.dateTooLate(DROPOFF_DAYS_AHEAD));
+  if (date < earliest) return refuse('dateTooEarly');
+  if (date > latest) return refuse('dateTooLate', { days: DROPOFF_DAYS_AHEAD });
   return accept(date);
 }
 
-/** "Thu, 7 Jan 2027" */
-export const formatDate = (date) => dayjs.utc(date).format('ddd, D MMM YYYY');
-
-/** "7 Jan 2027, 3:05 pm", in Malaysian time. */
-export const formatInstant = (instant) =>
-  dayjs.utc(malaysianClock(instant)).format('D MMM YYYY, h:mm a');
+/** A catalogue's ways of writing dates, with the names of a dayjs locale. */
+export const dateFormats = (locale) => ({
+  /** "Thu, 7 Jan 2027" */
+  date: (date) => dayjs.utc(date).locale(locale).format('ddd, D MMM YYYY'),
+  /** "7 Jan" */
+  shortDate: (date) => dayjs.utc(date).locale(locale).format('D MMM'),
+  /** "7 Jan 2027, 3:05 pm", in Malaysian time. */
+  instant: (instant) =>
+    dayjs.utc(malaysianClock(instant)).locale(locale).format('D MMM YYYY, h:mm a'),
+});
 
 /** Date pickers work in the device's zone. Noon is on the same day however its clocks change. */
 export const toPickerDate = (date) => dayjs(date).hour(12).toDate();

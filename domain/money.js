@@ -1,4 +1,3 @@
-import { messages } from './messages.js';
 import { accept, refuse } from './rule.js';
 import { tidy } from './text.js';
 
@@ -20,5 +19,5 @@ const TYPED_PRICE =
 /** Accepts a price that fits the fare table's numeric(10,2). */
 export function checkPrice(typed) {
   const amount = TYPED_PRICE.exec(tidy(typed))?.[1].replace(/[, ]/g, '');
-  return Number(amount) > 0 ? accept(fromSen(toSen(amount))) : refuse(messages.price);
+  return Number(amount) > 0 ? accept(fromSen(toSen(amount))) : refuse('price');
 }

@@ -1,4 +1,3 @@
-import { messages } from './messages.js';
 import { accept, refuse } from './rule.js';
 import { tidy } from './text.js';
 
@@ -13,8 +12,8 @@ export const tidyPlate = (typed) =>
 export function checkPlate(typed) {
   const plate = tidyPlate(typed);
   const { least, most } = PLATE_LENGTH;
-  if (!plate) return refuse(messages.required('the registration plate'));
-  if (/[^A-Z0-9]/.test(plate)) return refuse(messages.plateCharacters);
-  if (plate.length < least || plate.length > most) return refuse(messages.plateLength(least, most));
+  if (!plate) return refuse('plateMissing');
+  if (/[^A-Z0-9]/.test(plate)) return refuse('plateCharacters');
+  if (plate.length < least || plate.length > most) return refuse('plateLength', { least, most });
   return accept(plate);
 }

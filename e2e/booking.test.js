@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { formatPrice } from '../domain/money.js';
-import { routePorts } from '../domain/routes.js';
+import { english } from '../domain/test/english.js';
 import { browserTest } from './support/inChromium.js';
 import {
   asCustomer,
@@ -44,10 +44,9 @@ browserTest('each of the 12 route and car class pairs has one fare everywhere', 
   await asCustomer(scene);
 
   for (const [index, { route_id, size_class, price_myr }] of fares.entries()) {
-    const { origin_port, destination_port } = routePorts(route_id);
     const [size, price] = [CAR_CLASSES[size_class], formatPrice(price_myr)];
     const shown = [new RegExp(`\n${price}$`)];
-    await toVehicleStep(user, new RegExp(`^${origin_port} → ${destination_port}`));
+    await toVehicleStep(user, new RegExp(`^${english.route(route_id)}`));
     await user.tap(/^Size class/);
     await user.see(`${size}\n${price}\n`);
     await user.tap('Close');

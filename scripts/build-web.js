@@ -30,7 +30,7 @@ const filesIn = (path) =>
 async function cutIconFont() {
   const all = require(`${ICONS}/glyphmaps/MaterialDesignIcons.json`);
   const quoted = filesIn(inRoot('app/src')).flatMap(
-    (file) => fs.readFileSync(file, 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? [],
+    (file) => fs.readFileSync(file, 'utf8').match(/(?<=['"])[a-z0-9-]+(?=['"])/g) ?? [],
   );
   const used = Object.fromEntries(
     quoted.filter((name) => Object.hasOwn(all, name)).map((name) => [name, all[name]]),

@@ -1,6 +1,6 @@
 import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
 import { CARS } from '../src/config/cars';
-import { text } from '../src/config/text';
+import { english as text } from '@seberang/domain/test/english';
 import { classAdvice } from '../src/shipment/advice';
 import { recogniseCar, suggestCars } from '../src/shipment/carSearch';
 

@@ -1,5 +1,6 @@
 // What only the phone app does. The scenarios shared with the browser are in flows/.
-import { dropoffWindow, formatDate } from '@seberang/domain/dates';
+import { dropoffWindow } from '@seberang/domain/dates';
+import { english } from '@seberang/domain/test/english';
 import { asCustomer, card, OFFLINE, toReview, toVehicleStep } from '../../e2e/support/steps.js';
 import savedByFormat1 from './fixtures/saved-format-1.json';
 import { phoneTests } from './support/onPhone';
@@ -21,7 +22,7 @@ phoneTests({
     await user.tap('New shipment');
     await user.see('must be tomorrow or later');
     await user.pickDate();
-    await user.see(formatDate(dropoffWindow().earliest));
+    await user.see(english.date(dropoffWindow().earliest));
     await user.seeNo('must be tomorrow or later');
   },
 
@@ -104,7 +105,7 @@ phoneTests({
     const { user, errors } = scene;
     const { booking } = await asCustomer(scene, {});
     errors.mockImplementation(() => {});
-    const { text } = require('../src/config/text');
+    const text = require('@seberang/domain/test/english').english;
     text.detail.next.confirmed = undefined;
     await user.tap(card(booking));
     await user.see('Something went wrong');

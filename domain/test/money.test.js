@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { checkPrice, formatPrice, fromSen } from '../money.js';
+import { refusal } from './english.js';
 
 test('prices are read as people write them', () => {
   for (const typed of ['1850', 'RM1,850', 'rm 1,850.00', ' MYR 1 850 ', '１８５０', '1850.0']) {
@@ -11,7 +12,7 @@ test('prices are read as people write them', () => {
 
 test('an ambiguous or impossible price is refused', () => {
   for (const typed of ['1.850', '1,85', '18,50', '0', '-5', '1e3', '100000000', 'RM', '']) {
-    assert.match(checkPrice(typed).error, /ringgit/, typed);
+    assert.match(refusal(checkPrice(typed)), /ringgit/, typed);
   }
 });
 

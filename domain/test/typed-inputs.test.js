@@ -8,6 +8,7 @@ import { checkPhone, formatPhone } from '../phone.js';
 import bundled from '../phone-metadata.js';
 import { checkPlate } from '../plate.js';
 import inputs from './typed-inputs.json' with { type: 'json' };
+import { refusal } from './english.js';
 
 const rules = { plate: checkPlate, phone: checkPhone, full_name: checkName };
 
@@ -16,7 +17,7 @@ for (const [field, rule] of Object.entries(rules)) {
     for (const { input, expected, why } of inputs[field]) {
       test(`${JSON.stringify(input)}: ${why}`, () => {
         const result = rule(input);
-        if (expected === null) assert.match(result.error, /\w/);
+        if (expected === null) assert.match(refusal(result), /\w/);
         else assert.deepEqual(result, { value: expected });
       });
     }
@@ -24,11 +25,11 @@ for (const [field, rule] of Object.entries(rules)) {
 }
 
 test('a plate that is too long is told the limit', () => {
-  assert.match(checkPlate('Putrajaya 1234').error, /2 to 10/);
+  assert.match(refusal(checkPlate('Putrajaya 1234')), /2 to 10/);
 });
 
 test('a letter that only upper-cases to A-Z is not taken as one', () => {
-  assert.match(checkPlate('ß 123').error, /A–Z/);
+  assert.match(refusal(checkPlate('ß 123')), /A–Z/);
 });
 
 test('a stored number is shown in its national form', () => {

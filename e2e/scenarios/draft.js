@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { dropoffWindow, formatDate } from '../../domain/dates.js';
+import { dropoffWindow } from '../../domain/dates.js';
+import { english } from '../../domain/test/english.js';
 import {
   asCustomer,
   backToHome,
@@ -64,7 +65,7 @@ export default {
     await user.tap('New shipment');
     await user.tap(KLANG_TO_KUCHING);
     await user.pickDate(latest);
-    await user.see(formatDate(latest));
+    await user.see(english.date(latest));
     await user.tap('Continue');
     await fillVehicle(user);
     await user.type('Note (optional)', note);

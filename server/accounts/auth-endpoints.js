@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { message } from '../../domain/rule.js';
 import { signInForm, signUpForm } from '../../domain/account.js';
 import { response, nothing, profile } from '../http/responses.js';
 import { invalid } from '../http/errors.js';
@@ -25,7 +26,7 @@ export function authEndpoints(app, { db }) {
       reply.code(201);
       return db.transaction(async (tx) => {
         const user = await createUser(tx, { ...details, password_hash, role: 'customer' });
-        if (!user) throw invalid({ email: 'An account with this e-mail already exists' });
+        if (!user) throw invalid({ email: message('emailTaken') });
         return { token: await startSession(tx, user), profile: user };
       });
     },

@@ -9,7 +9,7 @@ async function refuseIfLockedOut(db, email, own = 0) {
   const failures = await recentFailures(db, email);
   if (failures.length - own < FAILURE_LIMIT) return;
   const wait = Date.parse(failures[FAILURE_LIMIT - 1].expires_at) - Date.now();
-  throw rateLimited('failed sign-ins', wait);
+  throw rateLimited('tooManySignIns', wait);
 }
 
 /** The lock-out is checked again after the slow hash, so guessing in parallel gains no tries. */

@@ -9,7 +9,7 @@ import { registerDevice } from './device-tokens.js';
 import { findProfile, updateProfile } from './users.js';
 
 const me = response({ profile, deletion_request: deletionRequest.nullable() });
-const deviceForm = { token: requiredText('the device token', 512) };
+const deviceForm = { token: requiredText('deviceTokenMissing', 512) };
 
 export function profileEndpoints(app, { db }) {
   async function describe(user) {
@@ -39,7 +39,7 @@ export function profileEndpoints(app, { db }) {
 
   app.put('/device-token', {
     schema: {
-      summary: 'Register this device for notices',
+      summary: 'Register this device for notifications',
       body: z.object({ token: text, platform: choice(['ios', 'android', 'web']) }),
       response: { 204: nothing },
     },

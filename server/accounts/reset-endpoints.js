@@ -1,28 +1,19 @@
 import { z } from 'zod';
-import { forgotForm, RESET_CODE_MINUTES, resetForm } from '../../domain/account.js';
+import { catalogueOf } from '../../domain/language.js';
+import { message } from '../../domain/rule.js';
+import { forgotForm, resetForm } from '../../domain/account.js';
 import { response, nothing } from '../http/responses.js';
 import { invalid } from '../http/errors.js';
 import { accepted, text } from '../http/input.js';
 import { issueCode, redeemCode, withdrawCode } from './reset-codes.js';
 import { findAccount } from './users.js';
 
-const resetMail = (to, code) => ({
-  to,
-  subject: 'Your Seberang password reset code',
-  text: `Your code is ${code}
-
-Enter it in the Seberang app within ${RESET_CODE_MINUTES} minutes to choose a new password.
-
-If you did not ask for it, ignore this mail. Your password is unchanged.
-`,
-});
-
 export function resetEndpoints(app, { db, sendMail }) {
   async function mailCode({ id, email }) {
     const issued = await issueCode(db, id);
     if (!issued) return;
     try {
-      await sendMail(resetMail(email, issued.code));
+      await sendMail({ to: email, ...catalogueOf('en').mail.reset(issued.code) });
     } catch (error) {
       await withdrawCode(db, issued);
       throw error;
@@ -63,9 +54,7 @@ export function resetEndpoints(app, { db, sendMail }) {
     },
     async handler(request, reply) {
       if (!(await redeemCode(db, accepted(resetForm, request.body)))) {
-        throw invalid({
-          code: 'That code is wrong or has expired. Check it, or ask for a new one',
-        });
+        throw invalid({ code: message('wrongCode') });
       }
       reply.code(204);
     },

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { bookingForm } from '../../domain/booking.js';
-import { messages } from '../../domain/messages.js';
-import { checkPrice, formatPrice } from '../../domain/money.js';
-import { accept, checkForm } from '../../domain/rule.js';
+import { checkPrice } from '../../domain/money.js';
+import { accept, checkForm, message } from '../../domain/rule.js';
 import { STAGES } from '../../domain/status.js';
 import { query, queryOne } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
@@ -55,8 +54,8 @@ async function refuseRepeat(db, session, { request_id, plate = null }) {
   const rivals = await selectRivals(db, { user_id: session.user_id, request_id, plate });
   const original = rivals.find((rival) => rival.request_id === request_id);
   if (!original) return rivals;
-  throw conflict('duplicate_request', 'This booking has already been made', {
-    beside: { booking: await readBooking(db, session, original.id) },
+  throw conflict('duplicate_request', message('duplicateRequest'), {
+    extra: { booking: await readBooking(db, session, original.id) },
   });
 }
 
@@ -64,14 +63,14 @@ async function refuseRepeat(db, session, { request_id, plate = null }) {
 async function explainRefusal(db, session, entry) {
   const rivals = await refuseRepeat(db, session, entry);
   if (rivals.length > 0) {
-    const message = messages.duplicatePlate;
-    throw conflict('duplicate_plate', message, { fields: { plate: message } });
+    const plate = message('duplicatePlate');
+    throw conflict('duplicate_plate', plate, { fields: { plate } });
   }
   const fare = await findOfferedFare(db, entry);
   if (!fare) throw noFare();
   if (entry.expected_price_myr && entry.expected_price_myr !== fare.price_myr) {
-    const message = `The fare has changed to ${formatPrice(fare.price_myr)}. Check it and confirm again`;
-    throw conflict('fare_changed', message, { beside: fare });
+    const reason = message('fareChanged', { price: fare.price_myr });
+    throw conflict('fare_changed', reason, { extra: fare });
   }
 }
 

@@ -34,7 +34,7 @@ async function findForStaff(db, { id }) {
 /** One statement reads the booking and its events, so its status is always the last event's. */
 export async function readBooking(db, { role, user_id }, id) {
   const booking = await (role === 'staff' ? findForStaff : selectOwn)(db, { id, user_id });
-  if (!booking) throw notFound('booking');
+  if (!booking) throw notFound('bookingNotFound');
   booking.events = JSON.parse(booking.events);
   return booking;
 }

@@ -1,3 +1,4 @@
+import { message } from '../../domain/rule.js';
 import { checkPlate, tidyPlate } from '../../domain/plate.js';
 import { invalid } from '../http/errors.js';
 import { listQuery } from './list-query.js';
@@ -10,7 +11,7 @@ const toCursor = (serial) => Buffer.from(`<${serial}`).toString('base64url');
 function fromCursor(cursor) {
   const serial = /^<(\d{1,15})$/.exec(Buffer.from(cursor, 'base64url').toString())?.[1];
   if (serial && toCursor(serial) === cursor) return Number(serial);
-  throw invalid({ cursor: 'Use the next_cursor of the page before' });
+  throw invalid({ cursor: message('cursor') });
 }
 
 /** Codes keep to the characters and length of a plate, so nothing else can match either. */

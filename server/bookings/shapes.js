@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { STATUSES } from '../../domain/status.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
-import { choice, text, uuid } from '../http/input.js';
+import { choice, issue, text, uuid } from '../http/input.js';
 import { PAGE, STATUS_FILTERS } from './list-query.js';
 
-const LIMIT_MESSAGE = `Use a whole number from 1 to ${PAGE.most}`;
+const LIMIT_MESSAGE = issue('pageSize', { most: PAGE.most });
 
 // The choices are only documented here: a repeated request is answered whatever it now holds.
 export const confirmBody = z.object({

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { message } from '../../domain/rule.js';
 import { previousStatus } from '../../domain/status.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
@@ -27,8 +28,8 @@ const insertEvent = query((db, $) =>
 );
 
 const REFUSALS = {
-  customer: 'This booking can no longer be cancelled',
-  staff: "That step does not follow from this booking's current status",
+  customer: message('cannotCancel'),
+  staff: message('wrongStep'),
 };
 
 /** Moves a booking on and writes the event, or refuses with the booking as it now stands. */
@@ -49,6 +50,6 @@ export function changeStatus(db, session, booking_id, { status, note }) {
     if (moved) await insertEvent(tx, change);
     const booking = await readBooking(tx, session, booking_id);
     if (moved) return booking;
-    throw conflict('invalid_transition', REFUSALS[session.role], { beside: { booking } });
+    throw conflict('invalid_transition', REFUSALS[session.role], { extra: { booking } });
   });
 }

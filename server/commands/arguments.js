@@ -1,5 +1,6 @@
 import { InvalidArgumentError } from 'commander';
 import { checkEmail, checkName } from '../../domain/account.js';
+import { catalogueOf, wordMessage } from '../../domain/language.js';
 import { checkPrice } from '../../domain/money.js';
 import { checkPhone } from '../../domain/phone.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
@@ -10,7 +11,7 @@ import { SIZE_CLASSES } from '../../domain/vehicles.js';
 /** Turns a rule into one of commander's argument parsers. */
 const parser = (rule) => (typed) => {
   const { value, error } = rule(typed);
-  if (error) throw new InvalidArgumentError(`${error}.`);
+  if (error) throw new InvalidArgumentError(`${wordMessage(catalogueOf('en'), error)}.`);
   return value;
 };
 
@@ -22,7 +23,7 @@ const letters = (text) =>
 /** Ignores case and separators, so "klg-kch" and "Big Car" are understood. */
 const looselyOneOf = (choices) => (typed) => {
   const choice = choices.find((each) => letters(each) === letters(typed));
-  return choice ? accept(choice) : refuse(`Use one of: ${choices.join(', ')}`);
+  return choice ? accept(choice) : refuse('notAChoice', { choices });
 };
 
 export const email = parser(checkEmail);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { message } from '../../domain/rule.js';
 import { removeUser } from '../accounts/users.js';
 import { IS_ACTIVE } from '../bookings/columns.js';
 import { BrokenReference } from '../db/errors.js';
@@ -40,9 +41,6 @@ export async function completeRequest(db, id) {
     });
   } catch (error) {
     if (!(error instanceof BrokenReference)) throw error;
-    throw conflict(
-      'active_shipment',
-      'This customer has an active shipment. Their data can be deleted once it is collected or cancelled',
-    );
+    throw conflict('active_shipment', message('activeShipment'));
   }
 }

@@ -47,7 +47,7 @@ export function deletionEndpoints(app, { db }) {
         logStaffAction(log, session.user_id, 'complete_deletion', { deletion_request_id: id });
       }
       const deletion_request = await findRequest(db, id);
-      if (!deletion_request) throw notFound('deletion request');
+      if (!deletion_request) throw notFound('deletionNotFound');
       await db.eraseDeleted();
       return { deletion_request };
     },

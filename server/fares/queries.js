@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { ROUTE_IDS, routePorts } from '../../domain/routes.js';
+import { catalogueOf, DEFAULT_LANGUAGE } from '../../domain/language.js';
+import { ROUTE_IDS } from '../../domain/routes.js';
 import { SIZE_CLASSES } from '../../domain/vehicles.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 
@@ -14,7 +15,13 @@ const selectFares = query((db) => db.selectFrom('fares').select(FARE));
 export async function listRoutes(db) {
   const rows = await selectRoutes(db);
   const isOpen = (id) => rows.some((row) => row.id === id && row.active);
-  return ROUTE_IDS.map((id) => ({ id, ...routePorts(id), active: isOpen(id) }));
+  const { origin, destination } = catalogueOf(DEFAULT_LANGUAGE);
+  return ROUTE_IDS.map((id) => ({
+    id,
+    origin_port: origin(id),
+    destination_port: destination(id),
+    active: isOpen(id),
+  }));
 }
 
 export const setRouteOpen = (db, id, open) => updateRoute(db, { id, active: Number(open) });

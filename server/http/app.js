@@ -34,7 +34,9 @@ export async function buildApp({
 
   readJsonBodies(app);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler((request, reply) => handleError(notFound('address'), request, reply));
+  app.setNotFoundHandler((request, reply) =>
+    handleError(notFound('addressNotFound'), request, reply),
+  );
   if (rateLimit) await limitAddresses(app, rateLimit);
   await app.register(api, { db, sendMail });
   await app.register(web, { webRoot });

@@ -1,57 +1,58 @@
-import { messages } from '../../domain/messages.js';
+import { wordMessage } from '../../domain/language.js';
+import { message } from '../../domain/rule.js';
 
-/** A refusal, with a message fit to show to the user. `beside` is sent next to `error`. */
+/**
+ * A refusal. `reason` and each of `fields` is a message from domain/rule.js, worded when the reply
+ * is sent. `extra` is sent next to `error`.
+ */
 export class ApiError extends Error {
-  constructor(status, code, message, { fields, beside, retryAfter } = {}) {
-    super(message);
-    Object.assign(this, { status, code, fields, beside, retryAfter });
+  constructor(status, code, reason, { fields, extra, retryAfter } = {}) {
+    super(reason.code);
+    Object.assign(this, { status, code, reason, fields, extra, retryAfter });
   }
 
-  get body() {
+  /** The body of the reply, in the words of the catalogue `text`. */
+  bodyIn(text) {
+    const wordField = ([name, reason]) => [name, wordMessage(text, reason)];
+    const fields = this.fields && Object.fromEntries(Object.entries(this.fields).map(wordField));
     return {
-      error: { code: this.code, message: this.message, fields: this.fields },
-      ...this.beside,
+      error: { code: this.code, message: wordMessage(text, this.reason), fields },
+      ...this.extra,
     };
   }
 }
 
 export const unauthenticated = () =>
-  new ApiError(401, 'unauthenticated', 'Please sign in to continue');
+  new ApiError(401, 'unauthenticated', message('unauthenticated'));
 
-export const badCredentials = () =>
-  new ApiError(401, 'bad_credentials', 'The e-mail or password is not right');
+export const badCredentials = () => new ApiError(401, 'bad_credentials', message('badCredentials'));
 
-export const forbidden = (role) =>
-  new ApiError(403, 'forbidden', `Only a ${role} account can do this`);
+export const forbidden = (role) => new ApiError(403, 'forbidden', message('forbidden', { role }));
 
-export const notFound = (what) => new ApiError(404, 'not_found', `That ${what} was not found`);
+export const notFound = (messageCode) => new ApiError(404, 'not_found', message(messageCode));
 
-export const conflict = (code, message, details) => new ApiError(409, code, message, details);
+export const conflict = (code, reason, details) => new ApiError(409, code, reason, details);
 
-export const tooLarge = (limit) =>
-  new ApiError(413, 'too_large', `That is too much to send at once: the limit is ${limit}`);
+export const tooLarge = (kilobytes) =>
+  new ApiError(413, 'too_large', message('bodyTooLarge', { kilobytes }));
 
-export const unreadable = (message) => new ApiError(422, 'invalid', message);
+export const unreadable = (messageCode) => new ApiError(422, 'invalid', message(messageCode));
 
 export function invalid(fields) {
   const [first, second] = Object.values(fields);
-  return new ApiError(422, 'invalid', second ? 'Some details need correcting' : first, { fields });
+  return new ApiError(422, 'invalid', second ? message('severalFields') : first, { fields });
 }
 
-export const noFare = () => new ApiError(422, 'no_fare', messages.noFare);
+export const noFare = () => new ApiError(422, 'no_fare', message('noFare'));
 
-export function rateLimited(what, waitMs) {
-  const minutes = Math.ceil(waitMs / 60_000);
-  const message = `Too many ${what}. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}`;
-  return new ApiError(429, 'rate_limited', message, {
+export function rateLimited(messageCode, waitMs) {
+  const minutes = Math.max(1, Math.ceil(waitMs / 60_000));
+  return new ApiError(429, 'rate_limited', message(messageCode, { minutes }), {
     retryAfter: Math.max(1, Math.ceil(waitMs / 1000)),
   });
 }
 
-export const internal = () =>
-  new ApiError(500, 'internal', 'Something went wrong on our side. Please try again');
+export const internal = () => new ApiError(500, 'internal', message('internal'));
 
 export const unavailable = () =>
-  new ApiError(503, 'unavailable', 'The service is unavailable just now. Try again shortly', {
-    retryAfter: 5,
-  });
+  new ApiError(503, 'unavailable', message('unavailable'), { retryAfter: 5 });

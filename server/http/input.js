@@ -1,31 +1,32 @@
 import { z } from 'zod';
-import { checkForm } from '../../domain/rule.js';
+import { checkForm, message } from '../../domain/rule.js';
 import { invalid, notFound, unreadable } from './errors.js';
 
 // zod checks only the shape of a request. What a field may hold is decided by a form in domain/.
 
+/** zod's messages are strings, so ours pass through it as JSON. */
+export const issue = (code, values) => JSON.stringify(message(code, values));
+
 export const text = z.string({
-  error: ({ input }) =>
-    input === undefined ? 'This field is required' : 'Send this once, as text',
+  error: ({ input }) => issue(input === undefined ? 'fieldMissing' : 'notText'),
 });
-
-export const uuid = z.guid('Send a UUID').toLowerCase();
-
+export const uuid = z.guid(issue('notUuid')).toLowerCase();
 export const idParams = z.object({ id: uuid });
+export const choice = (choices) => z.enum(choices, issue('notAChoice', { choices }));
 
-export const choice = (values) => z.enum(values, `Use one of: ${values.join(', ')}`);
+const otherIssues = { error: () => issue('wrongShape') };
 
 function shapeError(part, issues) {
-  if (part === 'params') return notFound('record');
-  if (issues[0].path.length === 0) return unreadable('Send the details as a JSON object');
-  return invalid(Object.fromEntries(issues.map(({ path, message }) => [path[0], message])));
+  if (part === 'params') return notFound('recordNotFound');
+  if (issues[0].path.length === 0) return unreadable('notJsonObject');
+  return invalid(Object.fromEntries(issues.map((one) => [one.path[0], JSON.parse(one.message)])));
 }
 
 /** Fastify's validator compiler. A request with no body counts as one with no fields. */
 export const compileValidator =
   ({ schema, httpPart }) =>
   (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
+    const { data, error } = schema.safeParse(input ?? {}, otherIssues);
     return error ? { error: shapeError(httpPart, error.issues) } : { value: data };
   };
 
@@ -44,6 +45,6 @@ export function readJsonBodies(app) {
     body ? parse(request, body, done) : done(null),
   );
   app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
-    done(body ? unreadable('Send the details as JSON, with the type application/json') : null),
+    done(body ? unreadable('notJson') : null),
   );
 }

@@ -26,6 +26,6 @@ export async function limitAddresses(app, perMinute) {
     timeWindow: MINUTE,
     cache: 50_000,
     addHeadersOnExceeding: NO_COUNTERS,
-    errorResponseBuilder: (request, { ttl }) => rateLimited('requests from your network', ttl),
+    errorResponseBuilder: (request, { ttl }) => rateLimited('tooManyRequests', ttl),
   });
 }

@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { checkEmail } from '../../domain/account.js';
-import { accept, refuse } from '../../domain/rule.js';
+import { accept } from '../../domain/rule.js';
 import { sqlitePath } from '../db/open.js';
 import { isAddressOrSubnet, withoutBrackets } from './addresses.js';
 
 // One rule per setting, in the manner of domain/rule.js. No message repeats a value: URLs hold
 // passwords.
 
+const refuse = (error) => ({ error });
 const wholeNumber = (text) => (/^\d+$/.test(text) ? Number(text) : NaN);
 
 /** An open app makes about ten calls a minute, so this is 600 phones behind one carrier address. */

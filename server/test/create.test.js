@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { messages } from '../../domain/messages.js';
 import { createBooking } from '../bookings/create.js';
 import { DAY } from '../db/values.js';
 import { expect, refusedFields } from './support/client.js';
@@ -91,9 +90,9 @@ test('the drop-off window is counted in Malaysia, with both ends included', asyn
   const customer = await world.signUp();
   const refusal = async (dropoff_date) =>
     (await refusedFields(customer.confirm({ dropoff_date }))).dropoff_date;
-  assert.equal(await refusal('2027-03-10'), messages.dateTooEarly);
-  assert.equal(await refusal('2027-06-09'), messages.dateTooLate(90));
-  assert.equal(await refusal('2027-04-31'), messages.date);
+  assert.equal(await refusal('2027-03-10'), 'The drop-off date must be tomorrow or later');
+  assert.equal(await refusal('2027-06-09'), 'The drop-off date must be within 90 days');
+  assert.equal(await refusal('2027-04-31'), 'Choose a drop-off date');
   for (const dropoff_date of ['2027-03-11', '2027-06-08']) {
     assert.equal(
       (await customer.read(await customer.book({ dropoff_date }))).dropoff_date,

@@ -1,18 +1,32 @@
-import { text } from '../config/text';
+import { message } from '@seberang/domain/rule';
+
+// The server has worded its refusals in the language that the call asked for.
+const asWorded = (words) => message('asWorded', { words });
 
 /**
  * Every failed call ends as one of three kinds:
  * - `refused`: the server said no and changed nothing; `code` and `fields` say why
  * - `unreachable`: no answer came, so a write may or may not have happened
  * - `broken`: the server failed, with the same doubt
+ *
+ * A write (see write.js) adds `unknown`, while it is finding out, and `unsaved`.
+ * `reason` and each of `fields` is a message to show.
  */
 export class ApiError extends Error {
   constructor(kind, body) {
-    super(kind === 'refused' ? body.error.message : text.failure[kind]);
+    super(body?.error.code ?? kind);
+    const { code, message: words, fields } = body?.error ?? {};
     this.kind = kind;
-    this.code = body?.error.code;
-    this.fields = body?.error.fields;
+    this.code = code;
+    this.reason = words ? asWorded(words) : message(kind);
+    this.fields =
+      fields &&
+      Object.fromEntries(Object.entries(fields).map(([name, fault]) => [name, asWorded(fault)]));
     this.body = body;
+  }
+
+  get leavesDoubt() {
+    return this.kind === 'unreachable' || this.kind === 'broken';
   }
 }
 

@@ -2,6 +2,7 @@ import axios from 'axios';
 import { apiAddress } from '../config/address';
 import { REQUEST_LIMIT_MS } from '../config/timing';
 import { setOffline } from '../stores/connection';
+import { currentLanguage } from '../stores/language';
 import { expireSession, useSession } from '../stores/session';
 import { ApiError, failureOf } from './ApiError';
 
@@ -21,7 +22,7 @@ export async function call(
       url,
       params,
       data: body,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      headers: { 'Accept-Language': currentLanguage(), Authorization: token && `Bearer ${token}` },
       signal: limit.signal,
       validateStatus: null,
     })

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { message } from '@seberang/domain/rule';
 import { useEffect } from 'react';
-import { text } from '../config/text';
 import { REFRESH_MS } from '../config/timing';
 import { useOffline } from '../stores/connection';
 import { probe } from './connectivity';
@@ -30,7 +30,7 @@ export function useResource(query, data = query.data) {
     [navigation, refetch],
   );
   const offline = useOffline();
-  const failure = query.isPaused ? text.failure.unreachable : query.error?.message;
+  const failure = query.isPaused ? message('unreachable') : query.error?.reason;
   return {
     data,
     failure,

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { checkForm } from '@seberang/domain/rule';
+import { useWording } from '../stores/language';
 
 function focusFirst(inputs, errors) {
   const first = [...inputs].find(([name, input]) => input && errors[name]);
@@ -16,6 +17,7 @@ export function useFields(form, values, change, { refusal, eager = [] } = {}) {
   const [inputs] = useState(() => new Map(Object.keys(form).map((name) => [name, null])));
   const [checked, setChecked] = useState({});
   const [ownRefusal, setOwnRefusal] = useState();
+  const word = useWording();
   const refused = ownRefusal ?? refusal;
   const { errors } = checkForm(form, values);
 
@@ -25,8 +27,8 @@ export function useFields(form, values, change, { refusal, eager = [] } = {}) {
 
   function errorOf(name) {
     const due = checked[name] || (eager.includes(name) && values[name]);
-    if (due && errors?.[name]) return errors[name];
-    return refused?.values[name] === values[name] ? refused?.fields[name] : undefined;
+    if (due && errors?.[name]) return word(errors[name]);
+    return refused?.values[name] === values[name] ? word(refused?.fields[name]) : undefined;
   }
 
   /** Calls `proceed` with the tidied values, or shows every error and goes to the first. */
@@ -58,7 +60,7 @@ export function useFields(form, values, change, { refusal, eager = [] } = {}) {
     sender: (write, onSent) => () =>
       submit((tidied) =>
         write.send(tidied, {
-          onSuccess: () => onSent?.(tidied),
+          onSuccess: (result) => onSent?.(tidied, result),
           onError: ({ fields }) => fields && setOwnRefusal({ fields, values }),
         }),
       ),

@@ -4,7 +4,7 @@ import { bookingForm, vehicleForm } from '@seberang/domain/booking';
 import { checkForm } from '@seberang/domain/rule';
 import { isAboutFare, useConfirmBooking } from '../api/confirm';
 import { useHeldTariff } from '../api/tariff';
-import { text } from '../config/text';
+import { useText, useWording } from '../stores/language';
 import { askAfterBooking } from '../notifier/permission';
 import { stepHolding } from '../shipment/steps';
 import { fareOf } from '../shipment/tariff';
@@ -22,6 +22,8 @@ function useLastFields() {
 
 /** What Review shows, and where each outcome of Confirm leads. */
 export function useReview(navigation) {
+  const text = useText();
+  const word = useWording();
   const typed = useLastFields();
   const sentPrice = useDraft((draft) => draft.sentPrice);
   const tariff = useHeldTariff();
@@ -63,7 +65,7 @@ export function useReview(navigation) {
     );
   }
 
-  const dateError = bookingForm.dropoff_date(fields.dropoff_date).error;
+  const dateError = word(bookingForm.dropoff_date(fields.dropoff_date).error);
   const explained = isAboutFare(write.error) || stepHolding(write.error?.fields);
   return {
     tariff,
@@ -73,8 +75,8 @@ export function useReview(navigation) {
     confirm,
     fareChange,
     dismissFareChange: () => setFareChange(null),
-    unsure: Boolean(sentPrice) && !write.button.busy && !write.done,
-    refusal: write.error?.kind === 'refused' && !explained ? write.error.message : undefined,
+    unsure: Boolean(sentPrice) && !write.button.busy && write.outcome !== 'done',
+    refusal: write.error?.kind === 'refused' && !explained ? word(write.error.reason) : undefined,
     button: {
       ...write.button,
       disabled: write.button.disabled || (!sentPrice && (!price || Boolean(dateError))),

@@ -18,7 +18,7 @@ import { VehicleScreen } from '../screens/VehicleScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useSession } from '../stores/session';
 import { layout } from '../styles/layout';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { followHistory } from './followHistory';
 import { CustomerTabs, StaffTabs } from './Tabs';
 
@@ -66,6 +66,7 @@ function Notifications({ navigation }) {
 }
 
 export function RootNavigator({ role = 'visitor' }) {
+  const text = useText();
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   useEffect(() => (ready ? followHistory(navigation) : undefined), [navigation, ready]);

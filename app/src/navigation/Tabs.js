@@ -5,22 +5,25 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { StaffDeletionsScreen } from '../screens/StaffDeletionsScreen';
 import { StaffQueueScreen } from '../screens/StaffQueueScreen';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 
 const Tab = createBottomTabNavigator();
 
-const Tabs = ({ tabs }) => (
-  <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-    {tabs.map(([name, component, icon]) => (
-      <Tab.Screen
-        key={name}
-        name={name}
-        component={component}
-        options={{ title: text.tabs[name], icon }}
-      />
-    ))}
-  </Tab.Navigator>
-);
+function Tabs({ tabs }) {
+  const text = useText();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabs.map(([name, component, icon]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: text.tabs[name], icon }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
 
 const profile = ['Profile', ProfileScreen, 'account-circle'];
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { saveDeviceToken } from '../api/account';
-import { text } from '../config/text';
+import { currentText } from '../stores/language';
 import { newId } from '../stores/newId';
 import { useNotifications } from '../stores/notifications';
 import { followStatuses } from './statusFeed';
@@ -23,7 +23,7 @@ export function createLocalNotifier(cache) {
 
   function announce({ booking, event }) {
     raiseNotification({
-      ...text.notification(booking, event),
+      ...currentText().notification(booking, event),
       id: event.id,
       bookingId: booking.id,
     });

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-import { text } from '../config/text';
+import { currentText } from '../stores/language';
 
 const CHANNEL = 'shipments';
 
@@ -16,7 +16,7 @@ Notifications.setNotificationHandler({
 // Android shows the permission prompt, and any notification, only once a channel exists.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: text.notifications.channel,
+    name: currentText().notifications.channel,
     importance: Notifications.AndroidImportance.HIGH,
   });
 

@@ -6,9 +6,10 @@ import { CancelBooking } from '../components/booking/CancelBooking';
 import { Timeline } from '../components/booking/Timeline';
 import { Placeholder } from '../components/kit/EmptyState';
 import { Banner } from '../components/kit/Banner';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 
 export function BookingDetailScreen({ route }) {
+  const text = useText();
   const { id, listed, editsIgnored } = route.params;
   const resource = useBooking(id, listed);
   const cancel = useCancelBooking(id);

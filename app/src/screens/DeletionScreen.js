@@ -13,13 +13,14 @@ import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Hint, Text } from '../components/kit/Text';
 import { TextField } from '../components/kit/TextField';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
 import { showToast } from '../stores/toast';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 
 export function DeletionScreen() {
+  const text = useText();
   const request = useMe().data?.deletion_request;
   const heldUp = useActiveBookings().data?.length > 0;
   const write = useRequestDeletion();

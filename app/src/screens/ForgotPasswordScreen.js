@@ -2,10 +2,11 @@ import { forgotForm } from '@seberang/domain/account';
 import { useRequestCode } from '../api/account';
 import { AuthFrame } from '../components/account/AuthFrame';
 import { EmailField } from '../components/account/fields';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
 
 export function ForgotPasswordScreen({ navigation, route }) {
+  const text = useText();
   const form = useForm(forgotForm, route.params);
   const requestCode = useRequestCode();
   const submit = form.sender(requestCode, ({ email }) =>

@@ -4,12 +4,13 @@ import { BookingList } from '../components/booking/BookingList';
 import { ListScreen } from '../components/kit/ListScreen';
 import { SearchField } from '../components/kit/SearchField';
 import { Segmented } from '../components/kit/Segmented';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useSearch } from '../hooks/useSearch';
 
 const TAB_ICONS = { active: 'ferry', past: 'history' };
 
 export function HistoryScreen() {
+  const text = useText();
   const [status, setStatus] = useState('active');
   const { box, search } = useSearch();
   const list = useBookingList({ status, search });
@@ -34,7 +35,11 @@ export function HistoryScreen() {
               value={status}
               onChange={setStatus}
             />
-            <SearchField {...box} />
+            <SearchField
+              {...box}
+              label={text.history.search}
+              placeholder={text.history.searchExample}
+            />
           </>
         }
       />

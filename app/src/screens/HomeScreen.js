@@ -8,12 +8,13 @@ import { RefreshButton } from '../components/kit/Refresh';
 import { Screen } from '../components/kit/Screen';
 import { Text } from '../components/kit/Text';
 import { DraftCard } from '../components/shipment/DraftCard';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useProfile } from '../stores/session';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 
 export function HomeScreen({ navigation }) {
+  const text = useText();
   const profile = useProfile();
   const active = useActiveBookings();
   useTariff(); // Loaded ahead, so that a draft can be started at once, and offline.

@@ -1,3 +1,4 @@
+import { catalogueOf, LANGUAGE_NAMES } from '@seberang/domain/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../components/kit/Card';
@@ -6,24 +7,26 @@ import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Segmented } from '../components/kit/Segmented';
 import { Text } from '../components/kit/Text';
-import { text } from '../config/text';
+import { useLanguage, useText } from '../stores/language';
 import { layout } from '../styles/layout';
 import { colours } from '../styles/theme';
 
+/** Malaysia's Personal Data Protection Act asks for the notice in both Malay and English. */
 export function PrivacyScreen() {
-  const [language, setLanguage] = useState('en');
+  const text = useText();
+  const [language, setLanguage] = useState(useLanguage());
   const { privacy } = text;
   return (
     <Screen header={<BackHeader title={privacy.title} />}>
       <ScrollArea>
         <Segmented
-          label={privacy.language}
-          options={privacy.languages}
+          label={text.language.label}
+          options={LANGUAGE_NAMES}
           value={language}
           onChange={setLanguage}
         />
         <Card lang={language}>
-          {privacy[language].map(([title, body]) => (
+          {catalogueOf(language).privacy.sections.map(([title, body]) => (
             <View key={title} accessibilityLanguage={language} style={layout.tightStack}>
               <Text variant="lead" heading={2}>
                 {title}

@@ -8,10 +8,11 @@ import { TitleHeader } from '../components/kit/Header';
 import { MenuRow } from '../components/kit/MenuRow';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useProfile } from '../stores/session';
 
 export function ProfileScreen({ navigation }) {
+  const text = useText();
   const profile = useProfile();
   const me = useMe();
   const save = useSaveProfile();

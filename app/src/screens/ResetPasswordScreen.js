@@ -5,12 +5,13 @@ import { AuthFrame } from '../components/account/AuthFrame';
 import { TextButton } from '../components/kit/Button';
 import { WriteError } from '../components/kit/Banner';
 import { PasswordField, TextField } from '../components/kit/TextField';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
 import { showToast } from '../stores/toast';
 import { layout } from '../styles/layout';
 
 export function ResetPasswordScreen({ navigation, route }) {
+  const text = useText();
   const { email } = route.params;
   const form = useForm(resetForm, { email });
   const reset = useResetPassword();

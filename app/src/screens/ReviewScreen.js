@@ -1,15 +1,15 @@
-import { messages } from '@seberang/domain/messages';
 import { Banner } from '../components/kit/Banner';
 import { ClassAdvice } from '../components/shipment/ClassAdvice';
 import { FareChangedSheet } from '../components/shipment/FareChangedSheet';
 import { ReviewTicket } from '../components/shipment/ReviewTicket';
 import { StepFrame } from '../components/shipment/StepFrame';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { DOUBLE_TAP_MS } from '../config/timing';
 import { useReview } from '../hooks/useReview';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 
 export function ReviewScreen({ navigation }) {
+  const text = useText();
   const review = useReview(navigation);
   const { tariff, fields, price, button, confirm } = review;
   // Confirm appears where the last step's button was, so a double tap there must not reach it.
@@ -45,7 +45,7 @@ export function ReviewScreen({ navigation }) {
         <Banner
           urgent
           tone="danger"
-          message={messages.noFare}
+          message={text.messages.noFare}
           action={toRoute(text.review.changeRoute)}
         />
       )}

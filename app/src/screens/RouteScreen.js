@@ -9,7 +9,7 @@ import { Banner } from '../components/kit/Banner';
 import { ScrollTarget } from '../components/kit/ScrollArea';
 import { RouteCard } from '../components/shipment/RouteCard';
 import { StepFrame } from '../components/shipment/StepFrame';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useDropoffWindow } from '../hooks/useDropoffWindow';
 import { useFields } from '../hooks/useForm';
 import { useRefusal } from '../hooks/useRefusal';
@@ -24,6 +24,7 @@ const shownHere = ({ route_id, dropoff_date, size_class }) => ({
 });
 
 export function RouteScreen({ navigation }) {
+  const text = useText();
   const fields = useDraftFields(shownHere);
   const tariff = useTariff();
   const days = useDropoffWindow();

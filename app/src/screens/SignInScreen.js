@@ -6,11 +6,12 @@ import { EmailField } from '../components/account/fields';
 import { TextButton } from '../components/kit/Button';
 import { Banner } from '../components/kit/Banner';
 import { PasswordField } from '../components/kit/TextField';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
 import { layout } from '../styles/layout';
 
 export function SignInScreen({ navigation, route }) {
+  const text = useText();
   const { email = '', expired } = route.params ?? {};
   const form = useForm(signInForm, { email });
   const signIn = useSignIn();

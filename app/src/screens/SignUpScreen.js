@@ -5,11 +5,12 @@ import { AuthFrame } from '../components/account/AuthFrame';
 import { EmailField, NameField, PhoneField } from '../components/account/fields';
 import { TextButton } from '../components/kit/Button';
 import { PasswordField } from '../components/kit/TextField';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
 import { layout } from '../styles/layout';
 
 export function SignUpScreen({ navigation }) {
+  const text = useText();
   const form = useForm(signUpForm);
   const signUp = useSignUp();
   const submit = form.sender(signUp);

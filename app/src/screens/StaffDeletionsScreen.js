@@ -4,10 +4,11 @@ import { DeletionCard } from '../components/account/DeletionCard';
 import { ConfirmSheet } from '../components/kit/ConfirmSheet';
 import { List } from '../components/kit/List';
 import { ListScreen } from '../components/kit/ListScreen';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { showToast } from '../stores/toast';
 
 export function StaffDeletionsScreen() {
+  const text = useText();
   const requests = useDeletionRequests();
   const write = useCompleteDeletion();
   const [chosen, setChosen] = useState(null);

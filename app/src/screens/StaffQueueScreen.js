@@ -7,18 +7,18 @@ import { BookingList } from '../components/booking/BookingList';
 import { ListScreen } from '../components/kit/ListScreen';
 import { SearchField } from '../components/kit/SearchField';
 import { SelectField } from '../components/kit/SelectField';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useSearch } from '../hooks/useSearch';
 import { layout } from '../styles/layout';
 
-const words = text.queue;
-const STATES = [
-  [undefined, words.allStates],
-  ...STATUSES.map((status) => [status, text.statuses[status]]),
-];
-const ROUTES = [[undefined, words.allRoutes], ...ROUTE_IDS.map((id) => [id, text.route(id)])];
-
 export function StaffQueueScreen() {
+  const text = useText();
+  const words = text.queue;
+  const states = [
+    [undefined, words.allStates],
+    ...STATUSES.map((status) => [status, text.statuses[status]]),
+  ];
+  const routes = [[undefined, words.allRoutes], ...ROUTE_IDS.map((id) => [id, text.route(id)])];
   const [status, setStatus] = useState();
   const [route, setRoute] = useState();
   const { box, search } = useSearch();
@@ -32,18 +32,22 @@ export function StaffQueueScreen() {
         empty={{ icon: 'magnify', title: words.empty, body: words.emptyBody }}
         header={
           <>
-            <SearchField {...box} />
+            <SearchField
+              {...box}
+              label={text.history.search}
+              placeholder={text.history.searchExample}
+            />
             <View style={layout.wrap}>
               <SelectField
                 label={words.state}
-                options={STATES}
+                options={states}
                 value={status}
                 onChange={setStatus}
                 style={styles.filter}
               />
               <SelectField
                 label={text.labels.route}
-                options={ROUTES}
+                options={routes}
                 value={route}
                 onChange={setRoute}
                 style={styles.filter}

@@ -10,10 +10,11 @@ import { ConfirmSheet } from '../components/kit/ConfirmSheet';
 import { Placeholder } from '../components/kit/EmptyState';
 import { Banner } from '../components/kit/Banner';
 import { Rows } from '../components/kit/Rows';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useStatusUpdate } from '../hooks/useStatusUpdate';
 
 export function StaffUpdateScreen({ route }) {
+  const text = useText();
   const { id, listed } = route.params;
   const resource = useBooking(id, listed);
   const update = useStatusUpdate(id, resource.data?.status);

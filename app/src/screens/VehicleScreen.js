@@ -12,7 +12,7 @@ import { MakeAndModel } from '../components/shipment/MakeAndModel';
 import { PlateField } from '../components/shipment/PlateField';
 import { SizeField } from '../components/shipment/SizeField';
 import { StepFrame } from '../components/shipment/StepFrame';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { useFields } from '../hooks/useForm';
 import { useRefusal } from '../hooks/useRefusal';
 import { bookableClass } from '../shipment/rules';
@@ -20,6 +20,7 @@ import { chooseVehicleType, editDraft, useDraftFields } from '../stores/draft';
 import { vehicleIcons } from '../styles/symbols';
 
 export function VehicleScreen({ navigation }) {
+  const text = useText();
   const fields = useDraftFields();
   const tariff = useTariff();
   const active = useActiveBookings();

@@ -7,11 +7,12 @@ import { IconDisc } from '../components/kit/Icon';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Text } from '../components/kit/Text';
-import { text } from '../config/text';
+import { useText } from '../stores/language';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 
 export function WelcomeScreen({ navigation }) {
+  const text = useText();
   const { height } = useWindowDimensions();
   const paddingTop = useSafeAreaInsets().top + space.l;
   return (

@@ -1,7 +1,5 @@
 import { routeForm, vehicleForm } from '@seberang/domain/booking';
-import { messages } from '@seberang/domain/messages';
 import { refuse } from '@seberang/domain/rule';
-import { text } from '../config/text';
 import { fareOf, lowestFare } from './tariff';
 
 // The shared rules for route and class, narrowed to what the tariff on screen has a fare for.
@@ -9,11 +7,11 @@ import { fareOf, lowestFare } from './tariff';
 export const bookableRoute = (tariff) => (routeId) => {
   const result = routeForm.route_id(routeId);
   const gone = result.value && tariff && !lowestFare(tariff, routeId);
-  return gone ? refuse(text.routeStep.unavailable) : result;
+  return gone ? refuse('routeUnavailable') : result;
 };
 
 export const bookableClass = (tariff) => (sizeClass, fields) => {
   const result = vehicleForm.size_class(sizeClass, fields);
   const gone = result.value && tariff && !fareOf(tariff, fields.route_id, sizeClass);
-  return gone ? refuse(messages.noFare) : result;
+  return gone ? refuse('noFare') : result;
 };

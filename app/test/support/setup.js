@@ -11,6 +11,9 @@ jest.mock('@react-native-async-storage/async-storage', () => require('../mocks/s
 jest.mock('@react-native-community/netinfo', () => require('../mocks/netInfo'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-notifications', () => require('../mocks/notifications'));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: global.device?.language ?? 'en-MY' }],
+}));
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-clipboard', () => ({
   async setStringAsync(text) {

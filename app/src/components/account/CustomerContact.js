@@ -1,6 +1,6 @@
 import { Linking, View } from 'react-native';
 import { formatPhone } from '@seberang/domain/phone';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { TextButton } from '../kit/Button';
 import { IconDisc } from '../kit/Icon';
@@ -8,6 +8,7 @@ import { Text } from '../kit/Text';
 
 /** A customer's name, and their number as a button that calls it. */
 export function CustomerContact({ customer }) {
+  const text = useText();
   const phone = formatPhone(customer.phone);
   return (
     <View style={layout.row}>

@@ -1,4 +1,4 @@
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { Banner } from '../kit/Banner';
@@ -7,22 +7,25 @@ import { Hint } from '../kit/Text';
 import { CustomerContact } from './CustomerContact';
 
 /** A pending request, as staff see it. */
-export const DeletionCard = ({ request, disabled, onComplete }) => (
-  <Card>
-    <CustomerContact customer={request.customer} />
-    <Rows
-      rows={[
-        [text.labels.email, request.customer.email],
-        [text.deletions.reason, request.reason],
-      ]}
-    />
-    <Hint>{text.deletions.asked(request.created_at)}</Hint>
-    {request.has_active_shipment && <Banner tone="warning" message={text.deletions.heldUp} />}
-    <Button
-      look="cautious"
-      label={text.deletions.complete}
-      disabled={disabled || request.has_active_shipment}
-      onPress={onComplete}
-    />
-  </Card>
-);
+export function DeletionCard({ request, disabled, onComplete }) {
+  const text = useText();
+  return (
+    <Card>
+      <CustomerContact customer={request.customer} />
+      <Rows
+        rows={[
+          [text.labels.email, request.customer.email],
+          [text.deletions.reason, request.reason],
+        ]}
+      />
+      <Hint>{text.deletions.asked(request.created_at)}</Hint>
+      {request.has_active_shipment && <Banner tone="warning" message={text.deletions.heldUp} />}
+      <Button
+        look="cautious"
+        label={text.deletions.complete}
+        disabled={disabled || request.has_active_shipment}
+        onPress={onComplete}
+      />
+    </Card>
+  );
+}

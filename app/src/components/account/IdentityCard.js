@@ -1,16 +1,19 @@
 import { View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { Card } from '../kit/Card';
 import { IconDisc } from '../kit/Icon';
 import { Hint, Text } from '../kit/Text';
 
-export const IdentityCard = ({ profile }) => (
-  <Card style={layout.row}>
-    <IconDisc name={profile.role === 'staff' ? 'account-hard-hat' : 'account'} size={56} />
-    <View style={layout.fill}>
-      <Text variant="lead">{profile.full_name}</Text>
-      <Hint>{text.profile.roles[profile.role]}</Hint>
-    </View>
-  </Card>
-);
+export function IdentityCard({ profile }) {
+  const text = useText();
+  return (
+    <Card style={layout.row}>
+      <IconDisc name={profile.role === 'staff' ? 'account-hard-hat' : 'account'} size={56} />
+      <View style={layout.fill}>
+        <Text variant="lead">{profile.full_name}</Text>
+        <Hint>{text.profile.roles[profile.role]}</Hint>
+      </View>
+    </Card>
+  );
+}

@@ -1,8 +1,9 @@
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { useNotificationPermission } from '../../notifier/permission';
 import { Banner } from '../kit/Banner';
 
 export function NotificationHint() {
+  const text = useText();
   const { permission, enable } = useNotificationPermission();
   if (!permission || permission === 'granted') return null;
   const action = enable && { label: text.notifications.enable, onPress: enable };

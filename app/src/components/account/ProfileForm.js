@@ -1,6 +1,6 @@
 import { profileForm } from '@seberang/domain/account';
 import { formatPhone } from '@seberang/domain/phone';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../stores/toast';
 import { Button } from '../kit/Button';
@@ -10,6 +10,7 @@ import { Text } from '../kit/Text';
 import { EmailField, NameField, PhoneField } from './fields';
 
 export function ProfileForm({ profile, write }) {
+  const text = useText();
   const saved = { full_name: profile.full_name, phone: formatPhone(profile.phone) };
   const form = useForm(profileForm, saved);
   const edited = Object.keys(saved).some((name) => form.values[name] !== saved[name]);

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { useHasDraft } from '../../stores/draft';
 import { Button } from '../kit/Button';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 
 /** Signs out at once, unless that would take a draft with it. */
 export function SignOut({ onSignOut }) {
+  const text = useText();
   const hasDraft = useHasDraft();
   const [asking, setAsking] = useState(false);
   const words = text.profile;

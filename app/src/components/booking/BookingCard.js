@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '@seberang/domain/dates';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
 import { space } from '../../styles/theme';
@@ -13,11 +12,12 @@ import { Touchable } from '../kit/Touchable';
 import { StatusPill } from './StatusPill';
 
 export const BookingCard = memo(function BookingCard({ booking, onOpen }) {
+  const text = useText();
   const route = text.route(booking.route_id);
   const rows = [
     [text.labels.bookingId, booking.booking_code],
     [text.labels.vehicle, `${text.vehicleName(booking)} · ${booking.plate}`],
-    [text.labels.dropoff, formatDate(booking.dropoff_date)],
+    [text.labels.dropoff, text.date(booking.dropoff_date)],
   ];
   const spoken = [route, text.statuses[booking.status], ...rows.map((row) => row.join(' '))];
   return (

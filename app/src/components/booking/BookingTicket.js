@@ -1,8 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '@seberang/domain/dates';
 import { isActive } from '@seberang/domain/status';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { showToast } from '../../stores/toast';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
@@ -14,6 +13,7 @@ import { StatusPill } from './StatusPill';
 import { Ticket, TicketTotal, VehicleRows } from './Ticket';
 
 function CodeBand({ booking }) {
+  const text = useText();
   const narrow = useNarrow();
   async function copy() {
     if (await Clipboard.setStringAsync(booking.booking_code)) showToast(text.detail.copied);
@@ -44,20 +44,23 @@ function CodeBand({ booking }) {
   );
 }
 
-export const BookingTicket = ({ booking }) => (
-  <Ticket band={<CodeBand booking={booking} />}>
-    <RouteLine routeId={booking.route_id} />
-    <VehicleRows
-      vehicle={booking}
-      before={[[text.labels.dropoff, formatDate(booking.dropoff_date)]]}
-    />
-    <TicketTotal
-      label={text.detail.quoted}
-      price={booking.quoted_price_myr}
-      payable={isActive(booking.status)}
-    />
-  </Ticket>
-);
+export function BookingTicket({ booking }) {
+  const text = useText();
+  return (
+    <Ticket band={<CodeBand booking={booking} />}>
+      <RouteLine routeId={booking.route_id} />
+      <VehicleRows
+        vehicle={booking}
+        before={[[text.labels.dropoff, text.date(booking.dropoff_date)]]}
+      />
+      <TicketTotal
+        label={text.detail.quoted}
+        price={booking.quoted_price_myr}
+        payable={isActive(booking.status)}
+      />
+    </Ticket>
+  );
+}
 
 const styles = StyleSheet.create({
   copy: { paddingHorizontal: space.m, borderRadius: radius.pill, backgroundColor: colours.card },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { REASON_LIMIT } from '@seberang/domain/account';
 import { cancelForm } from '@seberang/domain/booking';
 import { canCancel } from '@seberang/domain/status';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../stores/toast';
 import { Button } from '../kit/Button';
@@ -13,6 +13,7 @@ import { TextField } from '../kit/TextField';
 
 /** The Cancel button and its sheet, while the booking can be cancelled. */
 export function CancelBooking({ booking, write }) {
+  const text = useText();
   const [asking, setAsking] = useState(false);
   const form = useForm(cancelForm);
 

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { STAGES } from '@seberang/domain/status';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { statusLooks } from '../../styles/symbols';
 import { colours, space } from '../../styles/theme';
 import { IconDisc } from '../kit/Icon';
 
 /** How far along the five stages a shipment is, with those still to come in grey. */
 export function ProgressStrip({ status }) {
+  const text = useText();
   const reached = STAGES.indexOf(status);
   return (
     <View

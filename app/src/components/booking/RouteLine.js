@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { routePorts } from '@seberang/domain/routes';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { IconDisc } from '../kit/Icon';
@@ -20,12 +19,12 @@ const Port = ({ label, name, textAlign }) => (
 
 /** Origin on the left, destination on the right, and a ringed boat on the line between. */
 export function RouteLine({ routeId, muted }) {
-  const { origin_port, destination_port } = routePorts(routeId);
+  const text = useText();
   const ink = muted ? colours.fieldBorder : colours.brand;
   const line = <View style={[styles.line, { backgroundColor: ink }]} />;
   return (
     <View style={[layout.row, styles.route]}>
-      <Port label={text.labels.from} name={origin_port} textAlign="left" />
+      <Port label={text.labels.from} name={text.origin(routeId)} textAlign="left" />
       <View style={styles.crossing}>
         {line}
         <IconDisc
@@ -37,7 +36,7 @@ export function RouteLine({ routeId, muted }) {
         />
         {line}
       </View>
-      <Port label={text.labels.to} name={destination_port} textAlign="right" />
+      <Port label={text.labels.to} name={text.destination(routeId)} textAlign="right" />
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { statusLooks } from '../../styles/symbols';
 import { Pill } from '../kit/Pill';
 
-export const StatusPill = ({ status, ground }) => (
-  <Pill label={text.statuses[status]} ground={ground} {...statusLooks[status]} />
-);
+export function StatusPill({ status, ground }) {
+  const text = useText();
+  return <Pill label={text.statuses[status]} ground={ground} {...statusLooks[status]} />;
+}

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { formatPrice } from '@seberang/domain/money';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, gradients, radius, space } from '../../styles/theme';
 import { Rows } from '../kit/Rows';
@@ -18,44 +18,50 @@ export const Ticket = ({ band, children }) => (
   </View>
 );
 
-export const VehicleRows = ({ vehicle, before = [] }) => (
-  <Rows
-    rows={[
-      ...before,
-      [text.vehicleTypes[vehicle.vehicle_type], text.vehicleName(vehicle)],
-      [text.labels.sizeClass, text.sizeClasses[vehicle.size_class]],
-      [text.labels.plate, vehicle.plate],
-      [text.labels.colour, vehicle.colour],
-      [text.labels.note, vehicle.note],
-    ]}
-  />
-);
+export function VehicleRows({ vehicle, before = [] }) {
+  const text = useText();
+  return (
+    <Rows
+      rows={[
+        ...before,
+        [text.vehicleTypes[vehicle.vehicle_type], text.vehicleName(vehicle)],
+        [text.labels.sizeClass, text.sizeClasses[vehicle.size_class]],
+        [text.labels.plate, vehicle.plate],
+        [text.labels.colour, vehicle.colour],
+        [text.labels.note, vehicle.note],
+      ]}
+    />
+  );
+}
 
 /** The tear line and the total below it. */
-export const TicketTotal = ({ label, price, payable = true }) => (
-  <>
-    <Svg height={2} width="100%" aria-hidden>
-      <Line
-        x1={0}
-        x2="100%"
-        y1={1}
-        y2={1}
-        stroke={colours.muted}
-        strokeWidth={2}
-        strokeDasharray="6 6"
-      />
-    </Svg>
-    <View testID="ticket-total" style={layout.spread}>
-      <View style={layout.shrink}>
-        <Text variant="strong">{label}</Text>
-        {payable && <Hint>{text.review.payAtPort}</Hint>}
+export function TicketTotal({ label, price, payable = true }) {
+  const text = useText();
+  return (
+    <>
+      <Svg height={2} width="100%" aria-hidden>
+        <Line
+          x1={0}
+          x2="100%"
+          y1={1}
+          y2={1}
+          stroke={colours.muted}
+          strokeWidth={2}
+          strokeDasharray="6 6"
+        />
+      </Svg>
+      <View testID="ticket-total" style={layout.spread}>
+        <View style={layout.shrink}>
+          <Text variant="strong">{label}</Text>
+          {payable && <Hint>{text.review.payAtPort}</Hint>}
+        </View>
+        <Text variant="total" colour={colours.accent}>
+          {price ? formatPrice(price) : text.size.noFare}
+        </Text>
       </View>
-      <Text variant="total" colour={colours.accent}>
-        {price ? formatPrice(price) : text.size.noFare}
-      </Text>
-    </View>
-  </>
-);
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   ticket: { borderRadius: radius.ticket, backgroundColor: colours.card },

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { formatInstant } from '@seberang/domain/dates';
 import { STAGES } from '@seberang/domain/status';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { statusLooks } from '../../styles/symbols';
 import { colours, radius, space, tones } from '../../styles/theme';
@@ -31,6 +30,7 @@ const Dashes = () => (
 );
 
 function Entry({ event, current, last }) {
+  const text = useText();
   const { icon, tone } = statusLooks[event.status];
   const { ink, ground } = tones[current ? tone : 'neutral'];
   return (
@@ -44,7 +44,7 @@ function Entry({ event, current, last }) {
           <Text variant="strong">{text.statuses[event.status]}</Text>
           {current && <Pill label={text.detail.current} tone={tone} />}
         </View>
-        <Hint>{formatInstant(event.created_at)}</Hint>
+        <Hint>{text.instant(event.created_at)}</Hint>
         {event.note && (
           <Text variant="small" colour={colours.label} style={styles.note}>
             {event.note}
@@ -56,27 +56,35 @@ function Entry({ event, current, last }) {
 }
 
 /** What has happened, newest first, under the progress strip and the `next` line. */
-export const Timeline = ({ booking, next }) => (
-  <Card>
-    <View style={layout.spread}>
-      <Text variant="section" heading={2}>
-        {text.detail.timeline}
-      </Text>
-      <Hint>{text.detail.timeZone}</Hint>
-    </View>
-    {STAGES.includes(booking.status) && <ProgressStrip status={booking.status} />}
-    {next && (
-      <Text variant="label" style={styles.next}>
-        {next}
-      </Text>
-    )}
-    <View role="list">
-      {[...booking.events].reverse().map((event, index, all) => (
-        <Entry key={event.id} event={event} current={index === 0} last={index === all.length - 1} />
-      ))}
-    </View>
-  </Card>
-);
+export function Timeline({ booking, next }) {
+  const text = useText();
+  return (
+    <Card>
+      <View style={layout.spread}>
+        <Text variant="section" heading={2}>
+          {text.detail.timeline}
+        </Text>
+        <Hint>{text.detail.timeZone}</Hint>
+      </View>
+      {STAGES.includes(booking.status) && <ProgressStrip status={booking.status} />}
+      {next && (
+        <Text variant="label" style={styles.next}>
+          {next}
+        </Text>
+      )}
+      <View role="list">
+        {[...booking.events].reverse().map((event, index, all) => (
+          <Entry
+            key={event.id}
+            event={event}
+            current={index === 0}
+            last={index === all.length - 1}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: space.m },

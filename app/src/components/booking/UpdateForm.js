@@ -1,5 +1,5 @@
 import { NOTE_LIMIT } from '@seberang/domain/booking';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { Choices } from '../kit/Choice';
 import { Field } from '../kit/Field';
 import { Banner } from '../kit/Banner';
@@ -8,6 +8,7 @@ import { TextField } from '../kit/TextField';
 
 /** The allowed next states and a note. */
 export function UpdateForm({ choices, form }) {
+  const text = useText();
   const words = text.update;
   if (!choices.length) return <Banner tone="neutral" message={words.finished} />;
   const { value, error, onChangeText } = form.field('status');

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWording } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { radius, space, tones } from '../../styles/theme';
 import { TextButton } from './Button';
@@ -54,8 +55,13 @@ export function Banner({
 }
 
 /** A failed write, unless its message is already beside a field. */
-export const WriteError = ({ error }) =>
-  error && !error.fields ? <Banner tone="danger" message={error.message} /> : null;
+export function WriteError({ error }) {
+  const word = useWording();
+  if (!error || error.fields) return null;
+  return (
+    <Banner tone={error.kind === 'unknown' ? 'warning' : 'danger'} message={word(error.reason)} />
+  );
+}
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', gap: space.s, padding: space.m, borderRadius: radius.button },

@@ -1,18 +1,20 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { formatDate, fromPickerDate, toPickerDate } from '@seberang/domain/dates';
+import { fromPickerDate, toPickerDate } from '@seberang/domain/dates';
+import { useText } from '../../stores/language';
 import { colours } from '../../styles/theme';
 import { PickerField } from './PickerField';
 
 /** Dates are `YYYY-MM-DD`. */
 export function DateField({ value, earliest, latest, onChange, ...field }) {
+  const text = useText();
   const [open, setOpen] = useState(false);
   return (
     <>
       <PickerField
         icon="calendar-month"
-        value={formatDate(value)}
+        value={text.date(value)}
         onPress={() => setOpen(true)}
         {...field}
       />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatDate } from '@seberang/domain/dates';
+import { useText } from '../../stores/language';
 import { Field, fieldBox } from './Field';
 import { PickerFace } from './PickerField';
 
@@ -15,22 +15,25 @@ const overTile = {
 };
 
 /** The browser's own date input, lying unseen over the same tile that phones show. */
-export const DateField = ({ value, earliest, latest, onChange, ...field }) => (
-  <Field {...field}>
-    <View style={fieldBox(field)}>
-      <PickerFace icon="calendar-month" value={formatDate(value)} />
-      <input
-        type="date"
-        aria-label={field.label}
-        aria-invalid={Boolean(field.error)}
-        required
-        value={value}
-        min={earliest}
-        max={latest}
-        style={overTile}
-        onClick={(event) => event.target.showPicker()}
-        onChange={(event) => event.target.value && onChange(event.target.value)}
-      />
-    </View>
-  </Field>
-);
+export function DateField({ value, earliest, latest, onChange, ...field }) {
+  const text = useText();
+  return (
+    <Field {...field}>
+      <View style={fieldBox(field)}>
+        <PickerFace icon="calendar-month" value={text.date(value)} />
+        <input
+          type="date"
+          aria-label={field.label}
+          aria-invalid={Boolean(field.error)}
+          required
+          value={value}
+          min={earliest}
+          max={latest}
+          style={overTile}
+          onClick={(event) => event.target.showPicker()}
+          onChange={(event) => event.target.value && onChange(event.target.value)}
+        />
+      </View>
+    </Field>
+  );
+}

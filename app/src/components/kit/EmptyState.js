@@ -1,5 +1,6 @@
+import { wordMessage } from '@seberang/domain/language';
 import { StyleSheet, View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { Button } from './Button';
@@ -22,13 +23,14 @@ const Block = ({ style }) => <View style={[styles.block, style]} />;
 
 /** What stands in for a resource that has no data: card-shaped blocks, or why it failed. */
 export function Placeholder({ resource, cards = 2 }) {
+  const text = useText();
   if (resource.failure) {
     const retry = { label: text.retry, icon: 'refresh', onPress: resource.refresh };
     return (
       <EmptyState
         icon="cloud-alert"
         title={text.failure.title}
-        body={resource.failure}
+        body={wordMessage(text, resource.failure)}
         action={retry}
       />
     );

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { colours, space } from '../../styles/theme';
 import { EmptyState } from './EmptyState';
 
@@ -10,6 +10,11 @@ export const ErrorScreen = (props) => (
     <EmptyState icon="lifebuoy" {...props} />
   </View>
 );
+
+function Crashed({ onRestart }) {
+  const { title, body, action } = useText().crash;
+  return <ErrorScreen title={title} body={body} action={{ label: action, onPress: onRestart }} />;
+}
 
 /** After a render error, offers to start its children afresh. */
 export class ErrorBoundary extends Component {
@@ -23,10 +28,7 @@ export class ErrorBoundary extends Component {
 
   render() {
     if (!this.state.failed) return this.props.children;
-    const { title, body, action } = text.crash;
-    return (
-      <ErrorScreen title={title} body={body} action={{ label: action, onPress: this.restart }} />
-    );
+    return <Crashed onRestart={this.restart} />;
   }
 }
 

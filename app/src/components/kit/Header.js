@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, gradients, radius, space, TOUCH_TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
@@ -16,6 +16,7 @@ const useHeaderBox = (gap) => [useGutter(), { paddingTop: useSafeAreaInsets().to
 
 /** A back button, a title and an optional action, for a screen above the tabs. */
 export function BackHeader({ title, dark, action, children }) {
+  const text = useText();
   const navigation = useNavigation();
   return (
     <View style={[useHeaderBox(space.s), styles.header]}>

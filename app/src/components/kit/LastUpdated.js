@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { useOffline } from '../../stores/connection';
 import { layout } from '../../styles/layout';
 import { radius, space, tones } from '../../styles/theme';
@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 /** Says how old a copy is, whenever it could not be refreshed. */
 export function LastUpdated({ resource }) {
+  const text = useText();
   const offline = useOffline();
   if (!resource.staleSince) return null;
   const { ink } = tones.neutral;
@@ -15,8 +16,7 @@ export function LastUpdated({ resource }) {
     <View style={[layout.tightRow, styles.line]}>
       <Icon name="history" size={16} colour={ink} />
       <Text variant="caption" colour={ink} style={layout.fill}>
-        {offline ? '' : `${text.failure.stale}. `}
-        {text.lastUpdated(resource.staleSince)}
+        {(offline ? text.lastUpdated : text.failure.stale)(resource.staleSince)}
       </Text>
     </View>
   );

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { useOffline } from '../../stores/connection';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
@@ -11,6 +11,7 @@ import { usePullToRefresh } from './Refresh';
 
 /** A list resource in each of its states: loading, failed, empty, stale and full. */
 export function List({ resource, renderItem, header, empty }) {
+  const text = useText();
   const offline = useOffline();
   return (
     <FlatList
@@ -40,7 +41,7 @@ export function List({ resource, renderItem, header, empty }) {
         resource.hasMore ? (
           <Button
             look="secondary"
-            label={text.history.loadMore}
+            label={text.loadMore}
             disabled={offline}
             busy={resource.loadingMore}
             onPress={resource.loadMore}

@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { useOffline } from '../../stores/connection';
 import { layout } from '../../styles/layout';
 import { space, tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function OfflineBanner({ message = text.offline }) {
+export function OfflineBanner({ message }) {
+  const text = useText();
   if (!useOffline()) return null;
   return (
     <View role="alert" aria-live="polite" style={[layout.tightRow, styles.banner]}>
       <Icon name="wifi-off" size={18} colour={tones.warning.ink} />
       <Text variant="label" colour={tones.warning.ink} style={layout.shrink}>
-        {message}
+        {message ?? text.offline}
       </Text>
     </View>
   );

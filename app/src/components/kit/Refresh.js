@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, Platform, RefreshControl, StyleSheet } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { colours, TOUCH_TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
 
@@ -23,6 +23,7 @@ export function usePullToRefresh(resource) {
 
 /** Browsers have no pull to refresh, so they get a button. */
 export function RefreshButton({ resource, colour, ground }) {
+  const text = useText();
   const { refreshing, onRefresh } = useAskedRefresh(resource);
   if (Platform.OS !== 'web') return null;
   if (refreshing) {

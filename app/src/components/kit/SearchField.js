@@ -1,21 +1,24 @@
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { IconButton } from './Button';
 import { Input } from './Input';
 
-export const SearchField = ({ value, onChangeText }) => (
-  <Input
-    icon="magnify"
-    aria-label={text.history.search}
-    placeholder={text.history.searchExample}
-    autoCapitalize="characters"
-    autoCorrect={false}
-    enterKeyHint="search"
-    value={value}
-    onChangeText={onChangeText}
-    after={
-      value ? (
-        <IconButton icon="close" label={text.clearSearch} onPress={() => onChangeText('')} />
-      ) : null
-    }
-  />
-);
+export function SearchField({ label, value, onChangeText, ...props }) {
+  const text = useText();
+  return (
+    <Input
+      icon="magnify"
+      aria-label={label}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      enterKeyHint="search"
+      value={value}
+      onChangeText={onChangeText}
+      after={
+        value ? (
+          <IconButton icon="close" label={text.clearSearch} onPress={() => onChangeText('')} />
+        ) : null
+      }
+      {...props}
+    />
+  );
+}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { IconButton } from './Button';
@@ -11,6 +11,7 @@ import { CappedText, Hint, Text } from './Text';
 
 /** A bottom sheet, open while it is rendered. It is as tall as its content, and scrolls if need be. */
 export function Sheet({ title, subtitle, onClose, children }) {
+  const text = useText();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
   useEffect(() => Keyboard.dismiss(), []);

@@ -1,7 +1,7 @@
 import { useId, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { characterCount, tidy } from '@seberang/domain/text';
-import { text } from '../../config/text';
+import { characterCount, tidyLines } from '@seberang/domain/text';
+import { useText } from '../../stores/language';
 import { colours } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Field } from './Field';
@@ -14,10 +14,11 @@ import { Hint } from './Text';
  * `limit` adds a counter, and never cuts the text.
  */
 export function TextField({ label, hint, limit, style, onNext, onDone, onFocus, ...props }) {
+  const text = useText();
   const messageId = useId();
   const field = useRef(null);
   const reveal = useReveal();
-  const length = limit && characterCount(tidy(props.value));
+  const length = limit && characterCount(tidyLines(props.value));
   const counter = limit && (
     <Hint colour={length > limit ? colours.danger : colours.secondary}>
       {text.counter(length, limit)}
@@ -44,6 +45,7 @@ export function TextField({ label, hint, limit, style, onNext, onDone, onFocus, 
 }
 
 export function PasswordField(props) {
+  const text = useText();
   const [shown, setShown] = useState(false);
   const toggle = (
     <IconButton

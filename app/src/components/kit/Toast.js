@@ -9,8 +9,9 @@ import { Icon } from './Icon';
 import { CappedText, Text } from './Text';
 
 const ABOVE_BARS = 88;
+const ICONS = { success: 'check-circle', danger: 'alert-circle' };
 
-/** A short word of success, never in the way of a tap. */
+/** A short word of success or failure, never in the way of a tap. */
 export function Toast() {
   const { toast } = useToast();
   const bottom = useSafeAreaInsets().bottom + ABOVE_BARS;
@@ -25,8 +26,8 @@ export function Toast() {
   return (
     <View role="status" style={[styles.layer, { bottom }]}>
       {toast && (
-        <View style={[layout.tightRow, styles.toast]}>
-          <Icon name="check-circle" colour={colours.onDark} />
+        <View style={[layout.tightRow, styles.toast, { backgroundColor: colours[toast.tone] }]}>
+          <Icon name={ICONS[toast.tone]} colour={colours.onDark} />
           <CappedText>
             <Text variant="label" colour={colours.onDark} style={layout.shrink}>
               {toast.message}
@@ -52,7 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
     borderRadius: radius.card + 2,
-    backgroundColor: colours.success,
     ...shadows.card,
   },
 });

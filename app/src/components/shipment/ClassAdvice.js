@@ -1,10 +1,11 @@
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { classAdvice } from '../../shipment/advice';
 import { chooseClass } from '../../stores/draft';
 import { Banner } from '../kit/Banner';
 
 /** Says when the car usually ships in another class, and offers the switch. It never blocks. */
 export function ClassAdvice({ tariff, fields }) {
+  const text = useText();
   const advice = classAdvice(tariff, fields);
   if (!advice) return null;
   const message = text.size.advice(advice);

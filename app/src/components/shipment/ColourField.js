@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { tidy } from '@seberang/domain/text';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, paints } from '../../styles/theme';
 import { Chip } from '../kit/Chip';
 import { TextField } from '../kit/TextField';
 
 export function ColourField({ form }) {
+  const text = useText();
   const field = form.field('colour');
   const typed = tidy(field.value).toLowerCase();
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { stepsToResume } from '../../shipment/steps';
 import { useDraft } from '../../stores/draft';
 import { layout } from '../../styles/layout';
@@ -13,6 +13,7 @@ import { Hint, Text } from '../kit/Text';
 import { DiscardSheet } from './DiscardSheet';
 
 export function DraftCard() {
+  const text = useText();
   const navigation = useNavigation();
   const draft = useDraft();
   const [discarding, setDiscarding] = useState(false);

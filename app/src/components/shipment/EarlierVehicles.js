@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { tidyPlate } from '@seberang/domain/plate';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { fillFromEarlier } from '../../stores/draft';
 import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
@@ -12,6 +12,7 @@ const MOST_OFFERED = 3;
 
 /** The vehicles of the latest `bookings`, as one-tap fills. */
 export function EarlierVehicles({ bookings = [], plate }) {
+  const text = useText();
   const latestOfEach = bookings.filter(
     (booking, index) => bookings.findIndex((other) => other.plate === booking.plate) === index,
   );

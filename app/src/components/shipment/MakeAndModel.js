@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { formatPrice } from '@seberang/domain/money';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { suggestCars } from '../../shipment/carSearch';
 import { fareOf } from '../../shipment/tariff';
 import { fillFromSuggestion } from '../../stores/draft';
@@ -15,6 +15,7 @@ import { Touchable } from '../kit/Touchable';
 import { CarDrawing } from './CarDrawing';
 
 function Suggestion({ car, price, onPress }) {
+  const text = useText();
   const name = text.vehicleName(car);
   const size = text.sizeClasses[car.size_class];
   const fare = price ? formatPrice(price) : text.size.noFare;
@@ -44,6 +45,7 @@ const isFilledIn = (car, fields) =>
 
 /** The two fields side by side, with cars suggested below as either is typed in. */
 export function MakeAndModel({ form, tariff }) {
+  const text = useText();
   const fields = form.values;
   const [typingIn, setTypingIn] = useState(null);
   const pair = useRef(null);

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { messages } from '@seberang/domain/messages';
 import { checkPlate } from '@seberang/domain/plate';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { TextButton } from '../kit/Button';
 import { TextField } from '../kit/TextField';
 
 /** Flags a plate that is on one of the `active` bookings. The server has the last word. */
 export function PlateField({ form, active }) {
+  const text = useText();
   const navigation = useNavigation();
   const field = form.field('plate');
   const plate = checkPlate(field.value).value;
@@ -20,7 +20,7 @@ export function PlateField({ form, active }) {
         icon="card-text-outline"
         label={text.vehicleStep.plate}
         placeholder={text.vehicleStep.plateExample}
-        error={shipping ? messages.duplicatePlate : field.error}
+        error={shipping ? text.messages.duplicatePlate : field.error}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '@seberang/domain/dates';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
 import { colours, space } from '../../styles/theme';
@@ -11,47 +10,53 @@ import { Pill } from '../kit/Pill';
 import { Rows } from '../kit/Rows';
 import { Text } from '../kit/Text';
 
-const SectionTitle = ({ title, spoken, onEdit }) => (
-  <View style={[layout.spread, styles.title]}>
-    <Text variant="lead" heading={3}>
-      {title}
-    </Text>
-    <TextButton icon="pencil" label={text.review.edit} spoken={spoken} onPress={onEdit} />
-  </View>
-);
+function SectionTitle({ title, spoken, onEdit }) {
+  const text = useText();
+  return (
+    <View style={[layout.spread, styles.title]}>
+      <Text variant="lead" heading={3}>
+        {title}
+      </Text>
+      <TextButton icon="pencil" label={text.review.edit} spoken={spoken} onPress={onEdit} />
+    </View>
+  );
+}
 
 /** Every entry of the draft as it will be booked. `onEdit` is given the step to go back to. */
-export const ReviewTicket = ({ fields, price, onEdit }) => (
-  <Ticket
-    band={
-      <View style={layout.spread}>
-        <Text variant="lead" heading={2} colour={colours.onDark}>
-          {text.review.heading}
-        </Text>
-        <Pill
-          label={text.vehicleTypes[fields.vehicle_type]}
-          icon={vehicleIcons[fields.vehicle_type]}
-          ground={colours.card}
-        />
-      </View>
-    }
-  >
-    <SectionTitle
-      title={text.labels.route}
-      spoken={text.review.editRoute}
-      onEdit={() => onEdit('Route')}
-    />
-    <RouteLine routeId={fields.route_id} />
-    <Rows rows={[[text.labels.dropoff, formatDate(fields.dropoff_date)]]} />
-    <SectionTitle
-      title={text.labels.vehicle}
-      spoken={text.review.editVehicle}
-      onEdit={() => onEdit('Vehicle')}
-    />
-    <VehicleRows vehicle={fields} />
-    <TicketTotal label={text.labels.fare} price={price} />
-  </Ticket>
-);
+export function ReviewTicket({ fields, price, onEdit }) {
+  const text = useText();
+  return (
+    <Ticket
+      band={
+        <View style={layout.spread}>
+          <Text variant="lead" heading={2} colour={colours.onDark}>
+            {text.review.heading}
+          </Text>
+          <Pill
+            label={text.vehicleTypes[fields.vehicle_type]}
+            icon={vehicleIcons[fields.vehicle_type]}
+            ground={colours.card}
+          />
+        </View>
+      }
+    >
+      <SectionTitle
+        title={text.labels.route}
+        spoken={text.review.editRoute}
+        onEdit={() => onEdit('Route')}
+      />
+      <RouteLine routeId={fields.route_id} />
+      <Rows rows={[[text.labels.dropoff, text.date(fields.dropoff_date)]]} />
+      <SectionTitle
+        title={text.labels.vehicle}
+        spoken={text.review.editVehicle}
+        onEdit={() => onEdit('Vehicle')}
+      />
+      <VehicleRows vehicle={fields} />
+      <TicketTotal label={text.labels.fare} price={price} />
+    </Ticket>
+  );
+}
 
 // The edit link's touch target is taller than the line that it stands on.
 const styles = StyleSheet.create({ title: { marginVertical: -space.s } });

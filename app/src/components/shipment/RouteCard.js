@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '@seberang/domain/money';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { isOpen, lowestFare } from '../../shipment/tariff';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
@@ -9,6 +9,7 @@ import { Choice, ChoiceMark } from '../kit/Choice';
 import { Hint, Text } from '../kit/Text';
 
 export function RouteCard({ tariff, routeId, chosen, onPress }) {
+  const text = useText();
   const lowest = lowestFare(tariff, routeId);
   const reason = isOpen(tariff, routeId) ? text.routeStep.noFares : text.routeStep.closed;
   const lead = lowest ? text.routeStep.from(lowest.vehicleType) : reason;

@@ -1,18 +1,19 @@
 import { useState } from 'react';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { usualCar } from '../../shipment/advice';
 import { chooseClass } from '../../stores/draft';
 import { PickerField } from '../kit/PickerField';
 import { ScrollTarget } from '../kit/ScrollArea';
 import { SizeSheet } from './SizeSheet';
 
-function hintFor(fields) {
+function hintFor(text, fields) {
   const car = usualCar(fields);
   if (car) return car.size_class === fields.size_class ? text.size.suggestedFor(car) : undefined;
   return fields.vehicle_type === 'car' && !fields.size_class ? text.size.unsure : undefined;
 }
 
 export function SizeField({ form, tariff }) {
+  const text = useText();
   const fields = form.values;
   const [open, setOpen] = useState(false);
   return (
@@ -22,7 +23,7 @@ export function SizeField({ form, tariff }) {
         label={text.labels.sizeClass}
         value={text.sizeClasses[fields.size_class]}
         placeholder={text.size.choose}
-        hint={hintFor(fields)}
+        hint={hintFor(text, fields)}
         error={form.errorOf('size_class')}
         onPress={() => setOpen(true)}
       />

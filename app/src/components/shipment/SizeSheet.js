@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { messages } from '@seberang/domain/messages';
 import { formatPrice } from '@seberang/domain/money';
 import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { usualCar } from '../../shipment/advice';
 import { fareOf } from '../../shipment/tariff';
 import { layout } from '../../styles/layout';
@@ -25,10 +24,11 @@ function Picture({ sizeClass, paint }) {
 }
 
 function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
+  const text = useText();
   const name = text.sizeClasses[sizeClass];
   const rule = text.size.rules[sizeClass];
   const examples = text.size.examples[sizeClass];
-  const fare = price ? formatPrice(price) : messages.noFare;
+  const fare = price ? formatPrice(price) : text.messages.noFare;
   const spoken = [name, fare, suggested && text.size.suggested, rule, examples];
   const nameColumn = useTextColumn(136);
   const state = { chosen: chosen && Boolean(price), disabled: !price };
@@ -72,6 +72,7 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
 
 /** The classes of the draft's vehicle type side by side, each with its fare on the draft's route. */
 export function SizeSheet({ tariff, fields, onChoose, onClose }) {
+  const text = useText();
   const suggested = usualCar(fields)?.size_class;
   return (
     <Sheet title={text.size.title} subtitle={text.route(fields.route_id)} onClose={onClose}>

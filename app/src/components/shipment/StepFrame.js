@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { formatPrice } from '@seberang/domain/money';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { fareOf } from '../../shipment/tariff';
 import { useHasDraft } from '../../stores/draft';
 import { layout } from '../../styles/layout';
@@ -18,6 +18,7 @@ import { DiscardSheet } from './DiscardSheet';
 import { Steps } from './Steps';
 
 function RunningFare({ tariff, fields }) {
+  const text = useText();
   if (!tariff || !fields.route_id || !fields.size_class) return null;
   const price = fareOf(tariff, fields.route_id, fields.size_class);
   return (
@@ -34,6 +35,7 @@ function RunningFare({ tariff, fields }) {
 
 /** The frame of a booking step. Its content shows once the tariff, a resource, has loaded. */
 export function StepFrame({ step, tariff, fields, button, offlineText, children }) {
+  const text = useText();
   const navigation = useNavigation();
   const hasDraft = useHasDraft();
   const [discarding, setDiscarding] = useState(false);

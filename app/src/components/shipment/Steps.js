@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { text } from '../../config/text';
+import { useText } from '../../stores/language';
 import { STEPS } from '../../shipment/steps';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
@@ -11,6 +11,7 @@ const groundOf = (offset) =>
 
 /** Numbered circles: a green tick behind, orange now, slate ahead. */
 export function Steps({ step }) {
+  const text = useText();
   const now = STEPS.indexOf(step);
   const spoken = text.steps.position(now + 1, STEPS.length, text.steps.names[step]);
   return (

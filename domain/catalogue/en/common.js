@@ -1,18 +1,25 @@
-import { formatInstant } from '@seberang/domain/dates';
-import { routePorts } from '@seberang/domain/routes';
+import { dateFormats } from '../../dates.js';
+import { destinationOf, originOf } from '../../routes.js';
+
+const ports = { KLG: 'Port Klang', BKI: 'Port Kota Kinabalu', KCH: 'Port Kuching' };
+const origin = (routeId) => ports[originOf(routeId)];
+const destination = (routeId) => ports[destinationOf(routeId)];
 
 export const common = {
+  language: { tag: 'en-MY', name: 'English', label: 'Language' },
+  ...dateFormats('en'),
   brand: 'Seberang',
   back: 'Back',
   close: 'Close',
   loading: 'Loading',
   refresh: 'Refresh',
   retry: 'Try again',
+  loadMore: 'Load more',
   clearSearch: 'Clear search',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   counter: (length, most) => `${length}/${most}`,
-  lastUpdated: (instant) => `Last updated ${formatInstant(instant)}`,
+  lastUpdated: (instant) => `Last updated ${common.instant(instant)}`,
   offline: "You're offline. Trying to reconnect…",
   tabs: {
     Home: 'Home',
@@ -23,9 +30,8 @@ export const common = {
   },
   failure: {
     title: "Couldn't load this",
-    stale: "Couldn't refresh",
-    unreachable: "We couldn't reach Seberang. Check your connection and try again.",
-    broken: 'Something went wrong on our side. Please try again.',
+    stale: (instant) => `Couldn't refresh. Last updated ${common.instant(instant)}`,
+    notSaved: (subject) => `Not saved: ${subject}`,
   },
   crash: {
     title: 'Something went wrong',
@@ -37,10 +43,10 @@ export const common = {
     body: 'It was built without an HTTPS address, so it will not send your details anywhere. Please ask the operator for a new version.',
   },
 
-  route(routeId) {
-    const { origin_port, destination_port } = routePorts(routeId);
-    return `${origin_port} → ${destination_port}`;
-  },
+  ports,
+  origin,
+  destination,
+  route: (routeId) => `${origin(routeId)} → ${destination(routeId)}`,
   vehicleName: ({ make, model }) => `${make} ${model}`.trim(),
   vehicleTypes: { car: 'Car', motorcycle: 'Motorcycle' },
   sizeClasses: {

@@ -1,9 +1,4 @@
-import { formatDate } from '@seberang/domain/dates';
-import { routePorts } from '@seberang/domain/routes';
-import { common } from './common';
-
-const origin = (booking) => routePorts(booking.route_id).origin_port;
-const destination = (booking) => routePorts(booking.route_id).destination_port;
+import { common } from './common.js';
 
 export const tracking = {
   home: {
@@ -26,7 +21,6 @@ export const tracking = {
     },
     noMatch: 'No matching shipments',
     noMatchBody: 'Check the booking ID or plate, or look in the other tab.',
-    loadMore: 'Load more',
   },
   detail: {
     title: 'Your booking',
@@ -40,12 +34,12 @@ export const tracking = {
     progress: (number, count) => `Stage ${number} of ${count}`,
     next: {
       confirmed: (booking) =>
-        `Next: bring your vehicle to ${origin(booking)} on ${formatDate(booking.dropoff_date)} and quote your booking ID.`,
+        `Next: bring your vehicle to ${common.origin(booking.route_id)} on ${common.date(booking.dropoff_date)} and quote your booking ID.`,
       received_at_port: (booking) =>
-        `Next: we load your vehicle and sail for ${destination(booking)}.`,
-      dispatched: (booking) => `Next: the ship docks at ${destination(booking)}.`,
+        `Next: we load your vehicle and sail for ${common.destination(booking.route_id)}.`,
+      dispatched: (booking) => `Next: the ship docks at ${common.destination(booking.route_id)}.`,
       arrived: (booking) =>
-        `Next: collect your vehicle at ${destination(booking)} with your booking ID.`,
+        `Next: collect your vehicle at ${common.destination(booking.route_id)} with your booking ID.`,
       collected: () => 'This shipment is complete. Safe travels!',
       cancelled: () => 'This booking will not sail. You can book the vehicle again at any time.',
     },
@@ -59,7 +53,7 @@ export const tracking = {
     done: 'Booking cancelled',
     tooLate: (status) => `Not cancelled: this booking is now ${common.statuses[status]}.`,
   },
-  notice: (booking, event) => ({
+  notification: (booking, event) => ({
     title: `${booking.booking_code}: ${common.statuses[event.status]}`,
     body: event.note ?? `${common.vehicleName(booking)}, ${common.route(booking.route_id)}`,
   }),

@@ -1,5 +1,4 @@
-import { formatInstant } from '@seberang/domain/dates';
-import { common } from './common';
+import { common } from './common.js';
 
 export const staff = {
   queue: {
@@ -15,7 +14,6 @@ export const staff = {
     title: 'Update booking',
     call: (phone) => `Call ${phone}`,
     nextState: 'Next state',
-    chooseState: 'Choose the next state',
     noteHint: 'The customer sees this note.',
     save: 'Save update',
     confirmTitle: (status) => `Mark as ${common.statuses[status]}?`,
@@ -31,7 +29,7 @@ export const staff = {
     title: 'Deletion requests',
     empty: 'No pending requests',
     emptyBody: 'Customers who ask for their data to be deleted are listed here.',
-    asked: (instant) => `Asked ${formatInstant(instant)}`,
+    asked: (instant) => `Asked ${common.instant(instant)}`,
     reason: 'Reason',
     heldUp: 'This customer has an active shipment, so the request has to wait.',
     complete: 'Complete deletion',

@@ -1,5 +1,5 @@
-import { PASSWORD_LENGTH, RESET_CODE_LENGTH, RESET_CODE_MINUTES } from '@seberang/domain/account';
-import { formatInstant } from '@seberang/domain/dates';
+import { PASSWORD_LENGTH, RESET_CODE_LENGTH, RESET_CODE_MINUTES } from '../../account.js';
+import { common } from './common.js';
 
 export const account = {
   welcome: {
@@ -51,7 +51,7 @@ export const account = {
     signOutConfirm: 'Yes, sign out',
     signOutKeep: 'Stay signed in',
   },
-  notices: {
+  notifications: {
     channel: 'Shipment updates',
     hint: 'Notifications are off',
     unasked: 'Enable notifications to hear when your shipment moves. Tracking works either way.',
@@ -77,7 +77,7 @@ export const account = {
     keep: 'Keep my data',
     received: 'Deletion request received',
     pending: 'Your request is pending',
-    pendingSince: (instant) => `Sent ${formatInstant(instant)}. Our staff will complete it.`,
+    pendingSince: (instant) => `Sent ${common.instant(instant)}. Our staff will complete it.`,
     heldUp: 'You have an active shipment. Deletion waits until it has been collected or cancelled.',
   },
 };

@@ -1,0 +1,57 @@
+import { formatPrice } from '../../money.js';
+
+const inMinutes = (minutes) => (minutes > 1 ? `${minutes} minutes` : 'a minute');
+
+/** Why a call failed, by code. */
+export const errors = {
+  // Said by the app
+  unreachable: "We couldn't reach Seberang. Check your connection and try again.",
+  broken: 'Something went wrong on our side. Please try again.',
+  unknown: "We didn't get an answer, and will check whether it was saved. You need not repeat it.",
+  unsaved: 'Not saved. Please try again.',
+  asWorded: ({ words }) => words,
+
+  // Any call
+  notHttp: 'The request is not valid HTTP',
+  tooSlow: 'The request took too long to send',
+  headersTooLarge: 'The address or headers are too long',
+  bodyTooLarge: ({ kilobytes }) => `That is too much to send at once: the limit is ${kilobytes} KB`,
+  notJson: 'Send the details as JSON, with the type application/json',
+  notJsonObject: 'Send the details as a JSON object',
+  fieldMissing: 'This field is required',
+  notText: 'Send this once, as text',
+  notUuid: 'Send a UUID',
+  notAChoice: ({ choices }) => `Use one of: ${choices.join(', ')}`,
+  wrongShape: 'This field does not take that kind of value',
+  severalFields: 'Some details need correcting',
+  addressNotFound: 'That address was not found',
+  recordNotFound: 'That record was not found',
+  tooManyRequests: ({ minutes }) =>
+    `Too many requests from your network. Try again in ${inMinutes(minutes)}`,
+  internal: 'Something went wrong on our side. Please try again',
+  unavailable: 'The service is unavailable just now. Try again shortly',
+
+  // Accounts
+  unauthenticated: 'Please sign in to continue',
+  badCredentials: 'The e-mail or password is not right',
+  tooManySignIns: ({ minutes }) => `Too many failed sign-ins. Try again in ${inMinutes(minutes)}`,
+  forbidden: ({ role }) => `Only a ${role} account can do this`,
+  emailTaken: 'An account with this e-mail already exists',
+  wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one',
+  deviceTokenMissing: 'Enter the device token',
+
+  // Deletion
+  deletionNotFound: 'That deletion request was not found',
+  activeShipment:
+    'This customer has an active shipment. Their data can be deleted once it is collected or cancelled',
+
+  // Bookings
+  bookingNotFound: 'That booking was not found',
+  duplicateRequest: 'This booking has already been made',
+  fareChanged: ({ price }) =>
+    `The fare has changed to ${formatPrice(price)}. Check it and confirm again`,
+  cannotCancel: 'This booking can no longer be cancelled',
+  wrongStep: "That step does not follow from this booking's current status",
+  pageSize: ({ most }) => `Use a whole number from 1 to ${most}`,
+  cursor: 'Use the next_cursor of the page before',
+};

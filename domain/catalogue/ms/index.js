@@ -1,0 +1,22 @@
+import { account } from './account.js';
+import { common } from './common.js';
+import { errors } from './errors.js';
+import { mail } from './mail.js';
+import { privacy } from './privacy.js';
+import { rules } from './rules.js';
+import { shipment } from './shipment.js';
+import { staff } from './staff.js';
+import { tracking } from './tracking.js';
+import { vehicle } from './vehicle.js';
+
+export const ms = {
+  ...common,
+  ...account,
+  ...shipment,
+  ...vehicle,
+  ...tracking,
+  ...staff,
+  privacy,
+  mail,
+  messages: { ...rules, ...errors },
+};

@@ -1,0 +1,65 @@
+import { common } from './common.js';
+
+export const tracking = {
+  home: {
+    greeting: (name) => `Hai, ${name}`,
+    newShipment: 'Penghantaran baharu',
+    active: 'Penghantaran aktif',
+    empty: 'Tiada penghantaran aktif',
+    emptyBody:
+      'Ketik Penghantaran baharu untuk menempah bagi kereta atau motosikal anda. Tambang dipaparkan sebelum anda mengesahkannya.',
+  },
+
+  history: {
+    title: 'Sejarah',
+    tabs: { active: 'Aktif', past: 'Lepas' },
+    search: 'Cari dengan ID tempahan atau nombor plat',
+    searchExample: 'ID tempahan atau plat',
+    empty: 'Belum ada penghantaran',
+    emptyBody: {
+      active: 'Penghantaran yang sedang berjalan disenaraikan di sini.',
+      past: 'Penghantaran yang telah diambil atau dibatalkan disenaraikan di sini.',
+    },
+    noMatch: 'Tiada penghantaran yang sepadan',
+    noMatchBody: 'Semak ID tempahan atau nombor plat, atau lihat tab yang satu lagi.',
+  },
+
+  detail: {
+    title: 'Tempahan anda',
+    copy: 'Salin',
+    copyLabel: 'Salin ID tempahan',
+    copied: 'ID tempahan disalin',
+    quoted: 'Sebut harga',
+    timeline: 'Garis masa',
+    timeZone: 'Waktu Malaysia',
+    current: 'Kini',
+    progress: (number, count) => `Peringkat ${number} daripada ${count}`,
+    next: {
+      confirmed: (booking) =>
+        `Seterusnya: bawa kenderaan anda ke ${common.origin(booking.route_id)} pada ${common.date(booking.dropoff_date)} dan berikan ID tempahan anda.`,
+      received_at_port: (booking) =>
+        `Seterusnya: kami memuatkan kenderaan anda dan belayar ke ${common.destination(booking.route_id)}.`,
+      dispatched: (booking) =>
+        `Seterusnya: kapal berlabuh di ${common.destination(booking.route_id)}.`,
+      arrived: (booking) =>
+        `Seterusnya: ambil kenderaan anda di ${common.destination(booking.route_id)}.`,
+      collected: () => 'Penghantaran ini telah selesai. Selamat memandu!',
+      cancelled: () => 'Tempahan ini tidak diteruskan. Anda boleh menempah semula bila-bila masa.',
+    },
+  },
+
+  cancel: {
+    action: 'Batalkan tempahan',
+    title: 'Batalkan tempahan ini?',
+    body: (booking) => `${booking.plate} tidak akan dihantar. Tindakan ini muktamad.`,
+    confirm: 'Ya, batalkan',
+    keep: 'Kekalkan tempahan',
+    done: 'Tempahan dibatalkan',
+    tooLate: (status) => `Tidak dibatalkan: status tempahan ini kini ${common.statuses[status]}.`,
+  },
+
+  notification: (booking, event) => ({
+    title: `${booking.booking_code}: ${common.statuses[event.status]}`,
+    body: event.note ?? `${common.vehicleName(booking)}, ${common.route(booking.route_id)}`,
+  }),
+};

@@ -1,0 +1,25 @@
+import * as catalogues from './catalogue/index.js';
+
+export const LANGUAGES = Object.keys(catalogues);
+export const DEFAULT_LANGUAGE = 'en';
+
+/** Everything that Seberang says in one language. */
+export const catalogueOf = (language) => catalogues[language];
+
+/** Each language's name for itself. */
+export const LANGUAGE_NAMES = Object.fromEntries(
+  LANGUAGES.map((language) => [language, catalogues[language].language.name]),
+);
+
+/** The first of these tags, such as "ms-MY", whose language has a catalogue. */
+export const pickLanguage = (tags) =>
+  tags
+    .map((tag) => tag.toLowerCase().split('-')[0])
+    .find((language) => LANGUAGES.includes(language)) ?? DEFAULT_LANGUAGE;
+
+/** Puts a `{ code, values }` into the words of the catalogue `text`. */
+export function wordMessage(text, { code, values }) {
+  const entry = text.messages[code];
+  if (!entry) throw new Error(`No message has the code "${code}"`);
+  return typeof entry === 'function' ? entry(values) : entry;
+}
