@@ -91,4 +91,5 @@ export async function beginAttempt(price) {
   };
 }
 
-export const discardDraft = () => useDrafts.setState({ [currentUserId()]: undefined });
+export const discardDraft = (userId = currentUserId()) =>
+  useDrafts.setState({ [userId]: undefined });

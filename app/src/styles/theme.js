@@ -54,12 +54,12 @@ export const gradients = {
 
 /** The swatches on the colour chips. */
 export const paints = {
-  white: palette.white,
-  grey: palette.grey500,
-  red: '#DC2626',
-  silver: palette.slate300,
-  black: '#111827',
-  blue: '#2563EB',
+  White: palette.white,
+  Grey: palette.grey500,
+  Red: '#DC2626',
+  Silver: palette.slate300,
+  Black: '#111827',
+  Blue: '#2563EB',
 };
 
 export const radius = { field: 12, button: 16, card: 20, ticket: 24, header: 32, pill: 999 };

@@ -1,3 +1,4 @@
+import { colourWords } from '../../colours.js';
 import { dateFormats } from '../../dates.js';
 import { destinationOf, originOf } from '../../routes.js';
 
@@ -48,6 +49,14 @@ export const common = {
   destination,
   route: (routeId) => `${origin(routeId)} → ${destination(routeId)}`,
   vehicleName: ({ make, model }) => `${make} ${model}`.trim(),
+  ...colourWords({
+    White: 'White',
+    Grey: 'Grey',
+    Red: 'Red',
+    Silver: 'Silver',
+    Black: 'Black',
+    Blue: 'Blue',
+  }),
   vehicleTypes: { car: 'Car', motorcycle: 'Motorcycle' },
   sizeClasses: {
     small_car: 'Small',

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import malay from 'dayjs/locale/ms-my.js';
+import { colourWords } from '../../colours.js';
 import { dateFormats } from '../../dates.js';
 import { destinationOf, originOf } from '../../routes.js';
 
@@ -61,6 +62,14 @@ export const common = {
   destination,
   route: (routeId) => `${origin(routeId)} → ${destination(routeId)}`,
   vehicleName: ({ make, model }) => `${make} ${model}`.trim(),
+  ...colourWords({
+    White: 'Putih',
+    Grey: 'Kelabu',
+    Red: 'Merah',
+    Silver: 'Perak',
+    Black: 'Hitam',
+    Blue: 'Biru',
+  }),
   vehicleTypes: { car: 'Kereta', motorcycle: 'Motosikal' },
   sizeClasses: {
     small_car: 'Kecil',

@@ -27,7 +27,7 @@ export function VehicleRows({ vehicle, before = [] }) {
         [text.vehicleTypes[vehicle.vehicle_type], text.vehicleName(vehicle)],
         [text.labels.sizeClass, text.sizeClasses[vehicle.size_class]],
         [text.labels.plate, vehicle.plate],
-        [text.labels.colour, vehicle.colour],
+        [text.labels.colour, text.colour(vehicle.colour)],
         [text.labels.note, vehicle.note],
       ]}
     />

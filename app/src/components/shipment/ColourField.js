@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tidy } from '@seberang/domain/text';
+import { COLOURS, namedColour } from '@seberang/domain/colours';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, paints } from '../../styles/theme';
@@ -9,26 +10,41 @@ import { TextField } from '../kit/TextField';
 export function ColourField({ form }) {
   const text = useText();
   const field = form.field('colour');
-  const typed = tidy(field.value).toLowerCase();
+  const chosen = namedColour(text, field.value);
+  // While it is being typed in, the field shows just what was typed.
+  const [typed, setTyped] = useState(null);
+
+  function type(colour) {
+    setTyped(colour);
+    field.onChangeText(colour);
+  }
+
+  function pick(colour) {
+    setTyped(null);
+    field.onChangeText(colour);
+  }
+
   return (
     <View style={layout.tightStack}>
       <TextField
         {...field}
+        value={typed === field.value ? typed : text.colour(field.value)}
+        onChangeText={type}
         label={text.labels.colour}
         placeholder={text.vehicleStep.otherColour}
         autoCapitalize="words"
         autoComplete="off"
       />
       <View role="radiogroup" aria-label={text.vehicleStep.commonColours} style={layout.wrap}>
-        {Object.entries(text.vehicleStep.colours).map(([paint, name]) => (
+        {COLOURS.map((paint) => (
           <Chip
             key={paint}
             role="radio"
-            label={name}
-            chosen={typed === paint}
-            aria-checked={typed === paint}
+            label={text.colour(paint)}
+            chosen={chosen === paint}
+            aria-checked={chosen === paint}
             before={<View style={[styles.swatch, { backgroundColor: paints[paint] }]} />}
-            onPress={() => field.onChangeText(name)}
+            onPress={() => pick(paint)}
             style={styles.chip}
           />
         ))}

@@ -1,0 +1,16 @@
+import { tidy } from './text.js';
+
+/** The colours that can be picked, as they are stored in every language. */
+export const COLOURS = ['White', 'Grey', 'Red', 'Silver', 'Black', 'Blue'];
+
+/** A catalogue's colours. One that was typed rather than picked is shown as it was typed. */
+export const colourWords = (names) => ({
+  colours: names,
+  colour: (stored) => (COLOURS.includes(stored) ? names[stored] : stored),
+});
+
+/** The colour to pick that this text names, in English or in the language of `text`. */
+export function namedColour(text, typed) {
+  const name = tidy(typed).toLowerCase();
+  return COLOURS.find((one) => [one, text.colour(one)].some((word) => word.toLowerCase() === name));
+}
