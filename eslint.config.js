@@ -11,6 +11,7 @@ const forbid = (...rules) => ({
 });
 
 const notServer = [['**/server/**', 'zod'], 'The app shares only domain/ with the server.'];
+const notApp = [['**/app/**'], 'The server shares only domain/ with the app.'];
 const notAxios = [['axios', '**/api/client'], 'Only src/api calls the network; use its hooks.'];
 
 const WORDS = '/[A-Za-z]{2}/';
@@ -59,7 +60,12 @@ export default [
   },
   {
     files: ['server/**'],
-    rules: forbid([['**/app/**'], 'The server shares only domain/ with the app.']),
+    rules: forbid(notApp),
+  },
+  {
+    files: ['server/**'],
+    ignores: ['server/db/**', 'server/test/**'],
+    rules: forbid(notApp, [['**/db/bare.js'], 'Declare a query with db/query.js.']),
   },
   {
     files: ['app/**/*.js'],

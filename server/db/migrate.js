@@ -1,21 +1,22 @@
 import { Migrator } from 'kysely';
 import { OperatorError } from '../operator-error.js';
+import { kyselyOf } from './bare.js';
 import { format1 } from './migrations/format-1.js';
 
 /** A released migration never changes. Add the next one here, and a fixture for the tests. */
 const MIGRATIONS = { '0001': format1 };
 
 /** The storage formats that the database has been through; none when it is new. */
-async function appliedFormats({ kysely }) {
+async function appliedFormats(kysely) {
   const tables = await kysely.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
   const rows = await kysely.selectFrom('kysely_migration').select('name').execute();
   return rows.map(({ name }) => name);
 }
 
-async function migrateToLatest({ kysely, dialect }) {
+async function migrateToLatest(kysely, dialect) {
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (db) => up(db, dialect.name) }]),
+    Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (qb) => up(qb, dialect.name) }]),
   );
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db: kysely, provider }).migrateToLatest();
@@ -24,7 +25,7 @@ async function migrateToLatest({ kysely, dialect }) {
 
 /** `inspect(db)` sees an existing database before anything is written, and may refuse it. */
 export async function migrate(db, inspect) {
-  const applied = await appliedFormats(db);
+  const applied = await appliedFormats(kyselyOf(db));
   if (applied.some((name) => !(name in MIGRATIONS))) {
     throw new OperatorError(
       'This database was written by a newer release of Seberang and was left untouched. Upgrade Seberang to open it.',
@@ -32,7 +33,7 @@ export async function migrate(db, inspect) {
   }
   if (applied.length > 0) await inspect?.(db);
   if (applied.length < Object.keys(MIGRATIONS).length) {
-    await db.whileMigrating(() => migrateToLatest(db));
+    await db.whileMigrating(() => migrateToLatest(kyselyOf(db), db.dialect));
   }
   await db.afterMigrating();
 }

@@ -2,6 +2,7 @@ import { OperatorError } from '../operator-error.js';
 import { migrate } from './migrate.js';
 import { connectPostgres } from './postgres.js';
 import { connectSqlite } from './sqlite.js';
+import { guardTransactions } from './transaction-guard.js';
 
 /** The file that a `sqlite:` URL names; undefined for any other URL. */
 export const sqlitePath = (url) => /^sqlite:(?:\/\/)?(.+)$/i.exec(url)?.[1];
@@ -17,7 +18,7 @@ export async function openDatabase(url, { inspect, queryTimeoutMs } = {}) {
   try {
     db = path ? connectSqlite(path) : connectPostgres(url, { queryTimeoutMs });
     await migrate(db, inspect);
-    return db;
+    return guardTransactions(db);
   } catch (error) {
     await db?.close();
     if (error instanceof OperatorError) throw error;

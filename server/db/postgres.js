@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { BARE } from './bare.js';
 import { postgres as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';
 
@@ -62,7 +63,7 @@ export function connectPostgres(connectionString, { queryTimeoutMs } = {}) {
 
   return {
     dialect,
-    kysely: new Kysely({ dialect: new PostgresDialect({ pool: migrationPool }) }),
+    [BARE]: new Kysely({ dialect: new PostgresDialect({ pool: migrationPool }) }),
     execute: executeOn(pool),
     transaction,
     // Kysely's migrator locks and opens a transaction itself, and vacuum reclaims deleted rows.

@@ -4,16 +4,16 @@ import { query, queryOne } from './query.js';
 // A database serves either trials or real customers, for good: a trial's sample fares and its
 // printed staff password must never meet real bookings.
 
-const findPurpose = queryOne((db) => db.selectFrom('installation').select('purpose'));
-const findAnyEntry = queryOne((db) =>
-  db
+const findPurpose = queryOne((qb) => qb.selectFrom('installation').select('purpose'));
+const findAnyEntry = queryOne((qb) =>
+  qb
     .selectFrom('users')
     .select('role')
-    .unionAll(db.selectFrom('fares').select('size_class'))
+    .unionAll(qb.selectFrom('fares').select('size_class'))
     .limit(1),
 );
-const insertPurpose = query((db, $) =>
-  db
+const insertPurpose = query((qb, $) =>
+  qb
     .insertInto('installation')
     .values({ id: 1, purpose: $.purpose })
     .onConflict((conflict) => conflict.doNothing())

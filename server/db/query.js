@@ -9,18 +9,26 @@ class Slot {
 const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
 let statementCount = 0;
 
+function valueOf({ name }, values) {
+  const value = values?.[name];
+  // Both drivers would take it as NULL, and a misspelt name would then match or store nothing.
+  if (value === undefined) throw new TypeError(`The query has no value for $.${name}`);
+  return value;
+}
+
 function compile(build, dialect, replan) {
   const { sql: text, parameters } = build(dialect.builder, slots, dialect).compile();
   return {
     text,
     name: replan ? undefined : `seberang_${++statementCount}`,
-    bind: (values) => parameters.map((p) => (p instanceof Slot ? values[p.name] : p)),
+    bind: (values) => parameters.map((p) => (p instanceof Slot ? valueOf(p, values) : p)),
   };
 }
 
 /**
- * Declares a query once for both databases. `build(kysely, $, dialect)` runs once per dialect,
- * with `$.name` standing for a value given later, and the statement then stays prepared.
+ * Declares a query once for both databases. `build(qb, $, dialect)` runs once per dialect, with
+ * Kysely's query builder and `$.name` standing for a value given later. The statement then stays
+ * prepared.
  * `replan` is for the few whose best plan depends on those values.
  *
  * Returns `run(db, values)`, which resolves to the rows.

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
+import { BARE } from './bare.js';
 import { sqlite as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';
 import { groupCommit } from './group-commit.js';
@@ -46,7 +47,7 @@ export function connectSqlite(path) {
 
   return {
     dialect,
-    kysely: new Kysely({ dialect: new SqliteDialect({ database: connection }) }),
+    [BARE]: new Kysely({ dialect: new SqliteDialect({ database: connection }) }),
     execute: ({ text }, parameters) =>
       (text.startsWith('select') ? whenFree : write)(() => run(text, parameters)),
     transaction: (work) => write(() => work(inside)),

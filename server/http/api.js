@@ -19,7 +19,7 @@ const HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-const ping = query((db) => db.selectFrom('routes').select('id').limit(1));
+const ping = query((qb) => qb.selectFrom('routes').select('id').limit(1));
 
 export async function api(app, services) {
   app.setValidatorCompiler(compileValidator);

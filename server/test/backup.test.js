@@ -3,6 +3,7 @@ import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'n
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { kyselyOf } from '../db/bare.js';
 import { openDatabase } from '../db/open.js';
 import { newFolder, sqliteOnly } from './support/databases.js';
 import { signIn, signUp } from './support/people.js';
@@ -39,7 +40,7 @@ test(
     const db = await openDatabase(`sqlite:${file}`);
     t.after(db.close);
     await assertIntact(db, earlier);
-    assert.deepEqual((await sql`pragma integrity_check`.execute(db.kysely)).rows, [
+    assert.deepEqual((await sql`pragma integrity_check`.execute(kyselyOf(db))).rows, [
       { integrity_check: 'ok' },
     ]);
     assert.equal(

@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { fingerprint } from '../accounts/secrets.js';
+import { kyselyOf } from '../db/bare.js';
 import { sqlitePath } from '../db/open.js';
 import { atOnce, expect } from './support/client.js';
 import { dump, newDatabase, onPostgres, rowsOf } from './support/databases.js';
@@ -102,7 +103,7 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
     const bytes = readdirSync(folder).map((file) => readFileSync(join(folder, file), 'latin1'));
     // The search index keeps its terms in lower case.
     assert.deepEqual(tracesIn(bytes.join(), [...traces, 'Former Name', 'loi']), []);
-    const { rows } = await sql`pragma freelist_count`.execute(db.kysely);
+    const { rows } = await sql`pragma freelist_count`.execute(kyselyOf(db));
     assert.deepEqual(rows, [{ freelist_count: 0 }], 'the file was rewritten');
   }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { kyselyOf } from '../db/bare.js';
 import { expect } from './support/client.js';
 import { PASSWORD } from './support/people.js';
 import { eventually } from './support/time.js';
@@ -21,7 +22,7 @@ test('logs hold errors and staff actions, and nothing personal or secret', async
   const request = await user.askForDeletion();
   await clerk.complete(request);
 
-  await db.kysely.schema.alterTable('bookings').renameTo('moved').execute();
+  await kyselyOf(db).schema.alterTable('bookings').renameTo('moved').execute();
   const { error } = await expect(clerk.get('/bookings?q=LOG4321'), '500 internal');
   assert.doesNotMatch(error.message, /bookings/);
 

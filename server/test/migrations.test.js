@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
+import { kyselyOf } from '../db/bare.js';
 import { openDatabase, sqlitePath } from '../db/open.js';
 import { listen } from '../listen.js';
 import { atOnce, client, expect } from './support/client.js';
@@ -43,7 +44,7 @@ test('connections that open a new database in step migrate once', async () => {
 test('a database from a newer release is refused untouched', async (t) => {
   const DATABASE_URL = await newDatabase();
   const db = await openDatabase(DATABASE_URL);
-  await db.kysely
+  await kyselyOf(db)
     .insertInto('kysely_migration')
     .values({ name: '9999', timestamp: new Date().toISOString() })
     .execute();

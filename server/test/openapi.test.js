@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { OPENAPI_FILE, openApiText } from './support/described-api.js';
+import { OPENAPI_FILE, openApiText } from '../../scripts/described-api.js';
 
 test('docs/openapi.json is current (else run `npm run openapi`)', () => {
   assert.equal(readFileSync(OPENAPI_FILE, 'utf8'), openApiText());

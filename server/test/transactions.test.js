@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { kyselyOf } from '../db/bare.js';
 import { openDatabase } from '../db/open.js';
 import { listFares, setFare } from '../fares/queries.js';
 import { expect, outcome } from './support/client.js';
@@ -35,22 +36,42 @@ test('of transactions that arrive together, one that fails takes only its own wr
 
 test('what arrives during a transaction neither sees it nor is undone with it', async (t) => {
   const db = await open(t);
-  let reading, writing;
-  const failing = db.transaction(async (tx) => {
-    await write(tx, 'sedan');
-    [reading, writing] = [written(db), write(db, 'big_car')];
-    await sleep(20);
-    throw new Error('Changed my mind');
+  let failing;
+  await new Promise((begun) => {
+    failing = db.transaction(async (tx) => {
+      await write(tx, 'sedan');
+      begun();
+      await sleep(20);
+      throw new Error('Changed my mind');
+    });
   });
+  const [reading, writing] = [written(db), write(db, 'big_car')];
   await assert.rejects(failing, /Changed my mind/);
   assert.ok(!(await reading).includes('sedan'));
   await writing;
   assert.deepEqual(await written(db), ['big_car']);
 });
 
+test('the wrong handle, inside a transaction or after it, throws and holds nobody up', async (t) => {
+  const db = await open(t);
+  for (const slip of [written, (outer) => outer.transaction(written)]) {
+    const slipping = db.transaction((tx) => write(tx, 'sedan').then(() => slip(db)));
+    await assert.rejects(slipping, /use its tx/);
+  }
+  const kept = await db.transaction(async (tx) => tx);
+  await assert.rejects(write(kept, 'sedan'), /has ended/);
+  assert.deepEqual(await written(db), []);
+});
+
+test('a value that a query names but is not given throws, rather than pass as NULL', async (t) => {
+  const db = await open(t);
+  const misspelt = { route_id: 'KLG-KCH', sizeClass: 'sedan', price_myr: '1.00' };
+  await assert.rejects(async () => setFare(db, misspelt), /no value for \$\.size_class/);
+});
+
 test('SQLite syncs every commit to its write-ahead log', sqliteOnly, async (t) => {
   const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(
-    (await open(t)).kysely,
+    kyselyOf(await open(t)),
   );
   assert.deepEqual(rows, [{ journal_mode: 'wal', synchronous: 2 }]);
 });
@@ -65,7 +86,7 @@ for (const [outage, begin, end] of [
     async (t) => {
       const { db, signUp } = await worldFor(t, { databaseUrl: await newDatabase() });
       const user = await signUp();
-      await sql.raw(begin).execute(db.kysely);
+      await sql.raw(begin).execute(kyselyOf(db));
       let [details, answer, made] = [undefined, undefined, -1];
       do answer = await user.confirm((details = bookingDetails()));
       while (++made < 99 && answer.status === 201);
@@ -75,7 +96,7 @@ for (const [outage, begin, end] of [
       );
       assert.equal((await user.list('limit=100')).length, made);
 
-      await sql.raw(end).execute(db.kysely);
+      await sql.raw(end).execute(kyselyOf(db));
       await expect(user.confirm(details), 201);
     },
   );

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { kyselyOf } from '../../db/bare.js';
 import { openDatabase } from '../../db/open.js';
 import { customerWithRecords } from '../support/calls.js';
 import { expect, outcome } from '../support/client.js';
@@ -51,10 +52,12 @@ test('a write that hangs gets 503 and is cancelled, so its retry succeeds', asyn
   t.after(db.close);
 
   const details = bookingDetails();
-  await db.kysely.transaction().execute(async (tx) => {
-    await sql`lock table bookings`.execute(tx);
-    await expect(user.confirm(details), '503 unavailable');
-  });
+  await kyselyOf(db)
+    .transaction()
+    .execute(async (tx) => {
+      await sql`lock table bookings`.execute(tx);
+      await expect(user.confirm(details), '503 unavailable');
+    });
   await expect(user.confirm(details), 201);
   assert.equal((await user.list()).length, 1);
 });

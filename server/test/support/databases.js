@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { kyselyOf } from '../../db/bare.js';
 import { createPostgresDatabase } from './postgres-cluster.js';
 
 /** `npm run test:postgres` sets this, and the same tests then run on its cluster. */
@@ -18,11 +19,11 @@ export const newFolder = () => mkdtempSync(join(scratch, 'folder-'));
 export const newDatabase = async () =>
   onPostgres ? createPostgresDatabase(CLUSTER_URL) : `sqlite:${join(newFolder(), 'seberang.db')}`;
 
-export const rowsOf = (db, table) => db.kysely.selectFrom(table).selectAll().execute();
+export const rowsOf = (db, table) => kyselyOf(db).selectFrom(table).selectAll().execute();
 
 /** Every row of every table as text, the search index's own tables included. */
 export async function dump(db) {
-  const tables = await db.kysely.introspection.getTables({ withInternalKyselyTables: true });
+  const tables = await kyselyOf(db).introspection.getTables({ withInternalKyselyTables: true });
   const lines = [];
   for (const { name } of tables) {
     const rows = await rowsOf(db, name);
