@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { userOf } from './user.js';
 
 export const LAYOUTS = {
@@ -13,6 +14,8 @@ function preparePage({ permission, clockShift, textSize }) {
   const now = Date.now;
   Date.now = () => now() + clockShift;
   delete Crypto.prototype.randomUUID; // As on a page served over plain HTTP.
+  window.printed = [];
+  addEventListener('beforeprint', () => top.printed.push(frameElement?.srcdoc));
   window.notifications = [];
   window.Notification = class {
     static get permission() {
@@ -53,6 +56,7 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
   const devices = new Map();
   const settings = { permission: 'granted', clockShift: 0, textSize };
   const problems = [];
+  const downloads = [];
   let context;
   let page;
 
@@ -83,6 +87,7 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
       }
       page = await context.newPage();
       page.setDefaultTimeout(20_000);
+      page.on('download', (download) => downloads.push(download));
       page.on('pageerror', (error) => problems.push(error.stack));
       page.on(
         'console',
@@ -122,6 +127,15 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
     notifications: () =>
       page.evaluate(() => window.notifications.map(({ title, body }) => ({ title, body }))),
     tapNotification: () => page.evaluate(() => window.notifications.at(-1).onclick()),
+    /** The HTML of each page that reached the print dialog. */
+    printed: () => page.evaluate(() => window.printed),
+    savedFiles: () =>
+      Promise.all(
+        downloads.map(async (download) => ({
+          name: download.suggestedFilename(),
+          content: await readFile(await download.path(), 'utf8'),
+        })),
+      ),
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     storage: () => page.evaluate(() => JSON.stringify(localStorage)),
   });

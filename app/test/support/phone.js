@@ -102,6 +102,8 @@ export function phoneUser(world, url) {
       device().onNotificationTapped({
         notification: { request: { content: device().notifications.at(-1) } },
       }),
+    printed: () => device().printed ?? [],
+    savedFiles: () => device().shared ?? [],
     clipboard: () => device().clipboard,
     storage: () => JSON.stringify([...device().storage]),
   });

@@ -11,6 +11,9 @@ jest.mock('@react-native-async-storage/async-storage', () => require('../mocks/s
 jest.mock('@react-native-community/netinfo', () => require('../mocks/netInfo'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-notifications', () => require('../mocks/notifications'));
+jest.mock('expo-print', () => require('../mocks/documents').print);
+jest.mock('expo-sharing', () => require('../mocks/documents').sharing);
+jest.mock('expo-file-system', () => require('../mocks/documents').fileSystem);
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: global.device?.language ?? 'en-MY' }],
 }));

@@ -1,0 +1,34 @@
+import { File, Paths } from 'expo-file-system';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+import { PAGE_MARGIN_POINTS as margin } from './html';
+
+// In points. Android takes its margins from the page's own style, and iOS from here.
+const A4 = {
+  width: 595,
+  height: 842,
+  margins: { top: margin, right: margin, bottom: margin, left: margin },
+};
+
+/** Opens the system's print dialog for a `page()`. */
+export const printPage = (html) =>
+  Print.printAsync({ html, ...A4 }).catch((error) => {
+    // iOS rejects when the dialog is closed without printing.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
+
+/** Offers a `page()` to other apps, as a PDF with this file name. */
+export async function sharePage(html, name) {
+  const { uri } = await Print.printToFileAsync({ html, ...A4 });
+  const file = new File(Paths.cache, name);
+  await new File(uri).move(file, { overwrite: true });
+  await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}
+
+/** Hands a file to the user. `content` is text or a Uint8Array. */
+export async function saveFile({ name, type, content }) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await Sharing.shareAsync(file.uri, { mimeType: type });
+}
