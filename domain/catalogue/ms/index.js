@@ -6,6 +6,7 @@ import { privacy } from './privacy.js';
 import { rules } from './rules.js';
 import { shipment } from './shipment.js';
 import { staff } from './staff.js';
+import { timeline } from './timeline.js';
 import { tracking } from './tracking.js';
 import { vehicle } from './vehicle.js';
 
@@ -15,6 +16,7 @@ export const ms = {
   ...shipment,
   ...vehicle,
   ...tracking,
+  ...timeline,
   ...staff,
   privacy,
   mail,

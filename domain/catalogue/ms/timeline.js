@@ -1,0 +1,54 @@
+import { common } from './common.js';
+
+const { date, shortDate, labels } = common;
+
+export const timeline = {
+  entries: {
+    titles: {
+      amended: 'Tempahan diubah',
+      collector: 'Wakil pengambilan diubah',
+      moved: 'Dipindahkan ke kapal lain',
+      note: 'Nota daripada pelabuhan',
+      schedule: 'Pelayaran diubah',
+      delayed: 'Ketibaan tertunda',
+      other: 'Kemas kini',
+    },
+    fields: {
+      vessel: 'Kapal',
+      departs_on: 'Berlepas',
+      arrives_on: 'Tiba',
+      dropoff_date: labels.dropoff,
+      plate: labels.plate,
+      make: labels.make,
+      model: labels.model,
+      colour: labels.colour,
+      size_class: labels.sizeClass,
+      quoted_price_myr: labels.fare,
+      note: labels.note,
+      collector_name: 'Wakil pengambilan',
+      collector_phone: 'Nombor wakil',
+    },
+    changed: (field, from, to) => `${field}: ${from} → ${to}`,
+    added: (field, value) => `${field}: ${value}`,
+    removed: (field) => `${field}: dibuang`,
+    by: { you: 'Oleh anda', customer: 'Oleh pelanggan', port: 'Oleh pelabuhan' },
+  },
+
+  outlook: {
+    sentences: {
+      missed: (outlook) => `Kenderaan anda sepatutnya diserahkan pada ${date(outlook.date)}.`,
+      expected: ({ sailing }) =>
+        `Dijangka menaiki ${sailing.vessel}, berlepas ${shortDate(sailing.departs_on)}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
+      aboard: ({ sailing }) =>
+        `Di atas ${sailing.vessel}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
+      late: ({ sailing }) =>
+        `${sailing.vessel} sepatutnya tiba pada ${shortDate(sailing.arrives_on)}. Pelabuhan belum memberikan tarikh baharu.`,
+      ready: (outlook) => `Tiba pada ${date(outlook.date)}`,
+    },
+    headlines: { missed: 'Serahan terlepas', late: 'Kapal lewat', ready: 'Sedia diambil' },
+    arrives: 'Tiba sekitar',
+    earlier: (day) => `sebelumnya ${shortDate(day)}`,
+    due: (day) => `sepatutnya ${shortDate(day)}`,
+    newDate: 'Pilih tarikh baharu',
+  },
+};

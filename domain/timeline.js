@@ -1,0 +1,74 @@
+import { formatPrice } from './money.js';
+import { formatPhone } from './phone.js';
+
+/**
+ * A booking's status events and updates in one order, oldest first. An event's `kind` is 'status'.
+ * `by` is 'customer' or 'port'.
+ */
+export function timelineOf({ user_id, events = [], updates = [] }) {
+  return [
+    // A copy saved by 0.1.0 has no sequences, and no updates either.
+    ...events.map((event, index) => ({ sequence: index + 1, ...event, kind: 'status' })),
+    ...updates,
+  ]
+    .map((entry) => ({ ...entry, by: entry.actor_id === user_id ? 'customer' : 'port' }))
+    .sort((one, other) => one.sequence - other.sequence);
+}
+
+const asTyped = (value) => value;
+const asDate = (date, text) => text.shortDate(date);
+
+/** How each field that can change is written, in the order that changes are listed. */
+const FORMATS = {
+  vessel: asTyped,
+  departs_on: asDate,
+  arrives_on: asDate,
+  dropoff_date: asDate,
+  plate: asTyped,
+  make: asTyped,
+  model: asTyped,
+  colour: (colour, text) => text.colour(colour),
+  size_class: (sizeClass, text) => text.sizeClasses[sizeClass],
+  quoted_price_myr: formatPrice,
+  note: asTyped,
+  collector_name: asTyped,
+  collector_phone: formatPhone,
+};
+
+/** A line for each of `changes`, which maps a field to `{ from, to }`. */
+export function wordChanges(text, changes) {
+  const { fields, changed, added, removed } = text.entries;
+  return Object.entries(FORMATS)
+    .filter(([field]) => changes?.[field])
+    .map(([field, format]) => {
+      const { from, to } = changes[field];
+      if (!to) return removed(fields[field]);
+      if (!from) return added(fields[field], format(to, text));
+      return changed(fields[field], format(from, text), format(to, text));
+    });
+}
+
+function titleOf(text, { kind, status, changes }) {
+  const { titles } = text.entries;
+  if (kind === 'status') return text.statuses[status];
+  if (kind === 'note') return titles.note;
+  if (kind === 'schedule') {
+    const arrival = changes?.arrives_on;
+    return arrival?.to > arrival?.from ? titles.delayed : titles.schedule;
+  }
+  if (kind !== 'amended') return titles.other;
+  if (changes.vessel || changes.sailing_id) return titles.moved;
+  const onlyCollector = Object.keys(changes).every((field) => field.startsWith('collector_'));
+  return onlyCollector ? titles.collector : titles.amended;
+}
+
+/**
+ * An entry of `timelineOf` in the words of the catalogue `text`. `lines` is all there is to say
+ * under the `title`: the `changes`, and then the note. A kind from a later release has only its note.
+ */
+export function wordEntry(text, entry) {
+  const known = entry.kind === 'amended' || entry.kind === 'schedule';
+  const changes = known ? wordChanges(text, entry.changes) : [];
+  const lines = entry.note ? [...changes, entry.note] : changes;
+  return { title: titleOf(text, entry), changes, lines };
+}
