@@ -3,7 +3,7 @@ import { checkDropoffDate } from './dates.js';
 import { checkPlate } from './plate.js';
 import { ROUTE_IDS } from './routes.js';
 import { accept, oneOf, refuse } from './rule.js';
-import { optionalText, requiredText } from './text.js';
+import { optionalText, requiredText, tidy } from './text.js';
 import { classFitsType, SIZE_CLASSES, VEHICLE_TYPES } from './vehicles.js';
 
 const VEHICLE_TEXT_LIMIT = 40;
@@ -32,3 +32,8 @@ export const vehicleForm = {
 export const bookingForm = { ...routeForm, ...vehicleForm };
 export const cancelForm = { reason: optionalText(REASON_LIMIT) };
 export const statusNoteForm = { note: optionalText(NOTE_LIMIT) };
+
+/** A note that staff add by itself, which cannot be blank. */
+export const staffNoteForm = {
+  note: (typed) => (tidy(typed) ? statusNoteForm.note(typed) : refuse('noteMissing')),
+};

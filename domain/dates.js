@@ -17,6 +17,9 @@ const malaysianDate = (now, daysAhead) => calendarDate(malaysianClock(now + days
 /** The date in Malaysia. */
 export const today = (now = Date.now()) => malaysianDate(now, 0);
 
+/** The date in Malaysia `days` from now, or before now when negative. */
+export const daysFromToday = (days, now = Date.now()) => malaysianDate(now, days);
+
 /** The first and last day on which a vehicle booked at `now` may be dropped off. */
 export const dropoffWindow = (now = Date.now()) => ({
   earliest: malaysianDate(now, 1),

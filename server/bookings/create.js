@@ -49,8 +49,14 @@ const selectRivals = query((db, $) => {
     .unionAll(own.where('plate', '=', $.plate).where(IS_ACTIVE));
 });
 
+/** The booking that the customer made under `request_id`, or null. */
+export async function findRequested(db, session, request_id) {
+  const [original] = await selectRivals(db, { user_id: session.user_id, request_id, plate: null });
+  return original ? readBooking(db, session, original.id) : null;
+}
+
 /** A repeated request gets its original booking before any other rule is applied. */
-async function refuseRepeat(db, session, { request_id, plate = null }) {
+export async function refuseRepeat(db, session, { request_id, plate = null }) {
   const rivals = await selectRivals(db, { user_id: session.user_id, request_id, plate });
   const original = rivals.find((rival) => rival.request_id === request_id);
   if (!original) return rivals;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { cancelForm, statusNoteForm } from '../../domain/booking.js';
 import { response, booking, conflictResponse, listedBooking, money } from '../http/responses.js';
-import { accepted, idParams } from '../http/input.js';
+import { accepted, idParams, uuid } from '../http/input.js';
 import { logStaffAction } from '../http/logging.js';
-import { createBooking } from './create.js';
+import { createBooking, findRequested, refuseRepeat } from './create.js';
 import { readBooking } from './detail.js';
 import { listBookings } from './list.js';
 import { cancelBody, confirmBody, eventBody, listFilters } from './shapes.js';
@@ -34,10 +34,29 @@ export function bookingEndpoints(app, { db }) {
       body: confirmBody,
       response: { 201: one, 409: notCreated },
     },
-    async handler({ session, body }, reply) {
+    // A repeat is answered as one whatever it now holds, so a wrong shape is refused here.
+    attachValidation: true,
+    async handler({ session, body, validationError }, reply) {
+      if (validationError) {
+        const { data: request_id } = uuid.safeParse(body?.request_id);
+        if (request_id) await refuseRepeat(db, session, { request_id });
+        throw validationError;
+      }
       reply.code(201);
       return { booking: await createBooking(db, session, body) };
     },
+  });
+
+  app.get('/booking-requests/:id', {
+    config: { access: 'customer' },
+    schema: {
+      summary: 'Find out whether a request_id made a booking, without making one',
+      params: idParams,
+      response: { 200: response({ booking: booking.nullable() }) },
+    },
+    handler: async ({ session, params }) => ({
+      booking: await findRequested(db, session, params.id),
+    }),
   });
 
   app.get('/bookings', {

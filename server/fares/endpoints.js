@@ -4,6 +4,7 @@ import { listFares, listRoutes } from './queries.js';
 
 export function fareEndpoints(app, { db }) {
   app.get('/routes', {
+    config: { access: 'public' },
     schema: {
       summary: 'List the four routes, closed ones included',
       response: { 200: response({ routes: z.array(route) }) },
@@ -12,6 +13,7 @@ export function fareEndpoints(app, { db }) {
   });
 
   app.get('/fares', {
+    config: { access: 'public' },
     schema: {
       summary: 'List the fares that are set',
       response: { 200: response({ fares: z.array(fare) }) },

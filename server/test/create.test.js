@@ -68,6 +68,7 @@ test('a repeated request gets the first booking, whatever has changed since', as
   await repeatWith({ route_id: 'KLG-BKI', plate: 'NEW 1' });
   await repeatWith({ plate: (await customer.book()).plate });
   await repeatWith({ plate: '!', expected_price_myr: '1.00' });
+  await repeatWith({ size_class: null, make: 7, colour: undefined });
   await world.setRouteOpen('KLG-KCH', false);
   await repeatWith({});
   await world.setRouteOpen('KLG-KCH', true);
@@ -83,6 +84,16 @@ test("a request id belongs to one customer and never shows another's booking", a
     await (await world.signUp()).book({ request_id }),
   ];
   assert.notEqual(mine.id, theirs.id);
+});
+
+test('asking about a request id books nothing, and finds only your own booking', async () => {
+  const [customer, request_id] = [await world.signUp(), randomUUID()];
+  const ask = async (caller) =>
+    (await expect(caller.get(`/booking-requests/${request_id}`), 200)).booking;
+  assert.equal(await ask(customer), null);
+  const booking = await customer.book({ request_id });
+  assert.deepEqual(await ask(customer), booking);
+  assert.equal(await ask(user), null);
 });
 
 test('the drop-off window is counted in Malaysia, with both ends included', async (t) => {

@@ -31,5 +31,15 @@ export const rules = {
   noFare: 'This route is not available for this vehicle',
   duplicatePlate: 'This vehicle already has an active shipment',
 
+  collectorName: "Enter the collector's full name",
+  collectorPhone: "Enter the collector's mobile number",
+  noteMissing: 'Enter a note',
+
+  sailing: 'Choose a sailing',
+  vesselMissing: "Enter the ship's name",
+  sailingDate: 'Choose a date',
+  sailingDateTooFar: 'That date is too far from today. Check the year',
+  arrivalBeforeDeparture: 'The arrival cannot be before the departure',
+
   nextState: 'Choose the next state',
 };

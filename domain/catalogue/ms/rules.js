@@ -30,5 +30,15 @@ export const rules = {
   noFare: 'Laluan ini tidak tersedia untuk kenderaan ini',
   duplicatePlate: 'Kenderaan ini sudah mempunyai penghantaran aktif',
 
+  collectorName: 'Masukkan nama penuh wakil pengambilan',
+  collectorPhone: 'Masukkan nombor telefon bimbit wakil pengambilan',
+  noteMissing: 'Masukkan nota',
+
+  sailing: 'Pilih pelayaran',
+  vesselMissing: 'Masukkan nama kapal',
+  sailingDate: 'Pilih tarikh',
+  sailingDateTooFar: 'Tarikh itu terlalu jauh dari hari ini. Semak tahunnya',
+  arrivalBeforeDeparture: 'Tarikh tiba tidak boleh sebelum tarikh berlepas',
+
   nextState: 'Pilih status seterusnya',
 };

@@ -18,6 +18,7 @@ function everyCall({ email, booking, request }) {
     'GET /routes': undefined,
     'GET /fares': undefined,
     'POST /bookings': bookingDetails({ note: 'A note', expected_price_myr: '1850.00' }),
+    'GET /booking-requests/:id': undefined,
     'GET /bookings': undefined,
     'GET /bookings/:id': undefined,
     'POST /bookings/:id/cancel': { reason: 'A reason' },

@@ -1,0 +1,80 @@
+import { checkPhone } from './phone.js';
+import { tidyPlate } from './plate.js';
+import { tidy } from './text.js';
+
+const CODE_OR_PLATE = /^[A-Z0-9]{1,10}$/;
+// An ID by itself or in a sentence, in groups or not.
+const WHOLE_CODE = /(?<![A-Z0-9])RR(?:[ .\p{Pd}]?[A-Z0-9]){8}(?![A-Z0-9])/iu;
+const LONGEST_NAME = 80;
+
+/** No ID holds an O, I or L, so each was meant for the digit that it looks like. */
+const asCode = (text) => text.replace(/O/g, '0').replace(/[IL]/g, '1');
+
+/** The booking ID that was typed, read out or pasted; undefined if there is no whole one. */
+export function wholeCode(typed) {
+  const found = WHOLE_CODE.exec(tidy(typed));
+  return found ? asCode(tidyPlate(found[0])) : undefined;
+}
+
+/**
+ * What to look for in booking IDs and plates: `text` in either, and `code` in IDs alone, so that
+ * a plate keeps its O. Each is undefined when nothing could match it.
+ */
+export function readCodeOrPlate(typed) {
+  const tidied = tidyPlate(typed).replace(/^#/, '');
+  const text = CODE_OR_PLATE.test(tidied) ? tidied : undefined;
+  // IDs are read out in fours. Anything shorter would match too many by chance.
+  const code = wholeCode(typed) ?? (text?.length >= 4 ? asCode(text) : undefined);
+  return { text, code: code === text ? undefined : code };
+}
+
+/**
+ * What to look for in customers: a whole mobile number as `phone`, or the `words` of a name, to be
+ * found in that order. In a word, `_` stands for any one character: it replaces apostrophes and
+ * accented letters, which come in several forms.
+ */
+export function readCustomer(typed) {
+  const { value: phone } = checkPhone(typed);
+  const name = tidy(typed).toLowerCase();
+  if (phone || !/\p{L}/u.test(name) || /[%_\\]/.test(name) || name.length > LONGEST_NAME) {
+    return { phone };
+  }
+  return { words: name.replace(/['‘’`ʼ]|(?![a-z])\p{Ll}/gu, '_').split(' ') };
+}
+
+/** The desk's one box. A name is not looked for in what is plainly an ID or a plate. */
+export function readDeskSearch(typed) {
+  const isPlate = /\d/.test(tidy(typed)) && !/\p{L}{4}/u.test(typed);
+  const { phone, words } = readCustomer(typed);
+  return {
+    ...readCodeOrPlate(typed),
+    phone,
+    words: isPlate || wholeCode(typed) ? undefined : words,
+  };
+}
+
+function hasWords(name, words) {
+  let rest = name.toLowerCase();
+  return words.every((word) => {
+    const pattern = word.replace(/[$()*+.?[\]^{|}]/g, '\\$&').replace(/_/g, '.');
+    const found = new RegExp(pattern, 'u').exec(rest);
+    if (found) rest = rest.slice(found.index + found[0].length);
+    return found;
+  });
+}
+
+/**
+ * A test for bookings that finds what the server's search finds. Blank text matches all. A booking
+ * that carries its `customer`, as staff's do, is also found by their name or number.
+ */
+export function bookingMatcher(typed) {
+  if (!tidy(typed)) return () => true;
+  const { text, code, phone, words } = readDeskSearch(typed);
+  return ({ booking_code, plate, customer }) =>
+    Boolean(
+      (text && (booking_code.includes(text) || plate.includes(text))) ||
+      (code && booking_code.includes(code)) ||
+      (phone && customer?.phone === phone) ||
+      (words && customer && hasWords(customer.full_name, words)),
+    );
+}

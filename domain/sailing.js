@@ -1,0 +1,61 @@
+import { NOTE_LIMIT } from './booking.js';
+import { daysFromToday, isCalendarDate } from './dates.js';
+import { ROUTE_IDS } from './routes.js';
+import { accept, oneOf, refuse } from './rule.js';
+import { optionalText, requiredText } from './text.js';
+
+export const SAILING_STATES = ['planned', 'departed', 'arrived'];
+export const VESSEL_LIMIT = 60;
+
+/** The most vehicles that one call departs or arrives. */
+export const SHIPLOAD_LIMIT = 2000;
+
+/** Why a departure or an arrival left a vehicle as it was. */
+export const SKIP_REASONS = [
+  'not_found',
+  'other_route',
+  'wrong_status',
+  'not_aboard',
+  'already_moved',
+];
+
+/** The first and last day for a sailing. It is there to catch a wrong year. */
+export const sailingWindow = (now = Date.now()) => ({
+  earliest: daysFromToday(-180, now),
+  latest: daysFromToday(365, now),
+});
+
+function checkSailingDate(date) {
+  if (!isCalendarDate(date)) return refuse('sailingDate');
+  const { earliest, latest } = sailingWindow();
+  return date < earliest || date > latest ? refuse('sailingDateTooFar') : accept(date);
+}
+
+function checkArrival(date, { departs_on }) {
+  const isEarly = isCalendarDate(date) && isCalendarDate(departs_on) && date < departs_on;
+  return isEarly ? refuse('arrivalBeforeDeparture') : checkSailingDate(date);
+}
+
+const schedule = {
+  vessel: requiredText('vesselMissing', VESSEL_LIMIT),
+  departs_on: checkSailingDate,
+  arrives_on: checkArrival,
+};
+
+/** The fields of a sailing that can change, and that a customer is told about. */
+export const SCHEDULE_FIELDS = Object.keys(schedule);
+
+export const sailingForm = { route_id: oneOf(ROUTE_IDS, 'route'), ...schedule };
+
+/** Takes the whole sailing as it is to be, and a note for the customers aboard. */
+export const scheduleForm = { ...schedule, note: optionalText(NOTE_LIMIT) };
+
+/**
+ * The ship that a vehicle not yet dispatched is expected on, or undefined: its route's first
+ * planned sailing that leaves after the drop-off date, and not before today.
+ */
+export const expectedSailing = (sailings, { route_id, dropoff_date }, today) =>
+  sailings
+    .filter((sailing) => sailing.route_id === route_id && sailing.state === 'planned')
+    .filter(({ departs_on }) => departs_on > dropoff_date && departs_on >= today)
+    .sort((a, b) => a.departs_on.localeCompare(b.departs_on))[0];
