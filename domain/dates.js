@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { currentTime } from './clock.js';
 import { accept, refuse } from './rule.js';
 
 dayjs.extend(utc);
@@ -15,13 +16,13 @@ const calendarDate = (clock) => clock.toISOString().slice(0, 10);
 const malaysianDate = (now, daysAhead) => calendarDate(malaysianClock(now + daysAhead * DAY_MS));
 
 /** The date in Malaysia. */
-export const today = (now = Date.now()) => malaysianDate(now, 0);
+export const today = (now = currentTime()) => malaysianDate(now, 0);
 
 /** The date in Malaysia `days` from now, or before now when negative. */
 export const daysFromToday = (days, now = Date.now()) => malaysianDate(now, days);
 
 /** The first and last day on which a vehicle booked at `now` may be dropped off. */
-export const dropoffWindow = (now = Date.now()) => ({
+export const dropoffWindow = (now = currentTime()) => ({
   earliest: malaysianDate(now, 1),
   latest: malaysianDate(now, DROPOFF_DAYS_AHEAD),
 });
@@ -32,7 +33,7 @@ export function isCalendarDate(date) {
   return !Number.isNaN(midnight.getTime()) && calendarDate(midnight) === date;
 }
 
-export function checkDropoffDate(date, now = Date.now()) {
+export function checkDropoffDate(date, now = currentTime()) {
   if (!isCalendarDate(date)) return refuse('date');
   const { earliest, latest } = dropoffWindow(now);
   if (date < earliest) return refuse('dateTooEarly');

@@ -54,7 +54,7 @@ async function assertInView(page, role, count) {
 }
 
 browserTest(
-  "field case 7: on a small screen, a sheet's options, field and buttons stay visible",
+  "on a small screen, a sheet's options, field and buttons stay visible",
   async (scene) => {
     const { user } = scene;
     const { booking } = await asCustomer(scene, {});

@@ -12,12 +12,13 @@ async function restartWith(user, prepare) {
 }
 
 phoneTests({
-  async 'field case 3: confirming the date picker without scrolling gives tomorrow'(scene) {
+  async 'confirming the date picker without scrolling gives tomorrow'(scene) {
     const { user } = scene;
     await asCustomer(scene);
     await user.tap('New shipment');
     await user.tap(/^Port Klang → Port Kuching/);
     user.shiftClock(86_400_000);
+    await scene.world.shiftClock(86_400_000);
     await user.restart();
     await user.tap('New shipment');
     await user.see('must be tomorrow or later');
@@ -26,7 +27,7 @@ phoneTests({
     await user.seeNo('must be tomorrow or later');
   },
 
-  async 'field case 5: unknown reachability at start is not offline'(scene) {
+  async 'unknown reachability at start is not offline'(scene) {
     const { user, world } = scene;
     await world.spoil({ call: '.', reply: 'never' });
     await user.tap('Sign in');
@@ -39,7 +40,7 @@ phoneTests({
     );
   },
 
-  async 'field case 6: the banner clears when the API answers, whatever NetInfo says'(scene) {
+  async 'the banner clears when the API answers, whatever NetInfo says'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);
     await user.setAirplaneMode(true);
@@ -48,7 +49,7 @@ phoneTests({
     await user.seeNo(OFFLINE);
   },
 
-  async 'field case 7: a sheet puts the keyboard away, and Back closes it'(scene) {
+  async 'a sheet puts the keyboard away, and Back closes it'(scene) {
     const { user } = scene;
     await asCustomer(scene);
     await toVehicleStep(user);
@@ -63,9 +64,7 @@ phoneTests({
     await user.seeValue('Make', 'Pro');
   },
 
-  async 'field case 8: a write while slow storage is being read loses neither token nor draft'(
-    scene,
-  ) {
+  async 'a write while slow storage is being read loses neither token nor draft'(scene) {
     const { user } = scene;
     await asCustomer(scene);
     await toReview(user);

@@ -14,12 +14,12 @@ function inEveryZone(name, check) {
   }
 }
 
-inEveryZone('field case 1: the day picked at 07:30 is the day sent', () => {
+inEveryZone('the day picked at 07:30 is the day sent', () => {
   assert.equal(dates.fromPickerDate(new Date(2027, 2, 15, 7, 30)), '2027-03-15');
   assert.equal(dates.fromPickerDate(dates.toPickerDate('2027-09-05')), '2027-09-05');
 });
 
-inEveryZone('field case 2: tomorrow and 90 days are counted in Malaysia', () => {
+inEveryZone('tomorrow and 90 days are counted in Malaysia', () => {
   const check = (date) => dates.checkDropoffDate(date, Date.parse('2027-03-09T16:30Z'));
   assert.match(refusal(check('2027-03-10')), /tomorrow/);
   assert.equal(check('2027-03-11').value, '2027-03-11');

@@ -3,7 +3,7 @@ import { asCustomer, enterPassword, fillSignUp, signIn, signOut } from '../suppo
 import { eventually } from '../support/user.js';
 
 export default {
-  async 'field case 14: a name with a/p and a number pasted from a chat are accepted'({ user }) {
+  async 'a name with a/p and a number pasted from a chat are accepted'({ user }) {
     await fillSignUp(user, '\u202a011-2345 6789\u202c');
     await user.tap('Create account');
     await user.see('Hello, Devi a/p Contoh');

@@ -74,7 +74,7 @@ export default {
     await user.seeParts('timeline-entry', [/^Cancelled.*Plans changed/s, /^Confirmed/]);
   },
 
-  async 'field case 9: a slow reply for one customer never reaches the next'(scene) {
+  async 'a slow reply for one customer never reaches the next'(scene) {
     const { user, world } = scene;
     const { booking } = await asCustomer(scene, {});
     await world.spoil({ call: '^GET /bookings', times: 1, delay: 3000 });
@@ -89,7 +89,7 @@ export default {
     assert.ok(!(await user.storage()).includes(booking.id));
   },
 
-  async 'field case 11: a reply at 12 s succeeds'(scene) {
+  async 'a reply at 12 s succeeds'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);
     await toReview(user);
@@ -98,7 +98,7 @@ export default {
     await seeStatus(user, 'Confirmed', 25_000);
   },
 
-  async 'field case 11: a server that never answers counts as unreachable'(scene) {
+  async 'a server that never answers counts as unreachable'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);
     await toReview(user);

@@ -47,7 +47,7 @@ export default {
     await user.seeValue('Note (optional)', 'x'.repeat(201));
   },
 
-  async 'field case 13: the plate is tidied on leaving it, not per keystroke'(scene) {
+  async 'the plate is tidied on leaving it, not per keystroke'(scene) {
     const { user } = scene;
     await asCustomer(scene);
     await toVehicleStep(user);
@@ -57,7 +57,7 @@ export default {
     await user.seeValue('Registration plate', 'ABC1234');
   },
 
-  async 'field case 1: the day picked is the day booked, and notes stay text'(scene) {
+  async 'the day picked is the day booked, and notes stay text'(scene) {
     const { user, world } = scene;
     const { latest } = dropoffWindow();
     const note = '<b>kunci</b> & "100%"';
@@ -93,11 +93,11 @@ export default {
     await user.seeNo('unfinished booking');
   },
 
-  async 'field case 4: a date that lapsed overnight is flagged before Confirm'(scene) {
-    const { user } = scene;
+  async 'a date that lapsed overnight is flagged before Confirm'(scene) {
+    const { user, world } = scene;
     await asCustomer(scene);
     await toReview(user);
-    user.shiftClock(DAY_MS);
+    await world.shiftClock(DAY_MS);
     await user.restart();
     await user.tap('Continue booking');
     await user.see('The drop-off date must be tomorrow or later');
@@ -105,8 +105,7 @@ export default {
 
   async "the server's refusal of a field leads to that field"(scene) {
     const { user, world } = scene;
-    user.shiftClock(-2 * DAY_MS);
-    await user.restart();
+    await world.shiftClock(-2 * DAY_MS);
     await asCustomer(scene);
     await toReview(user);
     await user.tap('Confirm booking');
@@ -127,7 +126,7 @@ export default {
     await user.seeNo('already has an active shipment');
   },
 
-  async 'field case 10: two presses in one frame, on a slow link, book and navigate once'(scene) {
+  async 'two presses in one frame, on a slow link, book and navigate once'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);
     await toReview(user);
@@ -153,7 +152,7 @@ export default {
     assert.equal((await world.bookings()).length, 1);
   },
 
-  async 'field case 12: an edit after a lost reply shows the first booking, and says so'(scene) {
+  async 'an edit after a lost reply shows the first booking, and says so'(scene) {
     const { user, world } = scene;
     await loseFirstReply(scene);
     await user.tap('Edit route');

@@ -12,6 +12,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export async function startRelay(target) {
   const faults = [];
   const calls = [];
+  let clockShift = 0;
 
   async function relay(request, response) {
     const call = `${request.method} ${request.url}`;
@@ -33,11 +34,12 @@ export async function startRelay(target) {
     );
     const content = await buffer(answer);
     record.status = answer.statusCode;
+    const date = new Date(Date.parse(answer.headers.date) + clockShift).toUTCString();
     await sleep(fault.delay ?? 0);
     if (fault.reply === 'lost') response.destroy();
     else
       response
-        .writeHead(answer.statusCode, { ...answer.headers, connection: 'close' })
+        .writeHead(answer.statusCode, { ...answer.headers, date, connection: 'close' })
         .end(content);
   }
 
@@ -50,6 +52,8 @@ export async function startRelay(target) {
   return {
     url: `http://127.0.0.1:${server.address().port}`,
     spoil: (fault) => void faults.push({ times: Infinity, ...fault }),
+    /** Moves the time that answers carry, which the app goes by. */
+    shiftClock: (ms) => void (clockShift = ms),
     mend: () => void faults.splice(0),
     calls: (pattern) => calls.filter(({ call }) => new RegExp(pattern).test(call)),
     close() {

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { forgetSeen } from '../stores/notifications';
 import { STORAGE_VERSION } from '../stores/savedStore';
 import { currentUserId, useSession } from '../stores/session';
+import { deserialize, isSaved, SAVED_QUERIES, serialize, trimSaved } from './savedQueries';
+
+const UNSAVED_KEPT_MS = 60_000;
 
 const cacheKey = (userId) => `seberang.cache.${userId}`;
 
@@ -18,15 +21,21 @@ useSession.subscribe(({ profile }, before) => {
 });
 
 function openCache(userId) {
+  const role = useSession.getState().profile?.role;
+  const queryCache = new QueryCache({ onSuccess: () => trimSaved(queryCache) });
   const client = new QueryClient({
+    queryCache,
     defaultOptions: {
-      // Polling is the retry. A write is never queued or repeated behind the user's back.
-      queries: { retry: false, gcTime: Infinity },
+      // Polling is the retry, and useResource refreshes a screen once it has been painted.
+      queries: { retry: false, refetchOnMount: false, gcTime: UNSAVED_KEPT_MS },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  for (const [key] of SAVED_QUERIES) client.setQueryDefaults(key, { gcTime: Infinity });
   const persister = createAsyncStoragePersister({
     key: cacheKey(userId),
+    serialize: (saved) => serialize(saved, role),
+    deserialize,
     storage: {
       getItem: AsyncStorage.getItem,
       removeItem: AsyncStorage.removeItem,
@@ -39,10 +48,8 @@ function openCache(userId) {
     persister,
     maxAge: Infinity,
     buster: String(STORAGE_VERSION),
-    dehydrateOptions: {
-      // By default a query is dropped once a refresh fails, which is just when its copy is needed.
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.fleeting,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: isSaved },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   };
   return { client, persistOptions };
 }

@@ -1,101 +1,94 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { isActive } from '@seberang/domain/status';
+import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import {
+  bookingKeys,
+  dropBooking,
+  isNewer,
+  knownBookings,
+  LARGEST_PAGE,
+  newestRows,
+  reconcile,
+  storeBooking,
+} from './bookingCache';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 
-const FIRST_PAGE = 30;
-const LARGEST_PAGE = 100;
-const SEARCH_KEPT_MS = 60_000;
-
-const LISTS = ['bookings', 'list'];
-const fetchPage = (params) => call('get', '/bookings', { params });
-
 /** Every active booking of the customer, so that a missing one is known to have ended. */
+export async function fetchActiveBookings() {
+  const bookings = [];
+  let cursor;
+  do {
+    const params = { status: 'active', limit: LARGEST_PAGE, cursor };
+    const page = await call('get', '/bookings', { params });
+    bookings.push(...page.bookings);
+    cursor = page.next_cursor;
+  } while (cursor);
+  return bookings;
+}
+
+export const fetchBooking = async (id) =>
+  (await call('get', `/bookings/${encodeURIComponent(id)}`)).booking;
+
 export const activeQuery = {
-  queryKey: ['bookings', 'active'],
-  async queryFn() {
-    const bookings = [];
-    let cursor;
-    do {
-      const page = await fetchPage({ status: 'active', limit: LARGEST_PAGE, cursor });
-      bookings.push(...page.bookings);
-      cursor = page.next_cursor;
-    } while (cursor);
-    return bookings;
-  },
+  queryKey: bookingKeys.active,
+  queryFn: async ({ client }) =>
+    newestRows(client, await fetchActiveBookings(), { status: 'active' }),
 };
 
+/** Its data is null once the server has said that there is no such booking. */
 export const detailQuery = (id) => ({
-  queryKey: ['bookings', 'detail', id],
-  queryFn: async () => (await call('get', `/bookings/${id}`)).booking,
+  queryKey: bookingKeys.detail(id),
+  async queryFn({ client }) {
+    try {
+      return reconcile(client, await fetchBooking(id));
+    } catch (error) {
+      if (error.code === 'not_found') dropBooking(client, id);
+      throw error;
+    }
+  },
 });
 
 export const useActiveBookings = () => useResource(useQuery({ ...activeQuery, ...useLive() }));
 
-const rowsOf = (list) => list?.pages.flatMap((page) => page.bookings);
-
-/** A paged list, newest first. Searches are not kept for offline use. */
-export function useBookingList({ status, route, search }) {
-  const filter = { status, route, q: search || undefined };
-  const query = useInfiniteQuery({
-    queryKey: [...LISTS, filter],
-    queryFn: ({ pageParam: cursor }) =>
-      fetchPage({ ...filter, limit: cursor ? LARGEST_PAGE : FIRST_PAGE, cursor }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next_cursor,
-    ...(filter.q && { meta: { fleeting: true }, gcTime: SEARCH_KEPT_MS }),
-    ...useLive(),
-  });
-  const rows = useMemo(() => rowsOf(query.data), [query.data]);
-  return {
-    ...useResource(query, rows),
-    hasMore: query.hasNextPage,
-    loadingMore: query.isFetchingNextPage,
-    loadMore: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage(),
-  };
+function useNewestCopy(id) {
+  const cache = useQueryClient();
+  const subscribe = useCallback(
+    (listener) => {
+      const changed = notifyManager.batchCalls(listener);
+      return cache.getQueryCache().subscribe(({ type }) => type === 'updated' && changed());
+    },
+    [cache],
+  );
+  return useSyncExternalStore(subscribe, () => knownBookings(cache).get(id)?.booking);
 }
 
-/** One booking. Until its `events` have loaded, the row from a list stands in for it. */
-export function useBooking(id, listed) {
+/**
+ * One booking. Until its `events` have loaded, its row in any list stands in for it. A row that is
+ * newer is shown with the timeline already seen, so `events` can lag behind `status` for a while.
+ */
+export function useBooking(id) {
+  const cache = useQueryClient();
   const query = useQuery({ ...detailQuery(id), ...useLive() });
-  const newer = listed && !(query.data?.updated_at >= listed.updated_at);
-  return useResource(query, newer ? listed : query.data);
-}
-
-const belongsIn = ({ status }, booking) =>
-  !status || status === booking.status || status === (isActive(booking.status) ? 'active' : 'past');
-
-/** Shows a booking's new state everywhere at once; the lists then reload to place it exactly. */
-export async function storeBooking(cache, booking) {
-  const { events, customer, ...row } = booking;
-  const updated = (rows, filter) =>
-    rows.flatMap((old) => (old.id !== row.id ? old : belongsIn(filter, row) ? row : []));
-
-  await cache.cancelQueries({ queryKey: ['bookings'] });
-  cache.setQueryData(detailQuery(booking.id).queryKey, booking);
-  cache.setQueryData(activeQuery.queryKey, (rows) => {
-    const isNew = isActive(row.status) && rows?.every((old) => old.id !== row.id);
-    return rows && (isNew ? [row, ...rows] : updated(rows, { status: 'active' }));
-  });
-  for (const [key, list] of cache.getQueriesData({ queryKey: LISTS })) {
-    if (!list) continue;
-    const pages = list.pages.map((page) => ({ ...page, bookings: updated(page.bookings, key[2]) }));
-    const updatedAt = cache.getQueryState(key).dataUpdatedAt;
-    cache.setQueryData(key, { ...list, pages }, { updatedAt });
-  }
-  cache.invalidateQueries({ queryKey: ['bookings'] });
+  const detail = query.data;
+  const copy = useNewestCopy(id);
+  const newer = copy && (detail === undefined || (detail && isNewer(copy, detail))) ? copy : null;
+  const booking = useMemo(
+    () => (newer ? { ...detail, ...newer } : (detail ?? undefined)),
+    [detail, newer],
+  );
+  const listedAt = () => knownBookings(cache).get(id)?.updatedAt;
+  return useResource(query, booking, detail ? undefined : listedAt);
 }
 
 /** Returns a function that makes a call and stores the booking in its answer, refusal or not. */
 export function useBookingCall() {
   const cache = useQueryClient();
-  return async (path, body) => {
-    const answer = await call('post', path, { body }).catch((error) => {
+  return async (path, body, method = 'post') => {
+    const answer = await call(method, path, { body }).catch((error) => {
       if (!error.body?.booking) throw error;
       return { booking: error.body.booking, refusal: error };
     });
-    await storeBooking(cache, answer.booking);
+    if (answer.booking) await storeBooking(cache, answer.booking);
     return answer;
   };
 }

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { apiAddress } from '../config/address';
 import { REQUEST_LIMIT_MS } from '../config/timing';
+import { followServerClock } from '../stores/clock';
 import { setOffline } from '../stores/connection';
 import { currentLanguage } from '../stores/language';
 import { expireSession, useSession } from '../stores/session';
@@ -31,6 +32,7 @@ export async function call(
 
   const failure = response ? failureOf(response) : new ApiError('unreachable');
   setOffline(failure?.kind === 'unreachable');
+  if (!failure?.leavesDoubt) followServerClock(response.headers.date);
   if (failure?.code === 'unauthenticated') expireSession(token);
   if (failure) throw failure;
   return response.data;

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { meKey } from './account';
+import { bookingKeys } from './bookingCache';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 import { useWrite } from './useWrite';
@@ -30,7 +31,7 @@ export function useCompleteDeletion() {
     await call('post', `/deletion-requests/${id}/complete`, { body: {} });
     cache.setQueryData(requestsKey, (requests) => requests.filter((request) => request.id !== id));
     // The copies on this device may hold the deleted customer's bookings, name and phone.
-    cache.resetQueries({ predicate: ({ queryKey }) => queryKey[0] === 'bookings' });
+    cache.resetQueries({ queryKey: bookingKeys.all });
     cache.invalidateQueries({ queryKey: requestsKey });
   });
 }

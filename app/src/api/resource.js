@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { message } from '@seberang/domain/rule';
+import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { REFRESH_MS } from '../config/timing';
+import { onServerClock } from '../stores/clock';
 import { useOffline } from '../stores/connection';
 import { probe } from './connectivity';
 
@@ -18,24 +20,49 @@ export function useLive() {
   };
 }
 
+function afterPaint(work) {
+  let timer;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
+/** Starting a request is slow enough to delay a screen, so its copy is painted first. */
+function useRefreshOnFocus({ refetch, isEnabled }) {
+  const navigation = useNavigation();
+  const restoring = useIsRestoring();
+  useEffect(() => {
+    if (restoring || !isEnabled) return undefined;
+    let cancel;
+    function schedule() {
+      cancel?.();
+      cancel = afterPaint(() => refetch({ cancelRefetch: false }));
+    }
+    if (navigation.isFocused()) schedule();
+    const stop = navigation.addListener('focus', schedule);
+    return () => {
+      stop();
+      cancel?.();
+    };
+  }, [navigation, refetch, restoring, isEnabled]);
+}
+
 /**
  * A query as screens see it, refreshed whenever its screen comes to the front. With no `data`, it
- * is loading unless it has a `failure`, a message. `staleSince` dates a copy that is not current.
+ * is loading unless it has a `failure`, a message. `staleSince` dates a copy that is not current;
+ * `loadedAt()` gives that date where `data` came from another query.
  */
-export function useResource(query, data = query.data) {
-  const navigation = useNavigation();
-  const { refetch } = query;
-  useEffect(
-    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
+export function useResource(query, data = query.data, loadedAt = () => query.dataUpdatedAt) {
+  useRefreshOnFocus(query);
   const offline = useOffline();
   const failure = query.isPaused ? message('unreachable') : query.error?.reason;
   return {
     data,
     failure,
     // Not read while fresh, since that would render the screen again at every refresh.
-    staleSince: data && (offline || failure) ? query.dataUpdatedAt : undefined,
-    refresh: async () => (offline ? probe() : refetch()),
+    staleSince: data && (offline || failure) ? onServerClock(loadedAt()) : undefined,
+    refresh: async () => (offline ? probe() : query.refetch()),
   };
 }

@@ -38,7 +38,6 @@ export function createLocalNotifier(cache) {
         queryFn: () =>
           saveDeviceToken({ token: deviceToken(), platform: Platform.OS }).then(() => true),
         retry: 3,
-        meta: { fleeting: true },
       });
       return followStatuses(cache, userId, announce);
     },

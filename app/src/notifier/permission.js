@@ -20,7 +20,6 @@ export function useNotificationPermission() {
     queryKey: ['notification-permission'],
     queryFn: notificationPermission,
     networkMode: 'always',
-    meta: { fleeting: true },
   });
   const permission = useResource(query).data;
   const ask = () => askNotificationPermission().then(() => query.refetch());

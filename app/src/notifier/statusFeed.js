@@ -32,10 +32,11 @@ export function followStatuses(cache, userId, announce) {
   const stopReading = cache.getQueryCache().subscribe(({ action, query }) => {
     if (action?.type !== 'success' || query.queryKey[0] !== 'bookings') return;
     if (query.queryKey[1] === 'active') readActive(query.state.data);
-    if (query.queryKey[1] === 'detail') readDetail(query.state.data);
+    if (query.queryKey[1] === 'detail' && query.state.data?.events) readDetail(query.state.data);
   });
   const stopPolling = new QueryObserver(cache, {
     ...activeQuery,
+    refetchOnMount: true,
     refetchInterval: REFRESH_MS,
     refetchIntervalInBackground: true,
   }).subscribe(() => {});

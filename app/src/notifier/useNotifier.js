@@ -1,6 +1,6 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { storeBooking } from '../api/bookings';
+import { storeBooking } from '../api/bookingCache';
 import { currentUserId } from '../stores/session';
 import { createLocalNotifier } from './localNotifier';
 import { clearNotifications, onNotificationTapped } from './systemNotifications';

@@ -10,8 +10,8 @@ import { useText } from '../stores/language';
 
 export function BookingDetailScreen({ route }) {
   const text = useText();
-  const { id, listed, editsIgnored } = route.params;
-  const resource = useBooking(id, listed);
+  const { id, editsIgnored } = route.params;
+  const resource = useBooking(id);
   const cancel = useCancelBooking(id);
 
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useBookingList } from '../api/bookings';
+import { useBookingList } from '../api/bookingList';
 import { BookingList } from '../components/booking/BookingList';
 import { ListScreen } from '../components/kit/ListScreen';
 import { SearchField } from '../components/kit/SearchField';
@@ -13,7 +13,7 @@ export function HistoryScreen() {
   const text = useText();
   const [status, setStatus] = useState('active');
   const { box, search } = useSearch();
-  const list = useBookingList({ status, search });
+  const list = useBookingList({ status, q: search });
   const words = text.history;
   const empty = search
     ? { icon: 'magnify', title: words.noMatch, body: words.noMatchBody }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROUTE_IDS } from '@seberang/domain/routes';
 import { STATUSES } from '@seberang/domain/status';
-import { useBookingList } from '../api/bookings';
+import { useBookingList } from '../api/bookingList';
 import { BookingList } from '../components/booking/BookingList';
 import { ListScreen } from '../components/kit/ListScreen';
 import { SearchField } from '../components/kit/SearchField';
@@ -22,7 +22,7 @@ export function StaffQueueScreen() {
   const [status, setStatus] = useState();
   const [route, setRoute] = useState();
   const { box, search } = useSearch();
-  const list = useBookingList({ status, route, search });
+  const list = useBookingList({ status, route, q: search });
 
   return (
     <ListScreen title={words.title} resource={list}>

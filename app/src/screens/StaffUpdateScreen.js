@@ -15,8 +15,8 @@ import { useStatusUpdate } from '../hooks/useStatusUpdate';
 
 export function StaffUpdateScreen({ route }) {
   const text = useText();
-  const { id, listed } = route.params;
-  const resource = useBooking(id, listed);
+  const { id } = route.params;
+  const resource = useBooking(id);
   const update = useStatusUpdate(id, resource.data?.status);
   const { choices, write, proposal } = update;
   const words = text.update;
@@ -37,9 +37,11 @@ export function StaffUpdateScreen({ route }) {
           </Card>
           {booking.events ? (
             <>
-              <Card>
-                <CustomerContact customer={booking.customer} />
-              </Card>
+              {booking.customer && (
+                <Card>
+                  <CustomerContact customer={booking.customer} />
+                </Card>
+              )}
               <Timeline booking={booking} />
             </>
           ) : (

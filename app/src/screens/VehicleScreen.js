@@ -1,5 +1,6 @@
 import { NOTE_LIMIT, vehicleForm } from '@seberang/domain/booking';
-import { useActiveBookings, useBookingList } from '../api/bookings';
+import { useBookingList } from '../api/bookingList';
+import { useActiveBookings } from '../api/bookings';
 import { useTariff } from '../api/tariff';
 import { Card } from '../components/kit/Card';
 import { Field } from '../components/kit/Field';

@@ -6,10 +6,7 @@ import { BookingCard } from './BookingCard';
 /** Booking cards, each of which `opens` the screen of that name. */
 export function BookingList({ opens, ...list }) {
   const navigation = useNavigation();
-  const open = useCallback(
-    (listed) => navigation.navigate(opens, { id: listed.id, listed }),
-    [navigation, opens],
-  );
+  const open = useCallback(({ id }) => navigation.navigate(opens, { id }), [navigation, opens]);
   const renderItem = useCallback(
     ({ item }) => <BookingCard booking={item} onOpen={open} />,
     [open],

@@ -1,0 +1,56 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { bookingKeys, LARGEST_PAGE, newestRows } from './bookingCache';
+import { call } from './client';
+import { useLive, useResource } from './resource';
+
+const FIRST_PAGE = 30;
+
+async function fetchPage(cache, filter, paging) {
+  const page = await call('get', '/bookings', { params: { ...filter, ...paging } });
+  return { ...page, bookings: newestRows(cache, page.bookings, filter) };
+}
+
+function joined(first, second) {
+  const ids = new Set(first.bookings.map(({ id }) => id));
+  const more = second.bookings.filter(({ id }) => !ids.has(id));
+  return { ...first, bookings: [...first.bookings, ...more], next_cursor: second.next_cursor };
+}
+
+/** A refresh is one request, however far the list was scrolled. Rows beyond its reach stay. */
+async function refreshList(cache, filter) {
+  const held = () => cache.getQueryData(bookingKeys.list(filter)) ?? { bookings: [] };
+  const limit = Math.min(Math.max(held().bookings.length, FIRST_PAGE), LARGEST_PAGE);
+  const top = await fetchPage(cache, filter, { limit });
+  const { bookings, next_cursor } = held();
+  const seam = bookings.findIndex(({ id }) => id === top.bookings.at(-1)?.id);
+  if (!top.next_cursor || bookings.length <= limit || seam < 0) return top;
+  return joined(top, { bookings: bookings.slice(seam + 1), next_cursor });
+}
+
+async function extendList(cache, filter, cursor) {
+  const page = await fetchPage(cache, filter, { limit: LARGEST_PAGE, cursor });
+  const key = bookingKeys.list(filter);
+  const { data, dataUpdatedAt: updatedAt } = cache.getQueryState(key) ?? {};
+  if (data?.next_cursor === cursor) cache.setQueryData(key, joined(data, page), { updatedAt });
+}
+
+/** A paged list. `asked` holds any query parameters of `GET /bookings`; empty ones are left out. */
+export function useBookingList(asked) {
+  const cache = useQueryClient();
+  const filter = Object.fromEntries(Object.entries(asked).filter(([, value]) => value));
+  const query = useQuery({
+    queryKey: bookingKeys.list(filter),
+    queryFn: () => refreshList(cache, filter),
+    ...useLive(),
+  });
+  const more = useMutation({ mutationFn: (cursor) => extendList(cache, filter, cursor) });
+  const cursor = query.data?.next_cursor;
+  return {
+    ...useResource(query, query.data?.bookings),
+    /** The whole answer, for what it holds beside its rows. */
+    page: query.data,
+    hasMore: Boolean(cursor),
+    loadingMore: more.isPending,
+    loadMore: () => cursor && !more.isPending && more.mutate(cursor),
+  };
+}

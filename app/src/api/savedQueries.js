@@ -1,0 +1,53 @@
+import { partialMatchKey } from '@tanstack/react-query';
+import { bookingKeys, LARGEST_PAGE } from './bookingCache';
+
+/** What is kept for offline use: the start of a query key, and how many such queries at most. */
+export const SAVED_QUERIES = [
+  [bookingKeys.active, 1],
+  [bookingKeys.lists, 12],
+  [bookingKeys.details, 150],
+  [['me'], 1],
+  [['tariff'], 1],
+  [['sailings', 'list'], 2],
+  [['operator'], 1],
+];
+
+const CUSTOMER_DETAILS = new Set(['customer', 'collector_name', 'collector_phone']);
+
+// By default a query is dropped once a refresh fails, which is just when its copy is needed.
+export const isSaved = ({ queryKey, state }) =>
+  state.data !== undefined && SAVED_QUERIES.some(([start]) => partialMatchKey(queryKey, start));
+
+/** Forgets the oldest queries of each kind that are over its limit and not on a screen. */
+export function trimSaved(queries) {
+  for (const [queryKey, limit] of SAVED_QUERIES) {
+    queries
+      .findAll({ queryKey })
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .slice(limit)
+      .filter((query) => query.getObserversCount() === 0 && query.state.fetchStatus === 'idle')
+      .forEach((query) => queries.remove(query));
+  }
+}
+
+/** Lists are cut to one page, and a staff device holds customers' details in memory only. */
+export const serialize = (saved, role) =>
+  JSON.stringify(saved, (name, value) => {
+    if (role === 'staff' && CUSTOMER_DETAILS.has(name)) return undefined;
+    return name === 'bookings' ? value.slice(0, LARGEST_PAGE) : value;
+  });
+
+export function deserialize(json) {
+  const saved = JSON.parse(json);
+  saved.clientState.queries = saved.clientState.queries.filter(isSaved).map(withoutPages);
+  return saved;
+}
+
+/** Release 0.1.0 saved a list as an infinite query. */
+function withoutPages(query) {
+  const pages = query.state.data?.pages;
+  if (!pages) return query;
+  const bookings = pages.flatMap((page) => page.bookings).slice(0, LARGEST_PAGE);
+  const { queryKey, queryHash, state } = query;
+  return { queryKey, queryHash, state: { ...state, data: { bookings, next_cursor: null } } };
+}
