@@ -77,6 +77,8 @@ export default [
         process: 'readonly',
         require: 'readonly',
         __DEV__: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
       },
     },
     settings: { react: { version: 'detect' } },

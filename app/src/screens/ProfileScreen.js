@@ -1,5 +1,6 @@
 import { signOut, useMe, useSaveProfile } from '../api/account';
 import { IdentityCard } from '../components/account/IdentityCard';
+import { LanguageCard } from '../components/account/LanguageSwitch';
 import { NotificationHint } from '../components/account/NotificationHint';
 import { ProfileForm } from '../components/account/ProfileForm';
 import { SignOut } from '../components/account/SignOut';
@@ -24,6 +25,7 @@ export function ProfileScreen({ navigation }) {
         <IdentityCard profile={profile} />
         {isCustomer && <NotificationHint />}
         <ProfileForm profile={profile} write={save} />
+        <LanguageCard />
         <Card>
           <MenuRow
             icon="shield-lock-outline"
