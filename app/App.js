@@ -10,6 +10,7 @@ import { SheetHost } from './src/components/kit/SheetLayer';
 import { Toast } from './src/components/kit/Toast';
 import { apiAddress } from './src/config/address';
 import { fontFiles } from './src/config/fonts';
+import { usePageLanguage } from './src/hooks/usePageLanguage';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useText } from './src/stores/language';
 import { loadSavedStores } from './src/stores/savedStore';
@@ -47,10 +48,12 @@ function Account() {
 
 export default function App() {
   const text = useText();
+  const staff = useSession(({ profile }) => profile?.role === 'staff');
+  usePageLanguage(text.language.tag);
   if (!useStartUp()) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Column>
+      <Column widens={staff}>
         {apiAddress() ? <Account /> : <ErrorScreen {...text.insecureBuild} />}
         <Toast />
       </Column>

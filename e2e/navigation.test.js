@@ -4,6 +4,77 @@ import { browserTest } from './support/inChromium.js';
 import { asCustomer, card, seeStatus, toReview, toVehicleStep } from './support/steps.js';
 import { eventually } from './support/user.js';
 
+const seeAddress = (user, address) =>
+  eventually(() => assert.equal(user.page().url(), new URL(address, user.page().url()).href));
+const visit = (user, address) => user.page().goto(new URL(address, user.page().url()).href);
+
+browserTest('a reload gives the same screen, with a way back', async (scene) => {
+  const { user } = scene;
+  const { booking } = await asCustomer(scene, {});
+  await user.tap(card(booking));
+  await seeAddress(user, `/app/bookings/${booking.id}`);
+  await user.page().reload();
+  await seeStatus(user, 'Confirmed');
+  await user.tap('Back');
+  await seeAddress(user, '/');
+
+  await toReview(user);
+  await user.page().reload();
+  await user.see('Check your booking');
+  await user.tap('Back');
+  await user.seeValue('Model', 'City');
+});
+
+browserTest('an address that cannot be opened leads to the nearest screen', async (scene) => {
+  const { user } = scene;
+  await user.tap('Sign in');
+  await user.type('E-mail', 'devi@example.com');
+  await user.tap(/^Forgot/);
+  await seeAddress(user, '/app/forgot-password');
+  await visit(user, '/app/history');
+  await seeAddress(user, '/');
+
+  await asCustomer(scene);
+  for (const [asked, opened] of [
+    ['/app/book/review', '/app/book/route'],
+    ['/app/queue?status=confirmed', '/'],
+    ['/app/history?name=Devi', '/app/history'],
+    ['/app/no/such/screen', '/'],
+  ]) {
+    await visit(user, asked);
+    await seeAddress(user, opened);
+  }
+
+  await toReview(user);
+  await user.tap('Confirm booking');
+  await seeStatus(user, 'Confirmed');
+  await user.browserBack(); // To a step of the draft that is now gone.
+  await user.seeEnabled('New shipment');
+  await seeAddress(user, '/');
+});
+
+browserTest("the browser's Back closes a sheet, and then its screen", async (scene) => {
+  const { user } = scene;
+  const { booking } = await asCustomer(scene, {});
+  await toVehicleStep(user);
+  await user.tap(/^Size class/);
+  await user.see('Choose a size class');
+  await user.browserBack();
+  await user.seeEnabled('Review booking');
+  await user.browserBack();
+  await user.seeEnabled('Continue');
+
+  // A new tab has no earlier screen in its history.
+  const address = new URL(`/app/bookings/${booking.id}`, user.page().url()).href;
+  await user.restart();
+  await user.page().evaluate((url) => location.replace(url), address);
+  await user.page().waitForURL(address);
+  await user.tap('Cancel booking');
+  await user.seeEnabled('Keep booking');
+  await user.browserBack();
+  await user.seeEnabled('Cancel booking');
+});
+
 browserTest('a list is where it was left after a visit to one of its bookings', async (scene) => {
   const { user } = scene;
   const plates = Array.from({ length: 25 }, (_, index) => ({ plate: `QAA${index}` }));
@@ -32,7 +103,7 @@ browserTest(
     await page.goBack();
     await user.seeValue('Model', 'City');
     await user.tap('Back');
-    await eventually(async () => assert.equal(await page.evaluate(() => history.state.depth), 1));
+    await seeAddress(user, '/app/book/route');
     await page.goBack();
     await user.tap('Continue booking');
     await user.tap('Confirm booking');

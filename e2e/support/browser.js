@@ -98,6 +98,12 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
       await page.goto(url);
     },
     close: () => page.close(),
+    /** The browser's own button, which a page can tell from a script's `history.back()`. */
+    async browserBack() {
+      const devtools = await context.newCDPSession(page);
+      const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+      await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    },
     async finish() {
       await Promise.all([...devices.values()].map((device) => device.close()));
       assert.deepEqual(problems, []);

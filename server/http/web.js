@@ -17,7 +17,7 @@ const POLICY = {
   styleSrc: ["'self'", "'unsafe-inline'"],
 };
 
-/** Serves the app's web build at `/`. Without a build, those addresses are simply not found. */
+/** Serves the app's web build at `/`, and its screens under `/app/`. Without a build, none is found. */
 export async function web(app, { webRoot = WEB_BUILD }) {
   const hashed = ['_expo/static/', 'assets/'].map((folder) => join(webRoot, folder));
   const caching = (path) =>
@@ -45,4 +45,5 @@ export async function web(app, { webRoot = WEB_BUILD }) {
       response.setHeader('vary', 'accept-encoding');
     },
   });
+  app.get('/app/*', { schema: { hide: true } }, (request, reply) => reply.sendFile('index.html'));
 }

@@ -10,6 +10,7 @@ import { startWorld, worldFor } from './support/world.js';
 const A_YEAR = 'public, max-age=31536000, immutable';
 const FILES = {
   '/': ['index.html', 'text/html', 'no-cache'],
+  '/app/bookings/1?tab=2': ['index.html', 'text/html', 'no-cache'],
   '/_expo/static/js/app-1a2b.js': ['_expo/static/js/app-1a2b.js', 'javascript', A_YEAR],
   '/assets/__node_modules/@a/font.3c4d.ttf': [
     'assets/__node_modules/@a/font.3c4d.ttf',
@@ -83,4 +84,5 @@ test('the API works without a web build', async (t) => {
   const { stranger } = await worldFor(t, { webRoot: join(webRoot, 'missing') });
   await expect(stranger.get('/health'), 200);
   await expect(stranger.get('/'), '404 not_found');
+  await expect(stranger.get('/app/history'), '404 not_found');
 });

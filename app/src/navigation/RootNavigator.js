@@ -1,50 +1,17 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useNotifier } from '../notifier/useNotifier';
-import { BookingDetailScreen } from '../screens/BookingDetailScreen';
-import { DeletionScreen } from '../screens/DeletionScreen';
-import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
-import { PrivacyScreen } from '../screens/PrivacyScreen';
-import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
-import { ReviewScreen } from '../screens/ReviewScreen';
-import { RouteScreen } from '../screens/RouteScreen';
-import { SignInScreen } from '../screens/SignInScreen';
-import { SignUpScreen } from '../screens/SignUpScreen';
-import { StaffUpdateScreen } from '../screens/StaffUpdateScreen';
-import { VehicleScreen } from '../screens/VehicleScreen';
-import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useText } from '../stores/language';
 import { useSession } from '../stores/session';
 import { layout } from '../styles/layout';
-import { useText } from '../stores/language';
-import { followHistory } from './followHistory';
-import { CustomerTabs, StaffTabs } from './Tabs';
+import { guardedRouter, linkingOf } from './addresses';
+import { screensOf } from './screens';
+import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator();
-
-/** Each role's screens, starting with its first. */
-const SCREENS = {
-  visitor: {
-    Welcome: WelcomeScreen,
-    SignIn: SignInScreen,
-    SignUp: SignUpScreen,
-    ForgotPassword: ForgotPasswordScreen,
-    ResetPassword: ResetPasswordScreen,
-    Privacy: PrivacyScreen,
-  },
-  customer: {
-    Tabs: CustomerTabs,
-    Route: RouteScreen,
-    Vehicle: VehicleScreen,
-    Review: ReviewScreen,
-    BookingDetail: BookingDetailScreen,
-    Deletion: DeletionScreen,
-    Privacy: PrivacyScreen,
-  },
-  staff: { Tabs: StaffTabs, StaffUpdate: StaffUpdateScreen, Privacy: PrivacyScreen },
-};
 
 const SCREEN_OPTIONS = {
   headerShown: false,
@@ -53,6 +20,14 @@ const SCREEN_OPTIONS = {
   // A browser measures a detached list as empty, and the list then loses its place.
   ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
 };
+
+function navigatorOf(role) {
+  const screens = screensOf(role);
+  const tabs = Object.values(screens).filter(({ tab }) => tab);
+  const stacked = Object.values(screens).filter(({ tab }) => !tab);
+  if (tabs.length) stacked.unshift({ name: 'Tabs', component: () => <Tabs tabs={tabs} /> });
+  return { stacked, linking: linkingOf(screens), router: guardedRouter(screens) };
+}
 
 function stateAfterExpiry() {
   const email = useSession.getState().expiredEmail;
@@ -69,18 +44,19 @@ export function RootNavigator({ role = 'visitor' }) {
   const text = useText();
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
-  useEffect(() => (ready ? followHistory(navigation) : undefined), [navigation, ready]);
+  const { stacked, linking, router } = useMemo(() => navigatorOf(role), [role]);
   const motion = useReducedMotion() ? { animation: 'none' } : {};
 
   return (
     <NavigationContainer
       ref={navigation}
+      linking={linking}
       initialState={stateAfterExpiry()}
       documentTitle={{ formatter: () => text.brand }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, ...motion }}>
-        {Object.entries(SCREENS[role]).map(([name, component]) => (
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, ...motion }} UNSTABLE_router={router}>
+        {stacked.map(({ name, component }) => (
           <Stack.Screen
             key={name}
             name={name}

@@ -40,7 +40,8 @@ export const useHasDraft = () => Boolean(useDraft(() => true));
 export const useDraftFields = (select = (fields) => fields) =>
   useDraft((draft) => select(draft.fields)) ?? select(blankDraft().fields);
 
-const currentDraft = () => useDrafts.getState()[currentUserId()] ?? blankDraft();
+export const savedDraft = () => useDrafts.getState()[currentUserId()];
+const currentDraft = () => savedDraft() ?? blankDraft();
 
 /** Resolves once the change is in storage. */
 function change(fields, rest) {

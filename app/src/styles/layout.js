@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { space } from './theme';
+import { COLUMN_WIDTH, space } from './theme';
 
 /** Arrangements that many components share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  column: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
   centre: { alignItems: 'center', justifyContent: 'center' },
   centreText: { textAlign: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },

@@ -12,8 +12,18 @@ import { CappedText } from './Text';
 /**
  * The frame of every screen: a header, the offline banner, the content, and a footer that stays
  * above the keyboard. `ground` names a gradient; `inTabs` leaves the home bar to the tab bar.
+ * On a wide screen it keeps to a column, unless it is `wide`.
  */
-export function Screen({ ground, darkHeader, inTabs, header, footer, offlineText, children }) {
+export function Screen({
+  ground,
+  darkHeader,
+  inTabs,
+  wide,
+  header,
+  footer,
+  offlineText,
+  children,
+}) {
   const focused = useIsFocused();
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
@@ -24,7 +34,11 @@ export function Screen({ ground, darkHeader, inTabs, header, footer, offlineText
     <View role="main" inert={!focused} style={styles.page}>
       {ground && <LinearGradient {...gradients[ground]} style={StyleSheet.absoluteFill} />}
       {focused && <StatusBar style={darkHeader || ground === 'backdrop' ? 'light' : 'dark'} />}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[layout.fill, !wide && layout.column]}
+      >
         <CappedText>
           {header}
           <OfflineBanner message={offlineText} />

@@ -41,11 +41,12 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colours.muted,
     backgroundColor: colours.card,
   },
-  tab: { flex: 1, gap: 2, paddingVertical: space.s },
+  tab: { flex: 1, maxWidth: 200, gap: 2, paddingVertical: space.s },
   mark: {
     position: 'absolute',
     top: 0,

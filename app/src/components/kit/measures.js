@@ -3,6 +3,9 @@ import { space } from '../../styles/theme';
 
 export const useNarrow = () => useWindowDimensions().width < 360;
 
+/** Whether there is room for a table with a panel beside it, as at a desk. */
+export const useWide = () => useWindowDimensions().width >= 900;
+
 /** The side margins of a screen. The narrowest phones need the room for content. */
 export const useGutter = () => ({ paddingHorizontal: useNarrow() ? space.m : space.gutter });
 

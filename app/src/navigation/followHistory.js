@@ -1,2 +1,0 @@
-/** Phones have no browser history; the navigator already answers Android's back button. */
-export const followHistory = () => undefined;
