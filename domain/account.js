@@ -8,6 +8,14 @@ const EMAIL_LIMIT = 254;
 export const REASON_LIMIT = 500;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_MINUTES = 10;
+export const CODE_TRIES = 5;
+export const CODES_A_DAY = 5;
+/** A reset mail's second code, which still works when the tries or the day's codes are used up. */
+export const LONG_CODE_LENGTH = 20;
+export const LONG_CODE_HOURS = 24;
+
+/** A long code in groups of four, for copying by eye. */
+export const spacedCode = (code) => code.replace(/\d{4}(?=\d)/g, '$& ');
 
 export function checkName(typed) {
   const name = tidy(typed);
@@ -40,12 +48,15 @@ function checkNewPassword(typed) {
   return checkPassword(typed);
 }
 
-function checkResetCode(typed) {
-  const code = tidy(typed).replace(/[\s.\p{Pd}]/gu, '');
-  return code.length === RESET_CODE_LENGTH && /^\d+$/.test(code)
-    ? accept(code)
-    : refuse('resetCode', { length: RESET_CODE_LENGTH });
-}
+const codeOfLength =
+  (...lengths) =>
+  (typed) => {
+    const code = tidy(typed).replace(/[\s.\p{Pd}]/gu, '');
+    if (lengths.includes(code.length) && /^\d+$/.test(code)) return accept(code);
+    const distance = (length) => Math.abs(length - code.length);
+    const [length] = [...lengths].sort((a, b) => distance(a) - distance(b));
+    return refuse('resetCode', { length });
+  };
 
 export const signUpForm = {
   full_name: checkName,
@@ -55,6 +66,12 @@ export const signUpForm = {
 };
 export const signInForm = { email: checkEmail, password: checkPassword };
 export const forgotForm = { email: checkEmail };
-export const resetForm = { email: checkEmail, code: checkResetCode, password: checkNewPassword };
+export const resetForm = {
+  email: checkEmail,
+  code: codeOfLength(RESET_CODE_LENGTH, LONG_CODE_LENGTH),
+  password: checkNewPassword,
+};
+export const passwordForm = { current_password: checkPassword, password: checkNewPassword };
+export const mailCodeForm = { code: codeOfLength(RESET_CODE_LENGTH) };
 export const profileForm = { full_name: ifGiven(checkName), phone: ifGiven(checkPhone) };
 export const deletionForm = { reason: optionalText(REASON_LIMIT) };

@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import { backup } from './commands/backup.js';
 import { addFareCommands } from './commands/fares.js';
+import { addOperatorCommands } from './commands/operator.js';
 import { addStaffCommands } from './commands/staff.js';
 import { DatabaseUnavailable } from './db/errors.js';
 import { OperatorError } from './operator-error.js';
@@ -25,6 +26,7 @@ program
 
 addStaffCommands(program);
 addFareCommands(program);
+addOperatorCommands(program);
 program
   .command('backup')
   .description('copy a SQLite database, also while it is being served')

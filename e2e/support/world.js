@@ -45,6 +45,7 @@ export async function startWorld() {
     setFare: server.setFare,
     unsetFare: server.unsetFare,
     setRouteOpen: server.setRouteOpen,
+    setOperator: server.setOperator,
     endSessions: server.endSessions,
     mails: () => server.mails,
 

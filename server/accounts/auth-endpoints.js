@@ -1,33 +1,45 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../../domain/language.js';
 import { message } from '../../domain/rule.js';
 import { signInForm, signUpForm } from '../../domain/account.js';
-import { response, nothing, profile } from '../http/responses.js';
+import { nothing, signedIn } from '../http/responses.js';
 import { invalid } from '../http/errors.js';
-import { accepted, text } from '../http/input.js';
+import { accepted, choice, text } from '../http/input.js';
+import { addressOf } from '../http/limits.js';
 import { logStaffAction } from '../http/logging.js';
-import { logIn } from './login.js';
+import { admit, logIn } from './login.js';
 import { hashSecret } from './secrets.js';
-import { endSession, startSession } from './sessions.js';
+import { endSession } from './sessions.js';
 import { createUser } from './users.js';
-
-const signedIn = response({ token: z.string(), profile });
 
 export function authEndpoints(app, { db }) {
   app.post('/auth/signup', {
     config: { access: 'public', perMinute: 30 },
     schema: {
       summary: 'Create a customer account and sign in',
-      body: z.object({ email: text, password: text, full_name: text, phone: text }),
+      body: z.object({
+        email: text,
+        password: text,
+        full_name: text,
+        phone: text,
+        language: choice(LANGUAGES).optional(),
+      }),
       response: { 201: signedIn },
     },
     async handler(request, reply) {
       const { password, ...details } = accepted(signUpForm, request.body);
+      const { language } = request.body;
       const password_hash = await hashSecret(password);
       reply.code(201);
       return db.transaction(async (tx) => {
-        const user = await createUser(tx, { ...details, password_hash, role: 'customer' });
+        const user = await createUser(tx, {
+          ...details,
+          language,
+          password_hash,
+          role: 'customer',
+        });
         if (!user) throw invalid({ email: message('emailTaken') });
-        return { token: await startSession(tx, user), profile: user };
+        return admit(tx, user, addressOf(request));
       });
     },
   });
@@ -40,7 +52,7 @@ export function authEndpoints(app, { db }) {
       response: { 200: signedIn },
     },
     async handler(request) {
-      const session = await logIn(db, accepted(signInForm, request.body));
+      const session = await logIn(db, accepted(signInForm, request.body), addressOf(request));
       const { id, role } = session.profile;
       if (role === 'staff') logStaffAction(request.log, id, 'sign_in');
       return session;

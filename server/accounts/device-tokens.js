@@ -3,14 +3,14 @@ import { instant } from '../db/values.js';
 
 const HOLDER = ['user_id', 'session_hash', 'platform', 'updated_at'];
 
-const deleteOthers = query((db, $) =>
-  db
+const deleteOthers = query((qb, $) =>
+  qb
     .deleteFrom('device_tokens')
     .where('session_hash', '=', $.session_hash)
     .where('token', '<>', $.token),
 );
-const upsertToken = query((db) =>
-  db
+const upsertToken = query((qb) =>
+  qb
     .insertInto('device_tokens')
     .values(slotsFor(['token', ...HOLDER]))
     .onConflict((conflict) => conflict.column('token').doUpdateSet(slotsFor(HOLDER))),

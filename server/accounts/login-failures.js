@@ -1,32 +1,78 @@
-import { query, slotsFor } from '../db/query.js';
-import { instant, MINUTE } from '../db/values.js';
+import { sql } from 'kysely';
+import { query, queryOne, slotsFor } from '../db/query.js';
+import { DAY, instant, MINUTE } from '../db/values.js';
+import { rateLimited } from '../http/errors.js';
 import { fingerprint } from './secrets.js';
 
-// Failures are counted by e-mail, whether or not it has an account, so a lock-out reveals none.
+// Wrong passwords are counted by e-mail, whether or not it has an account, so a lock-out reveals
+// none. Each source has a count of its own, so a stranger's guesses stop the stranger. Guesses from
+// many addresses stop every address but those from which the owner has signed in.
 
-export const FAILURE_LIMIT = 10;
+export const FAILURES_FROM_ONE = 10;
+export const FAILURES_FROM_ALL = 30;
 const WINDOW = 15 * MINUTE;
+const KNOWN_FOR = 90 * DAY;
 
-const insertFailure = query((db) =>
-  db.insertInto('login_failures').values(slotsFor(['email_hash', 'expires_at'])),
+/** Who is trying whose password. `source` is a network address, or a session's token hash. */
+export const attemptOn = (email, source) => ({
+  email_hash: fingerprint(email),
+  source_hash: fingerprint(`${email} ${source}`),
+});
+
+const insertFailure = query((qb) =>
+  qb.insertInto('login_failures').values(slotsFor(['email_hash', 'source_hash', 'expires_at'])),
 );
-const selectFailures = query((db, $) =>
-  db
+const selectFailures = query((qb, $) =>
+  qb
     .selectFrom('login_failures')
-    .select('expires_at')
+    .select(['source_hash', 'expires_at'])
     .where('email_hash', '=', $.email_hash)
     .where('expires_at', '>', $.now)
     .orderBy('expires_at', 'desc'),
 );
-const deleteFailures = query((db, $) =>
-  db.deleteFrom('login_failures').where('email_hash', '=', $.email_hash),
+const deleteFailures = query((qb, $) =>
+  qb.deleteFrom('login_failures').where('email_hash', '=', $.email_hash),
+);
+const upsertAddress = query((qb) =>
+  qb
+    .insertInto('known_addresses')
+    .values(slotsFor(['user_id', 'source_hash', 'expires_at']))
+    .onConflict((conflict) =>
+      conflict.columns(['user_id', 'source_hash']).doUpdateSet(slotsFor(['expires_at'])),
+    ),
+);
+const selectAddress = queryOne((qb, $) =>
+  qb
+    .selectFrom('known_addresses')
+    .select('expires_at')
+    .where('user_id', '=', sql`(select id from users where email = ${$.email})`)
+    .where('source_hash', '=', $.source_hash)
+    .where('expires_at', '>', $.now),
 );
 
-export const recordFailure = (db, email) =>
-  insertFailure(db, { email_hash: fingerprint(email), expires_at: instant(WINDOW) });
+export const rememberAddress = (tx, { id, email }, address) =>
+  upsertAddress(tx, { ...attemptOn(email, address), user_id: id, expires_at: instant(KNOWN_FOR) });
 
-/** The failures that still count, newest first. */
-export const recentFailures = (db, email) =>
-  selectFailures(db, { email_hash: fingerprint(email), now: instant() });
+export const isKnownAddress = async (db, email, address) =>
+  Boolean(await selectAddress(db, { ...attemptOn(email, address), email, now: instant() }));
+
+export const recordFailure = (db, attempt) =>
+  insertFailure(db, { ...attempt, expires_at: instant(WINDOW) });
 
 export const clearFailures = (db, email) => deleteFailures(db, { email_hash: fingerprint(email) });
+
+/**
+ * A `trusted` attempt answers only for its own source's failures. `recorded` is how many of the
+ * failures are this attempt's own.
+ */
+export async function refuseIfLockedOut(db, attempt, recorded = 0) {
+  const all = await selectFailures(db, { ...attempt, now: instant() });
+  const own = all.filter(({ source_hash }) => source_hash === attempt.source_hash);
+  const endOfLock = (failures, limit) =>
+    failures.length - recorded < limit ? 0 : Date.parse(failures[limit - 1].expires_at);
+  const end = Math.max(
+    endOfLock(own, FAILURES_FROM_ONE),
+    attempt.trusted ? 0 : endOfLock(all, FAILURES_FROM_ALL),
+  );
+  if (end) throw rateLimited('tooManySignIns', end - Date.now());
+}

@@ -1,32 +1,44 @@
-import { badCredentials, rateLimited } from '../http/errors.js';
-import { FAILURE_LIMIT, recentFailures, recordFailure } from './login-failures.js';
+import { badCredentials } from '../http/errors.js';
+import {
+  attemptOn,
+  isKnownAddress,
+  recordFailure,
+  refuseIfLockedOut,
+  rememberAddress,
+} from './login-failures.js';
 import { matchesSecret } from './secrets.js';
 import { startSession } from './sessions.js';
 import { findAccount, lockUser } from './users.js';
 
-/** `own` is how many of the recorded failures belong to this attempt. */
-async function refuseIfLockedOut(db, email, own = 0) {
-  const failures = await recentFailures(db, email);
-  if (failures.length - own < FAILURE_LIMIT) return;
-  const wait = Date.parse(failures[FAILURE_LIMIT - 1].expires_at) - Date.now();
-  throw rateLimited('tooManySignIns', wait);
+/** The answer to whoever has proved that the account is theirs. */
+export async function admit(tx, profile, address) {
+  await rememberAddress(tx, profile, address);
+  return { token: await startSession(tx, profile), profile };
 }
 
-/** The lock-out is checked again after the slow hash, so guessing in parallel gains no tries. */
-export async function logIn(db, { email, password }) {
-  await refuseIfLockedOut(db, email);
-  const { password_hash, ...profile } = (await findAccount(db, { email })) ?? {};
+/**
+ * Resolves to whether one of the `guesses` is the password. The lock-out is checked again after
+ * the slow hash, so guessing in parallel gains no tries.
+ */
+export async function tryPassword(db, attempt, password_hash, guesses) {
+  await refuseIfLockedOut(db, attempt);
+  let right = false;
+  for (const guess of guesses) right ||= await matchesSecret(password_hash, guess);
+  if (!right) await recordFailure(db, attempt);
+  await refuseIfLockedOut(db, attempt, right ? 0 : 1);
+  return right;
+}
 
-  if (!(await matchesSecret(password_hash, password))) {
-    await recordFailure(db, email);
-    await refuseIfLockedOut(db, email, 1);
-    throw badCredentials();
-  }
+export async function logIn(db, { email, password }, address) {
+  const trusted = await isKnownAddress(db, email, address);
+  const attempt = { ...attemptOn(email, address), trusted };
+  const { password_hash, ...profile } = (await findAccount(db, { email })) ?? {};
+  if (!(await tryPassword(db, attempt, password_hash, [password]))) throw badCredentials();
 
   return db.transaction(async (tx) => {
-    await refuseIfLockedOut(tx, email);
+    await refuseIfLockedOut(tx, attempt);
     // A reset or a removal may have come in while the password was being checked.
     if ((await lockUser(tx, profile))?.password_hash !== password_hash) throw badCredentials();
-    return { token: await startSession(tx, profile), profile };
+    return admit(tx, profile, address);
   });
 }

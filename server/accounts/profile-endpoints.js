@@ -1,19 +1,26 @@
 import { z } from 'zod';
-import { profileForm } from '../../domain/account.js';
+import { passwordForm } from '../../domain/account.js';
+import { LANGUAGES } from '../../domain/language.js';
 import { requiredText } from '../../domain/text.js';
 import { findPendingRequest } from '../deletion/requests.js';
 import { response, deletionRequest, nothing, profile } from '../http/responses.js';
-import { unauthenticated } from '../http/errors.js';
-import { accepted, choice, text } from '../http/input.js';
+import { accountDeleted, rateLimited } from '../http/errors.js';
+import { accepted, choice, flag, text } from '../http/input.js';
+import { codeMailer } from '../mail/codes.js';
 import { registerDevice } from './device-tokens.js';
-import { findProfile, updateProfile } from './users.js';
+import { changePassword } from './passwords.js';
+import { changeProfile } from './profile.js';
+import { findProfile } from './users.js';
 
 const me = response({ profile, deletion_request: deletionRequest.nullable() });
 const deviceForm = { token: requiredText('deviceTokenMissing', 512) };
 
-export function profileEndpoints(app, { db }) {
+export function profileEndpoints(app, services) {
+  const { db } = services;
+  const mailCode = codeMailer(app, services);
+
   async function describe(user) {
-    if (!user) throw unauthenticated();
+    if (!user) throw accountDeleted();
     return { profile: user, deletion_request: await findPendingRequest(db, user.id) };
   }
 
@@ -27,13 +34,46 @@ export function profileEndpoints(app, { db }) {
 
   app.patch('/me', {
     schema: {
-      summary: 'Change your name or mobile number',
-      body: z.object({ full_name: text.optional(), phone: text.optional() }),
+      summary: 'Change your name, mobile number, language or e-mail updates',
+      body: z.object({
+        full_name: text.optional(),
+        phone: text.optional(),
+        language: choice(LANGUAGES).optional(),
+        mail_updates: flag.optional(),
+        code: text.optional().describe('From POST /me/mail-code, to turn mail_updates on'),
+      }),
       response: { 200: me },
     },
     async handler({ session, body }) {
-      const { full_name = null, phone = null } = accepted(profileForm, body);
-      return describe(await updateProfile(db, { id: session.user_id, full_name, phone }));
+      return describe(await changeProfile(db, session.user_id, body));
+    },
+  });
+
+  app.post('/me/password', {
+    schema: {
+      summary: 'Change your password, ending your other sessions',
+      body: z.object({ current_password: text, password: text }),
+      response: { 204: nothing },
+    },
+    async handler({ session, body }, reply) {
+      await changePassword(db, session, accepted(passwordForm, body));
+      reply.code(204);
+    },
+  });
+
+  app.post('/me/mail-code', {
+    config: { access: 'customer' },
+    schema: {
+      summary: 'Mail the code that turns e-mail updates on, unless one went in the last minute',
+      response: { 202: response({}) },
+    },
+    async handler({ session }, reply) {
+      const user = await findProfile(db, { id: session.user_id });
+      if (!user) throw accountDeleted();
+      const { waitMs } = await mailCode(user, 'mail_updates');
+      if (waitMs) throw rateLimited('tooManyCodes', waitMs);
+      reply.code(202);
+      return {};
     },
   });
 

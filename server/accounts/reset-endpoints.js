@@ -1,34 +1,16 @@
 import { z } from 'zod';
-import { catalogueOf } from '../../domain/language.js';
-import { message } from '../../domain/rule.js';
 import { forgotForm, resetForm } from '../../domain/account.js';
-import { response, nothing } from '../http/responses.js';
-import { invalid } from '../http/errors.js';
-import { accepted, text } from '../http/input.js';
-import { issueCode, redeemCode, withdrawCode } from './reset-codes.js';
+import { response, nothing, signedIn } from '../http/responses.js';
+import { accepted, flag, text } from '../http/input.js';
+import { addressOf } from '../http/limits.js';
+import { logStaffAction } from '../http/logging.js';
+import { codeMailer } from '../mail/codes.js';
+import { resetPassword } from './passwords.js';
 import { findAccount } from './users.js';
 
-export function resetEndpoints(app, { db, sendMail }) {
-  async function mailCode({ id, email }) {
-    const issued = await issueCode(db, id);
-    if (!issued) return;
-    try {
-      await sendMail({ to: email, ...catalogueOf('en').mail.reset(issued.code) });
-    } catch (error) {
-      await withdrawCode(db, issued);
-      throw error;
-    }
-  }
-
-  // Mail goes out after the answer, whose timing would otherwise show who has an account.
-  const mailing = new Set();
-  function mailCodeLater(account) {
-    const sending = mailCode(account)
-      .catch((err) => app.log.error({ err, user_id: account.id }, 'reset mail failed'))
-      .finally(() => mailing.delete(sending));
-    mailing.add(sending);
-  }
-  app.addHook('onClose', () => Promise.all(mailing));
+export function resetEndpoints(app, services) {
+  const { db } = services;
+  const mailCode = codeMailer(app, services);
 
   app.post('/auth/forgot', {
     config: { access: 'public', perMinute: 10 },
@@ -39,7 +21,8 @@ export function resetEndpoints(app, { db, sendMail }) {
     },
     async handler(request, reply) {
       const account = await findAccount(db, accepted(forgotForm, request.body));
-      if (account) mailCodeLater(account);
+      // Not awaited, or the answer's timing would show who has an account.
+      if (account) mailCode(account, 'reset');
       reply.code(202);
       return {};
     },
@@ -49,14 +32,22 @@ export function resetEndpoints(app, { db, sendMail }) {
     config: { access: 'public', perMinute: 30 },
     schema: {
       summary: 'Set a new password with a mailed code, ending every session',
-      body: z.object({ email: text, code: text, password: text }),
-      response: { 204: nothing },
+      body: z.object({
+        email: text,
+        code: text,
+        password: text,
+        sign_in: flag.optional().describe('Start a new session, and answer 200'),
+      }),
+      response: { 200: signedIn, 204: nothing },
     },
     async handler(request, reply) {
-      if (!(await redeemCode(db, accepted(resetForm, request.body)))) {
-        throw invalid({ code: message('wrongCode') });
+      const address = request.body.sign_in ? addressOf(request) : undefined;
+      const session = await resetPassword(db, accepted(resetForm, request.body), address);
+      if (session?.profile.role === 'staff') {
+        logStaffAction(request.log, session.profile.id, 'sign_in');
       }
-      reply.code(204);
+      reply.code(session ? 200 : 204);
+      return session;
     },
   });
 }

@@ -1,19 +1,28 @@
-import { hash as digest, randomBytes } from 'node:crypto';
+import { hash as digest, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { busy } from '../http/errors.js';
 
 // Argon2id, which is this library's default, at OWASP's recommended cost.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
+/** A few seconds of work. With more, the last in line would give up before their turn. */
+export const HASH_QUEUE_LIMIT = 200;
+
 // A hash holds 19 MB and one of Node's four worker threads, so only two run at a time.
 const lanes = [Promise.resolve(), Promise.resolve()];
-function inTurn(work) {
+let queued = 0;
+
+async function inTurn(work) {
+  if (queued >= HASH_QUEUE_LIMIT) throw busy();
+  queued += 1;
   const result = lanes.shift().then(work);
   lanes.push(result.catch(() => {}));
-  return result;
+  return result.finally(() => (queued -= 1));
 }
 
-/** For what can be guessed: passwords and reset codes. */
-export const hashSecret = (secret) => inTurn(() => hash(secret, COST));
+/** For what can be guessed: passwords and short codes. The salt is random unless it is given. */
+export const hashSecret = (secret, salt) =>
+  inTurn(() => hash(secret, { ...COST, salt: salt && Buffer.from(salt) }));
 
 // Well formed, with a salt and digest of zeros, which nothing hashes to.
 const DECOY = `$argon2id$v=19$m=${COST.memoryCost},t=${COST.timeCost},p=${COST.parallelism}$${'A'.repeat(22)}$${'A'.repeat(43)}`;
@@ -28,3 +37,5 @@ export const fingerprint = (text) => digest('sha256', text, 'base64url');
 export const newToken = () => randomBytes(32).toString('base64url');
 
 export const newPassword = () => randomBytes(12).toString('hex');
+
+export const newCode = (length) => Array.from({ length }, () => randomInt(10)).join('');

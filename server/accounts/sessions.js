@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import { gather } from '../db/gather.js';
-import { query, slotsFor } from '../db/query.js';
+import { query, queryOne, slotsFor } from '../db/query.js';
 import { DAY, HOUR, instant } from '../db/values.js';
 import { fingerprint, newToken } from './secrets.js';
 
 const LIFETIME = { customer: 90 * DAY, staff: 12 * HOUR };
 
 // A user's role never changes, so the session keeps a copy and a call needs no join.
-const insertSession = query((db) =>
-  db.insertInto('sessions').values(slotsFor(['token_hash', 'user_id', 'role', 'expires_at'])),
+const insertSession = query((qb) =>
+  qb.insertInto('sessions').values(slotsFor(['token_hash', 'user_id', 'role', 'expires_at'])),
 );
 
 /** Resolves to the token, of which only a fingerprint is stored. */
@@ -19,8 +19,8 @@ export async function startSession(db, { id, role }) {
   return token;
 }
 
-const selectSessions = query((db, $, { anyOf }) =>
-  db
+const selectSessions = query((qb, $, { anyOf }) =>
+  qb
     .selectFrom('sessions')
     .select(['token_hash', 'user_id', 'role'])
     .where(sql`token_hash ${anyOf($.hashes)}`)
@@ -41,10 +41,40 @@ export function sessionFinder(db) {
   };
 }
 
-export const endSession = query((db, $) =>
-  db.deleteFrom('sessions').where('token_hash', '=', $.token_hash),
+export const endSession = query((qb, $) =>
+  qb.deleteFrom('sessions').where('token_hash', '=', $.token_hash),
 );
 
-export const endAllSessions = query((db, $) =>
-  db.deleteFrom('sessions').where('user_id', '=', $.user_id),
+export const sessionExists = queryOne((qb, $) =>
+  qb.selectFrom('sessions').select('user_id').where('token_hash', '=', $.token_hash),
 );
+
+const deleteSessions = query((qb, $) =>
+  qb.deleteFrom('sessions').where('user_id', '=', $.user_id).where('token_hash', '<>', $.except),
+);
+
+/** `except` is the token hash of one to keep. */
+export const endAllSessions = (db, { user_id, except = '' }) =>
+  deleteSessions(db, { user_id, except });
+
+const insertDeleted = query((qb, $) =>
+  qb
+    .insertInto('deleted_sessions')
+    .columns(['token_hash', 'expires_at'])
+    .expression(
+      qb
+        .selectFrom('sessions')
+        .select(['token_hash', $.expires_at.as('expires_at')])
+        .where('user_id', '=', $.user_id),
+    ),
+);
+const selectDeleted = queryOne((qb, $) =>
+  qb.selectFrom('deleted_sessions').select('expires_at').where('token_hash', '=', $.token_hash),
+);
+
+/** Keeps the hashes of a user's tokens, and no link to the user, to tell their phones later. */
+export const markSessionsDeleted = (tx, user_id) =>
+  insertDeleted(tx, { user_id, expires_at: instant(365 * DAY) });
+
+export const wasDeleted = async (db, token) =>
+  Boolean(await selectDeleted(db, { token_hash: fingerprint(token) }));

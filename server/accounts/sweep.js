@@ -1,17 +1,19 @@
-import { RESET_CODE_MINUTES } from '../../domain/account.js';
 import { query } from '../db/query.js';
-import { DAY, instant, MINUTE } from '../db/values.js';
+import { instant } from '../db/values.js';
+import { LONG_LIFETIME, SHORT_LIFETIME } from './codes.js';
 
 const deleteExpired = (table) =>
-  query((db, $) => db.deleteFrom(table).where('expires_at', '<=', $.now));
+  query((qb, $) => qb.deleteFrom(table).where('expires_at', '<=', $.now));
 
 const STEPS = [
   deleteExpired('sessions'),
+  deleteExpired('deleted_sessions'),
   deleteExpired('login_failures'),
-  query((db, $) => db.deleteFrom('reset_codes').where('created_at', '<=', $.dayAgo)),
-  query((db, $) =>
-    db
-      .updateTable('reset_codes')
+  deleteExpired('known_addresses'),
+  query((qb, $) => qb.deleteFrom('mailed_codes').where('created_at', '<=', $.dayAgo)),
+  query((qb, $) =>
+    qb
+      .updateTable('mailed_codes')
       .set({ code_hash: null })
       .where('code_hash', 'is not', null)
       .where('created_at', '<=', $.oldestLiveCode),
@@ -22,8 +24,8 @@ const STEPS = [
 export async function sweepExpired(db) {
   const times = {
     now: instant(),
-    dayAgo: instant(-DAY),
-    oldestLiveCode: instant(-RESET_CODE_MINUTES * MINUTE),
+    dayAgo: instant(-LONG_LIFETIME),
+    oldestLiveCode: instant(-SHORT_LIFETIME),
   };
   for (const step of STEPS) await step(db, times);
   await db.emptyLog();

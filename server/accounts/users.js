@@ -1,74 +1,97 @@
 import { sql } from 'kysely';
+import { DEFAULT_LANGUAGE } from '../../domain/language.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
 import { clearFailures } from './login-failures.js';
-import { endAllSessions } from './sessions.js';
+import { endAllSessions, markSessionsDeleted } from './sessions.js';
 
-const PROFILE = ['id', 'full_name', 'phone', 'email', 'role', 'created_at'];
+const AT_SIGN_UP = ['id', 'full_name', 'phone', 'email', 'role', 'created_at', 'language'];
+const PROFILE = [...AT_SIGN_UP, 'mail_updates'];
 
-const insertUser = queryOne((db) =>
-  db
+/** Like `queryOne`, for a row with `mail_updates`, which is stored as 0 or 1. */
+function queryUser(build) {
+  const run = queryOne(build);
+  return async (db, values) => {
+    const user = await run(db, values);
+    return user && { ...user, mail_updates: Boolean(user.mail_updates) };
+  };
+}
+
+const insertUser = queryUser((qb) =>
+  qb
     .insertInto('users')
-    .values(slotsFor([...PROFILE, 'password_hash']))
+    .values(slotsFor([...AT_SIGN_UP, 'password_hash']))
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning(PROFILE),
 );
 
 /** Resolves to the new profile, or to undefined when the e-mail is taken. */
-export const createUser = (db, user) =>
-  insertUser(db, { ...user, id: newId(), created_at: instant() });
+export const createUser = (db, { language = DEFAULT_LANGUAGE, ...user }) =>
+  insertUser(db, { ...user, language, id: newId(), created_at: instant() });
 
-export const findProfile = queryOne((db, $) =>
-  db.selectFrom('users').select(PROFILE).where('id', '=', $.id),
+export const findProfile = queryUser((qb, $) =>
+  qb.selectFrom('users').select(PROFILE).where('id', '=', $.id),
 );
+
+const accountBy = (key) =>
+  queryUser((qb, $) =>
+    qb.selectFrom('users').select(PROFILE).select('password_hash').where(key, '=', $[key]),
+  );
 
 /** A profile with its `password_hash`. */
-export const findAccount = queryOne((db, $) =>
-  db.selectFrom('users').select(PROFILE).select('password_hash').where('email', '=', $.email),
-);
+export const findAccount = accountBy('email');
+export const findAccountById = accountBy('id');
 
-/** A null leaves its field as it is. */
-export const updateProfile = queryOne((db, $) =>
-  db
+const updateUser = queryUser((qb, $) =>
+  qb
     .updateTable('users')
     .set({
       full_name: sql`coalesce(${$.full_name}, full_name)`,
       phone: sql`coalesce(${$.phone}, phone)`,
+      language: sql`coalesce(${$.language}, language)`,
+      mail_updates: sql`coalesce(${$.mail_updates}, mail_updates)`,
     })
     .where('id', '=', $.id)
     .returning(PROFILE),
 );
 
-/** Holds the user's row until the transaction ends, and resolves to its current password hash. */
-export const lockUser = queryOne((db, $) =>
-  db
+/** A null leaves its field as it is. */
+export const updateProfile = (db, { mail_updates, ...changes }) =>
+  updateUser(db, { ...changes, mail_updates: mail_updates === null ? null : Number(mail_updates) });
+
+/** Holds the user's row until the transaction ends, and resolves to what may just have changed. */
+export const lockUser = queryUser((qb, $) =>
+  qb
     .updateTable('users')
     .set({ role: sql.ref('role') })
     .where('id', '=', $.id)
-    .returning('password_hash'),
+    .returning(['password_hash', 'mail_updates']),
 );
 
-const updatePassword = query((db, $) =>
-  db.updateTable('users').set({ password_hash: $.password_hash }).where('id', '=', $.id),
+const updatePassword = query((qb, $) =>
+  qb.updateTable('users').set({ password_hash: $.password_hash }).where('id', '=', $.id),
 );
 
-/** Also signs the user out everywhere and lifts a lock-out. Call it in a transaction. */
-export async function replacePassword(tx, { id, email }, password_hash) {
+/** Also lifts a lock-out, and ends every session but the one whose token hash is `except`. */
+export async function replacePassword(tx, { id, email }, password_hash, except) {
   await updatePassword(tx, { id, password_hash });
-  await endAllSessions(tx, { user_id: id });
+  await endAllSessions(tx, { user_id: id, except });
   await clearFailures(tx, email);
 }
 
-const deleteUser = queryOne((db, $) =>
-  db.deleteFrom('users').where('id', '=', $.id).returning('email'),
+const deleteUser = queryOne((qb, $) =>
+  qb.deleteFrom('users').where('id', '=', $.id).returning('email'),
 );
 
-/** Sessions, device tokens and reset codes go with the user. A remaining booking prevents it. */
+/** Sessions, device tokens and mailed codes go with the user. A remaining booking prevents it. */
 export async function removeUser(tx, id) {
+  // So that no sign-in adds a session between these two steps.
+  await lockUser(tx, { id });
+  await markSessionsDeleted(tx, id);
   const removed = await deleteUser(tx, { id });
   if (removed) await clearFailures(tx, removed.email);
 }
 
-export const listStaff = query((db) =>
-  db.selectFrom('users').select(PROFILE).where('role', '=', 'staff').orderBy('email'),
+export const listStaff = query((qb) =>
+  qb.selectFrom('users').select(PROFILE).where('role', '=', 'staff').orderBy('email'),
 );

@@ -1,5 +1,5 @@
 import { claim } from '../db/purpose.js';
-import { smtpMailer } from '../mail.js';
+import { smtpMailer } from '../mail/mailers.js';
 import { serveSettings } from '../settings/read.js';
 import { openForServing, runServer } from './run-server.js';
 

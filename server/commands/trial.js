@@ -2,7 +2,8 @@ import { renewStaff } from '../accounts/staff.js';
 import { sqlitePath } from '../db/open.js';
 import { claim } from '../db/purpose.js';
 import { setSampleFares } from '../fares/samples.js';
-import { printMail } from '../mail.js';
+import { printMail } from '../mail/mailers.js';
+import { setSampleOperator } from '../operator/samples.js';
 import { trialSettings } from '../settings/read.js';
 import { openForServing, runServer } from './run-server.js';
 
@@ -24,6 +25,7 @@ export async function trial({ lan }) {
   const { databaseUrl, ...settings } = trialSettings(process.env);
   const db = await openForServing(databaseUrl, 'trial');
   await prepareTrial(db);
+  await setSampleOperator(db);
   const host = lan ? '0.0.0.0' : '127.0.0.1';
   const logs = { logStream: process.stdout, logLevel: 'error' };
   const port = await runServer({ ...settings, ...logs, host, db, sendMail: printMail });

@@ -6,41 +6,47 @@ import { BrokenReference } from '../db/errors.js';
 import { query, queryOne } from '../db/query.js';
 import { conflict } from '../http/errors.js';
 
-const markDone = queryOne((db, $) =>
-  db
+const lockRequest = queryOne((qb, $) =>
+  qb
     .updateTable('deletion_requests')
-    .set({ state: 'done', reason: null })
+    .set({ state: 'pending' })
     .where('id', '=', $.id)
     .where('state', '=', 'pending')
     .returning('user_id'),
 );
-const clearUser = query((db, $) =>
-  db.updateTable('deletion_requests').set({ user_id: null }).where('id', '=', $.id),
+const markDone = query((qb, $) =>
+  qb
+    .updateTable('deletion_requests')
+    .set({ state: 'done', reason: null, user_id: null })
+    .where('user_id', '=', $.user_id),
 );
-const deletePastBookings = query((db, $) =>
-  db
+const deletePastBookings = query((qb, $) =>
+  qb
     .deleteFrom('bookings')
     .where('user_id', '=', $.user_id)
     .where(sql`not (${IS_ACTIVE})`),
 );
 
 /**
- * Removes all that is held about the request's customer. Resolves to false if no such request is
- * pending. The foreign key from bookings to users is what refuses while a shipment is active, so
- * this and a new booking cannot both succeed, from any number of processes.
+ * Removes all that is held about a customer, and marks their request done if they made one. The
+ * foreign key from bookings to users is what refuses while a shipment is active, so this and a new
+ * booking cannot both succeed, from any number of processes.
  */
-export async function completeRequest(db, id) {
+export async function deleteCustomer(tx, user_id) {
   try {
-    return await db.transaction(async (tx) => {
-      const request = await markDone(tx, { id });
-      if (!request) return false;
-      await clearUser(tx, { id });
-      await deletePastBookings(tx, request);
-      await removeUser(tx, request.user_id);
-      return true;
-    });
+    await markDone(tx, { user_id });
+    await deletePastBookings(tx, { user_id });
+    await removeUser(tx, user_id);
   } catch (error) {
     if (!(error instanceof BrokenReference)) throw error;
     throw conflict('active_shipment', message('activeShipment'));
   }
 }
+
+/** Resolves to the id of the deleted customer, or to undefined if no such request is pending. */
+export const completeRequest = (db, id) =>
+  db.transaction(async (tx) => {
+    const request = await lockRequest(tx, { id });
+    if (request) await deleteCustomer(tx, request.user_id);
+    return request?.user_id;
+  });

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { deletionForm } from '../../domain/account.js';
-import { response, conflictResponse, deletionRequest } from '../http/responses.js';
-import { notFound, unauthenticated } from '../http/errors.js';
+import { findProfile } from '../accounts/users.js';
+import { response, conflictResponse, deletionRequest, nothing } from '../http/responses.js';
+import { accountDeleted, notFound } from '../http/errors.js';
 import { accepted, idParams, text } from '../http/input.js';
 import { logStaffAction } from '../http/logging.js';
 import { completeRequest } from './complete.js';
-import { addRequest, findPendingRequest, findRequest, listPendingRequests } from './requests.js';
+import { addRequest, findRequest, listPendingRequests, withdrawRequest } from './requests.js';
 
 const one = response({ deletion_request: deletionRequest });
 
@@ -18,11 +19,26 @@ export function deletionEndpoints(app, { db }) {
       response: { 200: one, 201: one },
     },
     async handler({ session, body }, reply) {
-      const added = await addRequest(db, session.user_id, accepted(deletionForm, body).reason);
-      const deletion_request = await findPendingRequest(db, session.user_id);
-      if (!deletion_request) throw unauthenticated();
+      const { reason } = accepted(deletionForm, body);
+      const { request, added } = await addRequest(db, session.user_id, reason);
       reply.code(added ? 201 : 200);
-      return { deletion_request };
+      return { deletion_request: request };
+    },
+  });
+
+  app.delete('/deletion-requests/:id', {
+    config: { access: 'customer' },
+    schema: {
+      summary: 'Withdraw your pending deletion request',
+      params: idParams,
+      response: { 204: nothing },
+    },
+    async handler({ session: { user_id }, params: { id } }, reply) {
+      if (!(await withdrawRequest(db, { id, user_id }))) {
+        const stillHere = await findProfile(db, { id: user_id });
+        throw stillHere ? notFound('deletionNotFound') : accountDeleted();
+      }
+      reply.code(204);
     },
   });
 
@@ -43,8 +59,12 @@ export function deletionEndpoints(app, { db }) {
       response: { 200: one, 409: conflictResponse('active_shipment') },
     },
     async handler({ session, params: { id }, log }) {
-      if (await completeRequest(db, id)) {
-        logStaffAction(log, session.user_id, 'complete_deletion', { deletion_request_id: id });
+      const user_id = await completeRequest(db, id);
+      if (user_id) {
+        logStaffAction(log, session.user_id, 'complete_deletion', {
+          deletion_request_id: id,
+          user_id,
+        });
       }
       const deletion_request = await findRequest(db, id);
       if (!deletion_request) throw notFound('deletionNotFound');

@@ -4,13 +4,13 @@ import { instant, newId } from '../db/values.js';
 
 // Completing a request clears its user, so a request that has one is pending.
 
-const requests = (db) =>
-  db
+const requests = (qb) =>
+  qb
     .selectFrom('deletion_requests as request')
     .select(['request.id', 'reason', 'state', 'request.created_at'])
     .select(({ exists }) =>
       exists(
-        db
+        qb
           .selectFrom('bookings')
           .select('plate')
           .whereRef('bookings.user_id', '=', 'request.user_id')
@@ -18,10 +18,10 @@ const requests = (db) =>
       ).as('has_active_shipment'),
     );
 
-const selectByUser = queryOne((db, $) => requests(db).where('user_id', '=', $.user_id));
-const selectById = queryOne((db, $) => requests(db).where('request.id', '=', $.id));
-const selectPending = query((db) =>
-  requests(db)
+const selectByUser = queryOne((qb, $) => requests(qb).where('user_id', '=', $.user_id));
+const selectById = queryOne((qb, $) => requests(qb).where('request.id', '=', $.id));
+const selectPending = query((qb) =>
+  requests(qb)
     // With an inner join, SQLite would start from every user.
     .leftJoin('users', 'users.id', 'request.user_id')
     .select(['full_name', 'phone', 'email'])
@@ -29,11 +29,11 @@ const selectPending = query((db) =>
     .orderBy('request.created_at')
     .orderBy('request.id'),
 );
-const insertRequest = queryOne((db) =>
-  db
+const insertRequest = queryOne((qb) =>
+  qb
     .insertInto('deletion_requests')
     .values({ ...slotsFor(['id', 'user_id', 'reason', 'created_at']), state: 'pending' })
-    .onConflict((conflict) => conflict.column('user_id').doNothing())
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ state: 'pending' }))
     .returning('id'),
 );
 
@@ -52,7 +52,19 @@ export async function listPendingRequests(db) {
   }));
 }
 
-/** Resolves to false when the user already has a pending request, which is left as it is. */
-export async function addRequest(db, user_id, reason) {
-  return Boolean(await insertRequest(db, { id: newId(), user_id, reason, created_at: instant() }));
-}
+/** Resolves to `{ request, added }`. A request that is already pending is left as it is. */
+export const addRequest = (db, user_id, reason) =>
+  db.transaction(async (tx) => {
+    const id = newId();
+    const pending = await insertRequest(tx, { id, user_id, reason, created_at: instant() });
+    return { request: await findRequest(tx, pending.id), added: pending.id === id };
+  });
+
+/** Resolves to undefined unless the request was the user's, and pending. */
+export const withdrawRequest = queryOne((qb, $) =>
+  qb
+    .deleteFrom('deletion_requests')
+    .where('id', '=', $.id)
+    .where('user_id', '=', $.user_id)
+    .returning('id'),
+);

@@ -6,6 +6,7 @@ import { bookingEndpoints } from '../bookings/endpoints.js';
 import { query } from '../db/query.js';
 import { deletionEndpoints } from '../deletion/endpoints.js';
 import { fareEndpoints } from '../fares/endpoints.js';
+import { operatorEndpoints } from '../operator/endpoints.js';
 import { requireSessions } from './access.js';
 import { response } from './responses.js';
 import { compileValidator } from './input.js';
@@ -24,14 +25,15 @@ const ping = query((qb) => qb.selectFrom('routes').select('id').limit(1));
 export async function api(app, services) {
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(() => JSON.stringify);
-  requireSessions(app, services.db);
   app.addHook('onRequest', (request, reply, next) => {
     reply.headers(HEADERS);
     next();
   });
+  requireSessions(app, services);
 
   app.get('/health', {
-    config: { access: 'public' },
+    // A load balancer's check must not fail because of other traffic from its address.
+    config: { access: 'public', unlimited: true },
     schema: {
       summary: 'Check that the server and its database answer',
       response: { 200: response({ status: z.literal('ok') }) },
@@ -46,6 +48,7 @@ export async function api(app, services) {
     fareEndpoints,
     bookingEndpoints,
     deletionEndpoints,
+    operatorEndpoints,
   ];
   for (const addEndpoints of subjects) addEndpoints(app, services);
 }

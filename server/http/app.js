@@ -3,8 +3,9 @@ import { api } from './api.js';
 import { handleConnectionError, handleError } from './error-handler.js';
 import { notFound } from './errors.js';
 import { readJsonBodies } from './input.js';
-import { BODY_LIMIT_KB, limitAddresses, REQUEST_TIMEOUT_MS } from './limits.js';
+import { BODY_LIMIT_KB, rateLimiter, REQUEST_TIMEOUT_MS } from './limits.js';
 import { loggingOptions } from './logging.js';
+import { summariseRefusals } from './refusal-log.js';
 import { web } from './web.js';
 
 /** Assembles the HTTP application without listening. With no `logStream` it logs nothing. */
@@ -26,6 +27,8 @@ export async function buildApp({
     ...loggingOptions(logStream, logLevel),
     trustProxy,
     requestTimeout,
+    // Drops a connection on which nothing moves, such as a download that is no longer being read.
+    connectionTimeout: requestTimeout * 1.5,
     bodyLimit: BODY_LIMIT_KB * 1024,
     return503OnClosing: false,
     frameworkErrors: handleError,
@@ -37,8 +40,9 @@ export async function buildApp({
   app.setNotFoundHandler((request, reply) =>
     handleError(notFound('addressNotFound'), request, reply),
   );
-  if (rateLimit) await limitAddresses(app, rateLimit);
-  await app.register(api, { db, sendMail });
-  await app.register(web, { webRoot });
+  summariseRefusals(app);
+  const limit = rateLimit ? await rateLimiter(app, rateLimit) : undefined;
+  await app.register(api, { db, sendMail, limit });
+  await app.register(web, { webRoot, limit });
   return app;
 }

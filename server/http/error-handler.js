@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { catalogueOf, DEFAULT_LANGUAGE } from '../../domain/language.js';
 import { message } from '../../domain/rule.js';
-import { BrokenReference, DatabaseUnavailable } from '../db/errors.js';
+import { DatabaseUnavailable } from '../db/errors.js';
 import * as errors from './errors.js';
 import { languageOf } from './language.js';
 import { BODY_LIMIT_KB } from './limits.js';
@@ -9,8 +9,6 @@ import { BODY_LIMIT_KB } from './limits.js';
 function toApiError(error) {
   if (error instanceof errors.ApiError) return error;
   if (error instanceof DatabaseUnavailable) return errors.unavailable();
-  // What a call writes refers to its caller, whose account or session has just been removed.
-  if (error instanceof BrokenReference) return errors.unauthenticated();
   if (error.statusCode === 413) return errors.tooLarge(BODY_LIMIT_KB);
   if (error.code?.startsWith?.('FST_ERR_CTP_')) {
     return errors.unreadable('notJson');
@@ -23,9 +21,11 @@ function toApiError(error) {
 export function handleError(error, request, reply) {
   const refusal = toApiError(error);
   const { status, retryAfter } = refusal;
-  if (status >= 500) {
-    // The route's pattern, since the URL itself can hold a searched plate.
-    const call = `${request.method} ${request.routeOptions.url}`;
+  // The route's pattern, since the URL itself can hold a searched plate.
+  const call = `${request.method} ${request.routeOptions.url}`;
+  if (status === 429 || refusal.reason.code === 'busy') {
+    request.server.countRefusal(refusal.reason.code, call);
+  } else if (status >= 500) {
     request.log.error({ err: error, call, status }, 'call failed');
   }
   if (retryAfter) reply.header('retry-after', retryAfter);

@@ -25,6 +25,11 @@ export class ApiError extends Error {
 export const unauthenticated = () =>
   new ApiError(401, 'unauthenticated', message('unauthenticated'));
 
+export const accountDeleted = () =>
+  new ApiError(401, 'unauthenticated', message('accountDeleted'), {
+    extra: { account_deleted: true },
+  });
+
 export const badCredentials = () => new ApiError(401, 'bad_credentials', message('badCredentials'));
 
 export const forbidden = (role) => new ApiError(403, 'forbidden', message('forbidden', { role }));
@@ -56,3 +61,5 @@ export const internal = () => new ApiError(500, 'internal', message('internal'))
 
 export const unavailable = () =>
   new ApiError(503, 'unavailable', message('unavailable'), { retryAfter: 5 });
+
+export const busy = () => new ApiError(503, 'unavailable', message('busy'), { retryAfter: 5 });

@@ -10,6 +10,7 @@ export const issue = (code, values) => JSON.stringify(message(code, values));
 export const text = z.string({
   error: ({ input }) => issue(input === undefined ? 'fieldMissing' : 'notText'),
 });
+export const flag = z.boolean(issue('notFlag'));
 export const uuid = z.guid(issue('notUuid')).toLowerCase();
 export const idParams = z.object({ id: uuid });
 export const choice = (choices) => z.enum(choices, issue('notAChoice', { choices }));

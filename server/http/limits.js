@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE } from '../db/values.js';
 import { rateLimited } from './errors.js';
 
@@ -7,25 +7,30 @@ export const BODY_LIMIT_KB = 16;
 /** The time allowed for sending a whole request. The app itself gives up after 15 seconds. */
 export const REQUEST_TIMEOUT_MS = 20_000;
 
-const NO_COUNTERS = {
-  'x-ratelimit-limit': false,
-  'x-ratelimit-remaining': false,
-  'x-ratelimit-reset': false,
-};
+/** The caller's address, with an IPv6 /64 counted as one. A closed connection has none. */
+export const addressOf = (request) => normalizeIP(request.ip ?? 'closed');
 
 /**
- * Allows each address `perMinute` requests. A route that sets `config.perMinute` has a tighter
- * count of its own.
+ * Resolves to `limit(request)`, which allows `perMinute` calls to each session, and as many to each
+ * address for calls without one: a carrier puts thousands of phones behind one address. A route
+ * that sets `config.perMinute` has a tighter count of its own, always by address.
  */
-export async function limitAddresses(app, perMinute) {
+export async function rateLimiter(app, perMinute) {
+  await app.register(rateLimit, { global: false, timeWindow: MINUTE });
+  const limiter = (max, keyGenerator, refusal) => {
+    const count = app.createRateLimit({ max, keyGenerator, cache: 50_000 });
+    return async (request) => {
+      const { isExceeded, ttl } = await count(request);
+      if (isExceeded) throw rateLimited(refusal, ttl);
+    };
+  };
+  const byAddress = (max) => limiter(Math.min(max, perMinute), addressOf, 'tooManyRequests');
+  const signedIn = limiter(perMinute, ({ session }) => session.token_hash, 'tooManyFromDevice');
+  const signedOut = byAddress(perMinute);
+
   app.addHook('onRoute', ({ config }) => {
-    if (config?.perMinute) config.rateLimit = { max: Math.min(config.perMinute, perMinute) };
+    if (config?.perMinute) config.limit = byAddress(config.perMinute);
   });
-  await app.register(rateLimit, {
-    max: perMinute,
-    timeWindow: MINUTE,
-    cache: 50_000,
-    addHeadersOnExceeding: NO_COUNTERS,
-    errorResponseBuilder: (request, { ttl }) => rateLimited('tooManyRequests', ttl),
-  });
+  return (request) =>
+    (request.routeOptions.config.limit ?? (request.session ? signedIn : signedOut))(request);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../../domain/language.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { STATUSES } from '../../domain/status.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
@@ -25,7 +26,11 @@ export const profile = record('Profile', {
   email: text,
   role: z.enum(['customer', 'staff']),
   created_at: instant,
+  language: z.enum(LANGUAGES).describe('Of all mail'),
+  mail_updates: z.boolean(),
 });
+
+export const signedIn = response({ token: text, profile });
 
 export const route = record('Route', {
   id: routeId,
@@ -83,6 +88,7 @@ export const deletionRequest = record('DeletionRequest', {
 
 export const failure = record('Failure', {
   error: response({ code: text, message: text, fields: z.record(text, text).optional() }),
+  account_deleted: z.literal(true).optional().describe('With a 401, if the account has gone'),
 });
 
 /** A 409 that lists its codes and what they send beside `error`. */

@@ -18,13 +18,14 @@ const POLICY = {
 };
 
 /** Serves the app's web build at `/`, and its screens under `/app/`. Without a build, none is found. */
-export async function web(app, { webRoot = WEB_BUILD }) {
+export async function web(app, { webRoot = WEB_BUILD, limit }) {
   const hashed = ['_expo/static/', 'assets/'].map((folder) => join(webRoot, folder));
   const caching = (path) =>
     hashed.some((folder) => path.startsWith(folder))
       ? 'public, max-age=31536000, immutable'
       : 'no-cache';
 
+  if (limit) app.addHook('onRequest', limit);
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: POLICY },
     strictTransportSecurity: { includeSubDomains: false },

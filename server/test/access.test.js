@@ -18,6 +18,9 @@ const ACCESS = {
   'POST /auth/logout': [401, 204, 204, 204],
   'GET /me': [401, 200, 200, 200],
   'PATCH /me': [401, 200, 200, 200],
+  'POST /me/password': [401, 422, 422, 422],
+  'POST /me/mail-code': [401, 202, 202, 403],
+  'GET /operator': [200, 200, 200, 200],
   'PUT /device-token': [401, 204, 204, 204],
   'GET /routes': [200, 200, 200, 200],
   'GET /fares': [200, 200, 200, 200],
@@ -29,6 +32,7 @@ const ACCESS = {
   // Staff are let in, and meet the booking that they cancelled just above.
   'POST /bookings/:id/events': [401, 403, 403, 409],
   'POST /deletion-requests': [401, 201, 200, 403],
+  'DELETE /deletion-requests/:id': [401, 404, 204, 403],
   'GET /deletion-requests': [401, 403, 403, 200],
   'POST /deletion-requests/:id/complete': [401, 403, 403, 200],
 };

@@ -107,3 +107,12 @@ test('a session lasts 12 hours for staff and 90 days for customers', async (t) =
   pass(1);
   await expect(customer.get('/me'), '401 unauthenticated');
 });
+
+test('the language is English unless sign-up or a change gives another', async () => {
+  assert.equal((await world.signUp({ language: 'ms' })).profile.language, 'ms');
+  const user = await world.signUp();
+  assert.equal(user.profile.language, 'en');
+  assert.match((await refusedFields(user.patch('/me', { language: 'fr' }))).language, /en, ms/);
+  const { profile } = await expect(user.patch('/me', { language: 'ms' }), 200);
+  assert.deepEqual(profile, { ...user.profile, language: 'ms' });
+});

@@ -8,8 +8,11 @@ import { kyselyOf } from '../db/bare.js';
 import { sqlitePath } from '../db/open.js';
 import { atOnce, expect } from './support/client.js';
 import { dump, newDatabase, onPostgres, rowsOf } from './support/databases.js';
+import { startRequest } from './support/raw.js';
 import { eventually } from './support/time.js';
 import { worldFor } from './support/world.js';
+
+const withdraw = (user, { id }) => user.call('DELETE', `/deletion-requests/${id}`);
 
 test('a request is pending, shown beside the profile, and the same on a repeat', async (t) => {
   const { signUp, clerk } = await worldFor(t);
@@ -111,4 +114,70 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
   assert.equal((await clerk.list('q=WXY')).length, 30);
   await expect(user.get('/me'), '401 unauthenticated');
   assert.deepEqual(await (await world.signUp({ email })).list(), []);
+});
+
+test('a withdrawn request cannot be completed, and a new one can be made', async (t) => {
+  const { signUp, clerk } = await worldFor(t);
+  const user = await signUp();
+  const request = await user.askForDeletion('Moving abroad');
+  await expect(withdraw(user, request), 204);
+  await expect(withdraw(user, request), '404 not_found');
+  await expect(clerk.complete(request), '404 not_found');
+  assert.equal((await expect(user.get('/me'), 200)).deletion_request, null);
+  assert.notEqual((await user.askForDeletion()).id, request.id);
+});
+
+test('when a withdrawal meets the deletion, one wins and both are told the truth', async (t) => {
+  const { signUp, clerk } = await worldFor(t);
+  for (let round = 0; round < 6; round++) {
+    const user = await signUp();
+    const request = await user.askForDeletion();
+    const calls = [() => withdraw(user, request), () => clerk.complete(request)];
+    const answers = await atOnce(2, (n) => calls[(n + round) % 2]());
+    const kept = (await user.get('/me')).status === 200;
+    assert.deepEqual(answers.map(({ status }) => status).sort(), kept ? [204, 404] : [200, 401]);
+  }
+});
+
+test("each of a deleted account's devices is told so, and no other ended session is", async (t) => {
+  const { signUp, signIn, clerk } = await worldFor(t);
+  const phone = await signUp();
+  const [tablet, signedOut] = await atOnce(2, () => signIn(phone.profile));
+  await signedOut.post('/auth/logout');
+  await clerk.complete(await phone.askForDeletion());
+  const told = async (device) =>
+    (await expect(device.get('/bookings'), '401 unauthenticated')).account_deleted;
+  assert.deepEqual(await Promise.all([phone, tablet, signedOut].map(told)), [
+    true,
+    true,
+    undefined,
+  ]);
+});
+
+test('a foreign key that fails is a 401 only where the account has gone', async (t) => {
+  const lines = [];
+  const logStream = { write: (line) => lines.push(JSON.parse(line)) };
+  const { url, db, signUp, clerk } = await worldFor(t, { logStream });
+
+  // The session is checked when the headers arrive, and the account goes before the body does.
+  const leaver = await signUp();
+  const request = await leaver.askForDeletion();
+  const late = await startRequest(
+    url,
+    `POST /deletion-requests HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer ${leaver.token}\r\n` +
+      'Connection: close\r\nContent-Type: application/json\r\nContent-Length: 2\r\n\r\n',
+  );
+  await expect(leaver.get('/me'), 200);
+  await clerk.complete(request);
+  late.send('{}');
+  assert.match(await late.answer, /^HTTP\/1.1 401 [^]*"account_deleted":true/);
+
+  const stayer = await signUp();
+  const pending = await stayer.askForDeletion();
+  const type = onPostgres ? sql`uuid` : sql`text`;
+  await sql`create table pins (id ${type} references deletion_requests)`.execute(kyselyOf(db));
+  await sql`insert into pins values (${pending.id})`.execute(kyselyOf(db));
+  await expect(withdraw(stayer, pending), '500 internal');
+  assert.equal(lines.find(({ status }) => status === 500).err.type, 'BrokenReference');
+  await expect(stayer.get('/me'), 200);
 });

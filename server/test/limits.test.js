@@ -1,24 +1,47 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { newToken } from '../accounts/secrets.js';
 import { MINUTE } from '../db/values.js';
-import { atOnce, expect, tally } from './support/client.js';
+import { atOnce, client, expect, from, tally } from './support/client.js';
 import { startRequest } from './support/raw.js';
 import { stopClock } from './support/time.js';
 import { worldFor } from './support/world.js';
 
 const LIMITED = '429 rate_limited';
-const from = (address) => ({ 'x-forwarded-for': address });
 
-test('an address over its limit is told when to come back, signed in or not', async (t) => {
+test('an address over its limit is told when to come back, while sessions and /health are served', async (t) => {
   const pass = stopClock(t);
-  const { stranger, clerk } = await worldFor(t, { rateLimit: 5 });
-  assert.deepEqual(tally(await atOnce(7, () => stranger.get('/me'))), {
+  const { url, stranger, clerk } = await worldFor(t, { rateLimit: 5 });
+  const madeUp = () => client(url, newToken());
+  assert.deepEqual(tally(await atOnce(7, () => madeUp().get('/me'))), {
     '401 unauthenticated': 5,
     [LIMITED]: 2,
   });
-  assert.equal((await clerk.get('/bookings')).headers.get('retry-after'), '60');
-  pass(MINUTE);
+  await expect(madeUp().get('/fares'), LIMITED);
+  await expect(stranger.get('/'), LIMITED);
+  assert.equal((await stranger.get('/operator')).headers.get('retry-after'), '60');
+
   await clerk.list();
+  await expect(clerk.get('/fares'), 200);
+  assert.deepEqual(tally(await atOnce(7, () => stranger.get('/health'))), { 200: 7 });
+  pass(MINUTE);
+  await expect(stranger.get('/operator'), 200);
+});
+
+test('a session over its limit stops no other, and refusals are logged in one line', async (t) => {
+  stopClock(t);
+  const lines = [];
+  const logStream = { write: (line) => lines.push(JSON.parse(line)) };
+  const { clerk, stranger, signUp, close } = await worldFor(t, { rateLimit: 5, logStream });
+  const user = await signUp();
+  assert.deepEqual(tally(await atOnce(20, () => user.get('/fares'))), { 200: 5, [LIMITED]: 15 });
+  await clerk.list();
+  await expect(stranger.get('/fares'), 200);
+  await close();
+  assert.deepEqual(
+    lines.filter(({ level }) => level > 30).map(({ refused }) => refused),
+    [{ tooManyFromDevice: { 'GET /fares': 15 } }],
+  );
 });
 
 test('sign-up and mail have tighter limits, which leave other calls alone', async (t) => {
@@ -31,6 +54,7 @@ test('sign-up and mail have tighter limits, which leave other calls alone', asyn
   ]) {
     const answers = await atOnce(allowed + 1, () => stranger.post(path, {}));
     assert.deepEqual(tally(answers), { '422 invalid': allowed, [LIMITED]: 1 });
+    await expect(clerk.post(path, {}), LIMITED);
   }
   await clerk.list();
 });
@@ -39,13 +63,13 @@ test('a forwarded address counts only when it comes from a named proxy', async (
   stopClock(t);
   for (const trustProxy of [undefined, ['127.0.0.2']]) {
     const { stranger } = await worldFor(t, { rateLimit: 1, trustProxy });
-    await expect(stranger.get('/health', from('192.0.2.1')), 200);
-    await expect(stranger.get('/health', from('192.0.2.2')), LIMITED);
+    await expect(stranger.get('/operator', from('192.0.2.1')), 200);
+    await expect(stranger.get('/operator', from('192.0.2.2')), LIMITED);
   }
   const { stranger } = await worldFor(t, { rateLimit: 1, trustProxy: ['loopback'] });
-  await expect(stranger.get('/health', from('192.0.2.1')), 200);
-  await expect(stranger.get('/health', from('192.0.2.2')), 200);
-  await expect(stranger.get('/health', from('192.0.2.3, 192.0.2.1')), LIMITED);
+  await expect(stranger.get('/operator', from('192.0.2.1')), 200);
+  await expect(stranger.get('/operator', from('192.0.2.2')), 200);
+  await expect(stranger.get('/operator', from('192.0.2.3, 192.0.2.1')), LIMITED);
 });
 
 test(

@@ -35,6 +35,7 @@ test('logs hold errors and staff actions, and nothing personal or secret', async
       ['complete_deletion', request.id],
     ],
   );
+  assert.equal(actions.at(-1).user_id, user.profile.id);
   const { call, err } = lines.find(({ status }) => status === 500);
   assert.equal(call, 'GET /bookings');
   assert.ok(err.code && err.stack.length > 0);

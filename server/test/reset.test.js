@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { text as readText } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import { issueCode } from '../accounts/reset-codes.js';
+import { issueCode, markUndelivered } from '../accounts/codes.js';
 import { DAY, MINUTE } from '../db/values.js';
 import { atOnce, expect, refusedFields, tally } from './support/client.js';
 import { dump, rowsOf } from './support/databases.js';
+import { codeIn } from './support/mailbox.js';
 import { PASSWORD } from './support/people.js';
 import { eventually, stopClock } from './support/time.js';
 import { startWorld, worldFor } from './support/world.js';
@@ -18,7 +20,8 @@ const reset = ({ email }, code, password = NEW_PASSWORD) =>
   stranger.post('/auth/reset', { email, code, password });
 const refusesCode = async (profile, code) =>
   assert.match((await refusedFields(reset(profile, code))).code, /wrong or has expired/);
-const codeFor = async ({ id }) => (await issueCode(world.db, id))?.code;
+const issue = ({ id }) => issueCode(world.db, id, 'reset');
+const codeFor = async (profile) => (await issue(profile)).code;
 const otherThan = (code) => code.slice(0, 7) + ((Number(code[7]) + 1) % 10);
 
 test('a mailed code sets a new password, ends every session and lifts a lock-out', async () => {
@@ -27,7 +30,7 @@ test('a mailed code sets a new password, ends every session and lifts a lock-out
   await atOnce(10, () => stranger.post('/auth/login', { email, password: 'a wrong guess' }));
   await forgot(email.toUpperCase());
   const mail = await eventually(() => world.mails.find(({ to }) => to === email));
-  const [code] = mail.text.match(/\b\d{8}\b/);
+  const code = codeIn(mail);
   assert.equal(mail.from, 'Seberang <no-reply@example.com>');
   assert.ok(!(await dump(world.db)).includes(code));
 
@@ -80,18 +83,18 @@ for (const [misses, ends] of [
   });
 }
 
-test('a code lasts ten minutes, or until the next is issued', async (t) => {
+test('a code lasts ten minutes, also when another is asked for', async (t) => {
   const pass = stopClock(t);
   const { profile } = await world.signUp();
   const expired = await codeFor(profile);
   pass(10 * MINUTE);
   await refusesCode(profile, expired);
-  const replaced = await codeFor(profile);
+  const inHand = await codeFor(profile);
   pass(MINUTE);
-  const current = await codeFor(profile);
-  await refusesCode(profile, replaced);
-  pass(10 * MINUTE - 1);
-  await expect(reset(profile, current), 204);
+  const newer = await codeFor(profile);
+  pass(9 * MINUTE - 1);
+  await expect(reset(profile, inHand), 204);
+  await refusesCode(profile, newer);
 });
 
 test('an account gets five codes a day', async (t) => {
@@ -105,16 +108,83 @@ test('an account gets five codes a day', async (t) => {
   assert.deepEqual(issued, [true, false, true, true, true, true, false, true]);
 });
 
-test('a code that the mail server refuses can be asked for again at once', async (t) => {
-  let refused = false;
-  function onRcptTo(address, session, done) {
-    done(refused ? null : new Error('Try later'));
-    refused = true;
-  }
+test('a long code lasts a day, and only for its own account', async (t) => {
+  const pass = stopClock(t);
+  const [{ profile }, other] = await atOnce(2, () => world.signUp());
+  const expired = await issue(profile);
+  pass(MINUTE);
+  const { longCode } = await issue(profile);
+  pass(DAY - MINUTE);
+  await refusesCode(profile, expired.longCode);
+  await refusesCode(other.profile, longCode);
+  await expect(reset(profile, longCode), 204);
+  await refusesCode(profile, longCode);
+});
+
+test('a refusal states the limit, in the same words with or without an account', async () => {
+  const { profile } = await world.signUp();
+  const code = otherThan(await codeFor(profile));
+  const refusal = await expect(reset(profile, code), '422 invalid');
+  assert.match(refusal.error.message, /After 5 wrong tries, use the long code/);
+  assert.deepEqual((await reset({ email: 'nobody@example.com' }, code)).body, refusal);
+});
+
+const undelivered = async ({ db }) =>
+  (await rowsOf(db, 'mailed_codes')).filter((row) => row.undelivered).length;
+
+test('mail that is refused voids no code in hand, and uses none of the five', async (t) => {
+  const pass = stopClock(t);
+  let refusing = false;
+  const onRcptTo = (address, session, done) => done(refusing ? new Error('Try later') : null);
   const own = await worldFor(t, { smtp: { onRcptTo } });
   const { email } = (await own.signUp()).profile;
   await forgot(email, own.stranger);
-  await eventually(async () => refused && (await rowsOf(own.db, 'reset_codes')).length === 0);
+  const code = codeIn(await eventually(() => own.mails[0]));
+
+  refusing = true;
+  for (let asked = 1; asked <= 5; asked++) {
+    pass(MINUTE);
+    await forgot(email, own.stranger);
+    await eventually(async () => (await undelivered(own)) === asked);
+  }
+  refusing = false;
+  pass(MINUTE);
   await forgot(email, own.stranger);
-  assert.equal((await eventually(() => own.mails[0])).to, email);
+  await eventually(() => own.mails[1]);
+  await expect(own.stranger.post('/auth/reset', { email, code, password: NEW_PASSWORD }), 204);
+});
+
+test('codes that were never delivered give a guesser no more tries in a day', async (t) => {
+  const pass = stopClock(t);
+  const { profile } = await world.signUp();
+  for (let n = 0; n < 5; n++) {
+    const issued = await issue(profile);
+    await markUndelivered(world.db, issued);
+    await atOnce(5, () => refusesCode(profile, otherThan(issued.code)));
+    pass(MINUTE);
+  }
+  const { code, longCode } = await issue(profile);
+  await refusesCode(profile, code);
+  await expect(reset(profile, longCode), 204);
+});
+
+test('a code works when the mail server delivers it but does not confirm in time', async (t) => {
+  let delivered;
+  const onData = async (stream) => (delivered = await readText(stream));
+  const own = await worldFor(t, { smtp: { onData, socketTimeout: 1000 } });
+  const { email } = (await own.signUp()).profile;
+  await forgot(email, own.stranger);
+  await eventually(() => undelivered(own));
+  const code = /Your code is (\d+)/.exec(delivered)[1];
+  await expect(own.stranger.post('/auth/reset', { email, code, password: NEW_PASSWORD }), 204);
+});
+
+test("mail follows the profile's language, and is signed by the operator", async (t) => {
+  const own = await worldFor(t);
+  await own.setOperator({ name: 'Kapal Contoh – Sdn Bhd', phone: '03-0000 0000' });
+  const { email } = (await own.signUp({ language: 'ms' })).profile;
+  await forgot(email, own.stranger);
+  const { subject, text } = await eventually(() => own.mails[0]);
+  assert.match(subject, /^Kod tetapan semula/);
+  assert.match(text, /^Kod anda ialah \d{8}\n[^]*\nKapal Contoh – Sdn Bhd\n03-0000 0000\n$/);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { issueCode } from '../accounts/reset-codes.js';
+import { issueCode } from '../accounts/codes.js';
 import { sweepExpired } from '../accounts/sweep.js';
 import { DAY, MINUTE } from '../db/values.js';
 import { newDatabase, rowsOf } from './support/databases.js';
@@ -13,13 +13,13 @@ test('what has expired is cleared away, and nothing sooner', async (t) => {
   const user = await signUp();
   await user.put('/device-token', { token: 'local:1', platform: 'web' });
   await stranger.post('/auth/login', { email: user.profile.email, password: 'a wrong guess' });
-  await issueCode(db, user.profile.id);
+  await issueCode(db, user.profile.id, 'reset');
 
   async function keptAfter(wait) {
     pass(wait);
     await sweepExpired(db);
     const kept = [];
-    for (const table of ['login_failures', 'reset_codes', 'device_tokens']) {
+    for (const table of ['login_failures', 'mailed_codes', 'device_tokens']) {
       for (const row of await rowsOf(db, table)) kept.push(row.code_hash ? 'live code' : table);
     }
     return [...kept, ...(await rowsOf(db, 'sessions')).map(({ role }) => role).sort()].join(', ');
@@ -29,9 +29,10 @@ test('what has expired is cleared away, and nothing sooner', async (t) => {
     await keptAfter(9 * MINUTE),
     'login_failures, live code, device_tokens, customer, staff',
   );
-  assert.equal(await keptAfter(6 * MINUTE), 'reset_codes, device_tokens, customer, staff');
+  assert.equal(await keptAfter(6 * MINUTE), 'mailed_codes, device_tokens, customer, staff');
   assert.equal(await keptAfter(DAY), 'device_tokens, customer');
   assert.equal(await keptAfter(89 * DAY), '');
+  assert.deepEqual(await rowsOf(db, 'known_addresses'), []);
 });
 
 test('a server sweeps by itself', async (t) => {

@@ -1,3 +1,4 @@
+import { CODE_TRIES, CODES_A_DAY, LONG_CODE_HOURS } from '../../account.js';
 import { formatPrice } from '../../money.js';
 
 const inMinutes = (minutes) => (minutes > 1 ? `${minutes} minutes` : 'a minute');
@@ -20,6 +21,7 @@ export const errors = {
   notJsonObject: 'Send the details as a JSON object',
   fieldMissing: 'This field is required',
   notText: 'Send this once, as text',
+  notFlag: 'Send true or false',
   notUuid: 'Send a UUID',
   notAChoice: ({ choices }) => `Use one of: ${choices.join(', ')}`,
   wrongShape: 'This field does not take that kind of value',
@@ -28,16 +30,25 @@ export const errors = {
   recordNotFound: 'That record was not found',
   tooManyRequests: ({ minutes }) =>
     `Too many requests from your network. Try again in ${inMinutes(minutes)}`,
+  tooManyFromDevice: ({ minutes }) =>
+    `Too many requests from this device. Try again in ${inMinutes(minutes)}`,
+  busy: 'Many people are signing in just now. Try again shortly',
   internal: 'Something went wrong on our side. Please try again',
   unavailable: 'The service is unavailable just now. Try again shortly',
 
   // Accounts
   unauthenticated: 'Please sign in to continue',
+  accountDeleted: 'This account has been deleted',
   badCredentials: 'The e-mail or password is not right',
-  tooManySignIns: ({ minutes }) => `Too many failed sign-ins. Try again in ${inMinutes(minutes)}`,
+  tooManySignIns: ({ minutes }) =>
+    `Too many failed sign-ins. Try again in ${inMinutes(minutes)}, or use "Forgot password?"`,
   forbidden: ({ role }) => `Only a ${role} account can do this`,
   emailTaken: 'An account with this e-mail already exists',
-  wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one',
+  wrongPassword: 'That is not your current password',
+  wrongCode: `That code is wrong or has expired. After ${CODE_TRIES} wrong tries, ask for a new one`,
+  wrongResetCode: `That code is wrong or has expired. After ${CODE_TRIES} wrong tries, use the long code from a mail of the last ${LONG_CODE_HOURS} hours`,
+  tooManyCodes: ({ minutes }) =>
+    `We send at most ${CODES_A_DAY} codes a day. Try again in ${minutes > 60 ? `${Math.ceil(minutes / 60)} hours` : inMinutes(minutes)}`,
   deviceTokenMissing: 'Enter the device token',
 
   // Deletion

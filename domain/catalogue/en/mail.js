@@ -1,12 +1,22 @@
-import { RESET_CODE_MINUTES } from '../../account.js';
+import { LONG_CODE_HOURS, RESET_CODE_MINUTES, spacedCode } from '../../account.js';
 
 export const mail = {
-  reset: (code) => ({
+  resetCode: ({ code, longCode }) => ({
     subject: 'Your Seberang password reset code',
-    text: `Your code is ${code}
+    body: `Your code is ${code}
 
 Enter it in the Seberang app within ${RESET_CODE_MINUTES} minutes to choose a new password.
-If you did not ask for it, ignore this mail. Your password is unchanged.
-`,
+
+If the app refuses it, enter this long code instead. It works for ${LONG_CODE_HOURS} hours:
+${spacedCode(longCode)}
+
+Give these codes to no one. If you did not ask for them, ignore this mail. Your password is unchanged.`,
+  }),
+  updatesCode: ({ code }) => ({
+    subject: 'Your Seberang code for e-mail updates',
+    body: `Your code is ${code}
+
+Enter it in the Seberang app within ${RESET_CODE_MINUTES} minutes to get news of your shipments at this address.
+If you did not ask for it, ignore this mail. No updates will be sent.`,
   }),
 };

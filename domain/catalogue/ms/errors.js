@@ -1,3 +1,4 @@
+import { CODE_TRIES, CODES_A_DAY, LONG_CODE_HOURS } from '../../account.js';
 import { formatPrice } from '../../money.js';
 
 export const errors = {
@@ -19,6 +20,7 @@ export const errors = {
   notJsonObject: 'Hantar butiran sebagai objek JSON',
   fieldMissing: 'Ruangan ini wajib diisi',
   notText: 'Hantar nilai ini sekali sahaja, sebagai teks',
+  notFlag: 'Hantar true atau false',
   notUuid: 'Hantar satu UUID',
   notAChoice: ({ choices }) => `Gunakan salah satu: ${choices.join(', ')}`,
   wrongShape: 'Ruangan ini tidak menerima nilai jenis itu',
@@ -27,18 +29,26 @@ export const errors = {
   recordNotFound: 'Rekod itu tidak ditemui',
   tooManyRequests: ({ minutes }) =>
     `Terlalu banyak permintaan daripada rangkaian anda. Cuba lagi selepas ${minutes} minit`,
+  tooManyFromDevice: ({ minutes }) =>
+    `Terlalu banyak permintaan daripada peranti ini. Cuba lagi selepas ${minutes} minit`,
+  busy: 'Ramai orang sedang log masuk sekarang. Cuba sebentar lagi',
   internal: 'Sistem kami mengalami masalah. Sila cuba lagi',
   unavailable: 'Perkhidmatan tidak tersedia buat masa ini. Cuba sebentar lagi',
 
   // Accounts
   unauthenticated: 'Sila log masuk untuk meneruskan',
+  accountDeleted: 'Akaun ini telah dipadam',
   badCredentials: 'E-mel atau kata laluan tidak betul',
   tooManySignIns: ({ minutes }) =>
-    `Terlalu banyak cubaan log masuk yang gagal. Cuba lagi selepas ${minutes} minit`,
+    `Terlalu banyak cubaan log masuk yang gagal. Cuba lagi selepas ${minutes} minit, atau gunakan "Lupa kata laluan?"`,
   forbidden: ({ role }) =>
     `Hanya akaun ${role === 'staff' ? 'kakitangan' : 'pelanggan'} boleh melakukannya`,
   emailTaken: 'Akaun dengan e-mel ini sudah wujud',
-  wrongCode: 'Kod itu salah atau telah tamat tempoh. Semak semula, atau minta kod baharu',
+  wrongPassword: 'Itu bukan kata laluan semasa anda',
+  wrongCode: `Kod itu salah atau telah tamat tempoh. Selepas ${CODE_TRIES} cubaan yang salah, minta kod baharu`,
+  wrongResetCode: `Kod itu salah atau telah tamat tempoh. Selepas ${CODE_TRIES} cubaan yang salah, gunakan kod panjang daripada e-mel dalam tempoh ${LONG_CODE_HOURS} jam yang lalu`,
+  tooManyCodes: ({ minutes }) =>
+    `Kami menghantar paling banyak ${CODES_A_DAY} kod sehari. Cuba lagi selepas ${minutes > 60 ? `${Math.ceil(minutes / 60)} jam` : `${minutes} minit`}`,
   deviceTokenMissing: 'Masukkan token peranti',
 
   // Deletion

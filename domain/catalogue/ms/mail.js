@@ -1,12 +1,22 @@
-import { RESET_CODE_MINUTES } from '../../account.js';
+import { LONG_CODE_HOURS, RESET_CODE_MINUTES, spacedCode } from '../../account.js';
 
 export const mail = {
-  reset: (code) => ({
+  resetCode: ({ code, longCode }) => ({
     subject: 'Kod tetapan semula kata laluan Seberang anda',
-    text: `Kod anda ialah ${code}
+    body: `Kod anda ialah ${code}
 
 Masukkan kod ini dalam aplikasi Seberang dalam masa ${RESET_CODE_MINUTES} minit untuk memilih kata laluan baharu.
-Jika anda tidak memintanya, abaikan e-mel ini. Kata laluan anda tidak berubah.
-`,
+
+Jika aplikasi menolaknya, masukkan kod panjang ini. Kod ini sah selama ${LONG_CODE_HOURS} jam:
+${spacedCode(longCode)}
+
+Jangan berikan kod ini kepada sesiapa. Jika anda tidak memintanya, abaikan e-mel ini. Kata laluan anda tidak berubah.`,
+  }),
+  updatesCode: ({ code }) => ({
+    subject: 'Kod Seberang anda untuk kemas kini melalui e-mel',
+    body: `Kod anda ialah ${code}
+
+Masukkan kod ini dalam aplikasi Seberang dalam masa ${RESET_CODE_MINUTES} minit untuk menerima berita penghantaran anda di alamat ini.
+Jika anda tidak memintanya, abaikan e-mel ini. Tiada kemas kini akan dihantar.`,
   }),
 };

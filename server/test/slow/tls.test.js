@@ -6,7 +6,7 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { smtpMailer } from '../../mail.js';
+import { smtpMailer } from '../../mail/mailers.js';
 import { newDatabase, newFolder } from '../support/databases.js';
 import { startMailbox } from '../support/mailbox.js';
 import { spawnServe } from '../support/processes.js';

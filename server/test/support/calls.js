@@ -13,7 +13,10 @@ function everyCall({ email, booking, request }) {
     'POST /auth/forgot': { email: `${randomUUID()}@example.com` },
     'POST /auth/reset': { email, code: '00000000', password: PASSWORD },
     'GET /me': undefined,
-    'PATCH /me': { full_name: 'New Name', phone: '0123456789' },
+    'PATCH /me': { full_name: 'New Name', phone: '0123456789', language: 'en' },
+    'POST /me/password': { current_password: 'a wrong guess', password: 'a new password' },
+    'POST /me/mail-code': undefined,
+    'GET /operator': undefined,
     'PUT /device-token': { token: `local:${randomUUID()}`, platform: 'ios' },
     'GET /routes': undefined,
     'GET /fares': undefined,
@@ -26,6 +29,7 @@ function everyCall({ email, booking, request }) {
     'POST /deletion-requests': { reason: 'A reason' },
     'GET /deletion-requests': undefined,
     'POST /deletion-requests/:id/complete': undefined,
+    'DELETE /deletion-requests/:id': undefined,
     'POST /auth/logout': undefined,
   };
   return Object.entries(bodies).map(([name, body]) => {

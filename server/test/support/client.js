@@ -65,3 +65,6 @@ export const refusedFields = async (answering) =>
 
 export const atOnce = (count, action) =>
   Promise.all(Array.from({ length: count }, (_, n) => action(n)));
+
+/** The header with which a proxy names the caller's address. */
+export const from = (address) => ({ 'x-forwarded-for': address });

@@ -2,20 +2,26 @@ import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** Enough for our own mail, which is short lines of plain ASCII. */
+const fromQuotedPrintable = (text) =>
+  decodeURIComponent(text.replaceAll('=\n', '').replaceAll('%', '%25').replaceAll('=', '%'));
+
+/** Enough for our own mail, which is plain text under an ASCII subject. */
 function parse(message, envelope) {
   const [head, ...paragraphs] = message.replaceAll('\r\n', '\n').split('\n\n');
-  const header = (name) => new RegExp(`^${name}: (.*)$`, 'm').exec(head)?.[1];
+  const header = (name) =>
+    new RegExp(`^${name}: (.*)$`, 'm').exec(head.replaceAll('\n ', ' '))?.[1];
+  const body = paragraphs.join('\n\n');
   return {
     to: envelope.rcptTo.map(({ address }) => address).join(', '),
     from: header('From'),
     subject: header('Subject'),
-    text: paragraphs.join('\n\n'),
+    messageId: header('Message-ID'),
+    text: header('Content-Transfer-Encoding') === '7bit' ? body : fromQuotedPrintable(body),
   };
 }
 
 /** A real SMTP server on loopback. `mails` fills as it receives them. */
-export async function startMailbox(options) {
+export async function startMailbox({ port = 0, ...options } = {}) {
   const mails = [];
   const smtp = new SMTPServer({
     authOptional: true,
@@ -28,10 +34,12 @@ export async function startMailbox(options) {
     },
     ...options,
   });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     mails,
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }
+
+export const codeIn = ({ text }) => /\b\d{8}\b/.exec(text)[0];

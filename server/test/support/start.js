@@ -5,7 +5,9 @@ import { prepareTrial, renewTrialStaff } from '../../commands/trial.js';
 import { openDatabase } from '../../db/open.js';
 import { setFare, setRouteOpen, unsetFare } from '../../fares/queries.js';
 import { listen } from '../../listen.js';
-import { smtpMailer } from '../../mail.js';
+import { smtpMailer } from '../../mail/mailers.js';
+import { setOperator } from '../../operator/queries.js';
+import { SAMPLE_OPERATOR } from '../../operator/samples.js';
 import { startMailbox } from './mailbox.js';
 
 /**
@@ -30,6 +32,8 @@ export async function startServer({ databaseUrl = 'sqlite::memory:', smtp, ...op
       setFare(db, { route_id, size_class, price_myr: checkPrice(String(price)).value }),
     unsetFare: (route_id, size_class) => unsetFare(db, { route_id, size_class }),
     setRouteOpen: (routeId, open) => setRouteOpen(db, routeId, open),
+    /** There is none until this is called. Resolves to the details, the trial's by default. */
+    setOperator: (details = SAMPLE_OPERATOR) => setOperator(db, details).then(() => details),
     async endSessions(email) {
       const { id } = await findAccount(db, { email });
       await endAllSessions(db, { user_id: id });

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
+import { accounts } from './accounts.js';
 import { sailings } from './sailings.js';
 import { TYPES } from './types.js';
 
 /** One file a subject, run in this order. Each takes its database's TYPES and gives statements. */
 const SUBJECTS = {
+  accounts,
   sailings,
 };
 

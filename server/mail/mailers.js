@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { isLoopback } from './settings/addresses.js';
+import { isLoopback } from '../settings/addresses.js';
 
 const TIMEOUT_MS = 15_000;
 
@@ -16,7 +16,7 @@ export function smtpMailer(url, from) {
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
-  return (mail) => transport.sendMail({ from, ...mail });
+  return (mail) => transport.sendMail({ from, textEncoding: 'quoted-printable', ...mail });
 }
 
 export async function printMail({ to, subject, text }) {

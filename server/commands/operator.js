@@ -1,0 +1,47 @@
+import { readFileSync } from 'node:fs';
+import { OperatorError } from '../operator-error.js';
+import { readOperatorFile, TEMPLATE, writeOperatorFile } from '../operator/file.js';
+import { findOperator, setOperator } from '../operator/queries.js';
+import { withDatabase } from './with-database.js';
+
+function readText(file) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file));
+  } catch (error) {
+    const reason = error.syscall ? error.message : 'it is not UTF-8 text. Save it as UTF-8.';
+    throw new OperatorError(`Cannot read ${file}: ${reason}`);
+  }
+}
+
+async function show(db) {
+  const details = await findOperator(db);
+  process.stdout.write(details ? writeOperatorFile(details) : TEMPLATE);
+}
+
+async function load(db, file) {
+  const { details, mistakes } = readOperatorFile(readText(file));
+  if (mistakes.length > 0) {
+    throw new OperatorError([`Nothing was loaded from ${file}.`, ...mistakes].join('\n'));
+  }
+  await setOperator(db, details);
+  console.log(
+    details
+      ? `Customers now see these details:\n\n${writeOperatorFile(details).trimEnd()}`
+      : 'That file sets nothing, so customers now see no details.',
+  );
+}
+
+export function addOperatorCommands(program) {
+  const operator = program
+    .command('operator')
+    .description('manage your name, contact, terminals and what to bring');
+  operator
+    .command('show')
+    .description('print the details as YAML, or a template if there are none')
+    .action(withDatabase(show));
+  operator
+    .command('load')
+    .description('replace the details')
+    .argument('<file>', 'a YAML file like the one that "show" prints')
+    .action(withDatabase(load));
+}
