@@ -69,7 +69,7 @@ export default {
     await user.type('Reason (optional)', 'Plans changed');
     await world.spoil({ call: '/cancel', times: 1, reply: SERVER_FAULT });
     await user.tap('Yes, cancel it');
-    await user.see('Something went wrong on our side');
+    await user.see('Not saved. Please try again.');
     await user.tap('Yes, cancel it');
     await user.seeParts('timeline-entry', [/^Cancelled.*Plans changed/s, /^Confirmed/]);
   },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { message } from '@seberang/domain/rule';
-import { useIsRestoring } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 import { REFRESH_MS } from '../config/timing';
 import { onServerClock } from '../stores/clock';
 import { useOffline } from '../stores/connection';
@@ -65,4 +65,13 @@ export function useResource(query, data = query.data, loadedAt = () => query.dat
     staleSince: data && (offline || failure) ? onServerClock(loadedAt()) : undefined,
     refresh: async () => (offline ? probe() : query.refetch()),
   };
+}
+
+/** A query that seldom changes. It is never polled, and the focus loads it only after its `staleTime`. */
+export function useSlowResource(options) {
+  const cache = useQueryClient();
+  const query = useQuery(options);
+  const refetch = useCallback(() => cache.prefetchQuery(options), [cache, options]);
+  useRefreshOnFocus({ refetch, isEnabled: true });
+  return { data: query.data, refresh: query.refetch };
 }

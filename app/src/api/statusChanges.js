@@ -4,14 +4,6 @@ import { useWrite } from './useWrite';
 
 // When a reply is lost, the retry is refused because the change has been made. That is a success.
 
-export function useCancelBooking(id) {
-  const post = useBookingCall();
-  return useWrite(async (body) => {
-    const { booking, refusal } = await post(`/bookings/${id}/cancel`, body);
-    if (booking.status !== 'cancelled') throw refusal;
-  });
-}
-
 export function useAddEvent(id) {
   const post = useBookingCall();
   return useWrite(async (body) => {

@@ -1,21 +1,38 @@
+import { useRef } from 'react';
+import { outlookOf } from '@seberang/domain/outlook';
 import { useBooking } from '../api/bookings';
-import { useCancelBooking } from '../api/statusChanges';
+import { useCancelBooking } from '../api/cancel';
+import { useOperator } from '../api/operator';
+import { useSailings } from '../api/sailings';
 import { BookingFrame } from '../components/booking/BookingFrame';
-import { BookingTicket } from '../components/booking/BookingTicket';
+import { VehicleAndFare } from '../components/booking/BookingTicket';
 import { CancelBooking } from '../components/booking/CancelBooking';
+import { ConfirmationRows } from '../components/booking/ConfirmationRows';
+import { StatusTicket } from '../components/booking/StatusTicket';
 import { Timeline } from '../components/booking/Timeline';
-import { Placeholder } from '../components/kit/EmptyState';
 import { Banner } from '../components/kit/Banner';
+import { Card } from '../components/kit/Card';
+import { Placeholder } from '../components/kit/EmptyState';
+import { ScrollTarget } from '../components/kit/ScrollArea';
+import { Text } from '../components/kit/Text';
+import { PortCard } from '../components/operator/PortCard';
+import { useToday } from '../hooks/useToday';
 import { useText } from '../stores/language';
 
 export function BookingDetailScreen({ route }) {
   const text = useText();
   const { id, editsIgnored } = route.params;
   const resource = useBooking(id);
-  const cancel = useCancelBooking(id);
+  const sailings = useSailings();
+  const operator = useOperator().data;
+  const cancel = useCancelBooking(resource.data);
+  const top = useRef(null);
+  const day = useToday();
+  const outlook = resource.data && outlookOf(resource.data, sailings.data, day);
+  const refresh = () => Promise.all([resource.refresh(), sailings.refresh()]);
 
   return (
-    <BookingFrame title={text.detail.title} resource={resource}>
+    <BookingFrame title={text.detail.title} resource={{ ...resource, refresh }}>
       {(booking) => (
         <>
           {editsIgnored && (
@@ -25,13 +42,27 @@ export function BookingDetailScreen({ route }) {
               message={text.review.editsIgnored}
             />
           )}
-          <BookingTicket booking={booking} />
+          <ScrollTarget ref={top}>
+            <StatusTicket booking={booking} outlook={outlook} />
+          </ScrollTarget>
           {booking.events ? (
-            <Timeline booking={booking} next={text.detail.next[booking.status](booking)} />
+            <Timeline booking={booking} />
           ) : (
             <Placeholder resource={resource} cards={1} />
           )}
-          <CancelBooking booking={booking} write={cancel} />
+          <Card>
+            <Text variant="lead" heading={2}>
+              {text.detail.vehicleAndFare}
+            </Text>
+            <VehicleAndFare booking={booking} />
+          </Card>
+          <PortCard booking={booking} operator={operator} />
+          {booking.status !== 'cancelled' && (
+            <Card>
+              <ConfirmationRows booking={booking} outlook={outlook} operator={operator} />
+            </Card>
+          )}
+          <CancelBooking booking={booking} write={cancel} onDone={() => top.current?.focus()} />
         </>
       )}
     </BookingFrame>

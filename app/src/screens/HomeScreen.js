@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useActiveBookings } from '../api/bookings';
+import { useOperator } from '../api/operator';
+import { useSailings } from '../api/sailings';
 import { useTariff } from '../api/tariff';
 import { BookingList } from '../components/booking/BookingList';
 import { Button } from '../components/kit/Button';
@@ -17,6 +19,8 @@ export function HomeScreen({ navigation }) {
   const text = useText();
   const profile = useProfile();
   const active = useActiveBookings();
+  const sailings = useSailings();
+  useOperator(); // Loaded ahead, so that any booking has its port and papers offline.
   useTariff(); // Loaded ahead, so that a draft can be started at once, and offline.
 
   return (
@@ -39,6 +43,7 @@ export function HomeScreen({ navigation }) {
     >
       <BookingList
         resource={active}
+        sailings={sailings.data}
         opens="BookingDetail"
         empty={{ icon: 'ferry', title: text.home.empty, body: text.home.emptyBody }}
         header={

@@ -9,3 +9,13 @@ export const statusLooks = {
 };
 
 export const vehicleIcons = { car: 'car-side', motorcycle: 'motorbike' };
+
+/** The same for the timeline's other entries, by kind. */
+export const updateLooks = {
+  amended: { icon: 'pencil', tone: 'info' },
+  note: { icon: 'message-text', tone: 'info' },
+  schedule: { icon: 'calendar-clock', tone: 'warning' },
+};
+
+/** The outlooks that stand out from a plain date. */
+export const outlookTones = { missed: 'warning', late: 'warning', ready: 'success' };

@@ -47,6 +47,7 @@ export const timeline = {
     headlines: { missed: 'Drop-off missed', late: 'Running late', ready: 'Ready to collect' },
     arrives: 'Arrives about',
     earlier: (day) => `was ${shortDate(day)}`,
+    changed: (day, earlier) => `${shortDate(day)} (was ${shortDate(earlier)})`,
     due: (day) => `due ${shortDate(day)}`,
     newDate: 'Choose a new date',
   },

@@ -24,14 +24,20 @@ export const tracking = {
   },
   detail: {
     title: 'Your booking',
-    copy: 'Copy',
     copyLabel: 'Copy booking ID',
     copied: 'Booking ID copied',
     quoted: 'Quoted price',
     timeline: 'Timeline',
     timeZone: 'Malaysian time',
-    current: 'Now',
-    progress: (number, count) => `Stage ${number} of ${count}`,
+    stages: {
+      confirmed: 'Booked',
+      received_at_port: 'At port',
+      dispatched: 'At sea',
+      arrived: 'Arrived',
+      collected: 'Collected',
+    },
+    progress: (number, count, stage) => `Stage ${number} of ${count}: ${stage}`,
+    vehicleAndFare: 'Vehicle and fare',
     next: {
       confirmed: (booking) =>
         `Next: bring your vehicle to ${common.origin(booking.route_id)} on ${common.date(booking.dropoff_date)} and quote your booking ID.`,
@@ -39,7 +45,9 @@ export const tracking = {
         `Next: we load your vehicle and sail for ${common.destination(booking.route_id)}.`,
       dispatched: (booking) => `Next: the ship docks at ${common.destination(booking.route_id)}.`,
       arrived: (booking) =>
-        `Next: collect your vehicle at ${common.destination(booking.route_id)} with your booking ID.`,
+        booking.collector_name
+          ? `Next: you or ${booking.collector_name} can collect the vehicle at ${common.destination(booking.route_id)}.`
+          : `Next: collect your vehicle at ${common.destination(booking.route_id)} in person, or name someone to collect it for you.`,
       collected: () => 'This shipment is complete. Safe travels!',
       cancelled: () => 'This booking will not sail. You can book the vehicle again at any time.',
     },
@@ -51,6 +59,9 @@ export const tracking = {
     confirm: 'Yes, cancel it',
     keep: 'Keep booking',
     done: 'Booking cancelled',
+    subject: (booking) => `cancelling ${booking.plate}`,
+    byPort: 'The port had already cancelled this booking.',
+    elsewhere: 'This booking had already been cancelled from your account.',
     tooLate: (status) => `Not cancelled: this booking is now ${common.statuses[status]}.`,
   },
   notification: (booking, event) => ({

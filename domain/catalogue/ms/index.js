@@ -2,6 +2,7 @@ import { account } from './account.js';
 import { common } from './common.js';
 import { errors } from './errors.js';
 import { mail } from './mail.js';
+import { port } from './port.js';
 import { privacy } from './privacy.js';
 import { rules } from './rules.js';
 import { shipment } from './shipment.js';
@@ -17,6 +18,7 @@ export const ms = {
   ...vehicle,
   ...tracking,
   ...timeline,
+  ...port,
   ...staff,
   privacy,
   mail,

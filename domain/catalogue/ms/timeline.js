@@ -48,6 +48,7 @@ export const timeline = {
     headlines: { missed: 'Serahan terlepas', late: 'Kapal lewat', ready: 'Sedia diambil' },
     arrives: 'Tiba sekitar',
     earlier: (day) => `sebelumnya ${shortDate(day)}`,
+    changed: (day, earlier) => `${shortDate(day)} (sebelumnya ${shortDate(earlier)})`,
     due: (day) => `sepatutnya ${shortDate(day)}`,
     newDate: 'Pilih tarikh baharu',
   },

@@ -26,14 +26,20 @@ export const tracking = {
 
   detail: {
     title: 'Tempahan anda',
-    copy: 'Salin',
     copyLabel: 'Salin ID tempahan',
     copied: 'ID tempahan disalin',
     quoted: 'Sebut harga',
     timeline: 'Garis masa',
     timeZone: 'Waktu Malaysia',
-    current: 'Kini',
-    progress: (number, count) => `Peringkat ${number} daripada ${count}`,
+    stages: {
+      confirmed: 'Ditempah',
+      received_at_port: 'Di yad',
+      dispatched: 'Di laut',
+      arrived: 'Tiba',
+      collected: 'Diambil',
+    },
+    progress: (number, count, stage) => `Peringkat ${number} daripada ${count}: ${stage}`,
+    vehicleAndFare: 'Kenderaan dan tambang',
     next: {
       confirmed: (booking) =>
         `Seterusnya: bawa kenderaan anda ke ${common.origin(booking.route_id)} pada ${common.date(booking.dropoff_date)} dan berikan ID tempahan anda.`,
@@ -42,7 +48,9 @@ export const tracking = {
       dispatched: (booking) =>
         `Seterusnya: kapal berlabuh di ${common.destination(booking.route_id)}.`,
       arrived: (booking) =>
-        `Seterusnya: ambil kenderaan anda di ${common.destination(booking.route_id)}.`,
+        booking.collector_name
+          ? `Seterusnya: anda atau ${booking.collector_name} boleh mengambil kenderaan di ${common.destination(booking.route_id)}.`
+          : `Seterusnya: ambil sendiri kenderaan anda di ${common.destination(booking.route_id)}, atau namakan wakil pengambilan.`,
       collected: () => 'Penghantaran ini telah selesai. Selamat memandu!',
       cancelled: () => 'Tempahan ini tidak diteruskan. Anda boleh menempah semula bila-bila masa.',
     },
@@ -55,6 +63,9 @@ export const tracking = {
     confirm: 'Ya, batalkan',
     keep: 'Kekalkan tempahan',
     done: 'Tempahan dibatalkan',
+    subject: (booking) => `pembatalan ${booking.plate}`,
+    byPort: 'Pelabuhan telah pun membatalkan tempahan ini.',
+    elsewhere: 'Tempahan ini telah pun dibatalkan daripada akaun anda.',
     tooLate: (status) => `Tidak dibatalkan: status tempahan ini kini ${common.statuses[status]}.`,
   },
 

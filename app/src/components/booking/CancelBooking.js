@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { REASON_LIMIT } from '@seberang/domain/account';
 import { cancelForm } from '@seberang/domain/booking';
 import { canCancel } from '@seberang/domain/status';
+import { timelineOf } from '@seberang/domain/timeline';
 import { useText } from '../../stores/language';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../stores/toast';
@@ -11,17 +12,28 @@ import { Banner } from '../kit/Banner';
 import { SheetInput } from '../kit/SheetLayer';
 import { TextField } from '../kit/TextField';
 
+/** Why a booking that the customer set out to cancel was not cancelled by that attempt. */
+function whyNot(text, booking) {
+  if (booking.status !== 'cancelled') return text.cancel.tooLate(booking.status);
+  const cancellation = timelineOf(booking).find(({ status }) => status === 'cancelled');
+  return cancellation?.by === 'port' ? text.cancel.byPort : text.cancel.elsewhere;
+}
+
 /** The Cancel button and its sheet, while the booking can be cancelled. */
-export function CancelBooking({ booking, write }) {
+export function CancelBooking({ booking, write, onDone }) {
   const text = useText();
   const [asking, setAsking] = useState(false);
   const form = useForm(cancelForm);
 
+  function done() {
+    setAsking(false);
+    showToast(text.cancel.done);
+    onDone();
+  }
+
   if (!canCancel(booking.status)) {
-    const overtaken = asking && booking.status !== 'cancelled';
-    return (
-      overtaken && <Banner urgent tone="danger" message={text.cancel.tooLate(booking.status)} />
-    );
+    const overtaken = asking && (!write.outcome || write.outcome === 'refused');
+    return overtaken && <Banner urgent tone="danger" message={whyNot(text, booking)} />;
   }
   return (
     <>
@@ -38,7 +50,7 @@ export function CancelBooking({ booking, write }) {
           confirm={text.cancel.confirm}
           keep={text.cancel.keep}
           write={write}
-          onConfirm={form.sender(write, () => showToast(text.cancel.done))}
+          onConfirm={form.sender(write, done)}
           onClose={() => setAsking(false)}
         >
           <TextField

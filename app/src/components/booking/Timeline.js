@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { STAGES } from '@seberang/domain/status';
+import { timelineOf, wordEntry } from '@seberang/domain/timeline';
 import { useText } from '../../stores/language';
+import { useProfile } from '../../stores/session';
 import { layout } from '../../styles/layout';
-import { statusLooks } from '../../styles/symbols';
-import { colours, radius, space, tones } from '../../styles/theme';
+import { statusLooks, updateLooks } from '../../styles/symbols';
+import { colours, space, tones } from '../../styles/theme';
 import { Card } from '../kit/Card';
 import { IconDisc } from '../kit/Icon';
-import { Pill } from '../kit/Pill';
 import { Hint, Text } from '../kit/Text';
-import { ProgressStrip } from './ProgressStrip';
 
 const DISC = 32;
 
@@ -29,25 +28,28 @@ const Dashes = () => (
   </View>
 );
 
-function Entry({ event, current, last }) {
+function Entry({ entry, author, newest, last }) {
   const text = useText();
-  const { icon, tone } = statusLooks[event.status];
-  const { ink, ground } = tones[current ? tone : 'neutral'];
+  const { title, changes } = wordEntry(text, entry);
+  const { icon, tone } = statusLooks[entry.status] ?? updateLooks[entry.kind] ?? updateLooks.note;
+  const { ink, ground } = tones[newest ? tone : 'neutral'];
   return (
     <View role="listitem" testID="timeline-entry" accessible style={styles.entry}>
       <View>
         <IconDisc name={icon} size={DISC} colour={ink} ground={ground} />
         {!last && <Dashes />}
       </View>
-      <View style={[layout.fill, styles.words, !last && styles.gapBelow]}>
-        <View style={layout.spread}>
-          <Text variant="strong">{text.statuses[event.status]}</Text>
-          {current && <Pill label={text.detail.current} tone={tone} />}
-        </View>
-        <Hint>{text.instant(event.created_at)}</Hint>
-        {event.note && (
+      <View style={[layout.fill, !last && styles.gapBelow]}>
+        <Text variant="strong">{title}</Text>
+        <Hint>{`${text.instant(entry.created_at)} · ${author}`}</Hint>
+        {changes.map((line) => (
+          <Text key={line} variant="label" colour={colours.label} style={styles.change}>
+            {line}
+          </Text>
+        ))}
+        {entry.note && (
           <Text variant="small" colour={colours.label} style={styles.note}>
-            {event.note}
+            {entry.note}
           </Text>
         )}
       </View>
@@ -55,30 +57,29 @@ function Entry({ event, current, last }) {
   );
 }
 
-/** What has happened, newest first, under the progress strip and the `next` line. */
-export function Timeline({ booking, next }) {
+/** What has happened, newest first: status events and updates, and who made each. */
+export function Timeline({ booking }) {
   const text = useText();
+  const { by } = text.entries;
+  const own = useProfile()?.id === booking.user_id;
+  const authors = { customer: own ? by.you : by.customer, port: by.port };
+  const entries = timelineOf(booking).reverse();
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={layout.spread}>
-        <Text variant="section" heading={2}>
+        <Text variant="lead" heading={2}>
           {text.detail.timeline}
         </Text>
         <Hint>{text.detail.timeZone}</Hint>
       </View>
-      {STAGES.includes(booking.status) && <ProgressStrip status={booking.status} />}
-      {next && (
-        <Text variant="label" style={styles.next}>
-          {next}
-        </Text>
-      )}
       <View role="list">
-        {[...booking.events].reverse().map((event, index, all) => (
+        {entries.map((entry, index) => (
           <Entry
-            key={event.id}
-            event={event}
-            current={index === 0}
-            last={index === all.length - 1}
+            key={entry.id}
+            entry={entry}
+            author={authors[entry.by]}
+            newest={index === 0}
+            last={index === entries.length - 1}
           />
         ))}
       </View>
@@ -87,9 +88,9 @@ export function Timeline({ booking, next }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.m, paddingTop: space.l },
   entry: { flexDirection: 'row', gap: space.m },
-  words: { paddingTop: 3 },
   gapBelow: { paddingBottom: space.l },
+  change: { marginTop: 2 },
   note: { marginTop: 6, padding: space.s, borderRadius: space.s, backgroundColor: colours.page },
-  next: { padding: space.m, borderRadius: radius.field, backgroundColor: colours.tint },
 });

@@ -1,0 +1,11 @@
+import { call } from './client';
+import { useSlowResource } from './resource';
+
+const operatorQuery = {
+  queryKey: ['operator'],
+  queryFn: async () => (await call('get', '/operator')).operator,
+  staleTime: 600_000,
+};
+
+/** The operator's details, whose `data` is null when there are none. */
+export const useOperator = () => useSlowResource(operatorQuery);

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { dropoffWindow, today } from '@seberang/domain/dates';
+import { expectedSailing } from '@seberang/domain/sailing';
+import { useText } from '../../stores/language';
+import { layout } from '../../styles/layout';
+import { radius, space, tones } from '../../styles/theme';
+import { Icon } from '../kit/Icon';
+import { Text } from '../kit/Text';
+
+const { ink, ground } = tones.info;
+
+/**
+ * The ship that a vehicle dropped off on `dropoffDate` should go on; with no date, the next one
+ * that can still be booked for. Nothing when none is known.
+ */
+export function ExpectedSailing({ routeId, dropoffDate, sailings = [] }) {
+  const text = useText();
+  const dropoff_date = dropoffDate ?? dropoffWindow().earliest;
+  const sailing = expectedSailing(sailings, { route_id: routeId, dropoff_date }, today());
+  if (!sailing) return null;
+  return (
+    <View testID="expected-sailing" aria-live="polite" style={styles.line}>
+      <Icon name="ferry" colour={ink} />
+      <Text variant="small" colour={ink} style={layout.fill}>
+        {text.outlook.sentences.expected({ sailing })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    gap: space.s,
+    padding: space.m,
+    borderRadius: radius.field,
+    backgroundColor: ground,
+  },
+});

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { today } from '@seberang/domain/dates';
+import { useClock } from '../stores/clock';
+
+function onTimePassing(listener) {
+  const timer = setInterval(listener, 30_000);
+  const appState = AppState.addEventListener('change', listener);
+  const stopFollowing = useClock.subscribe(listener);
+  return () => {
+    stopFollowing();
+    clearInterval(timer);
+    appState.remove();
+  };
+}
+
+/** The date in Malaysia. A screen left open overnight renders again with the new one. */
+export const useToday = () => useSyncExternalStore(onTimePassing, today);

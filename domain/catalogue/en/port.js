@@ -1,0 +1,33 @@
+import { common } from './common.js';
+
+export const port = {
+  errands: {
+    dropoff: { where: 'Where to drop off', bring: 'What to bring to drop-off' },
+    collection: { where: 'Where to collect', bring: 'What to bring to collection' },
+  },
+  bring: {
+    title: 'What to bring',
+    subtitle: 'Some papers take days to get, so ask for them early.',
+  },
+  contact: {
+    title: 'Contact us',
+    call: (phone) => `Call ${phone}`,
+    write: (email) => `E-mail ${email}`,
+  },
+  confirmation: {
+    title: 'Booking confirmation',
+    print: 'Print confirmation',
+    printOrSave: 'Print or save confirmation',
+    share: 'Share confirmation as PDF',
+    detail: 'One page, with a QR code for the desk',
+    failed: "Couldn't make the confirmation. Please try again.",
+    booking: 'Booking',
+    customer: 'Customer',
+    status: 'Status',
+    booked: 'Booked',
+    sailing: 'Sailing',
+    notReceipt: 'This is not a receipt. The fare is paid at the port.',
+    asOf: (instant) =>
+      `Correct on ${common.instant(instant)}, Malaysian time. Sailing dates can change; the app has the latest.`,
+  },
+};

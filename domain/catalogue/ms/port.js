@@ -1,0 +1,36 @@
+import { common } from './common.js';
+
+export const port = {
+  errands: {
+    dropoff: { where: 'Tempat serahan', bring: 'Perlu dibawa semasa serahan' },
+    collection: { where: 'Tempat pengambilan', bring: 'Perlu dibawa semasa pengambilan' },
+  },
+
+  bring: {
+    title: 'Apa yang perlu dibawa',
+    subtitle: 'Sesetengah dokumen mengambil masa beberapa hari, jadi mohonlah awal.',
+  },
+
+  contact: {
+    title: 'Hubungi kami',
+    call: (phone) => `Telefon ${phone}`,
+    write: (email) => `E-mel ${email}`,
+  },
+
+  confirmation: {
+    title: 'Pengesahan tempahan',
+    print: 'Cetak pengesahan',
+    printOrSave: 'Cetak atau simpan pengesahan',
+    share: 'Kongsi pengesahan sebagai PDF',
+    detail: 'Satu halaman, dengan kod QR untuk kaunter',
+    failed: 'Pengesahan tidak dapat dibuat. Sila cuba lagi.',
+    booking: 'Tempahan',
+    customer: 'Pelanggan',
+    status: 'Status',
+    booked: 'Ditempah',
+    sailing: 'Pelayaran',
+    notReceipt: 'Ini bukan resit. Tambang dibayar di pelabuhan.',
+    asOf: (instant) =>
+      `Tepat pada ${common.instant(instant)}, waktu Malaysia. Tarikh pelayaran boleh berubah; lihat aplikasi untuk yang terkini.`,
+  },
+};
