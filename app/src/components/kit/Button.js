@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colours, gradients, radius, shadows, space, tones } from '../../styles/theme';
@@ -17,11 +18,28 @@ const LOOKS = {
   disabled: { ink: colours.ahead, box: { backgroundColor: colours.border } },
 };
 
-/** `held` ignores presses without looking any different. */
-export function Button({ label, icon, look = 'primary', busy, disabled, held, onPress }) {
+/** `held` ignores presses without looking any different. With `autoFocus`, Enter presses it. */
+export function Button({
+  label,
+  icon,
+  look = 'primary',
+  busy,
+  disabled,
+  held,
+  autoFocus,
+  onPress,
+}) {
+  const button = useRef(null);
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    // A frame later, once a sheet has noted where the focus came from.
+    const frame = requestAnimationFrame(() => button.current?.focus({ preventScroll: true }));
+    return () => cancelAnimationFrame(frame);
+  }, [autoFocus]);
   const { ink, box } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Touchable
+      ref={button}
       aria-label={label}
       aria-busy={busy}
       disabled={Boolean(disabled || held)}

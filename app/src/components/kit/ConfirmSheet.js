@@ -8,6 +8,7 @@ import { Text } from './Text';
 /**
  * Asks before something that cannot be undone. The way out is the lowest button, where the second
  * tap of a double tap on a screen's main button would land. `write` is the call that it confirms.
+ * `enterConfirms` gives the keyboard's focus to the confirming button, for a step taken all day.
  */
 export const ConfirmSheet = ({
   title,
@@ -16,6 +17,7 @@ export const ConfirmSheet = ({
   keep,
   look = 'danger',
   write,
+  enterConfirms,
   onConfirm,
   onClose,
   children,
@@ -25,7 +27,13 @@ export const ConfirmSheet = ({
     {children}
     {write && <OfflineBanner />}
     <WriteError error={write?.error} />
-    <Button look={look} label={confirm} onPress={onConfirm} {...write?.button} />
+    <Button
+      look={look}
+      label={confirm}
+      autoFocus={enterConfirms}
+      onPress={onConfirm}
+      {...write?.button}
+    />
     <Button look="plain" label={keep} onPress={onClose} />
   </Sheet>
 );

@@ -9,16 +9,16 @@ import { useGutter } from './measures';
 import { LastUpdated } from './LastUpdated';
 import { usePullToRefresh } from './Refresh';
 
-/** A list resource in each of its states: loading, failed, empty, stale and full. */
-export function List({ resource, renderItem, header, empty }) {
+/** A list resource in each of its states: loading, failed, empty, stale and full. `dense` rows are low, and touch. */
+export function List({ resource, renderItem, header, empty, dense }) {
   const text = useText();
   const offline = useOffline();
   return (
     <FlatList
       data={resource.data}
       renderItem={renderItem}
-      initialNumToRender={5}
-      maxToRenderPerBatch={2}
+      initialNumToRender={dense ? 16 : 5}
+      maxToRenderPerBatch={dense ? 6 : 2}
       updateCellsBatchingPeriod={20}
       windowSize={7}
       onEndReached={resource.failure ? undefined : resource.loadMore}
@@ -26,7 +26,7 @@ export function List({ resource, renderItem, header, empty }) {
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(resource)}
       contentContainerStyle={[styles.content, useGutter()]}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={(header || resource.staleSince || !dense) && styles.header}
       ListHeaderComponent={
         <View style={styles.headerContent}>
           {header}
@@ -36,7 +36,7 @@ export function List({ resource, renderItem, header, empty }) {
       ListEmptyComponent={
         resource.data ? <EmptyState {...empty} /> : <Placeholder resource={resource} />
       }
-      CellRendererComponent={Cell}
+      CellRendererComponent={dense ? undefined : Cell}
       ListFooterComponent={
         resource.hasMore ? (
           <Button

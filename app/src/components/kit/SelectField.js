@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { Chip } from './Chip';
 import { Choices } from './Choice';
+import { Icon } from './Icon';
 import { PickerField } from './PickerField';
 import { Sheet } from './Sheet';
 
-/** A field with its `[value, label]` options in a sheet. */
-export function SelectField({ label, options, value, onChange, style }) {
+/** A field with its `[value, label]` options in a sheet. A `compact` one is only a chip. */
+export function SelectField({ label, options, value, onChange, compact, style }) {
   const [open, setOpen] = useState(false);
   const [, shown] = options.find(([option]) => option === value);
   function choose(option) {
@@ -13,7 +15,16 @@ export function SelectField({ label, options, value, onChange, style }) {
   }
   return (
     <>
-      <PickerField label={label} value={shown} style={style} onPress={() => setOpen(true)} />
+      {compact ? (
+        <Chip
+          label={shown}
+          aria-label={`${label}: ${shown}`}
+          before={<Icon name="chevron-down" size={18} />}
+          onPress={() => setOpen(true)}
+        />
+      ) : (
+        <PickerField label={label} value={shown} style={style} onPress={() => setOpen(true)} />
+      )}
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <Choices label={label} options={options} value={value} onChange={choose} />
