@@ -11,6 +11,12 @@ import { addRequest, findRequest, listPendingRequests, withdrawRequest } from '.
 const one = response({ deletion_request: deletionRequest });
 
 export function deletionEndpoints(app, { db }) {
+  async function describe(id) {
+    const deletion_request = await findRequest(db, id);
+    if (!deletion_request) throw notFound('deletionNotFound');
+    return { deletion_request };
+  }
+
   app.post('/deletion-requests', {
     config: { access: 'customer' },
     schema: {
@@ -51,6 +57,16 @@ export function deletionEndpoints(app, { db }) {
     handler: async () => ({ deletion_requests: await listPendingRequests(db) }),
   });
 
+  app.get('/deletion-requests/:id', {
+    config: { access: 'staff' },
+    schema: {
+      summary: 'Read a deletion request; one that was withdrawn is not found',
+      params: idParams,
+      response: { 200: one },
+    },
+    handler: ({ params }) => describe(params.id),
+  });
+
   app.post('/deletion-requests/:id/complete', {
     config: { access: 'staff' },
     schema: {
@@ -66,10 +82,9 @@ export function deletionEndpoints(app, { db }) {
           user_id,
         });
       }
-      const deletion_request = await findRequest(db, id);
-      if (!deletion_request) throw notFound('deletionNotFound');
+      const answer = await describe(id);
       await db.eraseDeleted();
-      return { deletion_request };
+      return answer;
     },
   });
 }

@@ -10,7 +10,7 @@ import { isAddressOrSubnet, withoutBrackets } from './addresses.js';
 const refuse = (error) => ({ error });
 const wholeNumber = (text) => (/^\d+$/.test(text) ? Number(text) : NaN);
 
-/** An open app makes about ten calls a minute, so this is 600 phones behind one carrier address. */
+/** For each session, and for each address's calls without one. An open app makes about ten. */
 const DEFAULT_RATE_LIMIT = 6000;
 
 const pemFile = (path) => {
@@ -45,7 +45,7 @@ export const RULES = {
 
   MAIL_FROM: (from = '') =>
     checkEmail(/^[^<>\r\n]*<(.+)>$/.exec(from)?.[1] ?? from).error
-      ? refuse('must be set to the sender of reset codes, like Seberang <no-reply@example.com>')
+      ? refuse('must be set to the sender of your mail, like Seberang <no-reply@example.com>')
       : accept(from),
 
   TLS_CERT: pemFile,

@@ -34,6 +34,7 @@ const ACCESS = {
   'POST /deletion-requests': [401, 201, 200, 403],
   'DELETE /deletion-requests/:id': [401, 404, 204, 403],
   'GET /deletion-requests': [401, 403, 403, 200],
+  'GET /deletion-requests/:id': [401, 403, 403, 200],
   'POST /deletion-requests/:id/complete': [401, 403, 403, 200],
 };
 

@@ -56,6 +56,7 @@ test('an active shipment holds a request up, and a refusal deletes nothing', asy
   };
   assert.deepEqual(await expect(clerk.complete(request), 200), done);
   assert.deepEqual(await expect(clerk.complete(request), 200), done);
+  assert.deepEqual(await expect(clerk.get(`/deletion-requests/${request.id}`), 200), done);
   assert.deepEqual(await expect(clerk.get('/deletion-requests'), 200), { deletion_requests: [] });
 });
 
@@ -123,6 +124,7 @@ test('a withdrawn request cannot be completed, and a new one can be made', async
   await expect(withdraw(user, request), 204);
   await expect(withdraw(user, request), '404 not_found');
   await expect(clerk.complete(request), '404 not_found');
+  await expect(clerk.get(`/deletion-requests/${request.id}`), '404 not_found');
   assert.equal((await expect(user.get('/me'), 200)).deletion_request, null);
   assert.notEqual((await user.askForDeletion()).id, request.id);
 });

@@ -28,6 +28,7 @@ function everyCall({ email, booking, request }) {
     'POST /bookings/:id/events': { status: 'received_at_port', note: 'A note' },
     'POST /deletion-requests': { reason: 'A reason' },
     'GET /deletion-requests': undefined,
+    'GET /deletion-requests/:id': undefined,
     'POST /deletion-requests/:id/complete': undefined,
     'DELETE /deletion-requests/:id': undefined,
     'POST /auth/logout': undefined,
