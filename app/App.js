@@ -7,7 +7,6 @@ import { watchConnectivity } from './src/api/connectivity';
 import { Column } from './src/components/kit/Column';
 import { ErrorBoundary, ErrorScreen } from './src/components/kit/ErrorBoundary';
 import { SheetHost } from './src/components/kit/SheetLayer';
-import { Toast } from './src/components/kit/Toast';
 import { apiAddress } from './src/config/address';
 import { fontFiles } from './src/config/fonts';
 import { usePageLanguage } from './src/hooks/usePageLanguage';
@@ -55,7 +54,6 @@ export default function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Column widens={staff}>
         {apiAddress() ? <Account /> : <ErrorScreen {...text.insecureBuild} />}
-        <Toast />
       </Column>
     </SafeAreaProvider>
   );

@@ -27,6 +27,7 @@ const TEXT_ON = {
   'the action gradient': [gradients.action.colors, ['onDark']],
   "the backdrop's navy part": [gradients.backdrop.colors.slice(0, 2), ['onDark', 'onDarkMuted']],
   'the dawn gradient': [gradients.dawn.colors, ['heading', 'label', 'accent']],
+  'a toast or a red button': [[colours.success, colours.danger], ['onDark']],
   'cards and the page': [
     [colours.card, colours.page],
     ['heading', 'label', 'secondary', 'accent', 'danger'],
@@ -48,6 +49,7 @@ test("a field's border meets the 3:1 asked of controls", () => {
   expect(worstContrast(colours.fieldBorder, [colours.card])).toBeGreaterThanOrEqual(3);
 });
 
-test('white on the brand orange falls short, which is why text does not use it', () => {
-  expect(worstContrast(colours.onDark, [colours.brand])).toBeCloseTo(3.3, 1);
+test('the brand orange meets the 3:1 asked of icons, on each ground that they have', () => {
+  expect(worstContrast(colours.brand, [colours.card, colours.page])).toBeGreaterThanOrEqual(3);
+  expect(worstContrast(colours.brand, [colours.tint])).toBeGreaterThanOrEqual(3);
 });

@@ -67,6 +67,8 @@ export default {
     await toReview(user);
     await user.doubleTap('Confirm booking');
     await seeStatus(user, 'Confirmed');
+    // The server would book a repeat only once, so it is the calls that show the app's own guard.
+    assert.equal((await world.calls('^POST /bookings$')).length, 1);
     assert.equal((await world.bookings()).length, 1);
   },
 

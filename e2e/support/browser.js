@@ -11,6 +11,7 @@ export const LAYOUTS = {
 /** Runs in the page before the app: sets the text size and the clock, and records notifications. */
 function preparePage({ permission, clockShift, textSize }) {
   addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = textSize));
+  addEventListener('click', (event) => (window.lastClick = event), true);
   const now = Date.now;
   Date.now = () => now() + clockShift;
   delete Crypto.prototype.randomUUID; // As on a page served over plain HTTP.
@@ -49,6 +50,22 @@ function readPage([what, selector]) {
   }));
 }
 
+/**
+ * Runs in the page: where to click `control` so that it is not the second half of a double tap,
+ * which the app ignores. A control too narrow to have another spot is waited for.
+ */
+async function freshSpot(control) {
+  const { x, y, width, height } = control.getBoundingClientRect();
+  const last = window.lastClick ?? { timeStamp: -Infinity };
+  const pause = last.timeStamp + 500 - performance.now();
+  const isClear = (offset) => Math.abs(x + width / 2 + offset - last.x) > 35;
+  if (pause <= 0 || isClear(0)) return undefined;
+  const offset = [-40, 40, -75, 75].find((one) => Math.abs(one) < width / 2 - 12 && isClear(one));
+  if (offset) return { x: width / 2 + offset, y: height / 2 };
+  if (Math.abs(y + height / 2 - last.y) < 100) await new Promise((done) => setTimeout(done, pause));
+  return undefined;
+}
+
 const CONTROLS = '[role="button"], [role="radio"], [role="tab"]';
 
 /** A user of the web build. Any uncaught error or blocked resource fails `finish()`. */
@@ -67,6 +84,7 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
         `:is(${selector})[aria-label=${JSON.stringify(label)}]:not([aria-hidden="true"] *):visible`,
       )
       .last();
+  const click = async (control) => control.click({ position: await control.evaluate(freshSpot) });
   const input = (label) => reachable(label, 'input, textarea');
 
   return userOf({
@@ -114,13 +132,14 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
     controls: () => read('controls', CONTROLS),
     press: (label, times) =>
       times === 1
-        ? reachable(label, CONTROLS).click()
+        ? click(reachable(label, CONTROLS))
         : reachable(label, CONTROLS).evaluate((button) => [button.click(), button.click()]),
     type: (label, text) => input(label).fill(text),
     leave: (label) => input(label).blur(),
     valueOf: (label) => input(label).inputValue(),
     pickDate: (date) => input('Preferred drop-off date').fill(date),
-    refresh: () => reachable('Refresh', CONTROLS).click(),
+    refresh: () => click(reachable('Refresh', CONTROLS)),
+    dismissSheet: () => page.keyboard.press('Escape'),
     async scrollToEnd() {
       await page.mouse.move(200, 400);
       await page.mouse.wheel(0, 3000);

@@ -7,4 +7,4 @@ export const SEARCH_PAUSE_MS = 250;
 export const SHEET_MS = 200;
 export const TOAST_MS = 4_000;
 /** How long the second tap of a double tap can trail the first. */
-export const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 450;

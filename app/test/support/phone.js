@@ -88,6 +88,7 @@ export function phoneUser(world, url) {
       if (Platform.OS === 'ios') fire(screen.getByText('Confirm'), 'press');
     },
     refresh: () => void library.act(() => list().props.refreshControl.props.onRefresh()),
+    dismissSheet: () => fire(find(({ props }) => props.testID === 'sheet')[0], 'close'),
     scrollToEnd: () => scrollToEnd(list(), fire),
 
     async setAirplaneMode(on) {

@@ -17,6 +17,7 @@ export const common = {
   retry: 'Try again',
   loadMore: 'Load more',
   clearSearch: 'Clear search',
+  datePicker: { confirm: 'Confirm', cancel: 'Cancel' },
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   counter: (length, most) => `${length}/${most}`,

@@ -27,6 +27,7 @@ export const common = {
   retry: 'Cuba lagi',
   loadMore: 'Lihat lagi',
   clearSearch: 'Kosongkan carian',
+  datePicker: { confirm: 'Sahkan', cancel: 'Batal' },
   showPassword: 'Tunjukkan kata laluan',
   hidePassword: 'Sembunyikan kata laluan',
   counter: (length, most) => `${length}/${most}`,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { radius, space, tones } from '../../styles/theme';
+import { groundOf } from '../../styles/variants';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
 import { useReveal } from './ScrollArea';
@@ -16,7 +17,10 @@ const ICONS = {
   neutral: 'information',
 };
 
-/** A tinted panel with at most one `action`, `{ label, onPress }`. An `urgent` one is scrolled to. */
+/**
+ * A panel in a `tone`, with a `title`, a `message` and at most one `action`, `{ label, onPress }`.
+ * An `urgent` one is scrolled to.
+ */
 export function Banner({
   tone = 'info',
   icon = ICONS[tone],
@@ -33,7 +37,7 @@ export function Banner({
     <View
       ref={panel}
       onLayout={urgent ? () => reveal(panel) : undefined}
-      style={[styles.panel, { backgroundColor: ground }, action && styles.withAction]}
+      style={[styles.panel, groundOf(ground), action && styles.withAction]}
     >
       <Icon name={icon} colour={ink} />
       <View style={layout.fill}>
@@ -54,7 +58,7 @@ export function Banner({
   );
 }
 
-/** A failed write, unless its message is already beside a field. */
+/** The `error` of a failed write, unless its message is already beside a field. */
 export function WriteError({ error }) {
   const word = useWording();
   if (!error || error.fields) return null;

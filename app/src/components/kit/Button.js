@@ -1,34 +1,30 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { layout } from '../../styles/layout';
-import { colours, gradients, radius, shadows, space, tones } from '../../styles/theme';
+import { colours, radius, shadows, space, tones } from '../../styles/theme';
+import { groundOf } from '../../styles/variants';
+import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const outlined = { backgroundColor: colours.card, borderWidth: 1.5 };
+const lookOf = (ink, box) => ({ ink, ...StyleSheet.create({ box }) });
 const LOOKS = {
-  primary: { ink: colours.onDark, box: { backgroundColor: colours.accent, ...shadows.action } },
-  secondary: { ink: colours.accent, box: { ...outlined, borderColor: colours.tintDeep } },
-  light: { ink: colours.accent, box: { backgroundColor: colours.card } },
-  danger: { ink: colours.onDark, box: { backgroundColor: colours.danger } },
-  cautious: { ink: colours.danger, box: { ...outlined, borderColor: colours.border } },
-  plain: { ink: colours.label, box: { backgroundColor: tones.neutral.ground } },
-  disabled: { ink: colours.ahead, box: { backgroundColor: colours.border } },
+  primary: lookOf(colours.onDark, { backgroundColor: colours.accent, ...shadows.action }),
+  secondary: lookOf(colours.accent, { ...outlined, borderColor: colours.tintDeep }),
+  light: lookOf(colours.accent, { backgroundColor: colours.card }),
+  danger: lookOf(colours.onDark, { backgroundColor: colours.danger }),
+  cautious: lookOf(colours.danger, { ...outlined, borderColor: colours.border }),
+  plain: lookOf(colours.label, { backgroundColor: tones.neutral.ground }),
+  disabled: lookOf(colours.ahead, { backgroundColor: colours.border }),
 };
 
-/** `held` ignores presses without looking any different. With `autoFocus`, Enter presses it. */
-export function Button({
-  label,
-  icon,
-  look = 'primary',
-  busy,
-  disabled,
-  held,
-  autoFocus,
-  onPress,
-}) {
+/**
+ * `look` is one of LOOKS. A `busy` button shows a spinner in place of its `icon`, and ignores
+ * presses. With `autoFocus`, Enter presses it.
+ */
+export function Button({ label, icon, look = 'primary', busy, disabled, autoFocus, onPress }) {
   const button = useRef(null);
   useEffect(() => {
     if (!autoFocus) return undefined;
@@ -42,13 +38,11 @@ export function Button({
       ref={button}
       aria-label={label}
       aria-busy={busy}
-      disabled={Boolean(disabled || held)}
+      disabled={Boolean(disabled)}
       onPress={busy ? undefined : onPress}
       style={[styles.button, box]}
     >
-      {look === 'primary' && !disabled && (
-        <LinearGradient {...gradients.action} style={styles.gradient} />
-      )}
+      {look === 'primary' && !disabled && <Gradient name="action" style={styles.gradient} />}
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
@@ -80,11 +74,12 @@ export const TextButton = ({
   </Touchable>
 );
 
+/** A round `icon` on an optional `ground`. Its `label` is only spoken. */
 export const IconButton = ({ icon, label, colour = colours.label, ground, onPress }) => (
   <Touchable
     aria-label={label}
     onPress={onPress}
-    style={[layout.centre, { borderRadius: radius.pill, backgroundColor: ground }]}
+    style={[layout.centre, styles.round, ground && groundOf(ground)]}
   >
     <Icon name={icon} size={22} colour={colour} />
   </Touchable>
@@ -102,5 +97,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   gradient: { position: 'absolute', inset: 0, borderRadius: radius.button },
+  round: { borderRadius: radius.pill },
   text: { maxWidth: '100%' },
 });

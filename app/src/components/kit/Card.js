@@ -11,4 +11,5 @@ export const { cardStyle } = StyleSheet.create({
   },
 });
 
+/** A white rounded panel. It takes a View's props. */
 export const Card = ({ style, ...props }) => <View style={[cardStyle, style]} {...props} />;

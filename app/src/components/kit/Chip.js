@@ -4,6 +4,7 @@ import { colours, radius, space } from '../../styles/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A small rounded control with a `label`, tinted when `chosen`. `before` is its icon or swatch. */
 export const Chip = ({ label, before, chosen, style, ...props }) => (
   <Touchable
     aria-label={label}

@@ -5,13 +5,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A set of `Choice`s. Its `label` is only spoken. */
 export const ChoiceGroup = ({ label, style, children }) => (
   <View role="radiogroup" aria-label={label} style={[layout.tightStack, style]}>
     {children}
   </View>
 );
 
-/** A card that is one of a set. Its content should hold a `ChoiceMark`. */
+/** A card that is one of a set, spoken as its `label`. Its content should hold a `ChoiceMark`. */
 export const Choice = ({ label, chosen, disabled, style, ...props }) => (
   <Touchable
     role="radio"
@@ -23,6 +24,7 @@ export const Choice = ({ label, chosen, disabled, style, ...props }) => (
   />
 );
 
+/** The circle that shows whether a choice is `chosen` or `disabled`. */
 export function ChoiceMark({ chosen, disabled }) {
   if (disabled) return <Icon name="cancel" size={24} colour={colours.fieldBorder} />;
   if (chosen) return <Icon name="check-circle" size={24} colour={colours.accent} />;

@@ -6,8 +6,8 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 /**
- * Asks before something that cannot be undone. The way out is the lowest button, where the second
- * tap of a double tap on a screen's main button would land. `write` is the call that it confirms.
+ * Asks before something that cannot be undone. `confirm` and `keep` label its buttons, and `look`
+ * is the first one's. `write` is the call that it confirms; while that is sent, there is no way out.
  * `enterConfirms` gives the keyboard's focus to the confirming button, for a step taken all day.
  */
 export const ConfirmSheet = ({
@@ -22,7 +22,7 @@ export const ConfirmSheet = ({
   onClose,
   children,
 }) => (
-  <Sheet title={title} onClose={onClose}>
+  <Sheet title={title} busy={write?.button.busy} onClose={onClose}>
     <Text colour={colours.label}>{body}</Text>
     {children}
     {write && <OfflineBanner />}
@@ -34,6 +34,6 @@ export const ConfirmSheet = ({
       onPress={onConfirm}
       {...write?.button}
     />
-    <Button look="plain" label={keep} onPress={onClose} />
+    <Button look="plain" label={keep} disabled={write?.button.busy} onPress={onClose} />
   </Sheet>
 );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useText } from '../../stores/language';
+import { isSecondTap } from './doubleTap';
 import { Field, fieldBox } from './Field';
 import { PickerFace } from './PickerField';
 
@@ -30,7 +31,9 @@ export function DateField({ value, earliest, latest, onChange, ...field }) {
           min={earliest}
           max={latest}
           style={overTile}
-          onClick={(event) => event.target.showPicker()}
+          onClick={(event) =>
+            isSecondTap(event) ? event.preventDefault() : event.target.showPicker()
+          }
           onChange={(event) => event.target.value && onChange(event.target.value)}
         />
       </View>

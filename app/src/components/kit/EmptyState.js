@@ -8,6 +8,7 @@ import { Card } from './Card';
 import { IconDisc } from './Icon';
 import { Hint, Text } from './Text';
 
+/** A card with an `icon`, a `title`, a `body` and an optional `action`, a Button's props. */
 export const EmptyState = ({ icon, title, body, action }) => (
   <Card style={styles.card}>
     <IconDisc name={icon} size={72} />
@@ -21,7 +22,7 @@ export const EmptyState = ({ icon, title, body, action }) => (
 
 const Block = ({ style }) => <View style={[styles.block, style]} />;
 
-/** What stands in for a resource that has no data: card-shaped blocks, or why it failed. */
+/** What stands in for a `resource` that has no data: this many blank `cards`, or why it failed. */
 export function Placeholder({ resource, cards = 2 }) {
   const text = useText();
   if (resource.failure) {

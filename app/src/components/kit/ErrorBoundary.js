@@ -4,7 +4,7 @@ import { useText } from '../../stores/language';
 import { colours, space } from '../../styles/theme';
 import { EmptyState } from './EmptyState';
 
-/** A whole screen that says why the app cannot go on. */
+/** A whole screen that says why the app cannot go on. It takes an EmptyState's props. */
 export const ErrorScreen = (props) => (
   <View role="main" style={styles.page}>
     <EmptyState icon="lifebuoy" {...props} />

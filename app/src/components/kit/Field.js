@@ -3,14 +3,20 @@ import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { Hint, Text } from './Text';
 
-const FieldError = ({ error, id }) =>
-  error ? (
-    <Text id={id} role="alert" aria-live="polite" variant="small" colour={colours.danger}>
-      {error}
-    </Text>
-  ) : null;
+const GAP = 6;
 
-/** A label above a control, and its error or hint below. */
+// TalkBack announces a change inside a View that was already there. It ignores aria-live on a Text.
+const FieldError = ({ error, id }) => (
+  <View aria-live="polite" collapsable={false} style={!error && styles.silent}>
+    {error ? (
+      <Text id={id} variant="small" colour={colours.danger}>
+        {error}
+      </Text>
+    ) : null}
+  </View>
+);
+
+/** A `label` and an `aside` above a control. Below it, its `error` or `hint`, with the id `messageId`. */
 export const Field = ({ label, aside, error, hint, messageId, children, style, ref }) => (
   <View ref={ref} collapsable={false} style={[styles.field, style]}>
     <View style={layout.spread}>
@@ -25,14 +31,17 @@ export const Field = ({ label, aside, error, hint, messageId, children, style, r
   </View>
 );
 
+/** The style of a field's bordered box. */
 export const fieldBox = ({ error, focused }) => [
   styles.box,
   focused && styles.focused,
-  error && { borderColor: colours.danger },
+  error && styles.wrong,
 ];
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: GAP },
+  silent: { marginTop: -GAP },
+  wrong: { borderColor: colours.danger },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

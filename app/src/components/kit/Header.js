@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
-import { colours, gradients, radius, space, TOUCH_TARGET } from '../../styles/theme';
+import { colours, radius, space, TOUCH_TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
+import { Gradient } from './Gradient';
 import { useGutter } from './measures';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ export const onDark = { colour: colours.onDark, ground: colours.veil };
 
 const useHeaderBox = (gap) => [useGutter(), { paddingTop: useSafeAreaInsets().top + gap }];
 
-/** A back button, a title and an optional action, for a screen above the tabs. */
+/** A back button, a `title` and an optional `action`, for a screen above the tabs. `dark` is for navy. */
 export function BackHeader({ title, dark, action, children }) {
   const text = useText();
   const navigation = useNavigation();
@@ -55,19 +55,19 @@ const Title = ({ title, action, colour }) => (
   </View>
 );
 
-/** The left-aligned big title of a tab. */
+/** The left-aligned big `title` of a tab, with an optional `action`. */
 export const TitleHeader = (props) => (
   <View style={[useHeaderBox(space.m), styles.header]}>
     <Title {...props} />
   </View>
 );
 
-/** The orange header with rounded lower corners. */
+/** The orange header with rounded lower corners: a `title`, an `action` and children below. */
 export const BrandHeader = ({ children, ...props }) => (
-  <LinearGradient {...gradients.action} style={[useHeaderBox(space.m), styles.brand]}>
+  <Gradient name="action" style={[useHeaderBox(space.m), styles.brand]}>
     <Title colour={colours.onDark} {...props} />
     {children}
-  </LinearGradient>
+  </Gradient>
 );
 
 const styles = StyleSheet.create({

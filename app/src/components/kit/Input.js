@@ -1,10 +1,22 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colours, space, type } from '../../styles/theme';
+import { isSecondTap } from './doubleTap';
 import { fieldBox } from './Field';
 import { IconDisc } from './Icon';
 
-/** A bordered text input, with an optional icon before it and a control after it. */
+const PLATFORM_PROPS = Platform.select({
+  // Android paints a selection in its colour at full strength, behind the text.
+  android: {
+    selectionColor: colours.tintDeep,
+    cursorColor: colours.accent,
+    selectionHandleColor: colours.accent,
+  },
+  ios: { selectionColor: colours.accent },
+  web: { onMouseDown: (event) => isSecondTap(event) && event.preventDefault() },
+});
+
+/** A bordered text input, with an `icon` before it and a control `after` it. `as` replaces TextInput. */
 export function Input({ as: Control = TextInput, icon, after, error, onFocus, onBlur, ...props }) {
   const [focused, setFocused] = useState(false);
   return (
@@ -22,6 +34,7 @@ export function Input({ as: Control = TextInput, icon, after, error, onFocus, on
           setFocused(false);
           onBlur?.();
         }}
+        {...PLATFORM_PROPS}
         {...props}
       />
       {after}

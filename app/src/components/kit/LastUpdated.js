@@ -6,7 +6,7 @@ import { radius, space, tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Says how old a copy is, whenever it could not be refreshed. */
+/** Says how old the copy of a `resource` is, whenever it could not be refreshed. */
 export function LastUpdated({ resource }) {
   const text = useText();
   const offline = useOffline();

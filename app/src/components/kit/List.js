@@ -9,7 +9,10 @@ import { useGutter } from './measures';
 import { LastUpdated } from './LastUpdated';
 import { usePullToRefresh } from './Refresh';
 
-/** A list resource in each of its states: loading, failed, empty, stale and full. `dense` rows are low, and touch. */
+/**
+ * A list `resource` in each of its states: loading, failed, empty, stale and full. `header` scrolls
+ * with it, and `empty` is an EmptyState's props. `dense` rows are low, and touch.
+ */
 export function List({ resource, renderItem, header, empty, dense }) {
   const text = useText();
   const offline = useOffline();

@@ -5,6 +5,7 @@ import { Icon, IconDisc } from './Icon';
 import { Hint, Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A row that leads somewhere: an `icon` in a `tone`, a `label` and an optional `detail`. */
 export const MenuRow = ({ icon, label, detail, tone = 'brand', onPress }) => (
   <Touchable
     aria-label={detail ? `${label}, ${detail}` : label}

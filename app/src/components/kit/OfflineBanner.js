@@ -6,6 +6,7 @@ import { space, tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** Shown only while offline. `message` replaces its usual words. */
 export function OfflineBanner({ message }) {
   const text = useText();
   if (!useOffline()) return null;

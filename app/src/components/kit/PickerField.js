@@ -6,7 +6,7 @@ import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** What a picker shows of its value. */
+/** What a picker shows: an `icon`, and its `value` or else its `placeholder`. */
 export const PickerFace = ({ icon, value, placeholder }) => (
   <>
     {icon && <IconDisc name={icon} size={32} />}
@@ -23,7 +23,7 @@ export const PickerFace = ({ icon, value, placeholder }) => (
   </>
 );
 
-/** A field whose value is chosen in a sheet or a system picker. */
+/** A Field whose `value` is chosen in a sheet or a system picker, which `onPress` opens. */
 export const PickerField = ({ label, error, hint, style, onPress, ...face }) => (
   <Field {...{ label, error, hint, style }}>
     <Touchable

@@ -21,7 +21,7 @@ export function usePullToRefresh(resource) {
   return <RefreshControl {...refresh} tintColor={colours.brand} colors={[colours.brand]} />;
 }
 
-/** Browsers have no pull to refresh, so they get a button. */
+/** Browsers have no pull to refresh, so they get a button for the `resource`. */
 export function RefreshButton({ resource, colour, ground }) {
   const text = useText();
   const { refreshing, onRefresh } = useAskedRefresh(resource);

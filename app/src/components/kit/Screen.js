@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
-import { colours, gradients, radius, shadows, space } from '../../styles/theme';
+import { colours, radius, shadows, space } from '../../styles/theme';
+import { Gradient } from './Gradient';
 import { useGutter } from './measures';
 import { OfflineBanner } from './OfflineBanner';
 import { CappedText } from './Text';
+import { Toast } from './Toast';
 
 /**
  * The frame of every screen: a header, the offline banner, the content, and a footer that stays
@@ -32,7 +33,7 @@ export function Screen({
   return (
     // In a browser, a tab that is not in front stays in the page, where Tab would reach it.
     <View role="main" inert={!focused} style={styles.page}>
-      {ground && <LinearGradient {...gradients[ground]} style={StyleSheet.absoluteFill} />}
+      {ground && <Gradient name={ground} style={StyleSheet.absoluteFill} />}
       {focused && <StatusBar style={darkHeader || ground === 'backdrop' ? 'light' : 'dark'} />}
       <KeyboardAvoidingView
         behavior="padding"
@@ -43,7 +44,10 @@ export function Screen({
           {header}
           <OfflineBanner message={offlineText} />
         </CappedText>
-        <View style={[layout.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
+        <View style={[layout.fill, !footer && { paddingBottom: bottom }]}>
+          {children}
+          <CappedText>{focused && <Toast />}</CappedText>
+        </View>
         {footer && (
           <View style={[styles.footer, gutter, { paddingBottom: bottom + space.m }]}>
             <CappedText>{footer}</CappedText>

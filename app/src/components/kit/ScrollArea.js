@@ -25,7 +25,10 @@ export function ScrollTarget({ ref, children }) {
   );
 }
 
-/** `readOnly` content has no control in it, so the area itself takes the keyboard's focus. */
+/**
+ * A screen's scrolling content. Pulling it down refreshes its `resource`. `readOnly` content has no
+ * control in it, so the area itself takes the keyboard's focus.
+ */
 export function ScrollArea({ resource, readOnly, children }) {
   const scroll = useRef(null);
   const content = useRef(null);

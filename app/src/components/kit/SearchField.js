@@ -2,6 +2,7 @@ import { useText } from '../../stores/language';
 import { IconButton } from './Button';
 import { Input } from './Input';
 
+/** A search box with a clear button. Its `label` is only spoken; other props go to its Input. */
 export function SearchField({ label, value, onChangeText, ...props }) {
   const text = useText();
   return (

@@ -5,7 +5,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** One choice of a few, on a grey track. `options` maps each value to its label. */
+/**
+ * One `value` of a few, on a grey track. `options` and `icons` map each value to its label and icon.
+ * With `tabs` it is spoken as tabs.
+ */
 export const Segmented = ({ label, options, icons, value, onChange, tabs }) => (
   <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
     {Object.entries(options).map(([option, name]) => {

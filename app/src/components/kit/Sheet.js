@@ -1,31 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
-import { colours, radius, space } from '../../styles/theme';
+import { colours, radius, space, TOUCH_TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
+import { singleTap } from './doubleTap';
 import { useGutter } from './measures';
 import { SheetLayer } from './SheetLayer';
 import { CappedText, Hint, Text } from './Text';
 
-/** A bottom sheet, open while it is rendered. It is as tall as its content, and scrolls if need be. */
-export function Sheet({ title, subtitle, onClose, children }) {
+/**
+ * A bottom sheet with a `title`, open while it is rendered. It is as tall as its content, and scrolls
+ * if need be. It calls `onClose` when its screen is left, or when it is dismissed and not `busy`.
+ */
+export function Sheet({ title, subtitle, busy, onClose, children }) {
   const text = useText();
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+  const focused = useIsFocused();
+  const dismiss = () => busy || onClose();
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => void (focused || onClose()), [focused, onClose]);
+  if (!focused) return null;
 
   return (
     <SheetLayer
       title={title}
       topInset={insets.top + space.s}
       panelStyle={styles.panel}
-      scrim={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />}
-      onClose={onClose}
+      scrim={
+        <Pressable aria-hidden tabIndex={-1} onPress={singleTap(dismiss)} style={styles.scrim} />
+      }
+      locked={busy}
+      onClose={dismiss}
     >
       <View style={[styles.content, gutter, { paddingBottom: insets.bottom + space.l }]}>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.heading]}>
           <View style={layout.fill}>
             <CappedText>
               <Text variant="section" heading={2}>
@@ -34,7 +46,9 @@ export function Sheet({ title, subtitle, onClose, children }) {
               {subtitle && <Hint>{subtitle}</Hint>}
             </CappedText>
           </View>
-          <IconButton icon="close" label={text.close} ground={colours.track} onPress={onClose} />
+          {!busy && (
+            <IconButton icon="close" label={text.close} ground={colours.track} onPress={onClose} />
+          )}
         </View>
         {children}
       </View>
@@ -49,5 +63,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.ticket,
     borderTopRightRadius: radius.ticket,
   },
+  heading: { minHeight: TOUCH_TARGET },
   content: { gap: space.m },
 });

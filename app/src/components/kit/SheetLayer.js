@@ -31,8 +31,8 @@ export function SheetHost({ children }) {
 const Handle = () => <View style={styles.handle} />;
 const Ground = ({ style }) => <View style={[style, styles.ground]} />;
 
-/** A panel that is dragged down, or closed by Android's back button. */
-export function SheetLayer({ topInset, panelStyle, scrim, onClose, children }) {
+/** A panel that is dragged down unless `locked`, or closed by Android's back button. */
+export function SheetLayer({ topInset, panelStyle, scrim, locked, onClose, children }) {
   useEffect(() => {
     useOpenSheets.setState((count) => count + 1);
     return () => useOpenSheets.setState((count) => count - 1);
@@ -57,7 +57,7 @@ export function SheetLayer({ topInset, panelStyle, scrim, onClose, children }) {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          enablePanDownToClose
+          enablePanDownToClose={!locked}
           keyboardBlurBehavior="restore"
           animationConfigs={OPENING}
           topInset={topInset}

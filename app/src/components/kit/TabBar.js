@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { CappedText, Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The navigator's `tabBar`. Each tab's options give its `title` and `icon`. */
 export const TabBar = ({ state, descriptors, navigation, insets }) => (
   // As with a screen, Tab must not reach it from the screen above.
   <View

@@ -44,6 +44,7 @@ export function TextField({ label, hint, limit, style, onNext, onDone, onFocus, 
   );
 }
 
+/** A TextField whose text is hidden until its eye is pressed. */
 export function PasswordField(props) {
   const text = useText();
   const [shown, setShown] = useState(false);

@@ -1,58 +1,55 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOAST_MS } from '../../config/timing';
 import { hideToast, useToast } from '../../stores/toast';
 import { layout } from '../../styles/layout';
-import { colours, radius, shadows, space, TOUCH_TARGET } from '../../styles/theme';
+import { colours, radius, space, TOUCH_TARGET } from '../../styles/theme';
+import { groundOf } from '../../styles/variants';
 import { Icon } from './Icon';
-import { CappedText, Text } from './Text';
+import { Text } from './Text';
 
-const ABOVE_BARS = 88;
 const ICONS = { success: 'check-circle', danger: 'alert-circle' };
 
-/** A short word of success or failure, never in the way of a tap. */
+/**
+ * The word of success or failure from `showToast`. The screen in front makes room for it above its
+ * footer, so it lies over nothing. A success goes with that screen; a failure follows the user.
+ */
 export function Toast() {
   const { toast } = useToast();
-  const bottom = useSafeAreaInsets().bottom + ABOVE_BARS;
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, TOAST_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      if (toast.tone === 'success' && useToast.getState().toast === toast) hideToast();
+    };
   }, [toast]);
 
+  if (!toast) return null;
   return (
-    <View role="status" style={[styles.layer, { bottom }]}>
-      {toast && (
-        <View style={[layout.tightRow, styles.toast, { backgroundColor: colours[toast.tone] }]}>
-          <Icon name={ICONS[toast.tone]} colour={colours.onDark} />
-          <CappedText>
-            <Text variant="label" colour={colours.onDark} style={layout.shrink}>
-              {toast.message}
-            </Text>
-          </CappedText>
-        </View>
-      )}
+    <View
+      role="alert"
+      testID="toast"
+      style={[layout.tightRow, styles.toast, groundOf(colours[toast.tone])]}
+    >
+      <Icon name={ICONS[toast.tone]} colour={colours.onDark} />
+      <Text variant="label" colour={colours.onDark} style={layout.shrink}>
+        {toast.message}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   toast: {
+    justifyContent: 'center',
     minHeight: TOUCH_TARGET,
-    maxWidth: '100%',
+    marginHorizontal: space.m,
+    marginVertical: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.s,
-    borderRadius: radius.card + 2,
-    ...shadows.card,
+    borderRadius: radius.button,
   },
 });

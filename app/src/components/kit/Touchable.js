@@ -1,19 +1,25 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../../styles/theme';
+import { singleTap } from './doubleTap';
 
-/** Anything that can be tapped: thumb-sized, with a role, and showing when it is pressed. */
+/**
+ * Anything that can be tapped: thumb-sized, with a `role`, and showing when it is pressed. A double
+ * tap calls `onPress` once, and does nothing to a control that its first half brought there.
+ */
 export function Touchable({ role = 'button', style, onPress, ...props }) {
-  // In a browser, Pressable answers the space bar only for buttons.
-  function pressOnSpace(event) {
-    if (event.key !== ' ' || props.disabled) return;
+  function onKeyDown(event) {
+    // A key that is held down would go on to press whatever takes the focus.
+    if (event.repeat && [' ', 'Enter'].includes(event.key)) return event.preventDefault();
+    // In a browser, Pressable answers the space bar only for buttons.
+    if (event.key !== ' ' || role === 'button' || props.disabled) return;
     event.preventDefault();
-    onPress();
+    onPress?.();
   }
   return (
     <Pressable
       role={role}
-      onPress={onPress && (() => onPress())}
-      onKeyDown={role === 'button' ? undefined : pressOnSpace}
+      onPress={singleTap(onPress)}
+      onKeyDown={onKeyDown}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../styles/theme';
 
 export const useNarrow = () => useWindowDimensions().width < 360;
@@ -6,8 +6,13 @@ export const useNarrow = () => useWindowDimensions().width < 360;
 /** Whether there is room for a table with a panel beside it, as at a desk. */
 export const useWide = () => useWindowDimensions().width >= 900;
 
+const gutters = StyleSheet.create({
+  narrow: { paddingHorizontal: space.m },
+  usual: { paddingHorizontal: space.gutter },
+});
+
 /** The side margins of a screen. The narrowest phones need the room for content. */
-export const useGutter = () => ({ paddingHorizontal: useNarrow() ? space.m : space.gutter });
+export const useGutter = () => (useNarrow() ? gutters.narrow : gutters.usual);
 
 /** A flexible width that grows with the reader's text size, so that a row wraps before words break. */
 export function useTextColumn(points) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { formatPrice } from '@seberang/domain/money';
 import { useText } from '../../stores/language';
@@ -39,8 +39,6 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
   const navigation = useNavigation();
   const hasDraft = useHasDraft();
   const [discarding, setDiscarding] = useState(false);
-  // The frame answers the tap at once, and the content follows a moment later.
-  const framePainted = useDeferredValue(true, false);
   const discard = hasDraft && (
     <IconButton
       icon="trash-can-outline"
@@ -67,7 +65,7 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
       }
     >
       <ScrollArea>
-        {tariff.data ? framePainted && children : <Placeholder resource={tariff} cards={3} />}
+        {tariff.data ? children : <Placeholder resource={tariff} cards={3} />}
         <LastUpdated resource={tariff} />
       </ScrollArea>
       {discarding && (

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { browserTest } from './support/inChromium.js';
+import { asCustomer, card, fillVehicle, KLANG_TO_KUCHING, signIn } from './support/steps.js';
+
+/** The time between the two taps, taken in turn. */
+const GAPS_MS = [100, 200, 300];
+
+/**
+ * Each journey's rows are `[control, what one tap on it shows, then?]`. `then` gets the user ready
+ * for the next row.
+ */
+const JOURNEYS = {
+  'booking a car': {
+    start: asCustomer,
+    rows: () => [
+      ['New shipment', 'Preferred drop-off date', (user) => user.tap(KLANG_TO_KUCHING)],
+      ['Continue', 'Registration plate'],
+      [/^Size class/, 'Choose a size class'],
+      [/^Sedan, RM/, 'Registration plate', fillVehicle],
+      ['Review booking', 'Check your booking'],
+      [/^Discard/, 'Discard this'],
+      [/^Keep/, 'Check your booking'],
+      ['Back', 'Registration plate'],
+      ['Back', 'Preferred drop-off date', (user) => user.tap('Back')],
+      ['Profile', 'Sign out'],
+      ['Sign out', 'Sign out?', (user) => user.tap('Close')],
+      ['Home', 'New shipment'],
+      ['Continue booking', 'Check your booking'],
+      ['Confirm booking', 'Timeline'],
+    ],
+  },
+  'managing a booking and an account': {
+    start: (scene) => asCustomer(scene, {}),
+    rows: ({ booking }) => [
+      [card(booking), 'Timeline'],
+      ['Cancel booking', 'Reason (optional)'],
+      ['Yes, cancel it', 'Cancelled', (user) => user.tap('Back')],
+      ['Profile', 'Sign out'],
+      [/^Request data deletion/, 'Data deletion'],
+    ],
+  },
+  'the port desk': {
+    async start({ user, world }) {
+      const booking = await world.book(await world.customer());
+      await world.askDeletion(await world.customer());
+      await signIn(user, await world.staff());
+      return { booking };
+    },
+    rows: ({ booking }) => [
+      [card(booking), 'Timeline', (user) => user.tap('Received at Port')],
+      ['Save update', 'Yes, save'],
+      ['Go back', 'Timeline', (user) => user.tap('Back')],
+      ['Deletions', 'Complete deletion'],
+      [/^Complete deletion/, 'Yes, delete'],
+    ],
+  },
+};
+
+/** Runs in the page: all that a tap could change. */
+const readState = () => ({
+  address: location.href,
+  sheets: document.querySelectorAll('[aria-modal="true"]').length,
+  typingIn: document.activeElement.matches('input, textarea') && document.activeElement.ariaLabel,
+  chosen: [...document.querySelectorAll('[aria-checked="true"]')].map(({ ariaLabel }) => ariaLabel),
+  errors: document.querySelectorAll('[aria-invalid="true"]').length,
+});
+
+/**
+ * Two taps of the pointer at one spot. Each carries its own time, as a finger's does, so they are
+ * `gap` apart however long this machine takes. `between` runs after the first.
+ */
+async function doubleTap(user, name, gap, between) {
+  const page = user.page();
+  const label = await user.seeEnabled(name);
+  const control = page.getByLabel(label, { exact: true }).locator('visible=true').last();
+  await sleep(500);
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  async function tapAt(time) {
+    const at = { x: x + width / 2, y: y + height / 2, timestamp: time / 1000 };
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await devtools.send('Input.dispatchMouseEvent', {
+        type,
+        button: 'left',
+        clickCount: 1,
+        ...at,
+      });
+  }
+  const start = Date.now();
+  await tapAt(start);
+  await Promise.all([between(), sleep(gap)]);
+  await tapAt(start + gap);
+}
+
+for (const [journey, { start, rows }] of Object.entries(JOURNEYS)) {
+  browserTest(`a double tap is one tap, when ${journey}`, async (scene) => {
+    const { user, world } = scene;
+    const state = async () => ({
+      ...(await user.page().evaluate(readState)),
+      writes: (await world.calls('^(POST|PATCH|DELETE)')).length,
+    });
+    for (const [index, [control, shown, then]] of rows(await start(scene)).entries()) {
+      let afterOne;
+      await doubleTap(user, control, GAPS_MS[index % GAPS_MS.length], async () => {
+        await user.see(shown);
+        await sleep(250); // Until a sheet has risen, and the address has followed.
+        afterOne = await state();
+      });
+      await sleep(150);
+      await user.see(shown);
+      assert.deepEqual(await state(), afterOne, `the second tap on ${control} did something`);
+      await then?.(user);
+    }
+  });
+}
