@@ -1,8 +1,11 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { backup } from './commands/backup.js';
+import { addCustomerCommands } from './commands/customers.js';
 import { addFareCommands } from './commands/fares.js';
+import { init } from './commands/init.js';
 import { addOperatorCommands } from './commands/operator.js';
+import { restore } from './commands/restore.js';
 import { addStaffCommands } from './commands/staff.js';
 import { DatabaseUnavailable } from './db/errors.js';
 import { OperatorError } from './operator-error.js';
@@ -12,6 +15,8 @@ program
   .name('seberang')
   .description('Book and follow vehicle shipping. Settings come from the environment.')
   .version(version);
+
+program.command('init').description('create the database, and say where it is').action(init);
 
 // These two load the HTTP stack, which the other commands start faster without.
 program
@@ -25,6 +30,7 @@ program
   .action(async () => (await import('./commands/serve.js')).serve());
 
 addStaffCommands(program);
+addCustomerCommands(program);
 addFareCommands(program);
 addOperatorCommands(program);
 program
@@ -32,6 +38,11 @@ program
   .description('copy a SQLite database, also while it is being served')
   .argument('<file>', 'a new file to write')
   .action(backup);
+program
+  .command('restore')
+  .description('replace a SQLite database with a backup, while the server is stopped')
+  .argument('<file>', 'the backup, which is left as it is')
+  .action(restore);
 
 try {
   await program.parseAsync();

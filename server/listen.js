@@ -25,6 +25,8 @@ export async function listen({ host, port, ...options }) {
   let sweeping;
   const sweep = () => {
     sweeping = sweepExpired(db).catch((err) => app.log.error({ err }, 'sweep failed'));
+    // Not waited for at the end: closing the database cuts it short.
+    sweeping.then(db.finishErasing).catch((err) => app.log.error({ err }, 'erasure failed'));
   };
   const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
   sweep();

@@ -28,5 +28,4 @@ export async function sweepExpired(db) {
     oldestLiveCode: instant(-SHORT_LIFETIME),
   };
   for (const step of STEPS) await step(db, times);
-  await db.emptyLog();
 }

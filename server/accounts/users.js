@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DEFAULT_LANGUAGE } from '../../domain/language.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
+import { recordRemoval } from '../db/removals.js';
 import { instant, newId } from '../db/values.js';
 import { clearFailures } from './login-failures.js';
 import { endAllSessions, markSessionsDeleted } from './sessions.js';
@@ -88,6 +89,7 @@ export async function removeUser(tx, id) {
   // So that no sign-in adds a session between these two steps.
   await lockUser(tx, { id });
   await markSessionsDeleted(tx, id);
+  await recordRemoval(tx, id);
   const removed = await deleteUser(tx, { id });
   if (removed) await clearFailures(tx, removed.email);
 }

@@ -36,3 +36,11 @@ export const route = parser(looselyOneOf(ROUTE_IDS));
 export const sizeClass = parser((typed) =>
   looselyOneOf(SIZE_CLASSES)(letters(typed) === 'small' ? 'small_car' : typed),
 );
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
+/** `{ id }` or `{ email }`. An id pasted from the log may still have its quotes. */
+export function emailOrId(typed) {
+  const id = tidy(typed).toLowerCase().replace(/[",]/g, '');
+  return UUID.test(id) ? { id } : { email: email(typed) };
+}

@@ -1,6 +1,4 @@
-import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
-import { openDatabase, sqlitePath } from '../db/open.js';
+import { openDatabase } from '../db/open.js';
 import { databaseUrl } from '../settings/read.js';
 
 /** Makes a command's action from `action(db, ...arguments)`. */
@@ -8,10 +6,7 @@ export const withDatabase =
   (action) =>
   async (...args) => {
     const url = databaseUrl(process.env);
-    const path = sqlitePath(url);
-    // Said aloud, since the usual cause is a wrong folder or a forgotten DATABASE_URL.
-    if (path && !existsSync(path)) console.error(`Creating a new database at ${resolve(path)}`);
-    const db = await openDatabase(url);
+    const db = await openDatabase(url, { mustExist: true });
     try {
       await action(db, ...args);
     } finally {

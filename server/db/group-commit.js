@@ -1,16 +1,32 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DatabaseUnavailable } from './errors.js';
 import { gather } from './gather.js';
+
+const LOCK_WAIT_MS = 5000;
 
 /**
  * Runs the transactions that arrive together under a single SQLite commit, so they share one
  * fsync. Each has a savepoint and fails alone, and none is answered before the commit is on disk.
+ * `checkFiles()` may refuse a commit by throwing.
  */
-export function groupCommit(run, inTransaction) {
+export function groupCommit({ run, inTransaction, checkFiles }) {
   let writing = null;
+  let refused = false;
 
-  /** The connection is shared, so all else waits rather than see what is not yet committed. */
-  async function whenFree(work) {
-    while (writing) await writing;
-    return work();
+  /**
+   * The connection is shared, so all else waits rather than see what is not yet committed. Another
+   * process's lock is waited for here too: SQLite's own wait would stop every call.
+   */
+  async function whenFree(work, patience = LOCK_WAIT_MS) {
+    for (let waited = 0, pause = 1; ; waited += pause, pause = Math.min(pause * 2, 50)) {
+      while (writing) await writing;
+      try {
+        return await work();
+      } catch (error) {
+        if (!error.code?.startsWith('SQLITE_BUSY') || waited >= patience) throw error;
+      }
+      await sleep(pause);
+    }
   }
 
   async function attempt(transaction) {
@@ -30,9 +46,11 @@ export function groupCommit(run, inTransaction) {
     let finish;
     writing = new Promise((resolve) => (finish = resolve));
     try {
+      checkFiles();
       run('begin immediate');
       for (const transaction of group) await attempt(transaction);
       run('commit');
+      refused = group.some(({ error }) => error instanceof DatabaseUnavailable);
     } finally {
       writing = null;
       finish();
@@ -40,14 +58,25 @@ export function groupCommit(run, inTransaction) {
     }
   }
 
-  const joinGroup = gather((group) => whenFree(() => commit(group)));
+  const joinGroup = gather((group) =>
+    whenFree(() => commit(group)).catch((error) => {
+      refused = true;
+      throw error;
+    }),
+  );
 
-  async function write(work) {
+  const writeWith = (submit) => async (work) => {
     const transaction = { work };
-    await joinGroup(transaction);
+    await submit(transaction);
     if (transaction.error) throw transaction.error;
     return transaction.result;
-  }
+  };
 
-  return { whenFree, write };
+  return {
+    whenFree,
+    write: writeWith(joinGroup),
+    /** Waits for the lock for as long as it takes. */
+    writePatiently: writeWith((transaction) => whenFree(() => commit([transaction]), Infinity)),
+    lastWriteFailed: () => refused,
+  };
 }

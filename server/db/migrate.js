@@ -24,15 +24,18 @@ async function migrateToLatest(kysely, dialect) {
   if (error) throw error;
 }
 
-/** `inspect(db)` sees an existing database before anything is written, and may refuse it. */
-export async function migrate(db, inspect) {
+/**
+ * Before anything is written, `inspect(db)` is called for an existing database and
+ * `beforeCreating()` for a new one. Either may refuse it.
+ */
+export async function migrate(db, { inspect, beforeCreating }) {
   const applied = await appliedFormats(kyselyOf(db));
   if (applied.some((name) => !(name in MIGRATIONS))) {
     throw new OperatorError(
       'This database was written by a newer release of Seberang and was left untouched. Upgrade Seberang to open it.',
     );
   }
-  if (applied.length > 0) await inspect?.(db);
+  await (applied.length > 0 ? inspect?.(db) : beforeCreating?.());
   if (applied.length < Object.keys(MIGRATIONS).length) {
     await db.whileMigrating(() => migrateToLatest(kyselyOf(db), db.dialect));
   }

@@ -1,13 +1,19 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { isLoopback } from '../settings/addresses.js';
 import { BARE } from './bare.js';
 import { postgres as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';
+import { MINUTE } from './values.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
+// A frozen process would otherwise keep its rows locked. Those who wait for them wait longer.
+const IDLE_TRANSACTION_MS = 5000;
 const FOREIGN_KEY_VIOLATION = '23503';
-// Connection, read-only standby, sign-in, missing database, deadlock, resources, lock, shutdown, I/O.
-const OUTAGE = /^(08|25006|28|3D|40|53|55|57|58)/;
+const DISK_FULL = '53100';
+// Connection, read-only standby, idle transaction, sign-in, missing database, deadlock, resources,
+// lock, shutdown, I/O.
+const OUTAGE = /^(08|25006|25P03|28|3D|40|53|55|57|58)/;
 
 // pg would turn a date into local midnight, which is the day before in UTC.
 const types = new pg.TypeOverrides();
@@ -19,28 +25,53 @@ function rethrow(error) {
   throw answered ? error : new DatabaseUnavailable(error);
 }
 
-function createPool(options) {
-  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECT_TIMEOUT_MS, types, ...options });
+/** The address as pg reads it, without the password. */
+export function describePostgres(url) {
+  const { host, port, database } = new pg.Client(url);
+  return `postgres://${host}:${port}/${database}`;
+}
+
+/** pg's options. What leaves this machine goes over verified TLS, unless the URL says otherwise. */
+export function connectionOptions(connectionString) {
+  const { host } = new pg.Client(connectionString);
+  const local = host.startsWith('/') || isLoopback(host);
+  return { connectionString, ...(!local && !process.env.PGSSLMODE && { ssl: true }) };
+}
+
+function createPool(url, options) {
+  const pool = new pg.Pool({
+    ...connectionOptions(url),
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    types,
+    // Dates are passed on as the database writes them.
+    onConnect: (client) => client.query('set datestyle = ISO'),
+    ...options,
+  });
   // A lost connection fails the query that uses it and is then replaced. Unheard, these events
   // would also end the process.
   const ignore = () => {};
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-const executeOn =
-  (client) =>
-  ({ name, text }, values) =>
-    client.query({ name, text, values }).then(({ rows }) => rows, rethrow);
+export function connectPostgres(url, { queryTimeoutMs } = {}) {
+  let diskFullAt = 0;
+  function fail(error) {
+    if (error.code === DISK_FULL) diskFullAt = Date.now();
+    rethrow(error);
+  }
+  const executeOn =
+    (client) =>
+    ({ name, text }, values) =>
+      client.query({ name, text, values }).then(({ rows }) => rows, fail);
 
-export function connectPostgres(connectionString, { queryTimeoutMs } = {}) {
   // PostgreSQL cancels a slow statement itself. The client's own limit is for a silent server.
-  const pool = createPool({
-    connectionString,
+  const pool = createPool(url, {
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
     statement_timeout: queryTimeoutMs,
     query_timeout: queryTimeoutMs && queryTimeoutMs + 1000,
   });
   // Migrations have a connection of their own, which no time limit cuts short.
-  const migrationPool = createPool({ connectionString, max: 1 });
+  const migrationPool = createPool(url, { max: 1 });
 
   async function transaction(work) {
     const client = await pool.connect().catch(rethrow);
@@ -61,16 +92,23 @@ export function connectPostgres(connectionString, { queryTimeoutMs } = {}) {
     }
   }
 
+  async function isWritable() {
+    const [setting] = await executeOn(pool)({ text: 'show transaction_read_only' });
+    return setting.transaction_read_only === 'off' && Date.now() - diskFullAt > MINUTE;
+  }
+
   return {
     dialect,
     [BARE]: new Kysely({ dialect: new PostgresDialect({ pool: migrationPool }) }),
     execute: executeOn(pool),
     transaction,
+    isWritable,
     // Kysely's migrator locks and opens a transaction itself, and vacuum reclaims deleted rows.
     whileMigrating: (work) => work(),
     afterMigrating: async () => {},
-    emptyLog: async () => {},
+    checkIntegrity: async () => {},
     eraseDeleted: async () => {},
+    finishErasing: async () => {},
     close: () => Promise.all([pool.end(), migrationPool.end()]),
   };
 }

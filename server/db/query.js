@@ -17,9 +17,10 @@ function valueOf({ name }, values) {
 }
 
 function compile(build, dialect, replan) {
-  const { sql: text, parameters } = build(dialect.builder, slots, dialect).compile();
+  const { sql: text, parameters, query: tree } = build(dialect.builder, slots, dialect).compile();
   return {
     text,
+    reads: tree.kind === 'SelectQueryNode',
     name: replan ? undefined : `seberang_${++statementCount}`,
     bind: (values) => parameters.map((p) => (p instanceof Slot ? valueOf(p, values) : p)),
   };

@@ -1,56 +1,58 @@
-import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import fs from 'node:fs';
 import { dirname } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { OperatorError } from '../operator-error.js';
 
-// Care of the SQLite file itself: who can read it, and what lingers in it.
+// Care of the SQLite file itself: who can read it, and whether it is still the one that we opened.
 
-export const BUSY_TIMEOUT_MS = 5000;
 const OWNER_ONLY = 0o600;
-const REWRITE_LIMIT_BYTES = 32 * 2 ** 20;
+const WAL_MODE = { offset: 18, value: 2 };
+
+/** The database, its write-ahead log and the log's index. */
+export const filesOf = (path) => [path, `${path}-wal`, `${path}-shm`];
+
+const stat = (file) => fs.statSync(file, { throwIfNoEntry: false });
+
+export const sizeOf = (file) => stat(file)?.size ?? 0;
+
+export function freeBytes(path) {
+  const { bavail, bsize } = fs.statfsSync(dirname(path));
+  return bavail * bsize;
+}
 
 export function createPrivately(path) {
-  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  closeSync(openSync(path, 'a', OWNER_ONLY));
+  fs.mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  fs.closeSync(fs.openSync(path, 'a', OWNER_ONLY));
 }
 
 /** For a file that was copied into place. A log that SQLite creates later takes the same mode. */
 export function keepPrivate(path) {
-  for (const file of [path, `${path}-wal`, `${path}-shm`].filter(existsSync)) {
-    chmodSync(file, OWNER_ONLY);
-  }
+  for (const file of filesOf(path).filter(fs.existsSync)) fs.chmodSync(file, OWNER_ONLY);
 }
 
-/** This switch ignores the busy timeout when another process is making it too. */
-export async function switchToWal(connection, triesLeft = 50) {
-  try {
-    connection.pragma('journal_mode = WAL');
-  } catch (error) {
-    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
-    await sleep(100);
-    await switchToWal(connection, triesLeft - 1);
-  }
+/** Returns a check of the file's header. A served file is always in WAL mode; a backup never is. */
+function walModeCheck(path) {
+  // Never closed: closing any descriptor of a file drops all this process's locks on it.
+  const descriptor = fs.openSync(path, 'r');
+  const byte = Buffer.alloc(1);
+  return () =>
+    fs.readSync(descriptor, byte, 0, 1, WAL_MODE.offset) === 1 && byte[0] === WAL_MODE.value;
 }
 
-/**
- * The log keeps old copies of pages until it is emptied. A running backup prevents that, and is
- * not waited for, since every call would wait too: the next sweep tries again.
- */
-export function emptyLog(connection) {
-  connection.pragma('busy_timeout = 200');
-  try {
-    connection.pragma('wal_checkpoint(truncate)');
-  } finally {
-    connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
-  }
+/** SQLite would replay the log that a killed server left over a backup copied into its place. */
+export function requireOwnLog(path) {
+  if (sizeOf(`${path}-wal`) === 0 || walModeCheck(path)()) return;
+  throw new OperatorError(
+    `${path} was copied into place beside the log of another database, which would damage it. Put a backup in place with "seberang restore FILE".`,
+  );
 }
 
 /**
- * secure_delete zeroes a deleted row, but not the stray copy that SQLite sometimes leaves when it
- * moves rows between pages. Only a rewrite drops those, and every call waits for it, so it is
- * done while the file is small enough for that to pass unnoticed.
+ * Returns a check of whether the open database's files have been replaced, by name or by content.
+ * SQLite does not notice, and would go on writing to files that nobody will open again.
  */
-export function rewriteIfSmall(connection) {
-  const setting = (name) => connection.pragma(name, { simple: true });
-  if (setting('page_count') * setting('page_size') <= REWRITE_LIMIT_BYTES)
-    connection.exec('vacuum');
+export function replacementCheck(path) {
+  const inWalMode = walModeCheck(path);
+  const identity = () => `${stat(path)?.ino} ${stat(`${path}-wal`)?.ino}`;
+  const opened = identity();
+  return () => identity() !== opened || !inWalMode();
 }

@@ -5,7 +5,10 @@ import { BARE } from './bare.js';
 import { sqlite as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';
 import { groupCommit } from './group-commit.js';
+import { eraser } from './sqlite-erasure.js';
 import * as file from './sqlite-file.js';
+
+export const IN_MEMORY = ':memory:';
 
 export const PRAGMAS = [
   'synchronous = FULL',
@@ -15,50 +18,97 @@ export const PRAGMAS = [
   'temp_store = MEMORY',
 ];
 
-function translatingErrors(action) {
-  try {
-    return action();
-  } catch (error) {
-    if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') throw new BrokenReference(error);
-    const outage = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|PROTOCOL)/.test(error.code);
-    throw outage ? new DatabaseUnavailable(error) : error;
-  }
+/** The size that the log grows to between checkpoints. */
+const ROOM_TO_WRITE_BYTES = 4 * 2 ** 20;
+
+function translate(error) {
+  if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return new BrokenReference(error);
+  const outage = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|PROTOCOL)/.test(error.code);
+  return outage ? new DatabaseUnavailable(error) : error;
 }
 
-export function connectSqlite(path) {
-  if (path !== ':memory:' && !existsSync(path)) file.createPrivately(path);
-  const connection = new Database(path, { timeout: file.BUSY_TIMEOUT_MS });
+/** All that a database needs, wherever it is kept. */
+function connect(path, checkFiles) {
+  const connection = new Database(path);
   for (const pragma of PRAGMAS) connection.pragma(pragma);
 
   const statements = new Map();
-  const run = (text, parameters = []) =>
-    translatingErrors(() => {
+  function run(text, parameters = []) {
+    try {
       if (!statements.has(text)) statements.set(text, connection.prepare(text));
       const statement = statements.get(text);
       if (statement.reader) return statement.all(parameters);
       statement.run(parameters);
       return [];
-    });
+    } catch (error) {
+      throw translate(error);
+    }
+  }
 
-  const { whenFree, write } = groupCommit(run, () => connection.inTransaction);
-  const maintain = (...steps) =>
-    whenFree(() => translatingErrors(() => steps.forEach((step) => step(connection))));
+  const inTransaction = () => connection.inTransaction;
+  const commits = groupCommit({ run, inTransaction, checkFiles });
+  const { whenFree, write } = commits;
   const inside = { dialect, execute: async ({ text }, parameters) => run(text, parameters) };
+  const nothingToDo = async () => {};
 
-  return {
+  const db = {
     dialect,
     [BARE]: new Kysely({ dialect: new SqliteDialect({ database: connection }) }),
-    execute: ({ text }, parameters) =>
-      (text.startsWith('select') ? whenFree : write)(() => run(text, parameters)),
+    execute: ({ text, reads }, parameters) =>
+      (reads ? whenFree : write)(() => run(text, parameters)),
     transaction: (work) => write(() => work(inside)),
     // Kysely's migrator takes no lock and opens no transaction on SQLite.
-    whileMigrating: write,
-    async afterMigrating() {
-      file.keepPrivate(path);
-      await file.switchToWal(connection);
-    },
-    emptyLog: () => maintain(file.emptyLog),
-    eraseDeleted: () => maintain(file.rewriteIfSmall, file.emptyLog),
+    whileMigrating: commits.writePatiently,
+    afterMigrating: nothingToDo,
+    checkIntegrity: nothingToDo,
+    isWritable: async () => !commits.lastWriteFailed(),
+    eraseDeleted: nothingToDo,
+    finishErasing: nothingToDo,
     close: () => whenFree(() => connection.close()),
   };
+  return { db, pragma: (text) => whenFree(() => run(`pragma ${text}`)) };
 }
+
+function connectFile(path) {
+  if (!existsSync(path)) file.createPrivately(path);
+  file.requireOwnLog(path);
+  let wereReplaced = () => false;
+  function checkFiles() {
+    if (!wereReplaced()) return;
+    const message = 'its files were replaced while it was open';
+    throw new DatabaseUnavailable({ code: 'FILES_REPLACED', message });
+  }
+
+  const { db, pragma } = connect(path, checkFiles);
+  // A running backup keeps the log from being emptied, and then the next try does it.
+  const erasure = eraser(db, path, () => {
+    checkFiles();
+    return pragma('wal_checkpoint(truncate)');
+  });
+
+  return {
+    ...db,
+    async afterMigrating() {
+      file.keepPrivate(path);
+      await pragma('journal_mode = WAL');
+      // Any read creates the log.
+      await pragma('schema_version');
+      wereReplaced = file.replacementCheck(path);
+      // From here on, group-commit.js does the waiting.
+      await pragma('busy_timeout = 0');
+    },
+    async checkIntegrity() {
+      const [{ quick_check }] = await pragma('quick_check(1)');
+      if (quick_check === 'ok') return;
+      throw Object.assign(new Error(quick_check), { code: 'SQLITE_CORRUPT' });
+    },
+    isWritable: async () =>
+      (await db.isWritable()) && !wereReplaced() && file.freeBytes(path) > ROOM_TO_WRITE_BYTES,
+    eraseDeleted: erasure.attempt,
+    finishErasing: erasure.retry,
+    close: () => erasure.stop().then(db.close),
+  };
+}
+
+export const connectSqlite = (path) =>
+  path === IN_MEMORY ? connect(path, () => {}).db : connectFile(path);

@@ -36,9 +36,13 @@ export async function api(app, services) {
     config: { access: 'public', unlimited: true },
     schema: {
       summary: 'Check that the server and its database answer',
-      response: { 200: response({ status: z.literal('ok') }) },
+      response: { 200: response({ status: z.literal('ok'), writable: z.boolean() }) },
     },
-    handler: () => ping(services.db).then(() => ({ status: 'ok' })),
+    // Still 200 when writes fail, so that a load balancer goes on sending reads.
+    async handler() {
+      await ping(services.db);
+      return { status: 'ok', writable: await services.db.isWritable() };
+    },
   });
 
   const subjects = [

@@ -64,6 +64,23 @@ test('staff are added, listed and removed, and their events stay without an acto
   assert.deepEqual([note, actor_id], ['Bay 4', null]);
 });
 
+test('a customer is deleted by e-mail or by id, but not while a shipment is active', async () => {
+  const [first, second] = [await world.signUp(), await world.signUp()];
+  const booking = await first.book();
+  await second.askForDeletion();
+  await refuses(['customers', 'delete', first.profile.email], /has an active shipment/);
+  await first.cancel(booking);
+
+  const report = await seberang('customers', 'delete', first.profile.email.toUpperCase());
+  assert.ok(report.includes(first.profile.id));
+  await seberang('customers', 'delete', `"${second.profile.id}",`);
+  for (const gone of [first, second]) await expect(gone.get('/me'), '401 unauthenticated');
+  await expect(world.clerk.get(`/bookings/${booking.id}`), '404 not_found');
+  assert.deepEqual(await expect(world.clerk.get('/deletion-requests'), 200), {
+    deletion_requests: [],
+  });
+});
+
 test('a mistake is named, and changes nothing', async () => {
   const fares = await expect(user.get('/fares'), 200);
   const details = ['--name', 'Desk Three', '--phone'];
@@ -78,6 +95,8 @@ test('a mistake is named, and changes nothing', async () => {
       /already has an account/,
     ),
     refuses(['staff', 'remove', user.profile.email], /not a staff account/),
+    refuses(['customers', 'delete', world.staff.email], /is a staff account/),
+    refuses(['customers', 'delete', 'nobody@example.com'], /no account for nobody/),
   ]);
   assert.deepEqual(await expect(user.get('/fares'), 200), fares);
   assert.deepEqual((await expect(user.get('/me'), 200)).profile, user.profile);

@@ -18,9 +18,7 @@ const formats = readdirSync(FIXTURES);
 
 test('processes that start together migrate once, and every earlier format has a fixture', async (t) => {
   const DATABASE_URL = await newDatabase();
-  for (const { code, stderr } of await atOnce(6, () =>
-    runCli(['fares', 'list'], { DATABASE_URL }),
-  )) {
+  for (const { code, stderr } of await atOnce(6, () => runCli(['init'], { DATABASE_URL }))) {
     assert.equal(code, 0, stderr);
   }
   const db = await openDatabase(DATABASE_URL);

@@ -95,9 +95,11 @@ for (const [outage, begin, end] of [
         ['503 unavailable', '5'],
       );
       assert.equal((await user.list('limit=100')).length, made);
+      assert.deepEqual(await expect(user.get('/health'), 200), { status: 'ok', writable: false });
 
       await sql.raw(end).execute(kyselyOf(db));
       await expect(user.confirm(details), 201);
+      assert.equal((await expect(user.get('/health'), 200)).writable, true);
     },
   );
 }

@@ -60,6 +60,7 @@ test('a restarted trial keeps its bookings and fares, with a new staff password'
 
 test('serve starts with routes only, and a trial never touches what is in real use', async (t) => {
   const served = { DATABASE_URL: await newDatabase() };
+  await runCli(['init'], served);
   const server = await spawnServe(served);
   t.after(() => server.stop());
   const user = await signUp(server.url);

@@ -7,9 +7,10 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { smtpMailer } from '../../mail/mailers.js';
-import { newDatabase, newFolder } from '../support/databases.js';
+import { newFolder } from '../support/databases.js';
 import { startMailbox } from '../support/mailbox.js';
 import { spawnServe } from '../support/processes.js';
+import { stockedDatabase } from '../support/world.js';
 
 const folder = newFolder();
 const [TLS_CERT, TLS_KEY] = [join(folder, 'cert.pem'), join(folder, 'key.pem')];
@@ -21,13 +22,13 @@ execFileSync('openssl', [...selfSigned.split(' '), '-out', TLS_CERT, '-keyout', 
 const [cert, key] = [readFileSync(TLS_CERT), readFileSync(TLS_KEY)];
 
 test('serve speaks TLS with the given certificate, and nothing else', async (t) => {
-  const server = await spawnServe({ DATABASE_URL: await newDatabase(), TLS_CERT, TLS_KEY });
+  const server = await spawnServe({ ...(await stockedDatabase()).env, TLS_CERT, TLS_KEY });
   t.after(() => server.stop());
 
   const [response] = await once(get(`${server.url}/health`, { ca: cert }), 'response');
   assert.deepEqual([response.socket.authorized, response.socket.getProtocol()], [true, 'TLSv1.3']);
   assert.match(response.headers['strict-transport-security'], /max-age=31536000/);
-  assert.deepEqual(await json(response), { status: 'ok' });
+  assert.deepEqual(await json(response), { status: 'ok', writable: true });
 
   await assert.rejects(fetch(`${server.url.replace('https', 'http')}/health`));
   assert.equal(await server.stop(), 0);

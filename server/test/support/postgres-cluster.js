@@ -18,7 +18,7 @@ export async function postgresProgram(name) {
   return join(stdout.trim(), name);
 }
 
-async function freePort() {
+export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

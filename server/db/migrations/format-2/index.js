@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { accounts } from './accounts.js';
+import { removals } from './removals.js';
 import { sailings } from './sailings.js';
 import { TYPES } from './types.js';
 
@@ -7,6 +8,7 @@ import { TYPES } from './types.js';
 const SUBJECTS = {
   accounts,
   sailings,
+  removals,
 };
 
 export async function format2(db, dialect) {
