@@ -1,5 +1,5 @@
 import { tidy } from './text.js';
-import { readFields } from './vehicle-list/find.js';
+import { beginning, readFields } from './vehicle-list/find.js';
 import { bikeOf, listOf } from './vehicle-list/index.js';
 import { begins, capacityIn, hasDigit, keyOf } from './vehicle-list/typed.js';
 import { VEHICLE_TYPES } from './vehicles.js';
@@ -30,18 +30,13 @@ function nameAsTyped({ text, pieces, match }, model) {
   return hasDigit(typed) && typed.length <= LONGEST_BADGE ? typed : model.name;
 }
 
+const isSmall = ({ size_class }) => size_class === 'small_bike';
+
 /** Harley-Davidson's 114 is cubic inches, so a small figure counts only if the make has one. */
-function bikeIn(piece, models) {
-  const bike = capacityIn(piece) && bikeOf(capacityIn(piece));
-  const isSmall = ({ version }) => version.size_class === 'small_bike';
-  if (
-    bike &&
-    isSmall({ version: bike }) &&
-    !models.some(({ versions }) => versions.some(isSmall))
-  ) {
-    return undefined;
-  }
-  return bike;
+function bikeIn(pieces, models) {
+  const bikes = pieces.map(capacityIn).filter(Boolean).map(bikeOf);
+  const hasSmall = models.some(({ versions }) => versions.some(({ version }) => isSmall(version)));
+  return bikes.find((bike) => hasSmall || !isSmall(bike));
 }
 
 /** The one version of a model that the text asks for, by its body or its capacity. */
@@ -51,8 +46,10 @@ function versionTyped({ pieces, match }, model) {
     model.versions.find(({ label }) => words.includes(label.toLowerCase())) ??
     model.versions.find(({ version }) => BODY_WORDS[version.body]?.some((w) => words.includes(w)));
   if (said || !model.versions[0].version.capacity || hasDigit(match.key)) return said;
-  const bike = bikeIn(pieces[match.to], model.make.models);
-  return bike && { version: bike, label: '' };
+  // A figure right after the name overrules the list. One elsewhere only settles an open choice.
+  const figures = [pieces[match.to], ...(model.versions[0].usual ? [] : pieces)];
+  const bike = bikeIn(figures, model.make.models);
+  return bike && { version: bike, label: String(bike.capacity) };
 }
 
 const vehicleOf = (model, { version, label }, name = model.name) => ({
@@ -97,7 +94,7 @@ export function recogniseOtherType(fields) {
 export function recogniseVehicle(fields) {
   const reading = read(fields);
   if (reading.match || fields.vehicle_type !== 'motorcycle') return listedVehicle(reading);
-  const bike = reading.pieces.map((piece) => bikeIn(piece, reading.models)).find(Boolean);
+  const bike = bikeIn(reading.pieces, reading.models);
   if (!bike || recogniseOtherType(fields)) return undefined;
   const vehicle = { make: tidy(fields.make), model: tidy(fields.model), ...bike };
   return { ...vehicle, options: [vehicle], unlisted: true };
@@ -106,13 +103,12 @@ export function recogniseVehicle(fields) {
 /** Models whose name, or failing that whose make, the text begins. Rarer versions come last. */
 function vehiclesBegun({ pieces, from, makes, models }) {
   const whole = keyOf(pieces);
-  const rest = keyOf(pieces.slice(from));
-  const startsWith = (key) => (entry) => entry.keys.some((listed) => begins(listed, key));
+  const begunByRest = beginning(keyOf(pieces.slice(from)));
   // Jaecoo and Range Rover are typed as makes, and begin their models' names.
   const ofBrand = makes ? models.filter(({ keys }) => begins(keys[0], whole)) : [];
   const begun = ofBrand.length
     ? ofBrand
-    : models.filter((model) => startsWith(rest)(model) || (!makes && startsWith(rest)(model.make)));
+    : models.filter((model) => begunByRest(model) || (!makes && begunByRest(model.make)));
   const first = begun.slice(0, MOST_SUGGESTIONS);
   const isRare = (model, { usual }) => !usual && model.versions[0].usual;
   const versions = (rare) =>

@@ -34,11 +34,13 @@ function readVersion(written, _, all) {
 function readModel(written, make, rank) {
   const [names, versions] = written.trim().split(': ');
   const all = names.split('/');
+  const keys = all.map(keyOf);
   return {
     make,
     rank,
-    name: all[0],
-    keys: all.map(keyOf),
+    name: all[0].replace('~', ''),
+    keys,
+    badges: keys.filter((key) => key.includes('#')),
     weakKeys: all.filter((name) => name.startsWith('~')).map(keyOf),
     versions: versions.split(' ').map(readVersion),
   };

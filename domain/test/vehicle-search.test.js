@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { recogniseOtherType, recogniseVehicle, suggestVehicles } from '../vehicle-search.js';
+import { classOfCapacity } from '../vehicles.js';
+import { english } from './english.js';
+
+const car = (make, model) => ({ vehicle_type: 'car', make, model });
+const bike = (make, model) => ({ vehicle_type: 'motorcycle', make, model });
+const nameOf = ({ make, model }) => `${make} ${model}`;
+const suggested = (fields, typingIn = fields.model ? 'model' : 'make') =>
+  suggestVehicles(fields, typingIn).map(nameOf);
+
+/** Each row is the make and model as typed, then the vehicle and class that they are taken for. */
+function assertRecognised(fieldsOf, rows) {
+  for (const [make, model, name, sizeClass] of rows) {
+    const vehicle = recogniseVehicle(fieldsOf(make, model));
+    const taken = [vehicle && nameOf(vehicle), vehicle?.size_class];
+    assert.deepEqual(taken, [name, sizeClass], `${make}, ${model}`);
+  }
+}
+
+test('a few letters in either field suggest the commonest vehicles that begin with them', () => {
+  for (const [fields, names] of [
+    [car('', 'hrv'), ['Honda HR-V']],
+    [car('perodua my', ''), ['Perodua Myvi']],
+    [car('', 'x 50'), ['Proton X50']],
+    [car('', 'myvi 1.5 av'), ['Perodua Myvi']],
+    [car('', ' ＭＹＶＩ\u200b'), ['Perodua Myvi']],
+    [car('PERODUA', ''), ['Perodua Bezza', 'Perodua Axia', 'Perodua Myvi', 'Perodua Alza']],
+    [car('prot', ''), ['Proton Saga', 'Proton X50', 'Proton Persona', 'Proton X70']],
+    [car('proton', 'x'), ['Proton X50', 'Proton X70', 'Proton X90']],
+    [car('merc', 'c class'), ['Mercedes-Benz C-Class']],
+    [car('toyota', 'altis'), ['Toyota Corolla Altis']],
+    [car('', 'emas7'), ['Proton e.MAS 7']],
+    [car('Proton', 'Prevé'), ['Proton Preve']],
+    [car('BMW', '32'), ['BMW 3 Series']],
+    [car('Datsun', '120Y'), []],
+    [car(' - ', ''), []],
+    [bike('', 'y15'), ['Yamaha Y15ZR']],
+  ]) {
+    assert.deepEqual(suggested(fields), names, nameOf(fields));
+  }
+});
+
+test('a model left over from another car does not hide the make being typed', () => {
+  assert.equal(suggested(car('Honda', 'Myvi'), 'make')[0], 'Honda City');
+  assert.deepEqual(suggested(car('Honda', 'Myvi'), 'model'), []);
+});
+
+test('a nickname, year, trim, engine size or slip does no harm', () => {
+  assertRecognised(car, [
+    ['VW', 'Golf', 'Volkswagen Golf', 'sedan'],
+    ['Kia', 'Cerato', 'Kia Cerato', 'sedan'],
+    ['Naza Kia', 'Forte', 'Kia Forte', 'sedan'],
+    ['Perodua', '2018 Myvi', 'Perodua Myvi', 'small_car'],
+    ['', 'All-New Myvi 1.5 AV', 'Perodua Myvi', 'small_car'],
+    ['Toyota', 'Altis 1.8', 'Toyota Corolla Altis', 'sedan'],
+    ['toyota', 'HILUX 2.4 G', 'Toyota Hilux', 'big_car'],
+    ['Toyota', 'Toyota Hilux', 'Toyota Hilux', 'big_car'],
+    ['Toy', 'Hilux', 'Toyota Hilux', 'big_car'],
+    ['Toyota', 'Velfire', 'Toyota Vellfire', 'big_car'],
+    ['Toyota', 'Alhpard', 'Toyota Alphard', 'big_car'],
+    ['Toyata Vios', '', 'Toyota Vios', 'sedan'],
+    ['', 'mazda3', 'Mazda 3', 'sedan'],
+    ['Proton', 'Savvy', 'Proton Savvy', 'small_car'],
+    ['Proton', 'Perdana', 'Proton Perdana', 'sedan'],
+    ['Hyundai', 'Grand Starex', 'Hyundai Grand Starex', 'big_car'],
+    ['Jaecoo', 'J7', 'Chery Jaecoo J7', 'big_car'],
+    ['Peugeot', '2008', 'Peugeot 2008', 'big_car'],
+    ['Peugeot', '2008 308', 'Peugeot 308', 'sedan'],
+    ['Mini', 'Cooper S', 'Mini Cooper', 'small_car'],
+    ['Mini', 'Cooper S Countryman', 'Mini Countryman', 'big_car'],
+  ]);
+});
+
+test('a badge finds its family, and stays in the suggestion', () => {
+  const rows = [
+    ['BMW', '320i', 'BMW 320i', 'sedan'],
+    ['', '320i M Sport', 'BMW 320i', 'sedan'],
+    ['Merc', 'c200', 'Mercedes-Benz C200', 'sedan'],
+    ['Benz', 'GLC 300 Coupe', 'Mercedes-Benz GLC 300', 'big_car'],
+    ['', 'rx350', 'Lexus RX350', 'big_car'],
+    ['BMW', '218i Active Tourer', 'BMW 218i Tourer', 'big_car'],
+    ['Lexus', `RX350${'h'.repeat(35)}`, 'Lexus RX', 'big_car'],
+  ];
+  assertRecognised(car, rows);
+  for (const [make, model, name] of rows) assert.equal(suggested(car(make, model))[0], name);
+});
+
+test('a whole name comes before a longer one, and a make keeps its own', () => {
+  for (const [make, model, first] of [
+    ['Mazda', 'CX-3', 'Mazda CX-3'],
+    ['BYD', 'Seal', 'BYD Seal'],
+    ['Mazda', 'RX-8', 'Mazda RX-8'],
+    ['Volvo', 'S70', 'Volvo S70'],
+    ['Mazda', '323', 'Mazda 323'],
+    ['Toyota', 'Yaris Cross', 'Toyota Yaris Cross'],
+  ]) {
+    assert.equal(suggested(car(make, model))[0], first);
+    assert.equal(nameOf(recogniseVehicle(car(make, model))), first);
+  }
+  assert.equal(suggested(car('Toyota', 'Corolla Cr'))[0], 'Toyota Corolla Cross');
+});
+
+test('the start of a name, or another make’s name, sets no class', () => {
+  assertRecognised(car, [
+    ['Toyota', 'Hil'],
+    ['Toyota', 'Hilu'],
+    ['', 'V'],
+    ['', '3'],
+    ['Foton', 'X50'],
+    ['Geely', 'X50'],
+    ['Adiva', 'AD3'],
+    ['Mazda', 'CX-4'],
+    ['Mazda', 'Verisa 5 door'],
+    ['Mercedes', 'Citan 200'],
+  ]);
+});
+
+test('a name sold in two bodies offers both, and sets a class only if one is meant', () => {
+  assert.deepEqual(suggested(car('Mazda', '2')), ['Mazda 2 Hatchback', 'Mazda 2 Sedan']);
+  assertRecognised(car, [
+    ['Mazda', '2', 'Mazda 2', undefined],
+    ['Mazda', '2 1.5 HB', 'Mazda 2 Hatchback', 'small_car'],
+    ['Toyota', 'Yaris', 'Toyota Yaris', 'small_car'],
+    ['Toyota', 'Yaris Sedan', 'Toyota Yaris Sedan', 'sedan'],
+    ['Proton', 'Saga 1.3 Aeroback', 'Proton Saga Aeroback', 'small_car'],
+  ]);
+  const { size_class, options } = recogniseVehicle(car('Proton', 'Saga'));
+  assert.deepEqual(
+    [size_class, options.map(({ body }) => body)],
+    ['sedan', ['saloon', 'hatchback']],
+  );
+});
+
+test('a motorcycle takes its class from the list, or from a capacity in its name', () => {
+  assertRecognised(bike, [
+    ['Yamaha', 'Y15ZR', 'Yamaha Y15ZR', 'small_bike'],
+    ['Yamaha', 'mt09', 'Yamaha MT-09', 'big_bike'],
+    ['Kawasaki', 'Versys 650', 'Kawasaki Versys 650', 'big_bike'],
+    ['Kawasaki', 'Ninja', 'Kawasaki Ninja', undefined],
+    ['Kawasaki', 'Ninja 250', 'Kawasaki Ninja 250', 'small_bike'],
+    ['Kawasaki', 'Ninja 300', 'Kawasaki Ninja 300', 'big_bike'],
+    ['KTM', '1190 Adventure', 'KTM Adventure 1190', 'big_bike'],
+    ['Harley', 'Fat Boy 114', 'Harley-Davidson Fat Boy 114', 'big_bike'],
+    ['Harley', 'Deluxe 107'],
+    ['Yamaha', 'Y17ZR 2019'],
+    ['Yamaha', 'MT-11'],
+  ]);
+  const { unlisted, ...vehicle } = recogniseVehicle(bike(' Kove ', '2024 800X'));
+  assert.deepEqual([unlisted, nameOf(vehicle)], [true, 'Kove 2024 800X']);
+  assert.deepEqual([250, 251].map(classOfCapacity), ['small_bike', vehicle.size_class]);
+});
+
+test('a vehicle typed under the other type is told apart, and given no class', () => {
+  assert.equal(recogniseOtherType(bike('Perodua', 'Myvi')).vehicle_type, 'car');
+  assert.equal(recogniseOtherType(car('Honda', 'EX5')).vehicle_type, 'motorcycle');
+  assert.equal(recogniseVehicle(bike('BMW', '320i')), undefined);
+  assert.equal(recogniseOtherType(bike('Honda', 'Beat')), undefined);
+  assert.equal(recogniseVehicle(bike('BMW', 'F 800')).size_class, 'big_bike');
+});
+
+test('the size sheet’s examples are in the class that they illustrate', () => {
+  for (const [sizeClass, examples] of Object.entries(english.size.examples)) {
+    const fieldsOf = sizeClass.endsWith('bike') ? bike : car;
+    for (const model of examples.split(', ')) {
+      assert.equal(recogniseVehicle(fieldsOf('', model))?.size_class, sizeClass, model);
+    }
+  }
+});
