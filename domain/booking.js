@@ -1,5 +1,6 @@
 import { REASON_LIMIT } from './account.js';
 import { checkDropoffDate } from './dates.js';
+import { checkPrice } from './money.js';
 import { checkPlate } from './plate.js';
 import { ROUTE_IDS } from './routes.js';
 import { accept, oneOf, refuse } from './rule.js';
@@ -30,6 +31,12 @@ export const vehicleForm = {
 };
 
 export const bookingForm = { ...routeForm, ...vehicleForm };
+
+/** The fare that the caller saw, if they say. */
+export const expectedPriceForm = {
+  expected_price_myr: (price) => (price == null ? accept(null) : checkPrice(price)),
+};
+
 export const cancelForm = { reason: optionalText(REASON_LIMIT) };
 export const statusNoteForm = { note: optionalText(NOTE_LIMIT) };
 

@@ -6,6 +6,7 @@ import { addFareCommands } from './commands/fares.js';
 import { init } from './commands/init.js';
 import { addOperatorCommands } from './commands/operator.js';
 import { restore } from './commands/restore.js';
+import { addSailingCommands } from './commands/sailings.js';
 import { addStaffCommands } from './commands/staff.js';
 import { DatabaseUnavailable } from './db/errors.js';
 import { OperatorError } from './operator-error.js';
@@ -32,6 +33,7 @@ program
 addStaffCommands(program);
 addCustomerCommands(program);
 addFareCommands(program);
+addSailingCommands(program);
 addOperatorCommands(program);
 program
   .command('backup')

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { PAST_STATUSES } from '../../domain/status.js';
+import { SAILING } from '../sailings/queries.js';
 
-/** A booking as the API shows it. */
+/** The columns of a booking that the API shows. */
 export const BOOKING = [
   'id',
   'booking_code',
@@ -18,6 +19,9 @@ export const BOOKING = [
   'quoted_price_myr',
   'status',
   'cancelled_reason',
+  'collector_name',
+  'collector_phone',
+  'revision',
   'created_at',
   'updated_at',
 ];
@@ -26,3 +30,29 @@ export const literals = (values) => sql`(${sql.join(values.map((value) => sql.li
 
 /** Worded like the index on active plates, which is used only by a query that repeats it. */
 export const IS_ACTIVE = sql`status not in ${literals(PAST_STATUSES)}`;
+
+/** A `customer` column of JSON, for a query on `bookings`. */
+export const customerColumn = (qb, { jsonObject }) =>
+  jsonObject(
+    qb
+      .selectFrom('users')
+      .select(['full_name', 'phone'])
+      .whereRef('users.id', '=', 'bookings.user_id'),
+  ).as('customer');
+
+/** What a query on `bookings` selects to show one to `role`. Pass each row to `present`. */
+export function shownColumns(qb, dialect, role) {
+  const sailing = qb
+    .selectFrom('sailings')
+    .select(SAILING)
+    .whereRef('sailings.id', '=', 'bookings.sailing_id');
+  const columns = [...BOOKING, dialect.jsonObject(sailing).as('sailing')];
+  return role === 'staff' ? [...columns, customerColumn(qb, dialect)] : columns;
+}
+
+/** Decodes the columns of a row that hold JSON. */
+export function present(row) {
+  for (const name of ['sailing', 'customer', 'events', 'updates'])
+    row[name] &&= JSON.parse(row[name]);
+  return row;
+}

@@ -1,124 +1,125 @@
 import { sql } from 'kysely';
-import { bookingForm } from '../../domain/booking.js';
-import { checkPrice } from '../../domain/money.js';
-import { accept, checkForm, message } from '../../domain/rule.js';
+import { bookingForm, expectedPriceForm } from '../../domain/booking.js';
+import { checkForm, message } from '../../domain/rule.js';
 import { STAGES } from '../../domain/status.js';
-import { query, queryOne } from '../db/query.js';
+import { queryOne } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
-import { findOfferedFare, offeredFare } from '../fares/queries.js';
-import { conflict, invalid, noFare } from '../http/errors.js';
+import { offeredFare } from '../fares/queries.js';
+import { conflict, invalid } from '../http/errors.js';
 import { newBookingCode } from './code.js';
-import { BOOKING, IS_ACTIVE } from './columns.js';
+import { IS_ACTIVE } from './columns.js';
 import { readBooking } from './detail.js';
+import { lockCustomer } from './locks.js';
+import { requireFare, requireFreePlate } from './refusals.js';
 import { termsOfBooking } from './search-terms.js';
+import { startTimeline } from './timeline.js';
 
+export const MAX_ACTIVE_BOOKINGS = 100;
 const ATTEMPTS = 5;
 
-const confirmForm = {
-  ...bookingForm,
-  expected_price_myr: (price) => (price == null ? accept(null) : checkPrice(price)),
-};
+const confirmForm = { ...bookingForm, ...expectedPriceForm };
 
 const GIVEN = [
-  ...BOOKING.filter((name) => name !== 'quoted_price_myr'),
-  'request_id',
-  'search_terms',
+  ...Object.keys(bookingForm),
+  ...['id', 'booking_code', 'user_id', 'request_id', 'status', 'revision'],
+  ...['created_at', 'updated_at', 'search_terms'],
 ];
 
-// One statement prices the booking and lets the unique indexes settle every race.
-const insertBooking = queryOne((db, $) =>
-  db
+const activeCount = (qb, $) =>
+  qb
+    .selectFrom('bookings')
+    .select(qb.fn.countAll().as('count'))
+    .where('user_id', '=', $.user_id)
+    .where(IS_ACTIVE);
+
+const countActive = queryOne(activeCount);
+
+// One statement applies every rule. Why it inserted nothing is worked out only when it did.
+const insertBooking = queryOne((qb, $) =>
+  qb
     .insertInto('bookings')
     .columns([...GIVEN, 'quoted_price_myr'])
     .expression(
-      offeredFare(db, $)
+      offeredFare(qb, $)
         .select([...GIVEN.map((name) => $[name].as(name)), 'price_myr'])
-        .where('price_myr', '=', sql`coalesce(${$.expected_price_myr}, price_myr)`),
+        .where('price_myr', '=', sql`coalesce(${$.expected_price_myr}, price_myr)`)
+        .where(activeCount(qb, $), '<', $.most),
     )
     .onConflict((existing) => existing.doNothing())
     .returning('quoted_price_myr'),
 );
 
-const selectRivals = query((db, $) => {
-  const own = db
+const selectRequested = queryOne((qb, $) =>
+  qb
     .selectFrom('bookings')
-    .select(['id', 'request_id'])
-    .where('user_id', '=', $.user_id);
-  return own
-    .where('request_id', '=', $.request_id)
-    .unionAll(own.where('plate', '=', $.plate).where(IS_ACTIVE));
-});
+    .select('id')
+    .where('user_id', '=', $.user_id)
+    .where('request_id', '=', $.request_id),
+);
 
 /** The booking that the customer made under `request_id`, or null. */
 export async function findRequested(db, session, request_id) {
-  const [original] = await selectRivals(db, { user_id: session.user_id, request_id, plate: null });
+  const original = await selectRequested(db, { user_id: session.user_id, request_id });
   return original ? readBooking(db, session, original.id) : null;
 }
 
 /** A repeated request gets its original booking before any other rule is applied. */
-export async function refuseRepeat(db, session, { request_id, plate = null }) {
-  const rivals = await selectRivals(db, { user_id: session.user_id, request_id, plate });
-  const original = rivals.find((rival) => rival.request_id === request_id);
-  if (!original) return rivals;
-  throw conflict('duplicate_request', message('duplicateRequest'), {
-    extra: { booking: await readBooking(db, session, original.id) },
-  });
+export async function refuseRepeat(db, session, request_id) {
+  const booking = await findRequested(db, session, request_id);
+  if (!booking) return;
+  throw conflict('duplicate_request', message('duplicateRequest'), { extra: { booking } });
 }
 
 /** Throws the reason why nothing was inserted, unless that has passed or was only the code. */
-async function explainRefusal(db, session, entry) {
-  const rivals = await refuseRepeat(db, session, entry);
-  if (rivals.length > 0) {
-    const plate = message('duplicatePlate');
-    throw conflict('duplicate_plate', plate, { fields: { plate } });
+async function explainRefusal(tx, session, entry) {
+  await refuseRepeat(tx, session, entry.request_id);
+  await requireFreePlate(tx, entry);
+  const { most } = entry;
+  if (Number((await countActive(tx, entry)).count) >= most) {
+    throw conflict('too_many_bookings', message('tooManyBookings', { most }));
   }
-  const fare = await findOfferedFare(db, entry);
-  if (!fare) throw noFare();
-  if (entry.expected_price_myr && entry.expected_price_myr !== fare.price_myr) {
-    const reason = message('fareChanged', { price: fare.price_myr });
-    throw conflict('fare_changed', reason, { extra: fare });
-  }
+  await requireFare(tx, entry);
 }
 
-function newBooking(user_id, { expected_price_myr, ...details }, booking_code) {
-  const created_at = instant();
+function newEntry(details, booking_code) {
+  const now = instant();
   return {
+    ...details,
     id: newId(),
     booking_code,
-    user_id,
-    ...details,
-    quoted_price_myr: expected_price_myr,
     status: STAGES[0],
-    cancelled_reason: null,
-    created_at,
-    updated_at: created_at,
+    revision: 1,
+    created_at: now,
+    updated_at: now,
+    search_terms: termsOfBooking(booking_code, details.plate),
   };
 }
 
-/** The event that the database wrote with the booking. */
-const firstEvent = ({ id, status, user_id, created_at }) => ({
-  id,
-  status,
-  note: null,
-  actor_id: user_id,
-  created_at,
-});
-
-export async function createBooking(db, session, input, newCode = newBookingCode) {
+/** `most` is how many active bookings a customer may hold. */
+export async function createBooking(
+  db,
+  session,
+  input,
+  { most = MAX_ACTIVE_BOOKINGS, newCode = newBookingCode },
+) {
   const { request_id } = input;
+  const { user_id } = session;
   const { values, errors } = checkForm(confirmForm, input);
   if (errors) {
-    await refuseRepeat(db, session, { request_id });
+    await refuseRepeat(db, session, request_id);
     throw invalid(errors);
   }
 
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-    const booking = newBooking(session.user_id, values, newCode());
-    const search_terms = termsOfBooking(booking.booking_code, booking.plate);
-    const entry = { ...booking, ...values, request_id, search_terms };
-    const priced = await insertBooking(db, entry);
-    if (priced) return Object.assign(booking, priced, { events: [firstEvent(booking)] });
-    await explainRefusal(db, session, entry);
-  }
-  throw new Error('No booking code was free');
+  return db.transaction(async (tx) => {
+    await lockCustomer(tx, user_id);
+    for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+      const entry = newEntry({ ...values, user_id, request_id, most }, newCode());
+      if (await insertBooking(tx, entry)) {
+        await startTimeline(tx, entry);
+        return readBooking(tx, session, entry.id);
+      }
+      await explainRefusal(tx, session, entry);
+    }
+    throw new Error('No booking code was free');
+  });
 }

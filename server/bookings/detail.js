@@ -1,40 +1,34 @@
 import { queryOne } from '../db/query.js';
 import { notFound } from '../http/errors.js';
-import { BOOKING } from './columns.js';
+import { present, shownColumns } from './columns.js';
 
-function withEvents(db, $, { jsonRows }) {
-  const events = db
-    .selectFrom('status_events')
-    .select(['id', 'status', 'note', 'actor_id', 'created_at'])
+const entries = (qb, table, columns) =>
+  qb
+    .selectFrom(table)
+    .select(['id', 'sequence', ...columns, 'note', 'actor_id', 'created_at'])
     .whereRef('booking_id', '=', 'bookings.id')
     .orderBy('sequence');
-  return db
-    .selectFrom('bookings')
-    .select(BOOKING.map((column) => `bookings.${column}`))
-    .select(jsonRows(events).as('events'))
-    .where('bookings.id', '=', $.id);
-}
 
-const selectOwn = queryOne((db, $, dialect) =>
-  withEvents(db, $, dialect).where('user_id', '=', $.user_id),
-);
-const selectWithCustomer = queryOne((db, $, dialect) =>
-  withEvents(db, $, dialect)
-    .innerJoin('users', 'users.id', 'bookings.user_id')
-    .select(['full_name', 'phone']),
-);
+const selectAs = (role) =>
+  queryOne((qb, $, dialect) =>
+    qb
+      .selectFrom('bookings')
+      .select(shownColumns(qb, dialect, role))
+      .select([
+        dialect.jsonRows(entries(qb, 'status_events', ['status'])).as('events'),
+        dialect.jsonRows(entries(qb, 'booking_updates', ['kind', 'changes'])).as('updates'),
+      ])
+      .where('id', '=', $.id)
+      .$if(role !== 'staff', (own) => own.where('user_id', '=', $.user_id)),
+  );
 
-async function findForStaff(db, { id }) {
-  const row = await selectWithCustomer(db, { id });
-  if (!row) return undefined;
-  const { full_name, phone, ...booking } = row;
-  return { ...booking, customer: { full_name, phone } };
-}
+const SELECT = { customer: selectAs('customer'), staff: selectAs('staff') };
 
-/** One statement reads the booking and its events, so its status is always the last event's. */
+/** One statement reads the booking and its timeline, so its status is always the last event's. */
 export async function readBooking(db, { role, user_id }, id) {
-  const booking = await (role === 'staff' ? findForStaff : selectOwn)(db, { id, user_id });
-  if (!booking) throw notFound('bookingNotFound');
-  booking.events = JSON.parse(booking.events);
+  const row = await SELECT[role](db, { id, user_id });
+  if (!row) throw notFound('bookingNotFound');
+  const booking = present(row);
+  for (const update of booking.updates) update.changes = JSON.parse(update.changes);
   return booking;
 }

@@ -1,23 +1,41 @@
 import { z } from 'zod';
 import { cancelForm, statusNoteForm } from '../../domain/booking.js';
-import { response, booking, conflictResponse, listedBooking, money } from '../http/responses.js';
+import {
+  response,
+  booking,
+  conflictResponse,
+  deskCounts,
+  listedBooking,
+  money,
+} from '../http/responses.js';
 import { accepted, idParams, uuid } from '../http/input.js';
 import { logStaffAction } from '../http/logging.js';
+import { amendBooking } from './amend.js';
 import { createBooking, findRequested, refuseRepeat } from './create.js';
 import { readBooking } from './detail.js';
 import { listBookings } from './list.js';
-import { cancelBody, confirmBody, eventBody, listFilters } from './shapes.js';
+import { addNote } from './notes.js';
+import { amendBody, cancelBody, confirmBody, eventBody, listFilters, noteBody } from './shapes.js';
 import { changeStatus } from './status.js';
 
 const one = response({ booking });
-const page = response({ bookings: z.array(listedBooking), next_cursor: z.string().nullable() });
+const page = response({
+  bookings: z.array(listedBooking),
+  next_cursor: z.string().nullable(),
+  counts: deskCounts.optional(),
+});
 const wrongStatus = conflictResponse('invalid_transition, with the current booking', { booking });
+const bookingOrFare = { booking: booking.optional(), price_myr: money.optional() };
 const notCreated = conflictResponse(
-  'duplicate_request, with the original booking; duplicate_plate; or fare_changed, with price_myr',
-  { booking: booking.optional(), price_myr: money.optional() },
+  'duplicate_request, with the original booking; duplicate_plate; too_many_bookings; or fare_changed, with price_myr',
+  bookingOrFare,
+);
+const notChanged = conflictResponse(
+  'stale or invalid_transition, with the current booking; duplicate_plate; or fare_changed, with price_myr',
+  bookingOrFare,
 );
 
-export function bookingEndpoints(app, { db }) {
+export function bookingEndpoints(app, { db, maxActiveBookings }) {
   async function move({ session, params, log }, change) {
     const moved = await changeStatus(db, session, params.id, change);
     if (session.role === 'staff') {
@@ -39,11 +57,11 @@ export function bookingEndpoints(app, { db }) {
     async handler({ session, body, validationError }, reply) {
       if (validationError) {
         const { data: request_id } = uuid.safeParse(body?.request_id);
-        if (request_id) await refuseRepeat(db, session, { request_id });
+        if (request_id) await refuseRepeat(db, session, request_id);
         throw validationError;
       }
       reply.code(201);
-      return { booking: await createBooking(db, session, body) };
+      return { booking: await createBooking(db, session, body, { most: maxActiveBookings }) };
     },
   });
 
@@ -65,10 +83,7 @@ export function bookingEndpoints(app, { db }) {
       querystring: listFilters,
       response: { 200: page },
     },
-    async handler({ session, query }, reply) {
-      reply.type('application/json; charset=utf-8');
-      return listBookings(db, session, query);
-    },
+    handler: ({ session, query }) => listBookings(db, session, query),
   });
 
   app.get('/bookings/:id', {
@@ -80,6 +95,38 @@ export function bookingEndpoints(app, { db }) {
     handler: async ({ session, params }) => ({
       booking: await readBooking(db, session, params.id),
     }),
+  });
+
+  app.patch('/bookings/:id', {
+    schema: {
+      summary: 'Change a booking, keeping its ID',
+      params: idParams,
+      body: amendBody,
+      response: { 200: one, 409: notChanged },
+    },
+    async handler({ session, params, body, log }) {
+      const amended = await amendBooking(db, session, params.id, body);
+      if (session.role === 'staff') {
+        logStaffAction(log, session.user_id, 'change_booking', { booking_id: amended.id });
+      }
+      return { booking: amended };
+    },
+  });
+
+  app.post('/bookings/:id/notes', {
+    config: { access: 'staff' },
+    schema: {
+      summary: "Add a note to a booking's timeline; a repeat adds nothing",
+      params: idParams,
+      body: noteBody,
+      response: { 201: one },
+    },
+    async handler({ session, params, body, log }, reply) {
+      const noted = await addNote(db, session, params.id, body);
+      logStaffAction(log, session.user_id, 'add_note', { booking_id: noted.id });
+      reply.code(201);
+      return { booking: noted };
+    },
   });
 
   app.post('/bookings/:id/cancel', {
@@ -104,7 +151,7 @@ export function bookingEndpoints(app, { db }) {
     handler(request, reply) {
       const { note } = accepted(statusNoteForm, request.body);
       reply.code(201);
-      return move(request, { status: request.body.status, note });
+      return move(request, { ...request.body, note });
     },
   });
 }

@@ -1,40 +1,56 @@
+import { today } from '../../domain/dates.js';
 import { message } from '../../domain/rule.js';
-import { checkPlate, tidyPlate } from '../../domain/plate.js';
-import { invalid } from '../http/errors.js';
+import { ACTIVE_STATUSES, PAST_STATUSES, STATUSES } from '../../domain/status.js';
+import { countDeskLists, deskFilter } from '../desk/lists.js';
+import { forbidden, invalid } from '../http/errors.js';
+import { present } from './columns.js';
+import { cursorAfter, readCursor } from './cursor.js';
 import { listQuery } from './list-query.js';
-import { isWorthIndex } from './search-index.js';
-import { termsOfSearch } from './search-terms.js';
+import { planSearches } from './search.js';
 
-// A cursor holds the serial number of the last booking shown, so paging survives any change.
-const toCursor = (serial) => Buffer.from(`<${serial}`).toString('base64url');
+export const PAGE = { usual: 30, most: 100 };
 
-function fromCursor(cursor) {
-  const serial = /^<(\d{1,15})$/.exec(Buffer.from(cursor, 'base64url').toString())?.[1];
-  if (serial && toCursor(serial) === cursor) return Number(serial);
-  throw invalid({ cursor: message('cursor') });
+/** The statuses that each value of the `status` filter stands for. */
+export const STATUS_FILTERS = {
+  active: ACTIVE_STATUSES,
+  past: PAST_STATUSES,
+  ...Object.fromEntries(STATUSES.map((status) => [status, [status]])),
+};
+
+/** What two filters both let through. Undefined lets everything through. */
+const both = (these, those) =>
+  these && those ? these.filter((each) => those.includes(each)) : (these ?? those);
+
+/** The newest bookings that pass the filters, and at least one more than `limit` if there is one. */
+async function findRows(db, { role, user_id }, before, filters) {
+  const desk = filters.list && deskFilter(filters.port, filters.list);
+  const statuses = both(STATUS_FILTERS[filters.status], desk?.statuses);
+  const routes = both(filters.route && [filters.route], desk?.routes);
+  if (statuses?.length === 0 || routes?.length === 0) return [];
+
+  const pageSize = filters.limit <= PAGE.usual ? PAGE.usual : PAGE.most;
+  const shape = { role, pageSize, statuses, routes, dropoff: desk?.dropoff };
+  const found = new Map();
+  for (const { way, pattern, candidates } of await planSearches(db, role, filters)) {
+    const select = listQuery({ ...shape, way, isIndexed: Boolean(candidates) });
+    const values = { user_id, before, today: desk && today(), pattern, candidates };
+    for (const row of await select(db, values)) found.set(row.id, row);
+  }
+  return [...found.values()].sort((one, other) => other.serial - one.serial);
 }
 
-/** Codes keep to the characters and length of a plate, so nothing else can match either. */
-const canMatch = (text) => !checkPlate(text.padEnd(2, '0')).error;
-
-/** `rows` holds more than the limit when there is another page. */
-function pageJson(rows, limit) {
-  const bookings = rows.slice(0, limit).map(({ json }) => json);
-  const cursor = rows.length > limit ? toCursor(rows[limit - 1].serial) : null;
-  return `{"bookings":[${bookings}],"next_cursor":${JSON.stringify(cursor)}}`;
+function requireUsable({ role }, { customer, port, list, counts }) {
+  if (role !== 'staff' && (customer || port || list || counts)) throw forbidden('staff');
+  if (!port !== !list) throw invalid({ [port ? 'list' : 'port']: message('portWithList') });
 }
 
-/** Resolves to the answer as JSON text. */
-export async function listBookings(db, { role, user_id }, { status, route, q, limit, cursor }) {
-  const before = cursor ? fromCursor(cursor) : Number.MAX_SAFE_INTEGER;
-  const text = q ? tidyPlate(q) : '';
-  if (text && !canMatch(text)) return pageJson([], limit);
-
-  const terms = role === 'staff' ? termsOfSearch(text) : '';
-  const method = (await isWorthIndex(db, terms)) ? 'indexed' : 'scanned';
-  const search = text ? method : undefined;
-  const select = listQuery({ role, status, byRoute: route !== undefined, search, limit });
-  const pattern = `%${text}%`;
-  const rows = await select(db, { user_id, route, pattern, terms, before });
-  return pageJson(rows, limit);
+export async function listBookings(db, session, filters) {
+  requireUsable(session, filters);
+  const { limit, cursor, counts } = filters;
+  const rows = await findRows(db, session, await readCursor(db, session, cursor), filters);
+  const next_cursor = rows.length > limit ? cursorAfter(session, rows[limit - 1]) : null;
+  const bookings = rows.slice(0, limit).map(present);
+  // JSON leaves out what is undefined.
+  for (const booking of bookings) booking.serial = undefined;
+  return { bookings, next_cursor, counts: counts && (await countDeskLists(db, counts)) };
 }

@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { ROUTE_IDS } from '../../domain/routes.js';
+import { PORT_IDS, ROUTE_IDS } from '../../domain/routes.js';
 import { STATUSES } from '../../domain/status.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
+import { DESK_LISTS } from '../desk/lists.js';
 import { choice, issue, text, uuid } from '../http/input.js';
-import { PAGE, STATUS_FILTERS } from './list-query.js';
+import { PAGE, STATUS_FILTERS } from './list.js';
 
 const LIMIT_MESSAGE = issue('pageSize', { most: PAGE.most });
+const expectedPrice = text.nullish().describe('The fare that the caller saw, like "1850.00"');
 
 // The choices are only documented here: a repeated request is answered whatever it now holds.
 export const confirmBody = z.object({
@@ -19,8 +21,18 @@ export const confirmBody = z.object({
   colour: text,
   note: text.nullish(),
   dropoff_date: text.meta({ format: 'date' }),
-  expected_price_myr: text.nullish().describe('The fare that the customer saw, like "1850.00"'),
+  expected_price_myr: expectedPrice,
 });
+
+export const amendBody = confirmBody
+  .omit({ request_id: true })
+  .partial()
+  .extend({
+    revision: z.int(issue('revision')).describe('The revision of the booking that the caller saw'),
+    collector_name: text.nullish().describe('Null, with collector_phone, removes the collector'),
+    collector_phone: text.nullish(),
+    sailing_id: uuid.optional(),
+  });
 
 /** `?status=&q=` filters nothing. */
 const orBlank = (shape) => z.preprocess((value) => (value === '' ? undefined : value), shape);
@@ -29,6 +41,13 @@ export const listFilters = z.object({
   status: orBlank(choice(Object.keys(STATUS_FILTERS)).optional()),
   route: orBlank(choice(ROUTE_IDS).optional()),
   q: text.optional().describe('Part of a booking code or plate'),
+  search: text.optional().describe("The same, or for staff also a customer's name or number"),
+  customer: text
+    .optional()
+    .describe("For staff: part of a customer's name, or their mobile number"),
+  port: orBlank(choice(PORT_IDS).optional()).describe('For staff, with list'),
+  list: orBlank(choice(DESK_LISTS).optional()).describe("For staff: one of the port's lists"),
+  counts: orBlank(choice(PORT_IDS).optional()).describe("For staff: adds this port's counts"),
   limit: orBlank(
     z.coerce
       .number(LIMIT_MESSAGE)
@@ -41,4 +60,9 @@ export const listFilters = z.object({
 });
 
 export const cancelBody = z.object({ reason: text.nullish() });
-export const eventBody = z.object({ status: choice(STATUSES), note: text.nullish() });
+export const eventBody = z.object({
+  status: choice(STATUSES),
+  note: text.nullish(),
+  sailing_id: uuid.nullish().describe('With dispatched: the ship that it leaves on'),
+});
+export const noteBody = z.object({ request_id: uuid, note: text });

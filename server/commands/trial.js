@@ -4,6 +4,7 @@ import { claim } from '../db/purpose.js';
 import { setSampleFares } from '../fares/samples.js';
 import { printMail } from '../mail/mailers.js';
 import { setSampleOperator } from '../operator/samples.js';
+import { topUpSampleSailings } from '../sailings/samples.js';
 import { trialSettings } from '../settings/read.js';
 import { openForServing, runServer } from './run-server.js';
 
@@ -25,6 +26,7 @@ export async function trial({ lan }) {
   const { databaseUrl, ...settings } = trialSettings(process.env);
   const db = await openForServing(databaseUrl, 'trial');
   await prepareTrial(db);
+  await topUpSampleSailings(db);
   await setSampleOperator(db);
   const host = lan ? '0.0.0.0' : '127.0.0.1';
   const logs = { logStream: process.stdout, logLevel: 'error' };
@@ -38,7 +40,7 @@ Seberang trial: http://127.0.0.1:${port}${lan ? ' (also open to this network, un
   Staff e-mail:   ${staff.email}
   Staff password: ${staff.password}
 
-The fares are samples, not a real tariff. Mail is printed here instead of being sent.
+The fares and sailings are samples, not a real tariff or timetable. Mail is printed here instead of being sent.
 Other commands reach the trial's data with ${sqlitePath(databaseUrl) ? `DATABASE_URL=${databaseUrl}` : 'the same DATABASE_URL'}.
 `);
 }

@@ -16,6 +16,13 @@ export const sqlite = {
   jsonRows: sqliteJsonRows,
   jsonObject: sqliteJsonObject,
   anyOf: (jsonArray) => sql`in (select value from json_each(${jsonArray}))`,
+  idIn: (column, jsonArray) =>
+    sql`${sql.ref(column)} in (select value from json_each(${jsonArray}))`,
+  randomId: sql`printf('%08x-%04x-4%03x-8%03x-%012x', random() & 0xffffffff, random() & 0xffff,
+    random() & 0xfff, random() & 0xfff, random() & 0xffffffffffff)`,
+  // A transaction here is already the only writer.
+  locked: (rows) => rows,
+  likeAnyCase: (column, pattern) => sql`${sql.ref(column)} like ${pattern}`,
   // In upper case, AND, OR and NOT would be operators.
   hasSearchTerms: (terms) =>
     sql`serial in (select rowid from booking_search where booking_search match lower(${terms}))`,
@@ -27,6 +34,11 @@ export const postgres = {
   jsonRows: (rows) => sql`${postgresJsonRows(rows)}::text`,
   jsonObject: (row) => sql`${postgresJsonObject(row)}::text`,
   anyOf: (jsonArray) => sql`= any (array(select json_array_elements_text(${jsonArray})))`,
+  idIn: (column, jsonArray) =>
+    sql`${sql.ref(column)} = any (array(select json_array_elements_text(${jsonArray})::uuid))`,
+  randomId: sql`gen_random_uuid()`,
+  locked: (rows) => rows.forNoKeyUpdate(),
+  likeAnyCase: (column, pattern) => sql`lower(${sql.ref(column)} collate "C") like ${pattern}`,
   hasSearchTerms: (terms) =>
     sql`string_to_array(search_terms, ' ') @> string_to_array(${terms}, ' ')`,
 };

@@ -6,11 +6,11 @@ import { query, queryOne, slotsFor } from '../db/query.js';
 
 const FARE = ['route_id', 'size_class', 'price_myr'];
 
-const selectRoutes = query((db) => db.selectFrom('routes').select(['id', 'active']));
-const updateRoute = query((db, $) =>
-  db.updateTable('routes').set({ active: $.active }).where('id', '=', $.id),
+const selectRoutes = query((qb) => qb.selectFrom('routes').select(['id', 'active']));
+const updateRoute = query((qb, $) =>
+  qb.updateTable('routes').set({ active: $.active }).where('id', '=', $.id),
 );
-const selectFares = query((db) => db.selectFrom('fares').select(FARE));
+const selectFares = query((qb) => qb.selectFrom('fares').select(FARE));
 
 export async function listRoutes(db) {
   const rows = await selectRoutes(db);
@@ -31,8 +31,8 @@ const rank = ({ route_id, size_class }) =>
 
 export const listFares = async (db) => (await selectFares(db)).sort((a, b) => rank(a) - rank(b));
 
-export const setFare = query((db, $) =>
-  db
+export const setFare = query((qb, $) =>
+  qb
     .insertInto('fares')
     .values(slotsFor(FARE))
     .onConflict((conflict) =>
@@ -40,17 +40,17 @@ export const setFare = query((db, $) =>
     ),
 );
 
-export const unsetFare = query((db, $) =>
-  db.deleteFrom('fares').where('route_id', '=', $.route_id).where('size_class', '=', $.size_class),
+export const unsetFare = query((qb, $) =>
+  qb.deleteFrom('fares').where('route_id', '=', $.route_id).where('size_class', '=', $.size_class),
 );
 
 /** The start of a query for the fare on offer: one that is set, on a route that is open. */
-export const offeredFare = (db, $) =>
-  db
+export const offeredFare = (qb, $) =>
+  qb
     .selectFrom('fares')
     .innerJoin('routes', 'routes.id', 'fares.route_id')
     .where('fares.route_id', '=', $.route_id)
     .where('fares.size_class', '=', $.size_class)
     .where('routes.active', '=', sql.lit(1));
 
-export const findOfferedFare = queryOne((db, $) => offeredFare(db, $).select('price_myr'));
+export const findOfferedFare = queryOne((qb, $) => offeredFare(qb, $).select('price_myr'));

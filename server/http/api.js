@@ -5,7 +5,9 @@ import { resetEndpoints } from '../accounts/reset-endpoints.js';
 import { bookingEndpoints } from '../bookings/endpoints.js';
 import { query } from '../db/query.js';
 import { deletionEndpoints } from '../deletion/endpoints.js';
+import { deskEndpoints } from '../desk/endpoints.js';
 import { fareEndpoints } from '../fares/endpoints.js';
+import { sailingEndpoints } from '../sailings/endpoints.js';
 import { operatorEndpoints } from '../operator/endpoints.js';
 import { requireSessions } from './access.js';
 import { response } from './responses.js';
@@ -51,6 +53,8 @@ export async function api(app, services) {
     profileEndpoints,
     fareEndpoints,
     bookingEndpoints,
+    sailingEndpoints,
+    deskEndpoints,
     deletionEndpoints,
     operatorEndpoints,
   ];

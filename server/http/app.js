@@ -15,6 +15,7 @@ export async function buildApp({
   tls,
   trustProxy,
   rateLimit,
+  maxActiveBookings,
   logStream,
   logLevel,
   webRoot,
@@ -42,7 +43,7 @@ export async function buildApp({
   );
   summariseRefusals(app);
   const limit = rateLimit ? await rateLimiter(app, rateLimit) : undefined;
-  await app.register(api, { db, sendMail, limit });
+  await app.register(api, { db, maxActiveBookings, sendMail, limit });
   await app.register(web, { webRoot, limit });
   return app;
 }

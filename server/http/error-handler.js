@@ -4,12 +4,11 @@ import { message } from '../../domain/rule.js';
 import { DatabaseUnavailable } from '../db/errors.js';
 import * as errors from './errors.js';
 import { languageOf } from './language.js';
-import { BODY_LIMIT_KB } from './limits.js';
 
-function toApiError(error) {
+function toApiError(error, request) {
   if (error instanceof errors.ApiError) return error;
   if (error instanceof DatabaseUnavailable) return errors.unavailable();
-  if (error.statusCode === 413) return errors.tooLarge(BODY_LIMIT_KB);
+  if (error.statusCode === 413) return errors.tooLarge(request.routeOptions.bodyLimit / 1024);
   if (error.code?.startsWith?.('FST_ERR_CTP_')) {
     return errors.unreadable('notJson');
   }
@@ -19,7 +18,7 @@ function toApiError(error) {
 
 /** Gives every failure the API's one error shape. */
 export function handleError(error, request, reply) {
-  const refusal = toApiError(error);
+  const refusal = toApiError(error, request);
   const { status, retryAfter } = refusal;
   // The route's pattern, since the URL itself can hold a searched plate.
   const call = `${request.method} ${request.routeOptions.url}`;

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../domain/language.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
+import { SAILING_STATES } from '../../domain/sailing.js';
 import { STATUSES } from '../../domain/status.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
+import { VEHICLE } from '../sailings/vehicles.js';
 
 // What the API answers with. These shapes make the OpenAPI document, and the tests hold every
 // answer to them; they are not applied while serving.
@@ -41,6 +43,17 @@ export const route = record('Route', {
 
 export const fare = record('Fare', { route_id: routeId, size_class: sizeClass, price_myr: money });
 
+export const sailing = record('Sailing', {
+  id,
+  route_id: routeId,
+  vessel: text,
+  departs_on: z.iso.date(),
+  arrives_on: z.iso.date(),
+  state: z.enum(SAILING_STATES),
+  previous_departs_on: z.iso.date().nullable().describe('What it was before its last change'),
+  previous_arrives_on: z.iso.date().nullable().describe('What it was before its last change'),
+});
+
 export const listedBooking = record('ListedBooking', {
   id,
   booking_code: z.string().regex(/^RR[0-9A-HJKMNP-TV-Z]{8}$/),
@@ -57,22 +70,48 @@ export const listedBooking = record('ListedBooking', {
   quoted_price_myr: money,
   status,
   cancelled_reason: text.nullable(),
+  collector_name: text.nullable(),
+  collector_phone: text.nullable(),
+  revision: z.int().min(1).describe('The sequence of the newest event or update'),
   created_at: instant,
   updated_at: instant,
+  sailing: sailing.nullable(),
+  customer: response({ full_name: text, phone: text }).optional().describe('For staff only'),
 });
 
-const event = record('StatusEvent', {
+const entry = {
   id,
-  status,
+  sequence: z.int().min(1).describe('Events and updates share one count'),
   note: text.nullable(),
   actor_id: id.nullable(),
   created_at: instant,
+};
+
+const event = record('StatusEvent', { ...entry, status });
+
+const update = record('Update', {
+  ...entry,
+  kind: z.enum(['amended', 'note', 'schedule']),
+  changes: z.record(text, response({ from: text.nullable(), to: text.nullable() })),
 });
 
 export const booking = record('Booking', {
   ...listedBooking.shape,
   events: z.array(event).min(1).describe('Oldest first'),
-  customer: response({ full_name: text, phone: text }).optional().describe('For staff only'),
+  updates: z.array(update).describe('Oldest first'),
+});
+
+export const vehicle = record(
+  'Vehicle',
+  Object.fromEntries([...VEHICLE, 'customer'].map((name) => [name, listedBooking.shape[name]])),
+);
+
+const count = z.int().min(0);
+export const deskCounts = record('DeskCounts', {
+  due: count,
+  overdue: count,
+  in_yard: count,
+  to_collect: count,
 });
 
 export const deletionRequest = record('DeletionRequest', {

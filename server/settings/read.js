@@ -52,14 +52,16 @@ export function serveSettings(env) {
     tls: set.TLS_CERT && { cert: set.TLS_CERT, key: set.TLS_KEY },
     trustProxy: set.TRUST_PROXY,
     rateLimit: set.RATE_LIMIT,
+    maxActiveBookings: set.MAX_ACTIVE_BOOKINGS,
   };
 }
 
 export function trialSettings(env) {
-  const set = read(env, ['DATABASE_URL', 'PORT', 'RATE_LIMIT']);
+  const set = read(env, ['DATABASE_URL', 'PORT', 'RATE_LIMIT', 'MAX_ACTIVE_BOOKINGS']);
   return {
     databaseUrl: set.DATABASE_URL ?? TRIAL_DATABASE,
     port: set.PORT,
     rateLimit: set.RATE_LIMIT,
+    maxActiveBookings: set.MAX_ACTIVE_BOOKINGS,
   };
 }

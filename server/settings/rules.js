@@ -9,6 +9,7 @@ import { isAddressOrSubnet, withoutBrackets } from './addresses.js';
 
 const refuse = (error) => ({ error });
 const wholeNumber = (text) => (/^\d+$/.test(text) ? Number(text) : NaN);
+const groupedNumber = (text) => wholeNumber(text.replace(/[,_ ](?=\d{3}(\D|$))/g, ''));
 
 /** For each session, and for each address's calls without one. An open app makes about ten. */
 const DEFAULT_RATE_LIMIT = 6000;
@@ -59,9 +60,17 @@ export const RULES = {
       : refuse('must list the addresses or subnets of your proxies, like loopback or 10.0.0.0/24');
   },
 
+  MAX_ACTIVE_BOOKINGS(most) {
+    if (most === undefined) return accept(undefined);
+    const count = groupedNumber(most);
+    return count > 0 && count <= 1_000_000
+      ? accept(count)
+      : refuse('must be a number from 1 to 1,000,000');
+  },
+
   RATE_LIMIT(limit = String(DEFAULT_RATE_LIMIT)) {
     if (limit.toLowerCase() === 'off') return accept(false);
-    const perMinute = wholeNumber(limit.replace(/[,_ ](?=\d{3}(\D|$))/g, ''));
+    const perMinute = groupedNumber(limit);
     return perMinute > 0
       ? accept(perMinute)
       : refuse('must be a number of requests a minute, or off');

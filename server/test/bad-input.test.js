@@ -24,7 +24,13 @@ function send(call, { path = call.path, body = call.body, headers }) {
 test('a field of the wrong type or far too long is refused by name', async () => {
   for (const call of withFields) {
     for (const field in call.body) {
-      for (const value of [7, true, ['text'], { toString: 1 }, 'x'.repeat(5000)]) {
+      for (const value of [
+        field === 'revision' ? 1.5 : 7,
+        true,
+        ['text'],
+        { toString: 1 },
+        'x'.repeat(5000),
+      ]) {
         const fields = await refusedFields(send(call, { body: { ...call.body, [field]: value } }));
         assert.match(fields[field], /\w+ \w+/, `${call.name} ${field}`);
       }
@@ -52,13 +58,14 @@ test('a body that is not a JSON object is refused', async () => {
   }
 });
 
-test('a body over 16 KB is refused', async () => {
+test("a body over 16 KB, or 128 KB for a ship's vehicles, is refused", async () => {
   for (const call of withBodies) {
+    const kilobytes = call.body?.booking_ids ? 128 : 16;
     const { error } = await expect(
-      send(call, { body: { padding: 'x'.repeat(16 * 1024) } }),
+      send(call, { body: { padding: 'x'.repeat(kilobytes * 1024) } }),
       '413 too_large',
     );
-    assert.match(error.message, /16 KB/);
+    assert.match(error.message, new RegExp(` ${kilobytes} KB`));
   }
 });
 
@@ -82,6 +89,10 @@ test('a bad filter or cursor is refused by name', async () => {
     status: ['lost', 'constructor', '%00', 'active&status=past'],
     route: ['KLG-KLG', '%00'],
     q: ['a&q=b'],
+    search: ['a&search=b'],
+    port: ['klg'],
+    list: ['constructor'],
+    counts: ['%00'],
   };
   for (const caller of [owner, world.clerk]) {
     for (const [name, values] of Object.entries(bad)) {

@@ -126,6 +126,8 @@ test('every bad field is named at once', async () => {
 test('a booking code that is taken is replaced', async () => {
   const codes = [(await user.book()).booking_code, 'RR00000001'];
   const session = { user_id: user.profile.id, role: 'customer' };
-  const booking = await createBooking(world.db, session, bookingDetails(), () => codes.shift());
+  const booking = await createBooking(world.db, session, bookingDetails(), {
+    newCode: () => codes.shift(),
+  });
   assert.equal((await user.read(booking)).booking_code, 'RR00000001');
 });

@@ -83,6 +83,7 @@ export const common = {
     vehicle: 'Vehicle',
     vehicleType: 'Vehicle type',
     sizeClass: 'Size class',
+    status: 'Status',
     plate: 'Plate',
     make: 'Make',
     model: 'Model',

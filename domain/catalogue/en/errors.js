@@ -63,6 +63,25 @@ export const errors = {
     `The fare has changed to ${formatPrice(price)}. Check it and confirm again`,
   cannotCancel: 'This booking can no longer be cancelled',
   wrongStep: "That step does not follow from this booking's current status",
+  tooManyBookings: ({ most }) =>
+    `You have reached the limit of active bookings (${most}). Book again once one is collected or cancelled`,
+  cannotChange: "This can't be changed at this stage of the shipment",
+  needsNewBooking: 'A different route or type of vehicle needs a new booking',
+  stale: 'This booking was changed meanwhile. Check it and save again',
+  revision: 'Send the revision of the booking, as a whole number',
+  oneSearch: 'Use only one of q, search and customer',
+  portWithList: 'Send port and list together',
   pageSize: ({ most }) => `Use a whole number from 1 to ${most}`,
   cursor: 'Use the next_cursor of the page before',
+
+  // Sailings
+  sailingNotFound: 'That sailing was not found',
+  sailingOtherRoute: 'That sailing is on another route',
+  sailingWithDispatch: 'A sailing can be given only with Dispatched',
+  sailingNotDeparted: 'This ship has not departed yet',
+  sailingDeparted: 'This ship has already departed',
+  sailingArrived: 'This ship has already arrived',
+  sailingHasVehicles: 'This sailing has vehicles on it. Move them to another ship first',
+  notIdList: 'Send a list of booking ids',
+  tooManyIds: ({ most }) => `Send at most ${most} vehicles at a time`,
 };

@@ -96,6 +96,7 @@ export const common = {
     vehicle: 'Kenderaan',
     vehicleType: 'Jenis kenderaan',
     sizeClass: 'Kelas saiz',
+    status: 'Status',
     plate: 'Plat',
     make: 'Jenama',
     model: 'Model',

@@ -63,6 +63,25 @@ export const errors = {
     `Tambang telah berubah kepada ${formatPrice(price)}. Semak dan sahkan semula`,
   cannotCancel: 'Tempahan ini tidak boleh dibatalkan lagi',
   wrongStep: 'Langkah itu tidak boleh dibuat daripada status semasa tempahan ini',
+  tooManyBookings: ({ most }) =>
+    `Anda telah mencapai had tempahan aktif (${most}). Tempah semula selepas satu diambil atau dibatalkan`,
+  cannotChange: 'Butiran ini tidak boleh diubah pada peringkat penghantaran ini',
+  needsNewBooking: 'Laluan atau jenis kenderaan yang berbeza memerlukan tempahan baharu',
+  stale: 'Tempahan ini baru sahaja diubah. Semak dan simpan semula',
+  revision: 'Hantar revision tempahan ini, sebagai nombor bulat',
+  oneSearch: 'Gunakan salah satu sahaja: q, search atau customer',
+  portWithList: 'Hantar port dan list bersama-sama',
   pageSize: ({ most }) => `Gunakan nombor bulat dari 1 hingga ${most}`,
   cursor: 'Gunakan next_cursor daripada halaman sebelumnya',
+
+  // Sailings
+  sailingNotFound: 'Pelayaran itu tidak ditemui',
+  sailingOtherRoute: 'Pelayaran itu untuk laluan lain',
+  sailingWithDispatch: 'Pelayaran hanya boleh dipilih semasa kenderaan dihantar',
+  sailingNotDeparted: 'Kapal ini belum berlepas',
+  sailingDeparted: 'Kapal ini telah pun berlepas',
+  sailingArrived: 'Kapal ini telah pun tiba',
+  sailingHasVehicles: 'Pelayaran ini mempunyai kenderaan. Pindahkannya ke kapal lain dahulu',
+  notIdList: 'Hantar senarai id tempahan',
+  tooManyIds: ({ most }) => `Hantar paling banyak ${most} kenderaan sekali gus`,
 };

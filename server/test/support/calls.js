@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { bookingDetails, PASSWORD, signUpDetails } from './people.js';
+import { bookingDetails, PASSWORD, sailingDetails, signUpDetails } from './people.js';
 
 /**
  * A well-formed request for every call of the API, as `{ name, method, path, body }`, about one
  * customer's records. The last ends the caller's session.
  */
-function everyCall({ email, booking, request }) {
+function everyCall({ email, booking, request, sailing }) {
   const bodies = {
     'GET /health': undefined,
     'POST /auth/signup': signUpDetails(),
@@ -24,8 +24,28 @@ function everyCall({ email, booking, request }) {
     'GET /booking-requests/:id': undefined,
     'GET /bookings': undefined,
     'GET /bookings/:id': undefined,
+    'PATCH /bookings/:id': {
+      revision: 1,
+      plate: 'NEW 1',
+      colour: 'Blue',
+      expected_price_myr: '1850.00',
+    },
+    'POST /bookings/:id/notes': { request_id: randomUUID(), note: 'A note' },
     'POST /bookings/:id/cancel': { reason: 'A reason' },
     'POST /bookings/:id/events': { status: 'received_at_port', note: 'A note' },
+    'GET /desk': undefined,
+    'GET /sailings': undefined,
+    'POST /sailings': sailingDetails({ request_id: randomUUID() }),
+    'PATCH /sailings/:id': {
+      vessel: 'Another Ship',
+      arrives_on: booking.dropoff_date,
+      note: 'A note',
+    },
+    'POST /sailings/:id/depart': { booking_ids: [], note: 'A note' },
+    'POST /sailings/:id/arrive': { booking_ids: [], note: 'A note' },
+    'GET /sailings/:id/vehicles': undefined,
+    'GET /sailings/:id/manifest': undefined,
+    'DELETE /sailings/:id': undefined,
     'POST /deletion-requests': { reason: 'A reason' },
     'GET /deletion-requests': undefined,
     'GET /deletion-requests/:id': undefined,
@@ -35,8 +55,9 @@ function everyCall({ email, booking, request }) {
   };
   return Object.entries(bodies).map(([name, body]) => {
     const [method, pattern] = name.split(' ');
-    const { id } = pattern.startsWith('/bookings') ? booking : request;
-    return { name, method, pattern, path: pattern.replace(':id', id), body };
+    const { id } = { bookings: booking, sailings: sailing }[pattern.split('/')[1]] ?? request;
+    const path = pattern === '/desk' ? '/desk?port=KLG' : pattern.replace(':id', id);
+    return { name, method, pattern, path, body };
   });
 }
 
@@ -44,5 +65,10 @@ function everyCall({ email, booking, request }) {
 export async function customerWithRecords(world) {
   const owner = await world.signUp();
   const [booking, request] = [await owner.book(), await owner.askForDeletion()];
-  return { owner, booking, calls: everyCall({ email: owner.profile.email, booking, request }) };
+  const sailing = await world.clerk.addSailing();
+  return {
+    owner,
+    booking,
+    calls: everyCall({ email: owner.profile.email, booking, request, sailing }),
+  };
 }

@@ -22,11 +22,13 @@ export function client(url, token) {
       },
       body: typeof body === 'string' ? body : JSON.stringify(body),
     });
-    const text = await response.text();
+    // Unlike `text()`, this keeps a byte-order mark.
+    const text = Buffer.from(await response.arrayBuffer()).toString();
+    const isJson = response.headers.get('content-type')?.includes('json');
     const answer = {
       status: response.status,
       headers: response.headers,
-      body: text ? JSON.parse(text) : undefined,
+      body: isJson ? JSON.parse(text) : text || undefined,
     };
     checkShape(method, path, answer);
     return answer;

@@ -5,15 +5,18 @@ import { client } from './client.js';
 import { newDatabase, onPostgres } from './databases.js';
 import { signIn, signUp } from './people.js';
 import { startServer } from './start.js';
+import { fillYard } from './yard.js';
 
 /** A server in this process on the database under test, and the people who call it. */
 export async function startWorld(options) {
   const databaseUrl = onPostgres ? await newDatabase() : undefined;
   const server = await startServer({ databaseUrl, ...options });
+  const clerk = await signIn(server.url, server.staff);
   return {
     ...server,
     stranger: client(server.url),
-    clerk: await signIn(server.url, server.staff),
+    clerk,
+    fillYard: (count, changes) => fillYard(server.db, clerk.profile.id, count, changes),
     signUp: (changes) => signUp(server.url, changes),
     signIn: (credentials) => signIn(server.url, credentials),
   };

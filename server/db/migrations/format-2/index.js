@@ -2,11 +2,13 @@ import { sql } from 'kysely';
 import { accounts } from './accounts.js';
 import { removals } from './removals.js';
 import { sailings } from './sailings.js';
+import { timeline } from './timeline.js';
 import { TYPES } from './types.js';
 
 /** One file a subject, run in this order. Each takes its database's TYPES and gives statements. */
 const SUBJECTS = {
   accounts,
+  timeline,
   sailings,
   removals,
 };

@@ -1,0 +1,92 @@
+import {
+  AMENDABLE_FIELDS,
+  amendmentForm,
+  describeChanges,
+  mayChange,
+  mayEverChange,
+} from '../../domain/amendment.js';
+import { expectedPriceForm } from '../../domain/booking.js';
+import { checkForm, message } from '../../domain/rule.js';
+import { SCHEDULE_FIELDS } from '../../domain/sailing.js';
+import { query, slotsFor } from '../db/query.js';
+import { ApiError, conflict, invalid } from '../http/errors.js';
+import { accepted } from '../http/input.js';
+import { lockSailing, requireBoardable } from '../sailings/queries.js';
+import { readBooking } from './detail.js';
+import { lockBookings, lockCustomer } from './locks.js';
+import { requireFare, requireFreePlate } from './refusals.js';
+import { termsOfBooking } from './search-terms.js';
+import { addUpdate } from './timeline.js';
+
+const FIXED_FIELDS = ['route_id', 'vehicle_type'];
+
+const updateBooking = query((qb, $) =>
+  qb
+    .updateTable('bookings')
+    .set(slotsFor([...AMENDABLE_FIELDS, 'quoted_price_myr', 'search_terms']))
+    .where('id', '=', $.id),
+);
+
+const eachWith = (fields, reason) => Object.fromEntries(fields.map((field) => [field, reason]));
+
+/** Refuses a change of `fields` that is not this caller's to make, now or at all. */
+function requireAllowed({ role }, booking, fields) {
+  const never = fields.filter((field) => !mayEverChange(role, field));
+  if (never.length > 0) {
+    const reason = message('forbidden', { role: role === 'staff' ? 'customer' : 'staff' });
+    throw new ApiError(403, 'forbidden', reason, { fields: eachWith(never, reason) });
+  }
+  const notNow = fields.filter((field) => !mayChange(role, booking.status, field));
+  if (notNow.length > 0) {
+    const reason = message('cannotChange');
+    throw conflict('invalid_transition', reason, {
+      fields: eachWith(notNow, reason),
+      extra: { booking },
+    });
+  }
+}
+
+/** The tidied values that differ from the booking. With none, even an old revision will do. */
+function acceptedChanges(session, booking, input) {
+  const fixed = FIXED_FIELDS.filter((field) => (input[field] ?? booking[field]) !== booking[field]);
+  if (fixed.length > 0) throw invalid(eachWith(fixed, message('needsNewBooking')));
+  const { values, errors } = checkForm(amendmentForm(booking), input);
+  const fields = Object.keys({ ...values, ...errors });
+  requireAllowed(session, booking, fields);
+  if (fields.length > 0 && input.revision !== booking.revision) {
+    throw conflict('stale', message('stale'), { extra: { booking } });
+  }
+  if (errors) throw invalid(errors);
+  return values;
+}
+
+/** Changes a booking and adds the update that says so. A repeat finds nothing left to change. */
+export const amendBooking = (db, session, id, input) =>
+  db.transaction(async (tx) => {
+    const { expected_price_myr } = accepted(expectedPriceForm, input);
+    await lockCustomer(tx, (await readBooking(tx, session, id)).user_id);
+    const sailing = input.sailing_id && (await lockSailing(tx, input.sailing_id));
+    await lockBookings(tx, [id]);
+    const before = await readBooking(tx, session, id);
+    const { sailing_id, ...details } = acceptedChanges(session, before, input);
+    if (!sailing_id && Object.keys(details).length === 0) return before;
+
+    const after = { ...before, ...details, sailing_id: sailing_id ?? before.sailing?.id ?? null };
+    if (sailing_id) requireBoardable(sailing, before);
+    if (details.plate) await requireFreePlate(tx, after);
+    if (details.size_class) {
+      after.quoted_price_myr = await requireFare(tx, { ...after, expected_price_myr });
+    }
+    await updateBooking(tx, {
+      ...after,
+      search_terms: termsOfBooking(after.booking_code, after.plate),
+    });
+
+    const fields = [...Object.keys(details), ...(details.size_class ? ['quoted_price_myr'] : [])];
+    const changes = {
+      ...describeChanges(before, after, fields),
+      ...(sailing_id && describeChanges(before.sailing, sailing, SCHEDULE_FIELDS)),
+    };
+    await addUpdate(tx, [id], { kind: 'amended', changes, actor_id: session.user_id });
+    return readBooking(tx, session, id);
+  });

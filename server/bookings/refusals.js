@@ -1,0 +1,34 @@
+import { message } from '../../domain/rule.js';
+import { queryOne } from '../db/query.js';
+import { findOfferedFare } from '../fares/queries.js';
+import { conflict, noFare } from '../http/errors.js';
+import { IS_ACTIVE } from './columns.js';
+
+// What a new booking and a changed one are both held to.
+
+const findActive = queryOne((qb, $) =>
+  qb
+    .selectFrom('bookings')
+    .select('id')
+    .where('user_id', '=', $.user_id)
+    .where('plate', '=', $.plate)
+    .where(IS_ACTIVE),
+);
+
+/** The answer holds only while the customer is locked. */
+export async function requireFreePlate(tx, { user_id, plate }) {
+  if (!(await findActive(tx, { user_id, plate }))) return;
+  const reason = message('duplicatePlate');
+  throw conflict('duplicate_plate', reason, { fields: { plate: reason } });
+}
+
+/** Resolves to today's fare, unless there is none or it is not the one that the caller saw. */
+export async function requireFare(tx, { route_id, size_class, expected_price_myr }) {
+  const fare = await findOfferedFare(tx, { route_id, size_class });
+  if (!fare) throw noFare();
+  if (expected_price_myr && expected_price_myr !== fare.price_myr) {
+    const reason = message('fareChanged', { price: fare.price_myr });
+    throw conflict('fare_changed', reason, { extra: fare });
+  }
+  return fare.price_myr;
+}

@@ -1,0 +1,106 @@
+import { sql } from 'kysely';
+import { readCodeOrPlate, readCustomer, readDeskSearch } from '../../domain/booking-search.js';
+import { tidyPlate } from '../../domain/plate.js';
+import { message } from '../../domain/rule.js';
+import { tidy } from '../../domain/text.js';
+import { query } from '../db/query.js';
+import { invalid } from '../http/errors.js';
+import { termsOfSearch } from './search-terms.js';
+
+// An index costs a row read for every match, so past these numbers a page is found sooner by
+// scanning from the newest booking.
+const MOST_BOOKINGS = 4000;
+const MOST_CUSTOMERS = 1000;
+
+const selectOneTooMany = query(
+  (qb, $, { hasSearchTerms }) =>
+    qb
+      .selectFrom('bookings')
+      .select('serial')
+      .where(hasSearchTerms($.terms))
+      .limit(1)
+      .offset(MOST_BOOKINGS),
+  { replan: true },
+);
+
+/** A way of finding bookings by a part of `column`. */
+const byPartOf = (column) => ({
+  isMatch: ($) => sql`${column} like ${$.pattern}`,
+  isCandidate: ($, { hasSearchTerms }) => hasSearchTerms($.candidates),
+  pattern: (text) => `%${text}%`,
+  async findCandidates(db, text) {
+    const terms = termsOfSearch(text);
+    return terms && (await selectOneTooMany(db, { terms })).length === 0 ? terms : null;
+  },
+});
+
+/** A way of finding bookings by their customer. */
+function byCustomer(isCustomer, pattern) {
+  const selectCustomers = query((qb, $, dialect) =>
+    qb
+      .selectFrom('users')
+      .select('id')
+      .where(isCustomer($, dialect))
+      .limit(sql.lit(MOST_CUSTOMERS + 1)),
+  );
+  return {
+    isMatch: ($, dialect) =>
+      sql`(select ${isCustomer($, dialect)} from users where users.id = user_id)`,
+    isCandidate: ($, { idIn }) => idIn('user_id', $.candidates),
+    pattern,
+    async findCandidates(db, sought) {
+      const customers = await selectCustomers(db, { pattern: pattern(sought) });
+      return customers.length > MOST_CUSTOMERS
+        ? null
+        : JSON.stringify(customers.map(({ id }) => id));
+    },
+  };
+}
+
+/**
+ * The ways of searching, named as domain/booking-search.js names what is sought. `isMatch` is the
+ * condition on a booking. `findCandidates` resolves to the value for `isCandidate`, a wider
+ * condition that an index serves, or to null when scanning is quicker.
+ */
+export const WAYS = {
+  text: byPartOf(sql`booking_code || ' ' || plate`),
+  code: byPartOf(sql`booking_code`),
+  phone: byCustomer(
+    ($) => sql`phone = ${$.pattern}`,
+    (phone) => phone,
+  ),
+  words: byCustomer(
+    ($, { likeAnyCase }) => likeAnyCase('full_name', $.pattern),
+    (words) => `%${words.join('%')}%`,
+  ),
+};
+
+/** What the filters ask for, by way of searching; undefined when they ask for no search. */
+function readSearch(role, { q, customer, search }) {
+  const readings = [
+    tidyPlate(q) && readCodeOrPlate(q),
+    tidy(customer) && readCustomer(customer),
+    tidy(search) && (role === 'staff' ? readDeskSearch : readCodeOrPlate)(search),
+  ].filter(Boolean);
+  if (readings.length > 1)
+    throw invalid({ [search ? 'search' : 'customer']: message('oneSearch') });
+  return readings[0];
+}
+
+/**
+ * Resolves to the searches whose results together answer the filters, each as `{ way, pattern,
+ * candidates }`. A customer's bookings are few, and need no index but their own.
+ */
+export function planSearches(db, role, filters) {
+  const reading = readSearch(role, filters);
+  if (!reading) return [{}];
+  return Promise.all(
+    Object.entries(reading)
+      .filter(([, sought]) => sought)
+      .map(async ([way, sought]) => ({
+        way,
+        pattern: WAYS[way].pattern(sought),
+        candidates: role === 'staff' ? await WAYS[way].findCandidates(db, sought) : null,
+      })),
+  );
+}

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { statusNoteForm } from '../../domain/booking.js';
+import { catalogueOf } from '../../domain/language.js';
+import { SKIP_REASONS } from '../../domain/sailing.js';
+import { forbidden, unauthenticated } from '../http/errors.js';
+import { accepted, idParams } from '../http/input.js';
+import { languageOf } from '../http/language.js';
+import { logStaffAction } from '../http/logging.js';
+import { conflictResponse, nothing, response, sailing, vehicle } from '../http/responses.js';
+import { manifestCsv } from './manifest.js';
+import { listSailings, listWithRecent, readSailing } from './queries.js';
+import { addSailing, changeSchedule, removeSailing } from './schedule.js';
+import { arriveBody, departBody, sailingBody, sailingFilters, scheduleBody } from './shapes.js';
+import { listAboard, listYard } from './vehicles.js';
+import { arrive, depart } from './voyage.js';
+
+/** Room for the ids of a full ship. */
+const SHIPLOAD_BYTES = 128 * 1024;
+
+const config = { access: 'staff' };
+const one = response({ sailing });
+const wrongState = conflictResponse('invalid_transition, with the current sailing', { sailing });
+const shipload = response({
+  sailing,
+  moved: z.array(z.guid()),
+  skipped: z.array(response({ id: z.guid(), reason: z.enum(SKIP_REASONS) })),
+});
+
+const logAction = ({ log, session }, action, sailing_id, counts) =>
+  logStaffAction(log, session.user_id, action, { sailing_id, ...counts });
+
+export function sailingEndpoints(app, { db }) {
+  app.get('/sailings', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'List the sailings that are planned or at sea, by departure date',
+      querystring: sailingFilters,
+      response: { 200: response({ sailings: z.array(sailing) }) },
+    },
+    async handler({ session, query }) {
+      if (!query.arrived) return { sailings: await listSailings(db) };
+      if (session?.role !== 'staff') throw session ? forbidden('staff') : unauthenticated();
+      return { sailings: await listWithRecent(db) };
+    },
+  });
+
+  app.post('/sailings', {
+    config,
+    schema: { summary: 'Add a sailing', body: sailingBody, response: { 201: one } },
+    async handler(request, reply) {
+      const added = await addSailing(db, request.body);
+      logAction(request, 'add_sailing', added.id);
+      reply.code(201);
+      return { sailing: added };
+    },
+  });
+
+  app.patch('/sailings/:id', {
+    config,
+    schema: {
+      summary: 'Change a sailing, and tell each booking at sea on it',
+      params: idParams,
+      body: scheduleBody,
+      response: { 200: one },
+    },
+    async handler(request) {
+      const changed = await changeSchedule(db, request.session, request.params.id, request.body);
+      logAction(request, 'change_sailing', changed.id);
+      return { sailing: changed };
+    },
+  });
+
+  app.delete('/sailings/:id', {
+    config,
+    schema: {
+      summary: 'Remove a sailing that is still planned and has no vehicles',
+      params: idParams,
+      response: { 204: nothing, 409: wrongState },
+    },
+    async handler(request, reply) {
+      await removeSailing(db, request.params.id);
+      logAction(request, 'remove_sailing', request.params.id);
+      reply.code(204);
+    },
+  });
+
+  for (const [name, take, body, summary] of [
+    ['depart', depart, departBody, 'Dispatch received vehicles on a sailing'],
+    ['arrive', arrive, arriveBody, 'Mark a sailing and its vehicles as arrived'],
+  ]) {
+    app.post(`/sailings/:id/${name}`, {
+      config,
+      bodyLimit: SHIPLOAD_BYTES,
+      schema: { summary, params: idParams, body, response: { 200: shipload, 409: wrongState } },
+      async handler(request) {
+        const { session, params, body } = request;
+        const result = await take(db, session, params.id, {
+          ...body,
+          ...accepted(statusNoteForm, body),
+        });
+        logAction(request, `${name}_sailing`, params.id, { moved: result.moved.length });
+        return result;
+      },
+    });
+  }
+
+  app.get('/sailings/:id/vehicles', {
+    config,
+    schema: {
+      summary: "List the vehicles waiting on a sailing's route, and those that sailed on it",
+      params: idParams,
+      response: { 200: response({ sailing, yard: z.array(vehicle), aboard: z.array(vehicle) }) },
+    },
+    async handler({ params }) {
+      const found = await readSailing(db, params.id);
+      // A vehicle that leaves between the two reads is in both.
+      const [yard, aboard] = [await listYard(db, found), await listAboard(db, found)];
+      const left = new Set(aboard.map(({ id }) => id));
+      return { sailing: found, yard: yard.filter(({ id }) => !left.has(id)), aboard };
+    },
+  });
+
+  app.get('/sailings/:id/manifest', {
+    config,
+    schema: {
+      summary: 'Download the vehicles that sailed on a sailing, as CSV',
+      params: idParams,
+      produces: ['text/csv'],
+      response: { 200: z.string() },
+    },
+    async handler(request, reply) {
+      const found = await readSailing(db, request.params.id);
+      const csv = manifestCsv(catalogueOf(languageOf(request)), await listAboard(db, found));
+      const name = `manifest-${found.route_id}-${found.departs_on}.csv`;
+      reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${name}"`);
+      return csv;
+    },
+  });
+}
