@@ -117,7 +117,7 @@ export default [
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   {
     // Code that runs in a page: the web twins, and functions handed to Chromium.
-    files: ['app/**/*.web.js', 'e2e/**', 'bench/app*.js', 'scripts/*.js'],
+    files: ['app/**/*.web.js', 'e2e/**', 'bench/app/**', 'scripts/*.js'],
     languageOptions: { globals: globals.browser },
   },
 ];
