@@ -46,8 +46,9 @@ function versionTyped({ pieces, match }, model) {
     model.versions.find(({ label }) => words.includes(label.toLowerCase())) ??
     model.versions.find(({ version }) => BODY_WORDS[version.body]?.some((w) => words.includes(w)));
   if (said || !model.versions[0].version.capacity || hasDigit(match.key)) return said;
-  // A figure right after the name overrules the list. One elsewhere only settles an open choice.
-  const figures = [pieces[match.to], ...(model.versions[0].usual ? [] : pieces)];
+  // Only a figure right after the name makes a big bike small, so "Tracer GT 50th" stays big.
+  const [{ usual, version }] = model.versions;
+  const figures = [pieces[match.to], ...(usual && !isSmall(version) ? [] : pieces)];
   const bike = bikeIn(figures, model.make.models);
   return bike && { version: bike, label: String(bike.capacity) };
 }
