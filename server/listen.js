@@ -2,13 +2,14 @@ import { sweepExpired } from './accounts/sweep.js';
 import { MINUTE } from './db/values.js';
 import { buildApp } from './http/app.js';
 import { gracefulCloser } from './http/closing.js';
+import { startMailSender } from './mail/sender.js';
 import { OperatorError } from './operator-error.js';
 
 const SWEEP_INTERVAL_MS = 10 * MINUTE;
 
 /** Serves `db` until `close()`, which closes the database too. */
 export async function listen({ host, port, ...options }) {
-  const { db } = options;
+  const { db, sendMail } = options;
   const app = await buildApp(options);
   const closeApp = gracefulCloser(app);
   try {
@@ -30,12 +31,13 @@ export async function listen({ host, port, ...options }) {
   };
   const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
   sweep();
+  const stopMail = startMailSender({ db, sendMail, log: app.log });
 
   return {
     port: app.server.address().port,
     async close() {
       clearInterval(sweeper);
-      await Promise.all([closeApp(), sweeping]);
+      await Promise.all([closeApp(), sweeping, stopMail()]);
       await db.close();
     },
   };

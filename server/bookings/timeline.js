@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { query } from '../db/query.js';
 import { instant } from '../db/values.js';
+import { queueEntries } from '../mail/queue.js';
 
 // Every event and update is written here, for one booking or a whole ship at a time. An entry takes
 // its sequence from the booking's revision, so the caller must hold the bookings (see locks.js).
@@ -47,6 +48,7 @@ const insertUpdates = insertInto('booking_updates', {
 async function record(tx, advanceBookings, insertEntries, entry) {
   await advanceBookings(tx, { ...entry, now: instant() });
   await insertEntries(tx, entry);
+  await queueEntries(tx, entry);
 }
 
 /** Writes the one event of a booking that has just been inserted. */

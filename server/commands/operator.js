@@ -19,7 +19,10 @@ async function show(db) {
 }
 
 async function load(db, file) {
-  const { details, mistakes } = readOperatorFile(readText(file));
+  const source = readText(file);
+  // A failed "operator show > FILE" leaves one, and loading it would remove everything.
+  if (!source.trim()) throw new OperatorError(`${file} is empty, so nothing was loaded.`);
+  const { details, mistakes } = readOperatorFile(source);
   if (mistakes.length > 0) {
     throw new OperatorError([`Nothing was loaded from ${file}.`, ...mistakes].join('\n'));
   }

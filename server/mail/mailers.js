@@ -1,22 +1,29 @@
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../settings/addresses.js';
 
-const TIMEOUT_MS = 15_000;
+const CONNECT_TIMEOUT_MS = 15_000;
+// A mail server may scan a mail before it confirms, and giving up sooner would send it twice.
+const REPLY_TIMEOUT_MS = 60_000;
 
 /**
- * A mailer is `sendMail({ to, subject, text })`. Mail that leaves this machine must be encrypted;
- * a relay on loopback usually has a certificate that nobody signed.
+ * A mailer is `sendMail({ to, subject, text, id })`, where the optional `id` fixes the Message-ID.
+ * Mail that leaves this machine must be encrypted; a relay on loopback usually has a certificate
+ * that nobody signed.
  */
 export function smtpMailer(url, from) {
   const local = isLoopback(new URL(url).hostname);
-  const transport = createTransport({
-    url,
-    ...(local ? { tls: { rejectUnauthorized: false } } : { requireTLS: true }),
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  });
-  return (mail) => transport.sendMail({ from, textEncoding: 'quoted-printable', ...mail });
+  const [, domain] = /@([^@>]+)>?$/.exec(from);
+  const transport = createTransport(
+    {
+      url,
+      ...(local ? { tls: { rejectUnauthorized: false } } : { requireTLS: true }),
+      connectionTimeout: CONNECT_TIMEOUT_MS,
+      greetingTimeout: CONNECT_TIMEOUT_MS,
+      socketTimeout: REPLY_TIMEOUT_MS,
+    },
+    { from, textEncoding: 'quoted-printable', headers: { 'Auto-Submitted': 'auto-generated' } },
+  );
+  return ({ id, ...mail }) => transport.sendMail({ ...mail, messageId: id && `<${id}@${domain}>` });
 }
 
 export async function printMail({ to, subject, text }) {

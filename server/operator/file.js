@@ -18,8 +18,8 @@ const text =
   (node, { refuse }) => {
     if (!isScalar(node)) return refuse(node, `must be one text. ${USE_QUOTES} if it has a colon`);
     // YAML would read "Lot #12, Jalan Pelabuhan" as "Lot".
-    if (node.type === 'PLAIN' && /^\S/.test(node.comment ?? '')) {
-      return refuse(node, `is cut short at "#". ${USE_QUOTES}, or start a comment with "# "`);
+    if (node.type === 'PLAIN' && /^(\S| \d)/.test(node.comment ?? '')) {
+      return refuse(node, `is cut short at "#". ${USE_QUOTES}, or give a comment its own line`);
     }
     // A word processor's quotes mean nothing to YAML.
     const value = clean(node.value).replace(/^[“‘]([^“”]*)[”’]$/, '$1');
@@ -75,6 +75,7 @@ const operator = section({
 
 const SYNTAX_HINTS = {
   BLOCK_AS_IMPLICIT_KEY: `Check the indentation. ${USE_QUOTES} if it has a colon`,
+  MULTILINE_IMPLICIT_KEY: 'A line must be like "key: text" or "- text", or start with #',
   MULTIPLE_DOCS: 'A second "---" starts another document. Remove it',
 };
 
@@ -83,7 +84,7 @@ export function readOperatorFile(source) {
   const lineCounter = new LineCounter();
   const options = { schema: 'failsafe', uniqueKeys: false, prettyErrors: false, lineCounter };
   // Text copied from a web page is indented with no-break spaces.
-  const document = parseDocument(source.normalize('NFKC'), options);
+  const document = parseDocument(source.normalize('NFKC').replace(/\r\n?/g, '\n'), options);
   const mistakes = [];
   const report = (offset, words) =>
     void mistakes.push(`Line ${lineCounter.linePos(offset).line}: ${words}.`);

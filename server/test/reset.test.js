@@ -168,10 +168,13 @@ test('codes that were never delivered give a guesser no more tries in a day', as
   await expect(reset(profile, longCode), 204);
 });
 
-test('a code works when the mail server delivers it but does not confirm in time', async (t) => {
+test('a code works when the mail server delivers it but never confirms it', async (t) => {
   let delivered;
-  const onData = async (stream) => (delivered = await readText(stream));
-  const own = await worldFor(t, { smtp: { onData, socketTimeout: 1000 } });
+  async function onData(stream, session, done) {
+    delivered = await readText(stream);
+    done(Object.assign(new Error('Closing the connection'), { responseCode: 421 }));
+  }
+  const own = await worldFor(t, { smtp: { onData } });
   const { email } = (await own.signUp()).profile;
   await forgot(email, own.stranger);
   await eventually(() => undelivered(own));

@@ -19,4 +19,11 @@ Give these codes to no one. If you did not ask for them, ignore this mail. Your 
 Enter it in the Seberang app within ${RESET_CODE_MINUTES} minutes to get news of your shipments at this address.
 If you did not ask for it, ignore this mail. No updates will be sent.`,
   }),
+
+  updateSubject: ({ plate, title, booking_code }) => `${plate}: ${title} (${booking_code})`,
+  standing: 'E-mail updates are on. This is where your booking stands.',
+  detail: (label, value) => `${label}: ${value}`,
+  statusNow: (status) => `Status now: ${status}`,
+  howToStop:
+    'The Seberang app has the whole timeline. To stop these mails, turn off e-mail updates on Profile.',
 };

@@ -19,4 +19,11 @@ Jangan berikan kod ini kepada sesiapa. Jika anda tidak memintanya, abaikan e-mel
 Masukkan kod ini dalam aplikasi Seberang dalam masa ${RESET_CODE_MINUTES} minit untuk menerima berita penghantaran anda di alamat ini.
 Jika anda tidak memintanya, abaikan e-mel ini. Tiada kemas kini akan dihantar.`,
   }),
+
+  updateSubject: ({ plate, title, booking_code }) => `${plate}: ${title} (${booking_code})`,
+  standing: 'Kemas kini melalui e-mel telah dihidupkan. Ini status terkini tempahan anda.',
+  detail: (label, value) => `${label}: ${value}`,
+  statusNow: (status) => `Status sekarang: ${status}`,
+  howToStop:
+    'Garis masa penuh ada dalam aplikasi Seberang. Untuk berhenti menerima e-mel ini, matikan kemas kini melalui e-mel di Profil.',
 };

@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { get } from 'node:http';
+import { join } from 'node:path';
+import { finished } from 'node:stream/promises';
+import { test } from 'node:test';
+import { HASH_QUEUE_LIMIT, hashSecret } from '../../accounts/secrets.js';
+import { startSession } from '../../accounts/sessions.js';
+import { trialSettings } from '../../settings/read.js';
+import { atOnce, client, expect, tally } from '../support/client.js';
+import { newFolder } from '../support/databases.js';
+import { eventually, stopClock } from '../support/time.js';
+import { worldFor } from '../support/world.js';
+
+test('2,000 apps behind one address are all served, with the default limit', async (t) => {
+  // However long this takes, the limits see it all in one minute.
+  stopClock(t);
+  const { rateLimit } = trialSettings({});
+  const { url, db, signUp, stranger } = await worldFor(t, { rateLimit });
+  const customer = await signUp();
+  const tokens = await atOnce(2000, () => startSession(db, customer.profile));
+
+  // The public calls alone come to more than an address may make without a session.
+  const polled = ['/bookings?status=active', '/routes', '/fares', '/operator', '/fares', '/health'];
+  assert.ok(tokens.length * 4 > rateLimit);
+  const answers = [];
+  await atOnce(20, async () => {
+    while (tokens.length > 0) {
+      const app = client(url, tokens.pop());
+      for (const path of polled) answers.push({ status: (await app.get(path)).status });
+    }
+  });
+  assert.deepEqual(tally(answers), { 200: 12_000 });
+  await customer.book();
+  await expect(stranger.get('/fares'), 200);
+});
+
+test('sign-ins past the hashing queue get 503 and are logged in one line, while others are served', async (t) => {
+  const lines = [];
+  const logStream = { write: (line) => lines.push(JSON.parse(line)) };
+  const world = await worldFor(t, { logStream });
+
+  // The queue is kept full, as by a crowd whose members each come straight back.
+  let crowded = true;
+  const crowd = atOnce(HASH_QUEUE_LIMIT, async () => {
+    while (crowded) await hashSecret('a password');
+  });
+  const answers = await atOnce(50, () => world.stranger.post('/auth/login', world.staff));
+  await world.clerk.list();
+  crowded = false;
+  await crowd;
+
+  assert.deepEqual(tally(answers), { '503 unavailable': 50 });
+  assert.equal(answers[0].headers.get('retry-after'), '5');
+  await world.signIn(world.staff);
+  await world.close();
+  assert.deepEqual(
+    lines.filter(({ level }) => level > 30).map(({ refused }) => refused),
+    [{ busy: { 'POST /auth/login': 50 } }],
+  );
+});
+
+test('downloads that stall are dropped', async (t) => {
+  const webRoot = newFolder();
+  // More than the system's buffers will take in.
+  writeFileSync(join(webRoot, 'large.js'), Buffer.alloc(32 * 2 ** 20));
+  const { url } = await worldFor(t, { webRoot, requestTimeout: 1000 });
+
+  let dropped = 0;
+  const watch = ({ request, socket }) =>
+    request.url === '/large.js' && socket.once('close', () => (dropped += 1));
+  subscribe('http.server.request.start', watch);
+  t.after(() => unsubscribe('http.server.request.start', watch));
+
+  const unread = await atOnce(10, () => once(get(`${url}/large.js`, { agent: false }), 'response'));
+  await eventually(() => dropped === 10);
+  for (const [download] of unread) await assert.rejects(finished(download.resume()), /aborted/);
+});
