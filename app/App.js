@@ -14,7 +14,6 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { useText } from './src/stores/language';
 import { loadSavedStores } from './src/stores/savedStore';
 import { useSession } from './src/stores/session';
-import { hideToast } from './src/stores/toast';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -33,7 +32,6 @@ function Account() {
   const userId = useSession(({ profile }) => profile?.id);
   const role = useSession(({ profile }) => profile?.role);
   useEffect(() => watchConnectivity(), []);
-  useEffect(() => hideToast, [userId]);
   return (
     <AccountCache key={userId} userId={userId}>
       <ErrorBoundary>

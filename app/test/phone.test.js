@@ -70,7 +70,7 @@ phoneTests({
     await toReview(user);
     user.device().readDelay = 50;
     await restartWith(user, () => {
-      require('../src/stores/session').endSession();
+      require('../src/stores/session').dismissDeleted();
       require('../src/stores/draft').discardDraft();
     });
     await user.tap('Continue booking');

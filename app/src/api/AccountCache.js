@@ -1,24 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { hydrate, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { forgetSeen } from '../stores/notifications';
 import { STORAGE_VERSION } from '../stores/savedStore';
 import { currentUserId, useSession } from '../stores/session';
+import { onSavedElsewhere } from '../stores/storageEvents';
 import { deserialize, isSaved, SAVED_QUERIES, serialize, trimSaved } from './savedQueries';
+import { cacheKey } from './session';
 
 const UNSAVED_KEPT_MS = 60_000;
-
-const cacheKey = (userId) => `seberang.cache.${userId}`;
-
-// However a session ends, what was loaded for it leaves the phone.
-useSession.subscribe(({ profile }, before) => {
-  if (before.profile && before.profile.id !== profile?.id) {
-    AsyncStorage.removeItem(cacheKey(before.profile.id));
-    forgetSeen();
-  }
-});
 
 function openCache(userId) {
   const role = useSession.getState().profile?.role;
@@ -54,9 +45,18 @@ function openCache(userId) {
   return { client, persistOptions };
 }
 
+/** Takes what another tab has loaded, since this tab's next save would otherwise undo it. */
+async function takeSaved({ client, persistOptions: { persister, hydrateOptions } }) {
+  const saved = await persister.restoreClient();
+  const isOnScreen = ({ queryHash }) => client.getQueryCache().get(queryHash)?.isActive();
+  const queries = saved?.clientState.queries.filter((query) => !isOnScreen(query));
+  hydrate(client, { queries }, hydrateOptions);
+}
+
 /** One account's server data. Give it the user id as its `key`, so that no two share a cache. */
 export function AccountCache({ userId, children }) {
   const [cache] = useState(() => openCache(userId));
   useEffect(() => () => cache.client.clear(), [cache]);
+  useEffect(() => onSavedElsewhere(cacheKey(userId), () => takeSaved(cache)), [cache, userId]);
   return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
 }

@@ -1,5 +1,16 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { bookingKeys, LARGEST_PAGE, newestRows } from './bookingCache';
+import { useIsRestoring, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { bookingMatcher, wholeCode } from '@seberang/domain/booking-search';
+import { useOffline } from '../stores/connection';
+import {
+  bookingKeys,
+  fitsFilter,
+  isPlainFilter,
+  knownBookings,
+  LARGEST_PAGE,
+  newestFirst,
+  newestRows,
+} from './bookingCache';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 
@@ -34,19 +45,49 @@ async function extendList(cache, filter, cursor) {
   if (data?.next_cursor === cursor) cache.setQueryData(key, joined(data, page), { updatedAt });
 }
 
-/** A paged list. `asked` holds any query parameters of `GET /bookings`; empty ones are left out. */
+/** A whole ID names one booking, so nothing else that is selected may hide it. */
+function filterOf({ status, route, port, list, ...rest }) {
+  const narrowing = wholeCode(rest.q ?? rest.search ?? '') ? {} : { status, route, port, list };
+  return Object.fromEntries(Object.entries({ ...narrowing, ...rest }).filter(([, value]) => value));
+}
+
+/** The list as the copies on this device give it, dated by the oldest that it shows. */
+function savedList(cache, { q, search, counts, ...filter }) {
+  const typed = q ?? search ?? '';
+  const known = [...knownBookings(cache).values()];
+  const matches = bookingMatcher(typed);
+  const found = known.filter(({ booking }) => fitsFilter(filter, booking) && matches(booking));
+  // A search may find nothing, but a list that was never loaded must not look empty.
+  const basis = typed && !found.length ? known : found;
+  if (!isPlainFilter(filter) || !basis.length) return undefined;
+  return {
+    bookings: newestFirst(found.map(({ booking }) => booking)),
+    loadedAt: () => Math.min(...basis.map(({ updatedAt }) => updatedAt)),
+  };
+}
+
+/**
+ * A paged list. `asked` holds any query parameters of `GET /bookings`; empty ones are left out.
+ * Offline, a list or search that has no copy of its own is made from the bookings on the device.
+ */
 export function useBookingList(asked) {
   const cache = useQueryClient();
-  const filter = Object.fromEntries(Object.entries(asked).filter(([, value]) => value));
+  const filter = filterOf(asked);
   const query = useQuery({
     queryKey: bookingKeys.list(filter),
     queryFn: () => refreshList(cache, filter),
     ...useLive(),
   });
   const more = useMutation({ mutationFn: (cursor) => extendList(cache, filter, cursor) });
+  const wanted = useOffline() && !query.data && JSON.stringify(filter);
+  const restoring = useIsRestoring();
+  const saved = useMemo(
+    () => (wanted && !restoring ? savedList(cache, JSON.parse(wanted)) : undefined),
+    [cache, wanted, restoring],
+  );
   const cursor = query.data?.next_cursor;
   return {
-    ...useResource(query, query.data?.bookings),
+    ...useResource(query, (query.data ?? saved)?.bookings, saved?.loadedAt),
     /** The whole answer, for what it holds beside its rows. */
     page: query.data,
     hasMore: Boolean(cursor),

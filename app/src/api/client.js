@@ -4,8 +4,9 @@ import { REQUEST_LIMIT_MS } from '../config/timing';
 import { followServerClock } from '../stores/clock';
 import { setOffline } from '../stores/connection';
 import { currentLanguage } from '../stores/language';
-import { expireSession, useSession } from '../stores/session';
+import { useSession } from '../stores/session';
 import { ApiError, failureOf } from './ApiError';
+import { tokenRefused } from './session';
 
 /** Makes one call and resolves with its JSON, or rejects with an ApiError. */
 export async function call(
@@ -33,7 +34,7 @@ export async function call(
   const failure = response ? failureOf(response) : new ApiError('unreachable');
   setOffline(failure?.kind === 'unreachable');
   if (!failure?.leavesDoubt) followServerClock(response.headers.date);
-  if (failure?.code === 'unauthenticated') expireSession(token);
+  if (failure?.code === 'unauthenticated') tokenRefused(token, failure.body);
   if (failure) throw failure;
   return response.data;
 }

@@ -5,6 +5,7 @@ import { apiAddress } from '../config/address';
 import { PROBE_MS } from '../config/timing';
 import { setOffline, useConnection } from '../stores/connection';
 import { call } from './client';
+import { sendDeferred, watchDeferred } from './deferred';
 
 /** While offline, asks whether the server is back. Any answer ends the offline state. */
 export function probe() {
@@ -26,12 +27,16 @@ export function watchConnectivity() {
   );
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') probe();
+    if (state !== 'active') return;
+    probe();
+    sendDeferred();
   });
   const timer = setInterval(probe, PROBE_MS);
+  const stopDeferred = watchDeferred();
 
   return () => {
     stopNetInfo();
+    stopDeferred();
     appState.remove();
     clearInterval(timer);
   };

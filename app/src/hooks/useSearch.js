@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { wholeCode } from '@seberang/domain/booking-search';
 import { tidyPlate } from '@seberang/domain/plate';
 import { SEARCH_PAUSE_MS } from '../config/timing';
 import { useDebouncedValue } from './useDebouncedValue';
@@ -9,6 +10,7 @@ const LONGER_THAN_ANY_MATCH = 20;
 /** `box` is the props of a search field, and `search` its tidied text once typing has paused. */
 export function useSearch() {
   const [value, onChangeText] = useState('');
-  const search = Array.from(tidyPlate(value)).slice(0, LONGER_THAN_ANY_MATCH).join('');
+  const search =
+    wholeCode(value) ?? Array.from(tidyPlate(value)).slice(0, LONGER_THAN_ANY_MATCH).join('');
   return { box: { value, onChangeText }, search: useDebouncedValue(search, SEARCH_PAUSE_MS) };
 }

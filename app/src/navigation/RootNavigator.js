@@ -30,9 +30,8 @@ function navigatorOf(role) {
 }
 
 function stateAfterExpiry() {
-  const email = useSession.getState().expiredEmail;
-  if (!email) return undefined;
-  return { routes: [{ name: 'Welcome' }, { name: 'SignIn', params: { email, expired: true } }] };
+  if (!useSession.getState().expiredEmail) return undefined;
+  return { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 }
 
 function Notifications({ navigation }) {

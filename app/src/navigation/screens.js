@@ -1,4 +1,5 @@
 import { BookingDetailScreen } from '../screens/BookingDetailScreen';
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { DeletionScreen } from '../screens/DeletionScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
@@ -22,6 +23,7 @@ const reached = (step) => () => savedDraft() && stepsToResume(savedDraft()).incl
 const hasEmail = (params) => params?.email;
 
 const Profile = [ProfileScreen, 'profile', { tab: 'account-circle' }];
+const ChangePassword = [ChangePasswordScreen, 'profile/password', { over: 'Profile' }];
 
 /**
  * Each role's screens, starting with its first, as `[component, address under /app/, options]`.
@@ -45,6 +47,7 @@ const SCREENS = {
     Home: [HomeScreen, '', { tab: 'home-variant' }],
     History: [HistoryScreen, 'history', { tab: 'clipboard-text-clock', query: ['status'] }],
     Profile,
+    ChangePassword,
     Route: [RouteScreen, 'book/route'],
     Vehicle: [VehicleScreen, 'book/vehicle', { over: 'Route', needs: reached('Vehicle') }],
     Review: [ReviewScreen, 'book/review', { over: 'Vehicle', needs: reached('Review') }],
@@ -56,6 +59,7 @@ const SCREENS = {
     Queue: [StaffQueueScreen, 'queue', { tab: 'clipboard-list', query: ['status', 'route'] }],
     Deletions: [StaffDeletionsScreen, 'deletions', { tab: 'account-remove' }],
     Profile,
+    ChangePassword,
     StaffUpdate: [StaffUpdateScreen, 'queue/:id'],
     Privacy: [PrivacyScreen, 'profile/privacy', { over: 'Profile' }],
   },

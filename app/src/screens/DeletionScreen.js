@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { deletionForm, REASON_LIMIT } from '@seberang/domain/account';
 import { useMe } from '../api/account';
 import { useActiveBookings } from '../api/bookings';
-import { useRequestDeletion } from '../api/deletion';
+import { useRequestDeletion, useWithdrawDeletion } from '../api/deletion';
 import { Button } from '../components/kit/Button';
 import { Card } from '../components/kit/Card';
 import { ConfirmSheet } from '../components/kit/ConfirmSheet';
 import { BackHeader } from '../components/kit/Header';
-import { Banner } from '../components/kit/Banner';
+import { Banner, WriteError } from '../components/kit/Banner';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Hint, Text } from '../components/kit/Text';
@@ -24,16 +24,37 @@ export function DeletionScreen() {
   const request = useMe().data?.deletion_request;
   const heldUp = useActiveBookings().data?.length > 0;
   const write = useRequestDeletion();
+  const withdrawal = useWithdrawDeletion();
   const form = useForm(deletionForm);
   const [asking, setAsking] = useState(false);
   const words = text.deletion;
   const ask = () => form.submit(() => setAsking(true));
+  const submit = form.sender(write, () => {
+    setAsking(false);
+    form.clear();
+    showToast(words.received);
+  });
+  function withdraw() {
+    setAsking(false);
+    write.reset();
+    withdrawal.send(request.id, { onSuccess: () => showToast(words.withdrawn) });
+  }
 
   return (
     <Screen
       header={<BackHeader title={words.title} />}
       footer={
-        !request && (
+        request ? (
+          <>
+            <WriteError error={withdrawal.error} />
+            <Button
+              look="secondary"
+              label={words.withdraw}
+              onPress={withdraw}
+              {...withdrawal.button}
+            />
+          </>
+        ) : (
           <Button
             look="danger"
             label={words.submit}
@@ -85,7 +106,7 @@ export function DeletionScreen() {
           confirm={words.confirm}
           keep={words.keep}
           write={write}
-          onConfirm={form.sender(write, () => showToast(words.received))}
+          onConfirm={submit}
           onClose={() => setAsking(false)}
         />
       )}

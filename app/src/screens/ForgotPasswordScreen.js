@@ -1,17 +1,19 @@
+import { View } from 'react-native';
 import { forgotForm } from '@seberang/domain/account';
-import { useRequestCode } from '../api/account';
+import { useRequestCode } from '../api/auth';
 import { AuthFrame } from '../components/account/AuthFrame';
 import { EmailField } from '../components/account/fields';
+import { TextButton } from '../components/kit/Button';
 import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
+import { layout } from '../styles/layout';
 
 export function ForgotPasswordScreen({ navigation, route }) {
   const text = useText();
   const form = useForm(forgotForm, route.params);
   const requestCode = useRequestCode();
-  const submit = form.sender(requestCode, ({ email }) =>
-    navigation.navigate('ResetPassword', { email }),
-  );
+  const enterCode = ({ email }) => navigation.navigate('ResetPassword', { email });
+  const submit = form.sender(requestCode, enterCode);
 
   return (
     <AuthFrame
@@ -22,6 +24,9 @@ export function ForgotPasswordScreen({ navigation, route }) {
       onSubmit={submit}
     >
       <EmailField {...form.field('email')} onDone={submit} />
+      <View style={layout.centre}>
+        <TextButton label={text.forgot.haveCode} onPress={() => form.submit(enterCode)} />
+      </View>
     </AuthFrame>
   );
 }

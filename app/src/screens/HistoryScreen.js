@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useBookingList } from '../api/bookingList';
 import { BookingList } from '../components/booking/BookingList';
 import { ListScreen } from '../components/kit/ListScreen';
@@ -9,9 +8,9 @@ import { useSearch } from '../hooks/useSearch';
 
 const TAB_ICONS = { active: 'ferry', past: 'history' };
 
-export function HistoryScreen() {
+export function HistoryScreen({ navigation, route }) {
   const text = useText();
-  const [status, setStatus] = useState('active');
+  const status = route.params?.status === 'past' ? 'past' : 'active';
   const { box, search } = useSearch();
   const list = useBookingList({ status, q: search });
   const words = text.history;
@@ -33,7 +32,7 @@ export function HistoryScreen() {
               options={words.tabs}
               icons={TAB_ICONS}
               value={status}
-              onChange={setStatus}
+              onChange={(chosen) => navigation.setParams({ status: chosen })}
             />
             <SearchField
               {...box}

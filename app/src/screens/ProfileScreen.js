@@ -1,4 +1,5 @@
-import { signOut, useMe, useSaveProfile } from '../api/account';
+import { useMe, useSaveProfile } from '../api/account';
+import { signOut } from '../api/session';
 import { IdentityCard } from '../components/account/IdentityCard';
 import { LanguageCard } from '../components/account/LanguageSwitch';
 import { NotificationHint } from '../components/account/NotificationHint';
@@ -27,6 +28,11 @@ export function ProfileScreen({ navigation }) {
         <ProfileForm profile={profile} write={save} />
         <LanguageCard />
         <Card>
+          <MenuRow
+            icon="lock-reset"
+            label={text.password.title}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
           <MenuRow
             icon="shield-lock-outline"
             label={text.profile.privacy}

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { resetForm } from '@seberang/domain/account';
-import { useRequestCode, useResetPassword } from '../api/account';
+import { useRequestCode, useResetPassword } from '../api/auth';
 import { AuthFrame } from '../components/account/AuthFrame';
+import { NewPasswordField } from '../components/account/fields';
 import { TextButton } from '../components/kit/Button';
-import { WriteError } from '../components/kit/Banner';
-import { PasswordField, TextField } from '../components/kit/TextField';
+import { Banner, WriteError } from '../components/kit/Banner';
+import { Hint } from '../components/kit/Text';
+import { TextField } from '../components/kit/TextField';
 import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
 import { showToast } from '../stores/toast';
@@ -12,48 +14,41 @@ import { layout } from '../styles/layout';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const text = useText();
+  const words = text.reset;
   const { email } = route.params;
   const form = useForm(resetForm, { email });
-  const reset = useResetPassword();
+  const reset = useResetPassword(() => showToast(words.done));
   const requestCode = useRequestCode();
 
-  const submit = form.sender(reset, () => {
-    showToast(text.reset.done);
-    navigation.reset({ routes: [{ name: 'Welcome' }, { name: 'SignIn', params: { email } }] });
-  });
+  const submit = form.sender(reset);
   const resend = () =>
-    requestCode.send({ email }, { onSuccess: () => showToast(text.reset.resent) });
+    requestCode.send({ email }, { onSuccess: () => showToast(words.resent(email)) });
+  const signIn = () => navigation.popTo('SignIn', { email });
 
   return (
     <AuthFrame
-      title={text.reset.title}
-      intro={text.reset.body(email)}
-      label={text.reset.save}
+      title={words.title}
+      intro={words.body(email)}
+      label={text.password.save}
       write={reset}
       onSubmit={submit}
     >
       <TextField
         {...form.field('code')}
         icon="numeric"
-        label={text.reset.code}
+        label={words.code}
         inputMode="numeric"
         autoComplete="one-time-code"
         onNext={() => form.focus('password')}
       />
-      <PasswordField
-        {...form.field('password')}
-        label={text.reset.password}
-        hint={text.auth.passwordHint}
-        autoComplete="new-password"
-        onDone={submit}
-      />
+      <NewPasswordField {...form.field('password')} onDone={submit} />
+      {reset.error?.fields?.code && (
+        <Banner message={words.alreadySet} action={{ label: text.auth.signIn, onPress: signIn }} />
+      )}
+      <Hint>{words.limits}</Hint>
       <WriteError error={requestCode.error} />
       <View style={layout.centre}>
-        <TextButton
-          label={text.reset.resend}
-          disabled={requestCode.button.disabled}
-          onPress={resend}
-        />
+        <TextButton label={words.resend} disabled={requestCode.button.disabled} onPress={resend} />
       </View>
     </AuthFrame>
   );

@@ -1,21 +1,42 @@
 import { View } from 'react-native';
 import { signInForm } from '@seberang/domain/account';
-import { useSignIn } from '../api/account';
+import { useSignIn } from '../api/auth';
+import { forgetPastUsers } from '../api/session';
 import { AuthFrame } from '../components/account/AuthFrame';
 import { EmailField } from '../components/account/fields';
+import { ForgetDevice } from '../components/account/ForgetDevice';
 import { TextButton } from '../components/kit/Button';
 import { Banner } from '../components/kit/Banner';
 import { PasswordField } from '../components/kit/TextField';
 import { useText } from '../stores/language';
 import { useForm } from '../hooks/useForm';
+import { useSession } from '../stores/session';
+import { showToast } from '../stores/toast';
 import { layout } from '../styles/layout';
 
 export function SignInScreen({ navigation, route }) {
   const text = useText();
-  const { email = '', expired } = route.params ?? {};
-  const form = useForm(signInForm, { email });
+  const expiredEmail = useSession((session) => session.expiredEmail);
+  const form = useForm(signInForm, { email: route.params?.email ?? expiredEmail ?? '' });
   const signIn = useSignIn();
   const submit = form.sender(signIn);
+
+  /** This screen stays mounted beneath the next, and must not keep a password or an old error. */
+  function clearForm(email) {
+    navigation.setParams({ email });
+    form.clear();
+    signIn.reset();
+  }
+  function leaveFor(screen) {
+    const { email } = form.values;
+    clearForm(email);
+    navigation.navigate(screen, { email });
+  }
+  function forget() {
+    forgetPastUsers();
+    clearForm('');
+    showToast(text.forget.done);
+  }
 
   return (
     <AuthFrame
@@ -24,7 +45,7 @@ export function SignInScreen({ navigation, route }) {
       write={signIn}
       onSubmit={submit}
     >
-      {expired && <Banner message={text.auth.expired} />}
+      {expiredEmail && <Banner message={text.auth.expired} />}
       <EmailField {...form.field('email')} onNext={() => form.focus('password')} />
       <PasswordField
         {...form.field('password')}
@@ -33,14 +54,9 @@ export function SignInScreen({ navigation, route }) {
         onDone={submit}
       />
       <View style={layout.centre}>
-        <TextButton
-          label={text.auth.forgot}
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
-        />
-        <TextButton
-          label={text.auth.toSignUp}
-          onPress={() => navigation.navigate('SignUp', undefined, { pop: true })}
-        />
+        <TextButton label={text.auth.forgot} onPress={() => leaveFor('ForgotPassword')} />
+        <TextButton label={text.auth.toSignUp} onPress={() => leaveFor('SignUp')} />
+        <ForgetDevice hasEmail={Boolean(expiredEmail)} onForget={forget} />
       </View>
     </AuthFrame>
   );

@@ -18,9 +18,12 @@ export function StaffDeletionsScreen() {
     write.reset();
     setChosen(request);
   }
-  function onSuccess() {
+  function onSuccess(ending) {
     setChosen(null);
-    showToast(words.done);
+    showToast(
+      words[ending](chosen.customer.full_name),
+      ending === 'deleted' ? 'success' : 'danger',
+    );
   }
 
   return (
@@ -43,7 +46,7 @@ export function StaffDeletionsScreen() {
           confirm={words.confirm}
           keep={words.keep}
           write={write}
-          onConfirm={() => write.send(chosen.id, { onSuccess })}
+          onConfirm={() => write.send(chosen, { onSuccess })}
           onClose={() => setChosen(null)}
         />
       )}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TitleRule } from '../components/account/AuthFrame';
+import { DeletedBanner } from '../components/account/DeletedBanner';
 import { Harbour } from '../components/account/Harbour';
 import { Button } from '../components/kit/Button';
 import { IconDisc } from '../components/kit/Icon';
@@ -38,6 +39,7 @@ export function WelcomeScreen({ navigation }) {
       }
     >
       <ScrollArea readOnly>
+        <DeletedBanner />
         <View style={styles.pitch}>
           <Harbour height={Math.min(280, height * (height < 640 ? 0.22 : 0.32))} />
           <Text variant="title" heading={2} style={layout.centreText}>

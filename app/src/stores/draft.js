@@ -94,3 +94,7 @@ export async function beginAttempt(price) {
 
 export const discardDraft = (userId = currentUserId()) =>
   useDrafts.setState({ [userId]: undefined });
+
+/** With nobody signed in, any draft is one that an expired session left. */
+export const useHasAnyDraft = () => useDrafts((drafts) => Object.values(drafts).some(Boolean));
+export const discardAllDrafts = () => useDrafts.setState({}, true);

@@ -1,16 +1,26 @@
-import { catalogueOf, pickLanguage, wordMessage } from '@seberang/domain/language';
+import {
+  catalogueOf,
+  DEFAULT_LANGUAGE,
+  pickLanguage,
+  wordMessage,
+} from '@seberang/domain/language';
 import { getLocales } from 'expo-localization';
 import { savedStore } from './savedStore';
 
 /** The choice belongs to the device, so it outlasts a sign-out. Until one is made, the phone's. */
-const useChoice = savedStore('language', { chosen: null });
+export const useLanguageChoice = savedStore('language', { chosen: null });
 
 const phoneLanguage = pickLanguage(getLocales().map(({ languageTag }) => languageTag));
 const inUse = ({ chosen }) => chosen ?? phoneLanguage;
 
-export const chooseLanguage = (chosen) => useChoice.setState({ chosen });
-export const useLanguage = () => useChoice(inUse);
-export const currentLanguage = () => inUse(useChoice.getState());
+export const chooseLanguage = (chosen) => useLanguageChoice.setState({ chosen });
+export const useLanguage = () => useLanguageChoice(inUse);
+export const currentLanguage = () => inUse(useLanguageChoice.getState());
+
+/** The language in use, or null if that is only the default, which says nothing about its reader. */
+export const preferredLanguage = () =>
+  useLanguageChoice.getState().chosen ??
+  (phoneLanguage === DEFAULT_LANGUAGE ? null : phoneLanguage);
 
 /** The catalogue of the language in use. A component renders again when that changes. */
 export const useText = () => catalogueOf(useLanguage());

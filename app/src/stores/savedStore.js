@@ -1,35 +1,50 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onSavedElsewhere } from './storageEvents';
 
 /** The format of everything saved on the phone. Raising it needs a `migrate` below. */
 export const STORAGE_VERSION = 1;
 
-const stores = [];
+const loaders = [];
+
+const write = (key, value) =>
+  AsyncStorage.setItem(key, value).then(
+    () => true,
+    () => false,
+  );
 
 /**
- * A store that outlives the app. zustand's `persist` saves on every change, even before it has read
- * what is there, which would replace a saved draft with an empty one. So writes wait for the read.
+ * A store that outlives the app, and that a browser's tabs share. Its `setState` resolves with
+ * whether the change reached storage.
+ *
+ * zustand's `persist` saves on every change, even before it has read what is there, which would
+ * replace a saved draft with an empty one. So writes wait for the read.
  */
 export function savedStore(name, initial) {
+  const key = `seberang.${name}`;
   let loaded = false;
-  const storage = createJSONStorage(() => ({
-    getItem: AsyncStorage.getItem,
-    setItem: async (key, value) => loaded && AsyncStorage.setItem(key, value).catch(console.warn),
-  }));
+  let loading;
   const store = create(
     persist(() => initial, {
-      name: `seberang.${name}`,
+      name: key,
       version: STORAGE_VERSION,
-      storage,
+      storage: createJSONStorage(() => ({
+        getItem: AsyncStorage.getItem,
+        setItem: async (_, value) => loaded && write(key, value),
+      })),
+      // Not over the present state, which would keep what another tab has removed.
+      merge: (saved) => ({ ...initial, ...saved }),
       skipHydration: true,
       onRehydrateStorage: () => () => {
         loaded = true;
       },
     }),
   );
-  stores.push(store);
+  loaders.push(() => (loading ??= store.persist.rehydrate()));
+  onSavedElsewhere(key, store.persist.rehydrate);
   return store;
 }
 
-export const loadSavedStores = () => Promise.all(stores.map((store) => store.persist.rehydrate()));
+/** Reads each store once, so a background task can ask whether or not the app is running. */
+export const loadSavedStores = () => Promise.all(loaders.map((load) => load()));

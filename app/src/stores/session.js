@@ -1,26 +1,29 @@
 import { savedStore } from './savedStore';
 
-const signedOut = { token: null, profile: null, expiredEmail: null };
+export const SIGNED_OUT = {
+  token: null,
+  profile: null,
+  /** The language that this device last knew the account's mail to be in. */
+  mailLanguage: null,
+  /** Set when the server ended the session, to fill in the form. */
+  expiredEmail: null,
+  /** Set when the account turned out to be deleted, until the user has been told. */
+  deleted: false,
+};
 
-/** The only place that holds the token. `expiredEmail` is set when the server ended the session. */
-export const useSession = savedStore('session', signedOut);
+/** The only place that holds the token. api/session.js starts and ends it. */
+export const useSession = savedStore('session', SIGNED_OUT);
 
 export const useProfile = () => useSession((session) => session.profile);
 export const currentUserId = () => useSession.getState().profile?.id;
 
-export const startSession = ({ token, profile }) =>
-  useSession.setState({ ...signedOut, token, profile });
+export const dismissDeleted = () => useSession.setState({ deleted: false });
 
-export const endSession = () => useSession.setState(signedOut);
-
-/** A late 401 for an earlier token says nothing about whoever is signed in now. */
-export function expireSession(refusedToken) {
-  const { token, profile } = useSession.getState();
-  if (token && token === refusedToken) {
-    useSession.setState({ ...signedOut, expiredEmail: profile.email });
+/** Takes these fields of a profile, unless its owner has left or nothing in them is new. */
+export function rememberProfile(fields) {
+  const { profile } = useSession.getState();
+  const isNew = Object.entries(fields).some(([name, value]) => profile?.[name] !== value);
+  if (isNew && fields.id === profile?.id) {
+    useSession.setState({ profile: { ...profile, ...fields } });
   }
-}
-
-export function rememberProfile(profile) {
-  if (profile.id === currentUserId()) useSession.setState({ profile });
 }

@@ -37,6 +37,8 @@ export const staff = {
     confirmBody: (name) => `The account and bookings of ${name} will be removed for good.`,
     confirm: 'Yes, delete',
     keep: 'Not now',
-    done: 'Customer data deleted',
+    deleted: (name) => `Data of ${name} deleted`,
+    withdrawn: (name) => `Not deleted: ${name} has withdrawn the request`,
+    subject: (name) => `the deletion of ${name}`,
   },
 };

@@ -1,4 +1,10 @@
-import { PASSWORD_LENGTH, RESET_CODE_LENGTH, RESET_CODE_MINUTES } from '../../account.js';
+import {
+  CODE_TRIES,
+  CODES_A_DAY,
+  LONG_CODE_HOURS,
+  PASSWORD_LENGTH,
+  RESET_CODE_MINUTES,
+} from '../../account.js';
 import { common } from './common.js';
 
 export const account = {
@@ -18,25 +24,47 @@ export const account = {
     phoneExample: 'cth. 012-345 6789',
     emailExample: 'nama@example.com',
     passwordHint: `Sekurang-kurangnya ${PASSWORD_LENGTH.least} aksara`,
+    signUpSubject: (email) => `akaun baharu untuk ${email}`,
+    alreadyYours: 'Jika akaun itu milik anda, sila log masuk.',
     expired: 'Sesi anda telah tamat. Log masuk semula untuk menyambung.',
+  },
+
+  forget: {
+    action: 'Buang butiran saya daripada peranti ini',
+    title: 'Buang butiran anda?',
+    body: 'E-mel yang disimpan dan sebarang tempahan yang belum selesai akan dibuang daripada peranti ini. Akaun anda dan tempahannya tidak terjejas.',
+    confirm: 'Ya, buang',
+    keep: 'Kekalkan',
+    done: 'Butiran anda telah dibuang daripada peranti ini',
+  },
+
+  password: {
+    title: 'Tukar kata laluan',
+    body: 'Anda kekal log masuk di sini, dan akan dilog keluar daripada peranti anda yang lain.',
+    current: 'Kata laluan semasa',
+    new: 'Kata laluan baharu',
+    save: 'Simpan kata laluan',
+    done: 'Kata laluan telah ditukar',
+    subject: 'kata laluan baharu anda',
   },
 
   forgot: {
     title: 'Lupa kata laluan',
     body: 'Masukkan e-mel akaun anda. Kami akan menghantar kod untuk menetapkan kata laluan baharu.',
+    haveCode: 'Saya sudah ada kod',
     send: 'Hantar kod',
   },
 
   reset: {
     title: 'Tetapkan kata laluan baharu',
     body: (email) =>
-      `Jika ${email} mempunyai akaun, kami telah menghantar kod ke alamat itu. Kod sah selama ${RESET_CODE_MINUTES} minit.`,
-    code: `Kod ${RESET_CODE_LENGTH} digit`,
-    password: 'Kata laluan baharu',
-    save: 'Simpan kata laluan',
+      `Kod dihantar ke ${email} hanya jika alamat itu mempunyai akaun. Kod sah selama ${RESET_CODE_MINUTES} minit.`,
+    code: 'Kod daripada e-mel',
+    limits: `Setiap kod membenarkan ${CODE_TRIES} cubaan yang salah. Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari. Jika melebihi had itu, masukkan kod panjang daripada e-mel yang diterima dalam ${LONG_CODE_HOURS} jam yang lalu.`,
+    alreadySet: 'Jika anda sudah menyimpan kata laluan baharu, log masuk dengannya.',
     resend: 'Hantar kod baharu',
-    resent: 'Semak e-mel anda. Kami menghantar paling banyak satu kod seminit.',
-    done: 'Kata laluan telah ditukar. Log masuk dengan kata laluan baharu.',
+    resent: (email) => `Kod baharu telah diminta untuk ${email}`,
+    done: 'Kata laluan telah ditukar. Anda sudah log masuk.',
   },
 
   profile: {
@@ -46,6 +74,7 @@ export const account = {
     emailFixed: 'Anda log masuk dengan alamat ini. Ia tidak boleh ditukar.',
     save: 'Simpan perubahan',
     saved: 'Profil disimpan',
+    subject: 'perubahan pada profil anda',
     privacy: 'Notis privasi',
     deletion: 'Mohon pemadaman data',
     deletionPending: 'Permohonan sedang diproses',
@@ -80,10 +109,17 @@ export const account = {
       'Anda menghantar permohonan dan kakitangan kami menyelesaikannya. Sementara itu, akaun anda berfungsi seperti biasa. Permohonan tidak dapat diselesaikan selagi anda mempunyai penghantaran aktif. Setelah selesai, anda akan dilog keluar daripada semua peranti.',
     submit: 'Hantar permohonan',
     confirmTitle: 'Minta kami memadam data anda?',
-    confirmBody: 'Permohonan tidak boleh ditarik balik dalam aplikasi.',
+    confirmBody:
+      'Anda boleh menarik balik permohonan selagi kakitangan kami belum menyelesaikannya.',
     confirm: 'Ya, mohon pemadaman',
     keep: 'Kekalkan data saya',
     received: 'Permohonan pemadaman diterima',
+    subject: 'permohonan pemadaman anda',
+    withdraw: 'Tarik balik permohonan',
+    withdrawn: 'Permohonan pemadaman telah ditarik balik',
+    withdrawalSubject: 'penarikan balik permohonan pemadaman anda',
+    done: 'Data anda telah dipadam',
+    doneBody: 'Akaun anda telah ditutup, dan tiada data anda yang tinggal pada peranti ini.',
     pending: 'Permohonan anda sedang diproses',
     pendingSince: (instant) =>
       `Dihantar pada ${common.instant(instant)}. Kakitangan kami akan menyelesaikannya.`,

@@ -39,6 +39,8 @@ export const staff = {
     confirmBody: (name) => `Akaun dan tempahan ${name} akan dipadam secara kekal.`,
     confirm: 'Ya, padam',
     keep: 'Bukan sekarang',
-    done: 'Data pelanggan telah dipadam',
+    deleted: (name) => `Data ${name} telah dipadam`,
+    withdrawn: (name) => `Tidak dipadam: ${name} telah menarik balik permohonannya`,
+    subject: (name) => `pemadaman data ${name}`,
   },
 };

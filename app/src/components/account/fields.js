@@ -1,5 +1,5 @@
 import { useText } from '../../stores/language';
-import { TextField } from '../kit/TextField';
+import { PasswordField, TextField } from '../kit/TextField';
 
 export function NameField(props) {
   const text = useText();
@@ -40,6 +40,18 @@ export function EmailField(props) {
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField(props) {
+  const text = useText();
+  return (
+    <PasswordField
+      label={text.password.new}
+      hint={text.auth.passwordHint}
+      autoComplete="new-password"
       {...props}
     />
   );

@@ -1,0 +1,51 @@
+// An account's arrival on this device, and its one way of leaving.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { discardAllDrafts, discardDraft } from '../stores/draft';
+import { oweLogout } from '../stores/logouts';
+import { forgetSeen } from '../stores/notifications';
+import { SIGNED_OUT, useSession } from '../stores/session';
+import { hideToast } from '../stores/toast';
+
+export const cacheKey = (userId) => `seberang.cache.${userId}`;
+
+/** A slow reply to an abandoned sign-in does not replace whoever has signed in since. */
+export function startSession({ token, profile }) {
+  if (useSession.getState().token) oweLogout(token);
+  else useSession.setState({ ...SIGNED_OUT, token, profile, mailLanguage: profile.language });
+}
+
+/** `reason` is 'signed_out', 'expired' or 'deleted'. Only an expiry leaves the draft and e-mail. */
+function endSession(reason) {
+  const { token, profile } = useSession.getState();
+  if (!token) return;
+  if (reason !== 'expired') discardDraft(profile.id);
+  useSession.setState({
+    ...SIGNED_OUT,
+    expiredEmail: reason === 'expired' ? profile.email : null,
+    deleted: reason === 'deleted',
+  });
+  if (reason === 'signed_out') oweLogout(token);
+}
+
+// Every tab does this for itself, since one may have saved its copies a moment before it heard.
+useSession.subscribe(({ profile }, before) => {
+  if (profile?.id === before.profile?.id) return;
+  hideToast();
+  if (!before.profile) return;
+  AsyncStorage.removeItem(cacheKey(before.profile.id));
+  forgetSeen();
+});
+
+/** Never waits for the server, which is told when it can be. */
+export const signOut = () => endSession('signed_out');
+
+/** A late 401 for an earlier token says nothing about whoever is signed in now. */
+export function tokenRefused(token, { account_deleted }) {
+  if (token === useSession.getState().token) endSession(account_deleted ? 'deleted' : 'expired');
+}
+
+/** Clears what expired sessions left behind. */
+export function forgetPastUsers() {
+  discardAllDrafts();
+  useSession.setState({ expiredEmail: null });
+}
