@@ -34,7 +34,7 @@ export async function startWorld() {
       body: JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`${method} ${path}: ${await response.text()}`);
-    return response.json();
+    return response.status === 204 ? undefined : response.json();
   }
   const clerk = await call('POST', '/auth/login', null, server.staff);
 
@@ -76,6 +76,11 @@ export async function startWorld() {
         await call('POST', `/bookings/${id}/events`, clerk.token, { status, note });
     },
     askDeletion: ({ token }, reason) => call('POST', '/deletion-requests', token, { reason }),
+    withdrawDeletion: ({ token }, { id }) => call('DELETE', `/deletion-requests/${id}`, token, {}),
+    completeDeletion: ({ id }) =>
+      call('POST', `/deletion-requests/${id}/complete`, clerk.token, {}),
+    profile: async ({ token }) => (await call('GET', '/me', token)).profile,
+    editProfile: ({ token }, fields) => call('PATCH', '/me', token, fields),
     bookings: async () => (await call('GET', '/bookings?limit=100', clerk.token)).bookings,
     fares: async () => (await call('GET', '/fares', clerk.token)).fares,
     deletionRequests: async () =>

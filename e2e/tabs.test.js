@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { browserTest } from './support/inChromium.js';
+import { asCustomer, card, signOut, toVehicleStep } from './support/steps.js';
+import { eventually } from './support/user.js';
+
+const seeInTab = (tab, words) => tab.getByText(words).first().waitFor();
+
+browserTest('tabs share the draft, the language, what was loaded and a sign-out', async (scene) => {
+  const { user, world } = scene;
+  const { booking, customer } = await asCustomer(scene, {});
+  const first = user.page();
+  await user.open();
+  await user.tap(card(booking));
+  await eventually(async () => assert.match(await user.storage(), /actor_id/));
+  await user.tap('Back');
+  await toVehicleStep(user);
+  await seeInTab(first, 'Continue booking');
+  await user.tap('Back');
+  await user.tap('Back');
+
+  await user.setAirplaneMode(true);
+  await first.getByRole('button', { name: card(booking) }).click();
+  await first.getByTestId('timeline-entry').waitFor();
+
+  await signOut(user);
+  await user.tap('Yes, sign out');
+  await seeInTab(first, 'Create account');
+  await user.tap('Bahasa Melayu');
+  await seeInTab(first, 'Daftar akaun');
+  await user.setAirplaneMode(false);
+  await eventually(async () => assert.equal((await world.calls('/logout'))[0].status, 204));
+  await user.open();
+  await user.seeEnabled('Daftar akaun');
+  assert.ok(!(await user.storage()).includes(customer.profile.id));
+});
