@@ -22,14 +22,16 @@ browserTest('tabs share the draft, the language, what was loaded and a sign-out'
   await first.getByRole('button', { name: card(booking) }).click();
   await first.getByTestId('timeline-entry').waitFor();
 
+  await user.tap('Profile');
+  await user.tap('Bahasa Melayu');
+  await seeInTab(first, 'Garis masa');
+  await user.tap('English');
   await signOut(user);
   await user.tap('Yes, sign out');
   await seeInTab(first, 'Create account');
-  await user.tap('Bahasa Melayu');
-  await seeInTab(first, 'Daftar akaun');
   await user.setAirplaneMode(false);
   await eventually(async () => assert.equal((await world.calls('/logout'))[0].status, 204));
   await user.open();
-  await user.seeEnabled('Daftar akaun');
+  await user.seeEnabled('Create account');
   assert.ok(!(await user.storage()).includes(customer.profile.id));
 });

@@ -97,7 +97,10 @@ export default {
     await user.see('Not cancelled: this booking is now Received at Port');
   },
 
-  async 'History loads older bookings on scrolling'({ user, world }) {
+  async 'History loads older bookings on scrolling, and refreshes them in one request'({
+    user,
+    world,
+  }) {
     const customer = await world.customer();
     const oldest = await world.book(customer);
     await world.move(oldest, ['cancelled']);
@@ -113,5 +116,10 @@ export default {
       await user.scrollToEnd();
       await user.see(oldest.booking_code, 200);
     }, 30_000);
+
+    await user.refresh();
+    await eventually(async () => assert.equal((await world.calls('limit=32')).at(0).status, 200));
+    await user.see(oldest.booking_code);
+    assert.equal((await world.calls('cursor=')).length, 1);
   },
 };

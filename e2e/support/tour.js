@@ -1,3 +1,4 @@
+import { accountTour } from './account-tour.js';
 import {
   card,
   chooseClass,
@@ -174,6 +175,7 @@ export async function tour(user, world, stop) {
   user.answerPermission('denied');
   await user.restart();
   await visitor(user, stop);
+  await accountTour(user, world, stop);
   const customer = await world.customer({ full_name: 'Devi a/p Contoh' });
   await signIn(user, customer);
   await booking(user, world, stop);

@@ -1,0 +1,31 @@
+// The tour's stops for an account that ends, and for its password.
+import { signIn, toVehicleStep } from './steps.js';
+
+/** Starts and ends at Welcome. */
+export async function accountTour(user, world, stop) {
+  const customer = await world.customer();
+  await signIn(user, customer);
+  await user.tap('Profile');
+  await user.tap('Change password');
+  await user.tap('Save password');
+  await stop('change-password');
+  await user.tap('Back');
+  await user.tap('Home');
+  await toVehicleStep(user);
+  await world.endSessions(customer.email);
+  await user.restart();
+  await user.see('Your session has ended');
+  await stop('sign-in-expired');
+  await user.tap('Remove my details from this device');
+  await stop('forget-sheet');
+  await user.tap('Yes, remove them');
+  await user.tap('Back');
+
+  const leaver = await world.customer();
+  await signIn(user, leaver);
+  await world.completeDeletion((await world.askDeletion(leaver)).deletion_request);
+  await user.restart();
+  await user.see('Your data has been deleted');
+  await stop('welcome-deleted');
+  await user.tap('Close');
+}
