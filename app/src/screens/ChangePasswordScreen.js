@@ -11,8 +11,11 @@ export function ChangePasswordScreen({ navigation }) {
   const text = useText();
   const words = text.password;
   const form = useForm(passwordForm);
-  const write = useChangePassword(() => showToast(words.done));
-  const submit = form.sender(write, () => navigation.goBack());
+  const write = useChangePassword(() => {
+    if (navigation.isFocused()) navigation.goBack();
+    showToast(words.done);
+  });
+  const submit = form.sender(write);
 
   return (
     <AuthFrame
