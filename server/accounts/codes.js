@@ -71,11 +71,21 @@ const codesOf = (user_id, purpose) => ({
   oldestShort: instant(-SHORT_LIFETIME),
 });
 
-/**
- * Resolves to `{ id, code, longCode }`. With no code it is `{}` within a minute of the last, and
- * `{ waitMs }` once the day's share is used.
- */
+/** `{}` within a minute of the last code, `{ waitMs }` once the day's share is used, or undefined. */
+async function reasonToWait(db, user_id, purpose) {
+  const today = await selectIssued(db, codesOf(user_id, purpose));
+  if (today.some(({ created_at }) => created_at > instant(-MINUTE))) return {};
+  const delivered = today.filter(({ undelivered }) => !undelivered);
+  if (delivered.length < CODES_A_DAY) return;
+  return { waitMs: Date.parse(delivered[0].created_at) + LONG_LIFETIME - Date.now() };
+}
+
+/** Resolves to `{ id, code, longCode }`, or to what `reasonToWait` does. */
 export async function issueCode(db, user_id, purpose) {
+  // Asked before the slow hash too, or one caller could keep the hashing queue full.
+  const wait = await reasonToWait(db, user_id, purpose);
+  if (wait) return wait;
+
   const code = newCode(RESET_CODE_LENGTH);
   const longCode = purpose === 'reset' ? newCode(LONG_CODE_LENGTH) : null;
   // A user's codes share a salt, so that one slow hash checks a guess against them all.
@@ -84,12 +94,8 @@ export async function issueCode(db, user_id, purpose) {
 
   return db.transaction(async (tx) => {
     if (!(await lockUser(tx, { id: user_id }))) return {};
-    const today = await selectIssued(tx, codesOf(user_id, purpose));
-    if (today.some(({ created_at }) => created_at > instant(-MINUTE))) return {};
-    const delivered = today.filter(({ undelivered }) => !undelivered);
-    if (delivered.length >= CODES_A_DAY) {
-      return { waitMs: Date.parse(delivered[0].created_at) + LONG_LIFETIME - Date.now() };
-    }
+    const waitNow = await reasonToWait(tx, user_id, purpose);
+    if (waitNow) return waitNow;
     const id = newId();
     const created_at = instant();
     await insertCode(tx, { id, user_id, purpose, code_hash, long_code_hash, created_at });
@@ -104,11 +110,13 @@ export async function findCode(db, user_id, purpose, typed) {
     const issued = await selectIssued(db, codes);
     return issued.find(({ long_code_hash }) => long_code_hash === fingerprint(typed))?.id;
   }
-  const hash = await hashSecret(typed, user_id);
   const tried = await db.transaction(async (tx) => {
     await lockUser(tx, { id: user_id });
     return countTry(tx, codes);
   });
+  // A reset takes as long with no code to try, so that timing reveals no account.
+  if (tried.length === 0 && purpose !== 'reset') return;
+  const hash = await hashSecret(typed, user_id);
   return tried.find(({ code_hash }) => code_hash === hash)?.id;
 }
 

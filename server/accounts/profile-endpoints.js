@@ -50,6 +50,7 @@ export function profileEndpoints(app, services) {
   });
 
   app.post('/me/password', {
+    config: { perMinute: 30 },
     schema: {
       summary: 'Change your password, ending your other sessions',
       body: z.object({ current_password: text, password: text }),

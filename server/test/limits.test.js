@@ -44,7 +44,7 @@ test('a session over its limit stops no other, and refusals are logged in one li
   );
 });
 
-test('sign-up and mail have tighter limits, which leave other calls alone', async (t) => {
+test('sign-up, mail and passwords have tighter limits, which leave other calls alone', async (t) => {
   stopClock(t);
   const { stranger, clerk } = await worldFor(t, { rateLimit: 6000 });
   for (const [path, allowed] of [
@@ -56,6 +56,8 @@ test('sign-up and mail have tighter limits, which leave other calls alone', asyn
     assert.deepEqual(tally(answers), { '422 invalid': allowed, [LIMITED]: 1 });
     await expect(clerk.post(path, {}), LIMITED);
   }
+  const changes = await atOnce(31, () => clerk.post('/me/password', {}));
+  assert.deepEqual(tally(changes), { '422 invalid': 30, [LIMITED]: 1 });
   await clerk.list();
 });
 
