@@ -38,6 +38,20 @@ test('fares and routes, typed loosely, take effect in the running server at once
   await user.book();
 });
 
+test('the timetable lists what is planned and at sea', async () => {
+  assert.match(await seberang('sailings', 'list'), /^No sailing/);
+  const { clerk } = world;
+  const ship = await clerk.addSailing();
+  await clerk.depart(ship, []);
+  assert.deepEqual((await seberang('sailings', 'list')).split('\n')[1].split(/  +/), [
+    'KLG-KCH',
+    ship.departs_on,
+    ship.arrives_on,
+    'at sea',
+    'Sample Ship',
+  ]);
+});
+
 test('staff are added, listed and removed, and their events stay without an actor', async () => {
   const added = await seberang(
     'staff',

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { createBooking } from '../bookings/create.js';
 import { DAY } from '../db/values.js';
-import { expect, refusedFields } from './support/client.js';
+import { atOnce, expect, refusedFields } from './support/client.js';
 import { bookingDetails } from './support/people.js';
 import { stopClock } from './support/time.js';
-import { startWorld } from './support/world.js';
+import { startWorld, worldFor } from './support/world.js';
 
 const world = await startWorld();
 const user = await world.signUp();
@@ -130,4 +130,16 @@ test('a booking code that is taken is replaced', async () => {
     newCode: () => codes.shift(),
   });
   assert.equal((await user.read(booking)).booking_code, 'RR00000001');
+});
+
+test('a customer may hold 100 active bookings, and a repeat is still answered at the limit', async (t) => {
+  const { signUp } = await worldFor(t);
+  const [dealer, details] = [await signUp(), bookingDetails()];
+  const first = await dealer.book(details);
+  await atOnce(99, () => dealer.book());
+  assert.match((await expect(dealer.confirm(), '409 too_many_bookings')).error.message, /100/);
+  await expect(dealer.confirm(details), '409 duplicate_request');
+  await (await signUp()).book();
+  await dealer.cancel(first);
+  await dealer.book();
 });

@@ -76,7 +76,10 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
   const other = await world.signUp();
   const bookings = [];
   for (let n = 0; n < 30; n++) {
-    const booking = await user.book({ plate: `ULOI${n}`, note: 'Their own note' });
+    const booking = await user.book({ plate: `QULU${n}`, note: 'Their own note' });
+    const collector = { collector_name: 'Their Collector', collector_phone: '0171234567' };
+    await expect(user.amend(booking, { plate: `ULOI${n}`, ...collector }), 200);
+    await expect(clerk.addNote(booking, 'A word for them'), 201);
     await (n % 2
       ? user.cancel(booking, 'Their own reason')
       : clerk.advance(booking, 'collected', 'About them'));
@@ -95,6 +98,7 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
       'their-install',
     ],
     ...['ULO', 'Their own note', 'Their own reason', 'About them', 'Why they leave'],
+    ...['QUL', 'Their Collector', '+60171234567', 'A word for them'],
     ...bookings.flatMap(({ id, booking_code }) => [id, booking_code]),
   ];
   const tracesIn = (text, sought = traces) => sought.filter((trace) => text.includes(trace));
@@ -106,7 +110,7 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
     const folder = dirname(sqlitePath(databaseUrl));
     const bytes = readdirSync(folder).map((file) => readFileSync(join(folder, file), 'latin1'));
     // The search index keeps its terms in lower case.
-    assert.deepEqual(tracesIn(bytes.join(), [...traces, 'Former Name', 'loi']), []);
+    assert.deepEqual(tracesIn(bytes.join(), [...traces, 'Former Name', 'loi', 'ulu']), []);
     const { rows } = await sql`pragma freelist_count`.execute(kyselyOf(db));
     assert.deepEqual(rows, [{ freelist_count: 0 }], 'the file was rewritten');
   }

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { isActive, STATUSES } from '../../domain/status.js';
-import { atOnce, expect } from './support/client.js';
+import { atOnce, expect, refusedFields } from './support/client.js';
 import { startWorld, worldFor } from './support/world.js';
 
 const world = await startWorld();
@@ -37,6 +37,9 @@ async function everyPage(caller, filters) {
   return found;
 }
 
+/** From four characters on, a letter is also taken for the digit that it looks like. */
+const misread = (q) => (q.length < 4 ? q : q.replace(/O/g, '0').replace(/[IL]/g, '1'));
+
 const partOfSome = fc
   .tuple(
     fc.nat(all.length - 1),
@@ -63,7 +66,8 @@ test('any mix of filters, paged through, gives just the matching bookings, newes
           (caller === clerk || each.user_id === caller.profile.id) &&
           ['', each.status, isActive(each.status) ? 'active' : 'past'].includes(status) &&
           ['', each.route_id].includes(route) &&
-          (each.plate.includes(q) || each.booking_code.includes(q)),
+          (each.plate.includes(q) ||
+            [q, misread(q)].some((text) => each.booking_code.includes(text))),
       );
       assert.deepEqual(codes(await everyPage(caller, filters)), codes(expected));
     },
@@ -90,6 +94,16 @@ test('text that no code or plate can hold finds nothing', async () => {
     for (const q of ['%', '_', 'R_', 'R%', '"', 'A*', '\\', 'é', 'R'.repeat(500), across]) {
       assert.deepEqual(await everyPage(caller, { q }), [], q);
     }
+  }
+});
+
+test("a customer's cursor holds only their own booking's id, and no other cursor works for them", async () => {
+  const firstPage = (caller) => expect(caller.get('/bookings?limit=1'), 200);
+  const { bookings, next_cursor } = await firstPage(users[0]);
+  assert.equal(Buffer.from(next_cursor, 'base64url').toString(), `<${bookings[0].id}`);
+  for (const other of [users[1], clerk]) {
+    const { next_cursor: cursor } = await firstPage(other);
+    assert.ok((await refusedFields(users[0].get(`/bookings?cursor=${cursor}`))).cursor);
   }
 });
 

@@ -111,6 +111,15 @@ for (const format of formats) {
     const [user, clerk] = [await signIn(url, customer), await signIn(url, staff)];
     await expect(user.confirm({ request_id: customer.request_id }), '409 duplicate_request');
     await expect(user.confirm({ plate: customer.active_plate }), '409 duplicate_plate');
+    for (const listed of await user.list()) {
+      const { events, updates } = await user.read(listed);
+      assert.equal(listed.revision, events.length + updates.length, listed.status);
+    }
+    const [received] = await user.list('status=received_at_port');
+    await expect(clerk.amend(received, { plate: 'MOVED 1' }), 200);
+    await expect(clerk.depart(await clerk.addSailing(), [received]), 200);
+    assert.equal((await clerk.list('search=MOVED1'))[0].status, 'dispatched');
+
     const booking = await user.book({ plate: 'NEW 1' });
     await clerk.advance(booking, 'collected');
     assert.equal((await clerk.list())[0].id, booking.id);

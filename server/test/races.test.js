@@ -3,6 +3,7 @@ import { after, before, describe, test } from 'node:test';
 import { atOnce, expect, outcome, tally } from './support/client.js';
 import { bookingDetails, signIn, signUp } from './support/people.js';
 import { spawnServe } from './support/processes.js';
+import { racing } from './support/race.js';
 import { stockedDatabase } from './support/world.js';
 
 for (const processes of [1, 2]) {
@@ -17,11 +18,7 @@ for (const processes of [1, 2]) {
     });
     after(() => Promise.all(servers.map((server) => server.stop())));
 
-    /** Starts both at once; `n` decides which is sent first and to which server. */
-    async function race(n, first, second) {
-      if (n % 2) return Promise.all([first(url(n >> 1)), second(url((n >> 1) + 1))]);
-      return (await race(n + 1, second, first)).reverse();
-    }
+    const race = racing(url);
 
     test('50 confirms with one request id make one booking, and all are told of it', async () => {
       for (const plateOf of [() => 'ONE 1', (n) => `EDIT ${n}`]) {

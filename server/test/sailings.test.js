@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { daysFromToday } from '../../domain/dates.js';
+import { daysFromToday, dropoffWindow, today } from '../../domain/dates.js';
+import { ROUTE_IDS } from '../../domain/routes.js';
+import { expectedSailing } from '../../domain/sailing.js';
 import { DAY } from '../db/values.js';
+import { topUpSampleSailings } from '../sailings/samples.js';
 import { atOnce, expect, refusedFields } from './support/client.js';
 import { sailingDetails } from './support/people.js';
 import { stopClock } from './support/time.js';
@@ -251,4 +254,30 @@ test("a ship's lists hold its route's yard and all that sailed, until a customer
 
   await expect(clerk.complete(await leaver.askForDeletion()), 200);
   assert.equal((await clerk.get(path)).body, lines.toSpliced(1, 1).join('\r\n'));
+});
+
+test("the trial's samples run weekly past the last drop-off date, whenever it starts", async (t) => {
+  const pass = stopClock(t);
+  const { db, stranger } = await worldFor(t);
+  for (const days of [0, 0, 30, 400]) {
+    pass(days * DAY);
+    await topUpSampleSailings(db);
+    const sailings = await listed(stranger);
+    for (const route_id of ROUTE_IDS) {
+      const dates = sailings
+        .filter((each) => each.route_id === route_id)
+        .map(({ departs_on }) => departs_on);
+      assert.ok(dates[0] >= today() && dates[0] <= daysFromToday(7));
+      assert.deepEqual(
+        dates,
+        dates.map((_, week) => daysFromToday(week * 7, Date.parse(dates[0]))),
+      );
+      const last = expectedSailing(
+        sailings,
+        { route_id, dropoff_date: dropoffWindow().latest },
+        today(),
+      );
+      assert.match(last.vessel, /^Sample /);
+    }
+  }
 });

@@ -18,7 +18,8 @@ test(
     const trial = await spawnTrial({ HOST: '0.0.0.0' }, folder);
     t.after(() => trial.stop());
     assert.match(trial.url, /^http:\/\/127\.0\.0\.1:/);
-    assert.match(trial.output(), /fares are samples/);
+    assert.match(trial.output(), /fares and sailings are samples/);
+    assert.equal((await expect(client(trial.url).get('/sailings'), 200)).sailings.length, 56);
 
     const user = await signUp(trial.url);
     await (await signIn(trial.url, trial.staff)).advance(await user.book(), 'dispatched');
@@ -66,6 +67,7 @@ test('serve starts with routes only, and a trial never touches what is in real u
   const user = await signUp(server.url);
   assert.equal((await expect(user.get('/routes'), 200)).routes.length, 4);
   assert.deepEqual(await expect(user.get('/fares'), 200), { fares: [] });
+  assert.deepEqual(await expect(user.get('/sailings'), 200), { sailings: [] });
 
   for (const env of [served, (await stockedDatabase()).env]) {
     const db = await openDatabase(env.DATABASE_URL);

@@ -24,6 +24,8 @@ export const timeline = ({ dialect, uuid, ascii, clustered }) => [
     set revision = case status
       when 'confirmed' then 1 when 'dispatched' then 3 when 'arrived' then 4 else 2 end
     where status in ('confirmed', 'received_at_port', 'dispatched', 'arrived', 'cancelled')`,
+  // A server of the last release that was left running is then refused, and spoils nothing.
+  ...(dialect === 'postgres' ? ['alter table bookings alter column revision drop default'] : []),
   `create table booking_updates (
     booking_id ${uuid} not null references bookings (id) on delete cascade,
     sequence integer not null,
