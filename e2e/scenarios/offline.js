@@ -12,10 +12,9 @@ export default {
     const { user, world } = scene;
     const { bookings } = await asCustomer(scene, { plate: 'QAA1' }, { plate: 'SOO2' }, {});
     const [ended, wanted, other] = bookings;
-    await user.tap(card(ended));
     await world.move(ended, ['cancelled'], 'Gate closed\nBook again');
     await user.refresh();
-    await user.see('Gate closed\nBook again');
+    await seeOnly(user, wanted, ended);
     await eventually(async () => assert.match(await user.storage(), /Gate closed/));
     await world.spoil({
       call: '^\\w+ /(me|bookings|health|routes|fares|sail|oper|dev)',
@@ -33,7 +32,7 @@ export default {
     await user.type(SEARCH, '');
     await user.tap('Past');
     await user.tap(card(ended));
-    await user.seeParts('timeline-entry', [/^Cancelled/, /^Confirmed/]);
+    await user.seeParts('timeline-entry', [/^Cancelled.*Gate closed\nBook again/s, /^Confirmed/]);
   },
 
   async 'offline, a row that is newer than its timeline shows with that timeline'(scene) {

@@ -50,7 +50,8 @@ export const detailQuery = (id) => ({
 
 export const useActiveBookings = () => useResource(useQuery({ ...activeQuery, ...useLive() }));
 
-function useNewestCopy(id) {
+/** The booking's row in any list, while that is all there is or is ahead of its `detail`. */
+function useNewerRow(id, detail) {
   const cache = useQueryClient();
   const subscribe = useCallback(
     (listener) => {
@@ -59,7 +60,10 @@ function useNewestCopy(id) {
     },
     [cache],
   );
-  return useSyncExternalStore(subscribe, () => knownBookings(cache).get(id)?.booking);
+  return useSyncExternalStore(subscribe, () => {
+    const row = knownBookings(cache).get(id)?.booking;
+    return row && (detail === undefined || (detail && isNewer(row, detail))) ? row : undefined;
+  });
 }
 
 /**
@@ -70,8 +74,7 @@ export function useBooking(id) {
   const cache = useQueryClient();
   const query = useQuery({ ...detailQuery(id), ...useLive() });
   const detail = query.data;
-  const copy = useNewestCopy(id);
-  const newer = copy && (detail === undefined || (detail && isNewer(copy, detail))) ? copy : null;
+  const newer = useNewerRow(id, detail);
   const booking = useMemo(
     () => (newer ? { ...detail, ...newer } : (detail ?? undefined)),
     [detail, newer],

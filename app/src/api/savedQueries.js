@@ -30,11 +30,16 @@ export function trimSaved(queries) {
   }
 }
 
+// Its first refresh brings a cursor that fits.
+const cutList = (bookings) => ({ bookings: bookings.slice(0, LARGEST_PAGE), next_cursor: null });
+
 /** Lists are cut to one page, and a staff device holds customers' details in memory only. */
 export const serialize = (saved, role) =>
   JSON.stringify(saved, (name, value) => {
     if (role === 'staff' && CUSTOMER_DETAILS.has(name)) return undefined;
-    return name === 'bookings' ? value.slice(0, LARGEST_PAGE) : value;
+    return name === 'data' && value?.bookings?.length > LARGEST_PAGE
+      ? cutList(value.bookings)
+      : value;
   });
 
 export function deserialize(json) {
@@ -47,7 +52,7 @@ export function deserialize(json) {
 function withoutPages(query) {
   const pages = query.state.data?.pages;
   if (!pages) return query;
-  const bookings = pages.flatMap((page) => page.bookings).slice(0, LARGEST_PAGE);
+  const data = cutList(pages.flatMap((page) => page.bookings));
   const { queryKey, queryHash, state } = query;
-  return { queryKey, queryHash, state: { ...state, data: { bookings, next_cursor: null } } };
+  return { queryKey, queryHash, state: { ...state, data } };
 }

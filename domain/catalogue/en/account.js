@@ -53,9 +53,9 @@ export const account = {
   reset: {
     title: 'Set a new password',
     body: (email) =>
-      `Codes go to ${email} only if it has an account. A code works for ${RESET_CODE_MINUTES} minutes.`,
+      `If ${email} has an account, its code comes by mail and works for ${RESET_CODE_MINUTES} minutes.`,
     code: 'Code from the mail',
-    limits: `A code allows ${CODE_TRIES} wrong tries. We send one a minute, and ${CODES_A_DAY} a day at most. Past those limits, enter the long code from a mail of the last ${LONG_CODE_HOURS} hours.`,
+    limits: `A code allows ${CODE_TRIES} wrong tries. We send at most one code a minute and ${CODES_A_DAY} a day. Past those limits, enter the long code from a mail of the last ${LONG_CODE_HOURS} hours.`,
     alreadySet: 'If you have already saved a new password, sign in with it.',
     resend: 'Send a new code',
     resent: (email) => `New code requested for ${email}`,
@@ -88,7 +88,7 @@ export const account = {
   },
   deletion: {
     title: 'Data deletion',
-    warning: 'This cannot be undone',
+    warning: 'A completed deletion cannot be undone',
     removed: [
       'Your name, e-mail, mobile number and password',
       'Your past bookings, with their plates, notes and timelines',

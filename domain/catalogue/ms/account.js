@@ -30,7 +30,7 @@ export const account = {
   },
 
   forget: {
-    action: 'Buang butiran saya daripada peranti ini',
+    action: 'Buang butiran pada peranti ini',
     title: 'Buang butiran anda?',
     body: 'E-mel yang disimpan dan sebarang tempahan yang belum selesai akan dibuang daripada peranti ini. Akaun anda dan tempahannya tidak terjejas.',
     confirm: 'Ya, buang',
@@ -58,7 +58,7 @@ export const account = {
   reset: {
     title: 'Tetapkan kata laluan baharu',
     body: (email) =>
-      `Kod dihantar ke ${email} hanya jika alamat itu mempunyai akaun. Kod sah selama ${RESET_CODE_MINUTES} minit.`,
+      `Jika ${email} mempunyai akaun, kodnya dihantar melalui e-mel dan sah selama ${RESET_CODE_MINUTES} minit.`,
     code: 'Kod daripada e-mel',
     limits: `Setiap kod membenarkan ${CODE_TRIES} cubaan yang salah. Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari. Jika melebihi had itu, masukkan kod panjang daripada e-mel yang diterima dalam ${LONG_CODE_HOURS} jam yang lalu.`,
     alreadySet: 'Jika anda sudah menyimpan kata laluan baharu, log masuk dengannya.',
@@ -98,7 +98,7 @@ export const account = {
 
   deletion: {
     title: 'Pemadaman data',
-    warning: 'Tindakan ini muktamad',
+    warning: 'Data yang dipadam tidak dapat dipulihkan',
     removed: [
       'Nama, e-mel, nombor telefon bimbit dan kata laluan anda',
       'Tempahan lepas anda, berserta nombor plat, nota dan garis masanya',
