@@ -5,8 +5,9 @@ import { busy } from '../http/errors.js';
 // Argon2id, which is this library's default, at OWASP's recommended cost.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-/** A few seconds of work. With more, the last in line would give up before their turn. */
+// A few seconds of work. Past either limit, the last in line would give up before their turn.
 export const HASH_QUEUE_LIMIT = 200;
+const LONGEST_WAIT_MS = 5000;
 
 // A hash holds 19 MB and one of Node's four worker threads, so only two run at a time.
 const lanes = [Promise.resolve(), Promise.resolve()];
@@ -15,7 +16,11 @@ let queued = 0;
 async function inTurn(work) {
   if (queued >= HASH_QUEUE_LIMIT) throw busy();
   queued += 1;
-  const result = lanes.shift().then(work);
+  const deadline = performance.now() + LONGEST_WAIT_MS;
+  const result = lanes.shift().then(() => {
+    if (performance.now() > deadline) throw busy();
+    return work();
+  });
   lanes.push(result.catch(() => {}));
   return result.finally(() => (queued -= 1));
 }

@@ -45,7 +45,7 @@ test('sign-ins past the hashing queue get 503 and are logged in one line, while 
   // The queue is kept full, as by a crowd whose members each come straight back.
   let crowded = true;
   const crowd = atOnce(HASH_QUEUE_LIMIT, async () => {
-    while (crowded) await hashSecret('a password');
+    while (crowded) await hashSecret('a password').catch(() => {});
   });
   const answers = await atOnce(50, () => world.stranger.post('/auth/login', world.staff));
   await world.clerk.list();
@@ -60,6 +60,13 @@ test('sign-ins past the hashing queue get 503 and are logged in one line, while 
     lines.filter(({ level }) => level > 30).map(({ refused }) => refused),
     [{ busy: { 'POST /auth/login': 50 } }],
   );
+});
+
+test('a password that has waited too long for its turn is not hashed', async (t) => {
+  const waiting = hashSecret('a password');
+  const later = performance.now() + 15_000;
+  t.mock.method(performance, 'now', () => later);
+  await assert.rejects(waiting, { status: 503 });
 });
 
 test('downloads that stall are dropped', async (t) => {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { text as readText } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { openDatabase } from '../../db/open.js';
-import { atOnce } from '../support/client.js';
+import { LEASE_MS } from '../../mail/lease.js';
+import { atOnce, expect } from '../support/client.js';
 import { queueEmptied, turnOnUpdates } from '../support/mail-updates.js';
 import { startMailbox } from '../support/mailbox.js';
 import { signIn, signUp } from '../support/people.js';
@@ -74,4 +76,25 @@ test('a mail cut off by a kill is sent by another process, with the same Message
   await first.stop('SIGKILL');
   await queueEmptied(db);
   assert.deepEqual(ids, [ids[0], ids[0]]);
+});
+
+test('a mail server that confirms late gets an update once, and its reset code works', async (t) => {
+  const { user, clerk, db, serve, bringMailUp } = await afterMailWentDown(t);
+  const delivered = [];
+  await bringMailUp({
+    async onData(stream, session, confirm) {
+      delivered.push(await readText(stream));
+      await sleep(LEASE_MS + 3000);
+      confirm();
+    },
+  });
+  await serve();
+  const { email } = user.profile;
+  await user.post('/auth/forgot', { email });
+  await clerk.advance(await user.book(), 'cancelled');
+  await queueEmptied(db);
+
+  assert.equal(delivered.length, 2);
+  const [, code] = /Your code is (\d+)/.exec(delivered.join());
+  await expect(user.post('/auth/reset', { email, code, password: 'a new password' }), 204);
 });
