@@ -14,6 +14,7 @@ export function checkPlate(typed) {
   const { least, most } = PLATE_LENGTH;
   if (!plate) return refuse('plateMissing');
   if (/[^A-Z0-9]/.test(plate)) return refuse('plateCharacters');
-  if (plate.length < least || plate.length > most) return refuse('plateLength', { least, most });
+  if (plate.length > most) return refuse('plateTooLong', { least, most });
+  if (plate.length < least) return refuse('plateLength', { least, most });
   return accept(plate);
 }

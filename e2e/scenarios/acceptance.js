@@ -3,6 +3,7 @@ import {
   asCustomer,
   card,
   fillSignUp,
+  fillVehicle,
   OFFLINE,
   seeOnly,
   seeStatus,
@@ -52,8 +53,9 @@ export default {
   async 'check 5, Duplicate plate'(scene) {
     const { user, world } = scene;
     const { booking } = await asCustomer(scene, { plate: 'ABC1234' });
-    await toReview(user, { plate: 'abc-1234' });
-    await user.tap('Confirm booking');
+    await toVehicleStep(user);
+    await fillVehicle(user, { plate: 'abc-1234' });
+    await user.tap('Review booking');
     await user.seeValue('Registration plate', 'ABC1234');
     await user.see('This vehicle already has an active shipment');
     assert.equal((await world.bookings()).length, 1);

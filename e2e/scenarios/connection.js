@@ -57,7 +57,7 @@ export default {
       reply: { status: 200, body: '<h1>Hotel Wi-Fi</h1>' },
     });
     await user.tap('Confirm booking');
-    await user.see('Your booking may have gone through');
+    await user.see('Not booked yet');
     await user.seeNo('Booking confirmed');
   },
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   asCustomer,
   chooseClass,
@@ -6,22 +7,30 @@ import {
   KLANG_TO_KK,
   KLANG_TO_KUCHING,
   NO_FARE,
+  seeFare,
   seeStatus,
   toReview,
   toVehicleStep,
 } from '../support/steps.js';
+import { eventually } from '../support/user.js';
 
-const seeFare = (user, pattern) => user.seeParts('running-fare', [pattern]);
+/** Waits out the refresh that a step starts, so that the next tap is what learns of a change. */
+const tariffLoaded = async (world) => {
+  await sleep(500);
+  await eventually(async () =>
+    assert.ok((await world.calls('^GET /(routes|fares)')).every(({ status }) => status)),
+  );
+};
 
 export default {
-  async 'route cards show the lowest car fare, or why they are closed'(scene) {
+  async 'route cards show the lowest fares, or why they are closed'(scene) {
     const { user, world } = scene;
     await world.setRouteOpen('KLG-BKI', false);
     await world.unsetFare('KCH-KLG', 'small_car');
     await asCustomer(scene);
     await user.tap('New shipment');
-    await user.seeEnabled('Port Klang → Port Kuching, Cars from RM 1,450');
-    await user.seeEnabled('Port Kuching → Port Klang, Cars from RM 1,700');
+    await user.seeEnabled('Port Klang → Port Kuching, Cars from RM 1,450, Motorcycles from RM 620');
+    await user.seeEnabled(/^Port Kuching → Port Klang, Cars from RM 1,700/);
     await user.seeDisabled('Port Klang → Port Kota Kinabalu, Closed to new bookings');
     await user.tap('Continue');
     await user.see('Choose a route');
@@ -36,6 +45,7 @@ export default {
     await user.seeValue('Make', 'Honda');
     await user.seeValue('Model', 'HR-V');
     await seeFare(user, /Big Car\nRM 2,500/);
+    await user.type('Make', '');
     await user.type('Model', 'myvi 1.5 av');
     await user.tap(/^Perodua Myvi/);
     await seeFare(user, /Small\nRM 1,450/);
@@ -50,14 +60,15 @@ export default {
     await asCustomer(scene);
     await toVehicleStep(user);
     await fillVehicle(user, { size: 'Sedan', make: '', model: 'hil' });
-    await user.tap(/^Toyota Hilux/);
+    await user.tap(/^Toyota Hilux,/);
     await seeFare(user, /Sedan\nRM 1,850/);
     await user.see(advice);
     await user.tap('Review booking');
     await user.seeEnabled('Confirm booking');
     await user.see(advice);
     await user.tap('Switch to Big Car');
-    await user.seeParts('ticket-total', [/RM 2,500$/]);
+    await seeFare(user, /RM 2,500$/);
+    assert.equal((await user.text()).match(/RM /g).length, 1);
     await user.seeNo('usually ships');
   },
 
@@ -107,29 +118,47 @@ export default {
     await user.seeParts('ticket-total', [/RM 1,999.50$/]);
   },
 
-  async 'a fare withdrawn during Review blocks the booking and keeps the draft'(scene) {
+  async 'a fare or route withdrawn during Review leads to what must change, and can come back'(
+    scene,
+  ) {
     const { user, world } = scene;
     await asCustomer(scene);
     await toReview(user);
+    await user.seeEnabled('Confirm booking');
+    await tariffLoaded(world);
     await world.unsetFare('KLG-KCH', 'sedan');
     await user.tap('Confirm booking');
     await user.see(NO_FARE);
     await user.seeDisabled('Confirm booking');
+    await user.seeEnabled('Change size class');
+
+    await world.mend();
+    await world.setFare('KLG-KCH', 'sedan', 1900);
+    await user.seeEnabled('Confirm booking');
+    await seeFare(user, /RM 1,900/);
+
+    await world.setRouteOpen('KLG-KCH', false);
+    await user.tap('Confirm booking');
     await user.tap('Change route');
     await user.tap(KLANG_TO_KK);
     await user.tap('Continue');
     await user.seeValue('Model', 'City');
   },
 
-  async 'an earlier vehicle is booked again from one tap'(scene) {
+  async 'only vehicles that can be booked are offered again, each from one tap'(scene) {
     const { user, world } = scene;
-    const { booking } = await asCustomer(scene, { make: 'Datsun', model: '120Y' });
+    const newer = ['QAA1', 'QAA2', 'QAA3'].map((plate) => ({ plate }));
+    const { booking } = await asCustomer(scene, { make: 'Datsun', model: '120Y' }, ...newer);
     await world.move(booking, ['cancelled']);
+    await user.refresh();
+    await user.seeNo(booking.booking_code);
     await toVehicleStep(user, KLANG_TO_KUCHING);
     await user.tap('120Y · WXY1234');
+    await user.seeNo(/QAA|Which shape/);
     await user.tap('Review booking');
     await user.tap('Confirm booking');
-    await user.see(/Datsun 120Y.*Sedan.*WXY1234.*Silver.*Timeline/s);
+    await seeStatus(user, 'Confirmed');
+    await user.see(/Datsun 120Y.*Sedan.*WXY1234.*Silver/s);
   },
 
   async 'a motorcycle goes through the same three steps'(scene) {

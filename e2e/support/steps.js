@@ -87,3 +87,5 @@ export const seeOnly = (user, wanted, other) =>
 /** Slows the app's own refreshes, so that the next tap is what learns of a change. */
 export const slowRefreshes = (world) =>
   world.spoil({ call: '^GET /(bookings|routes|fares)', delay: 5000 });
+
+export const seeFare = (user, pattern) => user.seeParts('running-fare', [pattern]);

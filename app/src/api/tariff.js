@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { withFare } from '../shipment/tariff';
 import { call } from './client';
-import { useResource } from './resource';
+import { useLive, useResource } from './resource';
+
+export const tariffKey = ['tariff'];
 
 const tariffQuery = {
-  queryKey: ['tariff'],
+  queryKey: tariffKey,
   async queryFn() {
     const [{ routes }, { fares }] = await Promise.all([
       call('get', '/routes'),
@@ -15,17 +16,19 @@ const tariffQuery = {
   },
 };
 
-/** Routes and fares, refreshed whenever the screen comes to the front. */
-export const useTariff = () => useResource(useQuery(tariffQuery));
-
 /**
- * The tariff as it stood when the screen opened, so that no price moves under the customer's thumb.
- * `correct` takes the server's word on one fare; `price` is undefined when there is none.
+ * Routes and fares, refreshed whenever the screen comes to the front. While they leave the screen
+ * `blocked(tariff)`, they are refreshed steadily too, so that it recovers by itself.
  */
-export function useHeldTariff() {
-  const query = useQuery(tariffQuery);
-  const [held, setHeld] = useState(query.data);
-  if (!held && query.data) setHeld(query.data);
-  const correct = (fields, price) => setHeld(withFare(held, fields, price));
-  return { ...useResource(query, held), correct };
+export function useTariff(blocked) {
+  const { refetchInterval } = useLive();
+  const whileBlocked = ({ state }) =>
+    Boolean(state.data && blocked?.(state.data)) && refetchInterval();
+  return useResource(useQuery({ ...tariffQuery, refetchInterval: whileBlocked }));
+}
+
+/** Takes the server's word on one fare at once; `price` is undefined when there is none. */
+export function correctFare(cache, fields, price) {
+  cache.setQueryData(tariffKey, (tariff) => tariff && withFare(tariff, fields, price));
+  cache.invalidateQueries({ queryKey: tariffKey });
 }

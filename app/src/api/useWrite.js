@@ -69,7 +69,8 @@ export function useWrite(perform, { check, subject } = {}) {
 
     setState(ending);
     const { error, result } = ending;
-    if (error && subject && (late || !mounted.current) && userId === currentUserId()) {
+    const notSaved = ending.outcome === 'refused';
+    if (notSaved && subject && (late || !mounted.current) && userId === currentUserId()) {
       const text = currentText();
       showToast(text.failure.notSaved(subject(input, text)), 'danger');
     }

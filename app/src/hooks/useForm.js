@@ -44,6 +44,7 @@ export function useFields(form, values, change, { refusal, eager = [] } = {}) {
 
   return {
     values,
+    change,
     anchor,
     errorOf,
     submit,

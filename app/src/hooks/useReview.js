@@ -1,15 +1,13 @@
-import * as Haptics from 'expo-haptics';
-import { useState } from 'react';
-import { bookingForm, vehicleForm } from '@seberang/domain/booking';
+import { bookingForm } from '@seberang/domain/booking';
 import { checkForm } from '@seberang/domain/rule';
-import { isAboutFare, useConfirmBooking } from '../api/confirm';
-import { useHeldTariff } from '../api/tariff';
-import { useText, useWording } from '../stores/language';
-import { askAfterBooking } from '../notifier/permission';
+import { useState } from 'react';
+import { useTariff } from '../api/tariff';
+import { tidyFields } from '../shipment/draft';
 import { stepHolding } from '../shipment/steps';
-import { fareOf } from '../shipment/tariff';
-import { useDraft } from '../stores/draft';
-import { showToast } from '../stores/toast';
+import { fareOf, withFare } from '../shipment/tariff';
+import { savedDraft, useDraft } from '../stores/draft';
+import { useWording } from '../stores/language';
+import { isAboutFare, useConfirm, useConfirming } from './useConfirm';
 import { useDropoffWindow } from './useDropoffWindow';
 
 /** Once its draft is booked or discarded, Review keeps showing it while it slides away. */
@@ -20,66 +18,63 @@ function useLastFields() {
   return saved ?? last;
 }
 
-/** What Review shows, and where each outcome of Confirm leads. */
+/**
+ * The fare as it first showed, so that no refresh moves a price under the customer's thumb. It is
+ * dropped while there is no fare, and `accept` moves it to one that the customer is being shown.
+ */
+function useHeldPrice(current, { route_id, size_class }) {
+  const subject = current && `${route_id} ${size_class}`;
+  const [held, setHeld] = useState({ subject, price: current });
+  if (held.subject !== subject) setHeld({ subject, price: current });
+  return [held.subject === subject ? held.price : current, (price) => setHeld({ subject, price })];
+}
+
+/** What Review shows, and where each refusal of Confirm leads. */
 export function useReview(navigation) {
-  const text = useText();
   const word = useWording();
   const typed = useLastFields();
-  const sentPrice = useDraft((draft) => draft.sentPrice);
-  const tariff = useHeldTariff();
+  const fields = tidyFields(typed);
+  const fareIn = (tariff) => tariff && fareOf(tariff, fields.route_id, fields.size_class);
+  const tariff = useTariff((latest) => !fareIn(latest));
+  const [price, accept] = useHeldPrice(fareIn(tariff.data), fields);
   const [fareChange, setFareChange] = useState(null);
+  const attempt = useDraft(({ sentPrice, missed }) => ({ sentPrice, missed }));
+  const busy = useConfirming();
+  const write = useConfirm(navigation);
   useDropoffWindow();
-
-  const fields = { ...typed, ...checkForm(vehicleForm, typed).values };
-  const price = tariff.data && fareOf(tariff.data, fields.route_id, fields.size_class);
-
-  const write = useConfirmBooking((booking, editsIgnored) => {
-    const detail = { name: 'BookingDetail', params: { id: booking.id, editsIgnored } };
-    navigation.reset({ routes: [{ name: 'Tabs' }, detail] });
-    showToast(text.review.booked);
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    askAfterBooking();
-  });
 
   function leadTo(refusedFields) {
     const step = stepHolding(refusedFields);
     if (step) navigation.popTo(step, { refusal: { fields: refusedFields, values: typed } });
   }
 
+  function onError(error) {
+    const now = error.code === 'fare_changed' && error.body.price_myr;
+    setFareChange(now ? { was: price, now } : null);
+    if (now) accept(now);
+    else leadTo(error.fields);
+  }
+
   function confirm() {
-    // An attempt with no answer is sent again even if its date or fare has lapsed since: that is
-    // the only way to learn whether it went through.
+    if (useConfirming.getState() || !savedDraft()) return;
     const { errors } = checkForm(bookingForm, fields);
-    if (errors && !sentPrice) return leadTo(errors);
-    const offered = price ?? sentPrice;
-    return write.send(
-      { fields, price: offered },
-      {
-        onError(error) {
-          const changed = error.code === 'fare_changed';
-          setFareChange(changed ? { was: offered, now: error.body.price_myr } : null);
-          if (isAboutFare(error)) tariff.correct(fields, error.body.price_myr);
-          else leadTo(error.fields);
-        },
-      },
-    );
+    if (errors) leadTo(errors);
+    else write.send({ fields, price }, { onError });
   }
 
   const dateError = word(bookingForm.dropoff_date(fields.dropoff_date).error);
   const explained = isAboutFare(write.error) || stepHolding(write.error?.fields);
   return {
-    tariff,
+    tariff: { ...tariff, data: tariff.data && withFare(tariff.data, fields, price) },
     fields,
     price,
     dateError,
     confirm,
-    fareChange,
+    fareChange: price && fareChange,
     dismissFareChange: () => setFareChange(null),
-    unsure: Boolean(sentPrice) && !write.button.busy && write.outcome !== 'done',
-    refusal: write.error?.kind === 'refused' && !explained ? word(write.error.reason) : undefined,
-    button: {
-      ...write.button,
-      disabled: write.button.disabled || (!sentPrice && (!price || Boolean(dateError))),
-    },
+    unsure: Boolean(attempt?.sentPrice) && !busy,
+    missed: Boolean(attempt?.missed),
+    refusal: write.outcome === 'refused' && !explained ? word(write.error.reason) : undefined,
+    button: { busy, disabled: write.button.disabled || !price || Boolean(dateError) },
   };
 }

@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
+import { useSettleDraft } from '../hooks/useConfirm';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useNotifier } from '../notifier/useNotifier';
 import { useText } from '../stores/language';
@@ -34,7 +35,9 @@ function stateAfterExpiry() {
   return { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 }
 
-function Notifications({ navigation }) {
+/** What goes on for a customer whichever screen is in front. */
+function CustomerWatch({ navigation }) {
+  useSettleDraft(navigation);
   useNotifier(navigation);
   return null;
 }
@@ -64,7 +67,7 @@ export function RootNavigator({ role = 'visitor' }) {
           />
         ))}
       </Stack.Navigator>
-      {ready && role === 'customer' && <Notifications navigation={navigation} />}
+      {ready && role === 'customer' && <CustomerWatch navigation={navigation} />}
     </NavigationContainer>
   );
 }

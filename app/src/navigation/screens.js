@@ -1,6 +1,7 @@
 import { BookingDetailScreen } from '../screens/BookingDetailScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { DeletionScreen } from '../screens/DeletionScreen';
+import { FareCheckScreen } from '../screens/FareCheckScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -37,6 +38,7 @@ const ChangePassword = [ChangePasswordScreen, 'profile/password', { over: 'Profi
 const SCREENS = {
   visitor: {
     Welcome: [WelcomeScreen, ''],
+    FareCheck: [FareCheckScreen, 'fare'],
     SignIn: [SignInScreen, 'sign-in'],
     SignUp: [SignUpScreen, 'sign-up'],
     ForgotPassword: [ForgotPasswordScreen, 'forgot-password', { over: 'SignIn' }],

@@ -10,7 +10,6 @@ import { CancelBooking } from '../components/booking/CancelBooking';
 import { ConfirmationRows } from '../components/booking/ConfirmationRows';
 import { StatusTicket } from '../components/booking/StatusTicket';
 import { Timeline } from '../components/booking/Timeline';
-import { Banner } from '../components/kit/Banner';
 import { Card } from '../components/kit/Card';
 import { Placeholder } from '../components/kit/EmptyState';
 import { ScrollTarget } from '../components/kit/ScrollArea';
@@ -21,7 +20,7 @@ import { useText } from '../stores/language';
 
 export function BookingDetailScreen({ route }) {
   const text = useText();
-  const { id, editsIgnored } = route.params;
+  const { id } = route.params;
   const resource = useBooking(id);
   const sailings = useSailings();
   const operator = useOperator().data;
@@ -35,13 +34,6 @@ export function BookingDetailScreen({ route }) {
     <BookingFrame title={text.detail.title} resource={{ ...resource, refresh }}>
       {(booking) => (
         <>
-          {editsIgnored && (
-            <Banner
-              tone="warning"
-              title={text.review.editsIgnoredTitle}
-              message={text.review.editsIgnored}
-            />
-          )}
           <ScrollTarget ref={top}>
             <StatusTicket booking={booking} outlook={outlook} />
           </ScrollTarget>

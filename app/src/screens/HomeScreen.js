@@ -9,18 +9,20 @@ import { BrandHeader, onDark } from '../components/kit/Header';
 import { RefreshButton } from '../components/kit/Refresh';
 import { Screen } from '../components/kit/Screen';
 import { Text } from '../components/kit/Text';
-import { DraftCard } from '../components/shipment/DraftCard';
+import { DraftCard, DraftSheet } from '../components/shipment/DraftCard';
+import { useNewShipment } from '../hooks/useNewShipment';
 import { useText } from '../stores/language';
 import { useProfile } from '../stores/session';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 
-export function HomeScreen({ navigation }) {
+export function HomeScreen() {
   const text = useText();
   const profile = useProfile();
   const active = useActiveBookings();
   const sailings = useSailings();
   useOperator(); // Loaded ahead, so that any booking has its port and papers offline.
+  const shipment = useNewShipment();
   useTariff(); // Loaded ahead, so that a draft can be started at once, and offline.
 
   return (
@@ -36,7 +38,7 @@ export function HomeScreen({ navigation }) {
             look="light"
             icon="plus-circle"
             label={text.home.newShipment}
-            onPress={() => navigation.navigate('Route')}
+            onPress={shipment.start}
           />
         </BrandHeader>
       }
@@ -48,13 +50,14 @@ export function HomeScreen({ navigation }) {
         empty={{ icon: 'ferry', title: text.home.empty, body: text.home.emptyBody }}
         header={
           <View style={[layout.stack, styles.top]}>
-            <DraftCard />
+            <DraftCard active={active.data} onResume={shipment.resume} />
             <Text variant="section" heading={2}>
               {text.home.active}
             </Text>
           </View>
         }
       />
+      {shipment.question && <DraftSheet {...shipment.question} />}
     </Screen>
   );
 }

@@ -1,8 +1,14 @@
+import { useActiveBookings } from '../api/bookings';
+import { useOperator } from '../api/operator';
+import { useSailings } from '../api/sailings';
 import { Banner } from '../components/kit/Banner';
-import { ClassAdvice } from '../components/shipment/ClassAdvice';
+import { ClassAdvice } from '../components/vehicle/ClassAdvice';
+import { EarlierAttempt } from '../components/shipment/EarlierAttempt';
 import { FareChangedSheet } from '../components/shipment/FareChangedSheet';
 import { ReviewTicket } from '../components/shipment/ReviewTicket';
 import { StepFrame } from '../components/shipment/StepFrame';
+import { takesBookings } from '../shipment/tariff';
+import { editDraft } from '../stores/draft';
 import { useText } from '../stores/language';
 import { DOUBLE_TAP_MS } from '../config/timing';
 import { useReview } from '../hooks/useReview';
@@ -14,7 +20,10 @@ export function ReviewScreen({ navigation }) {
   const { tariff, fields, price, button, confirm } = review;
   // Confirm appears where the last step's button was, so a double tap there must not reach it.
   const held = useDebouncedValue(false, DOUBLE_TAP_MS, true);
-  const toRoute = (label) => ({ label, onPress: () => navigation.popTo('Route') });
+  const sailings = useSailings().data;
+  const operator = useOperator().data;
+  const active = useActiveBookings();
+  const toStep = (step, label) => ({ label, onPress: () => navigation.popTo(step) });
 
   return (
     <StepFrame
@@ -32,25 +41,39 @@ export function ReviewScreen({ navigation }) {
           message={text.review.unsure}
         />
       )}
+      {review.missed && (
+        <Banner urgent tone="danger" title={text.review.missedTitle} message={text.review.missed} />
+      )}
       {review.refusal && <Banner urgent tone="danger" message={review.refusal} />}
       {review.dateError && (
         <Banner
           urgent
           tone="danger"
           message={review.dateError}
-          action={toRoute(text.review.changeDate)}
+          action={toStep('Route', text.review.changeDate)}
         />
       )}
-      {!price && (
+      {tariff.data && !price && (
         <Banner
           urgent
           tone="danger"
           message={text.messages.noFare}
-          action={toRoute(text.review.changeRoute)}
+          action={
+            takesBookings(tariff.data, fields.route_id)
+              ? toStep('Vehicle', text.review.changeClass)
+              : toStep('Route', text.review.changeRoute)
+          }
         />
       )}
-      <ClassAdvice tariff={tariff.data} fields={fields} />
-      <ReviewTicket fields={fields} price={price} onEdit={navigation.popTo} />
+      <EarlierAttempt active={active.data} />
+      <ClassAdvice tariff={tariff.data} fields={fields} onChange={editDraft} />
+      <ReviewTicket
+        fields={fields}
+        locked={button.busy}
+        sailings={sailings}
+        operator={operator}
+        onEdit={navigation.popTo}
+      />
       {review.fareChange && (
         <FareChangedSheet
           {...review.fareChange}

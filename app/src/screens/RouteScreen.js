@@ -1,19 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { routeForm } from '@seberang/domain/booking';
-import { ROUTE_IDS } from '@seberang/domain/routes';
+import { useActiveBookings } from '../api/bookings';
+import { useSailings } from '../api/sailings';
 import { useTariff } from '../api/tariff';
+import { ExpectedSailing } from '../components/booking/ExpectedSailing';
 import { Card } from '../components/kit/Card';
-import { ChoiceGroup } from '../components/kit/Choice';
 import { DateField } from '../components/kit/DateField';
 import { Banner } from '../components/kit/Banner';
 import { ScrollTarget } from '../components/kit/ScrollArea';
-import { RouteCard } from '../components/shipment/RouteCard';
+import { EarlierAttempt } from '../components/shipment/EarlierAttempt';
+import { RouteCards } from '../components/shipment/RouteCards';
 import { StepFrame } from '../components/shipment/StepFrame';
 import { useText } from '../stores/language';
 import { useDropoffWindow } from '../hooks/useDropoffWindow';
 import { useFields } from '../hooks/useForm';
 import { useRefusal } from '../hooks/useRefusal';
 import { bookableRoute } from '../shipment/rules';
+import { takesBookings } from '../shipment/tariff';
 import { editDraft, useDraftFields } from '../stores/draft';
 import { space } from '../styles/theme';
 
@@ -26,7 +29,9 @@ const shownHere = ({ route_id, dropoff_date, size_class }) => ({
 export function RouteScreen({ navigation }) {
   const text = useText();
   const fields = useDraftFields(shownHere);
-  const tariff = useTariff();
+  const tariff = useTariff((latest) => fields.route_id && !takesBookings(latest, fields.route_id));
+  const sailings = useSailings().data;
+  const active = useActiveBookings();
   const days = useDropoffWindow();
   const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };
   // What is wrong with a saved choice shows at once: time or the operator changed, not the customer.
@@ -49,19 +54,10 @@ export function RouteScreen({ navigation }) {
       fields={fields}
       button={{ label: text.steps.next, onPress: next }}
     >
+      <EarlierAttempt active={active.data} />
       <ScrollTarget ref={form.anchor('route_id')}>
         {routeError && <Banner tone="danger" message={routeError} />}
-        <ChoiceGroup label={text.labels.route}>
-          {ROUTE_IDS.map((route_id) => (
-            <RouteCard
-              key={route_id}
-              tariff={tariff.data}
-              routeId={route_id}
-              chosen={route_id === fields.route_id}
-              onPress={() => choose(route_id)}
-            />
-          ))}
-        </ChoiceGroup>
+        <RouteCards tariff={tariff.data} value={fields.route_id} onChoose={choose} />
       </ScrollTarget>
       <ScrollTarget ref={form.anchor('dropoff_date')}>
         <Card style={styles.date}>
@@ -72,6 +68,11 @@ export function RouteScreen({ navigation }) {
             error={form.errorOf('dropoff_date')}
             onChange={(dropoff_date) => editDraft({ dropoff_date })}
             {...days}
+          />
+          <ExpectedSailing
+            routeId={fields.route_id}
+            dropoffDate={fields.dropoff_date}
+            sailings={sailings}
           />
         </Card>
       </ScrollTarget>

@@ -3,30 +3,32 @@ import { useBookingList } from '../api/bookingList';
 import { useActiveBookings } from '../api/bookings';
 import { useTariff } from '../api/tariff';
 import { Card } from '../components/kit/Card';
-import { Field } from '../components/kit/Field';
-import { Segmented } from '../components/kit/Segmented';
 import { TextField } from '../components/kit/TextField';
-import { ClassAdvice } from '../components/shipment/ClassAdvice';
-import { ColourField } from '../components/shipment/ColourField';
+import { EarlierAttempt } from '../components/shipment/EarlierAttempt';
 import { EarlierVehicles } from '../components/shipment/EarlierVehicles';
-import { MakeAndModel } from '../components/shipment/MakeAndModel';
-import { PlateField } from '../components/shipment/PlateField';
-import { SizeField } from '../components/shipment/SizeField';
 import { StepFrame } from '../components/shipment/StepFrame';
+import { VehicleFields } from '../components/vehicle/VehicleFields';
+import { VehicleTypeField } from '../components/vehicle/VehicleTypeField';
 import { useText } from '../stores/language';
 import { useFields } from '../hooks/useForm';
 import { useRefusal } from '../hooks/useRefusal';
-import { bookableClass } from '../shipment/rules';
-import { chooseVehicleType, editDraft, useDraftFields } from '../stores/draft';
-import { vehicleIcons } from '../styles/symbols';
+import { bookableClass, bookablePlate } from '../shipment/rules';
+import { fareOf } from '../shipment/tariff';
+import { editDraft, useDraftFields } from '../stores/draft';
 
 export function VehicleScreen({ navigation }) {
   const text = useText();
   const fields = useDraftFields();
-  const tariff = useTariff();
+  const tariff = useTariff(
+    (latest) => fields.size_class && !fareOf(latest, fields.route_id, fields.size_class),
+  );
   const active = useActiveBookings();
-  const earlier = useBookingList({});
-  const rules = { ...vehicleForm, size_class: bookableClass(tariff.data) };
+  const past = useBookingList({ status: 'past' });
+  const rules = {
+    ...vehicleForm,
+    size_class: bookableClass(tariff.data),
+    plate: bookablePlate(active.data),
+  };
   const form = useFields(rules, fields, editDraft, {
     refusal: useRefusal(),
     eager: ['size_class', 'note'],
@@ -40,22 +42,16 @@ export function VehicleScreen({ navigation }) {
       fields={fields}
       button={{ label: text.vehicleStep.next, onPress: next }}
     >
+      <EarlierAttempt active={active.data} />
       <Card>
-        <EarlierVehicles bookings={earlier.data} plate={fields.plate} />
-        <Field label={text.labels.vehicleType}>
-          <Segmented
-            label={text.labels.vehicleType}
-            options={text.vehicleTypes}
-            icons={vehicleIcons}
-            value={fields.vehicle_type}
-            onChange={chooseVehicleType}
-          />
-        </Field>
-        <SizeField form={form} tariff={tariff.data} />
-        <PlateField form={form} active={active.data} />
-        <MakeAndModel form={form} tariff={tariff.data} />
-        <ClassAdvice tariff={tariff.data} fields={fields} />
-        <ColourField form={form} />
+        <EarlierVehicles
+          past={past.data}
+          active={active.data}
+          plate={fields.plate}
+          onPick={editDraft}
+        />
+        <VehicleTypeField form={form} />
+        <VehicleFields form={form} tariff={tariff.data} active={active.data} />
         <TextField
           {...form.field('note')}
           multiline

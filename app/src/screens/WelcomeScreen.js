@@ -1,13 +1,19 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTariff } from '../api/tariff';
 import { TitleRule } from '../components/account/AuthFrame';
 import { DeletedBanner } from '../components/account/DeletedBanner';
 import { Harbour } from '../components/account/Harbour';
+import { LanguageSwitch } from '../components/account/LanguageSwitch';
 import { Button } from '../components/kit/Button';
 import { IconDisc } from '../components/kit/Icon';
+import { useTextColumn } from '../components/kit/measures';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Text } from '../components/kit/Text';
+import { takeCheckedFare } from '../stores/fareCheck';
 import { useText } from '../stores/language';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
@@ -16,17 +22,36 @@ export function WelcomeScreen({ navigation }) {
   const text = useText();
   const { height } = useWindowDimensions();
   const paddingTop = useSafeAreaInsets().top + space.l;
+  const half = useTextColumn(150);
+  useTariff(); // Loaded ahead, so that Check a fare opens at once.
+  // Whoever comes back here has given up the fare that they meant to book.
+  useFocusEffect(useCallback(() => void takeCheckedFare(), []));
   return (
     <Screen
       ground="dawn"
       footer={
         <>
-          <Button label={text.auth.signUp} onPress={() => navigation.navigate('SignUp')} />
           <Button
-            look="secondary"
-            label={text.auth.signIn}
-            onPress={() => navigation.navigate('SignIn')}
+            icon="tag-search"
+            label={text.fareCheck.title}
+            onPress={() => navigation.navigate('FareCheck')}
           />
+          <View style={layout.wrap}>
+            <View style={half}>
+              <Button
+                look="secondary"
+                label={text.auth.signUp}
+                onPress={() => navigation.navigate('SignUp')}
+              />
+            </View>
+            <View style={half}>
+              <Button
+                look="secondary"
+                label={text.auth.signIn}
+                onPress={() => navigation.navigate('SignIn')}
+              />
+            </View>
+          </View>
         </>
       }
       header={
@@ -38,7 +63,7 @@ export function WelcomeScreen({ navigation }) {
         </View>
       }
     >
-      <ScrollArea readOnly>
+      <ScrollArea>
         <DeletedBanner />
         <View style={styles.pitch}>
           <Harbour height={Math.min(280, height * (height < 640 ? 0.22 : 0.32))} />
@@ -50,6 +75,7 @@ export function WelcomeScreen({ navigation }) {
             {text.welcome.body}
           </Text>
         </View>
+        <LanguageSwitch />
       </ScrollArea>
     </Screen>
   );

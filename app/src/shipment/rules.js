@@ -1,12 +1,12 @@
 import { routeForm, vehicleForm } from '@seberang/domain/booking';
 import { refuse } from '@seberang/domain/rule';
-import { fareOf, lowestFare } from './tariff';
+import { fareOf, takesBookings } from './tariff';
 
-// The shared rules for route and class, narrowed to what the tariff on screen has a fare for.
+// The shared rules for route, class and plate, narrowed to what the app knows can be booked.
 
 export const bookableRoute = (tariff) => (routeId) => {
   const result = routeForm.route_id(routeId);
-  const gone = result.value && tariff && !lowestFare(tariff, routeId);
+  const gone = result.value && tariff && !takesBookings(tariff, routeId);
   return gone ? refuse('routeUnavailable') : result;
 };
 
@@ -14,4 +14,10 @@ export const bookableClass = (tariff) => (sizeClass, fields) => {
   const result = vehicleForm.size_class(sizeClass, fields);
   const gone = result.value && tariff && !fareOf(tariff, fields.route_id, sizeClass);
   return gone ? refuse('noFare') : result;
+};
+
+/** The server has the last word on a plate that is on none of the `active` bookings. */
+export const bookablePlate = (active) => (typed) => {
+  const result = vehicleForm.plate(typed);
+  return active?.some(({ plate }) => plate === result.value) ? refuse('duplicatePlate') : result;
 };

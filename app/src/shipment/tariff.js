@@ -13,17 +13,17 @@ export function fareOf(tariff, routeId, sizeClass) {
     ?.price_myr;
 }
 
-/** The route's lowest car fare, or its lowest motorcycle fare when it takes no cars. */
-export function lowestFare(tariff, routeId) {
-  for (const vehicleType of VEHICLE_TYPES) {
+/** The route's lowest fare for each vehicle type that it takes, as `{ vehicleType, price }`. */
+export const lowestFares = (tariff, routeId) =>
+  VEHICLE_TYPES.flatMap((vehicleType) => {
     const [price] = CLASSES_BY_TYPE[vehicleType]
       .map((sizeClass) => fareOf(tariff, routeId, sizeClass))
       .filter(Boolean)
       .sort((a, b) => toSen(a) - toSen(b));
-    if (price) return { vehicleType, price };
-  }
-  return undefined;
-}
+    return price ? { vehicleType, price } : [];
+  });
+
+export const takesBookings = (tariff, routeId) => lowestFares(tariff, routeId).length > 0;
 
 /** The tariff with one fare replaced, or removed when `price` is undefined. */
 export function withFare(tariff, { route_id, size_class }, price) {

@@ -15,6 +15,8 @@ export const rules = {
   plateMissing: 'Enter the registration plate',
   plateCharacters: 'A plate takes only the letters A–Z and digits',
   plateLength: ({ least, most }) => `A plate takes ${least} to ${most} letters and digits`,
+  plateTooLong: ({ least, most }) =>
+    `A plate takes ${least} to ${most} letters and digits. Shorten it, and give the full plate in the note`,
   makeMissing: 'Enter the make',
   modelMissing: 'Enter the model',
   colourMissing: 'Enter the colour',

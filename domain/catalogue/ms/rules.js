@@ -14,6 +14,8 @@ export const rules = {
   plateMissing: 'Masukkan nombor plat',
   plateCharacters: 'Nombor plat hanya boleh mengandungi huruf A–Z dan angka',
   plateLength: ({ least, most }) => `Nombor plat mesti ada ${least} hingga ${most} huruf dan angka`,
+  plateTooLong: ({ least, most }) =>
+    `Nombor plat mesti ada ${least} hingga ${most} huruf dan angka. Pendekkannya, dan tulis nombor plat penuh dalam nota`,
   makeMissing: 'Masukkan jenama',
   modelMissing: 'Masukkan model',
   colourMissing: 'Masukkan warna',

@@ -12,6 +12,11 @@ export const shipment = {
   draft: {
     title: 'Tempahan anda belum selesai',
     resume: 'Sambung tempahan',
+    waiting:
+      'Anda mempunyai tempahan yang belum selesai. Sambung tempahan itu, atau buang dan mula semula.',
+    afresh: 'Mula semula',
+    discardUnsure:
+      'Butiran yang anda masukkan akan dibuang. Jika tempahan anda telah berjaya, ia kekal dan akan muncul di halaman Utama.',
     discard: 'Buang draf',
     discardTitle: 'Buang draf ini?',
     discardBody: 'Butiran yang anda masukkan akan dibuang. Tiada tempahan yang diubah.',
@@ -19,8 +24,16 @@ export const shipment = {
     keep: 'Kekalkan draf',
   },
 
+  fareCheck: {
+    title: 'Semak tambang',
+    whereTo: 'Hendak dihantar ke mana?',
+    book: 'Tempah sekarang',
+  },
+
   routeStep: {
-    from: (vehicleType) => `${vehicleType === 'car' ? 'Kereta' : 'Motosikal'} dari`,
+    from: (price) => `dari ${price}`,
+    lowest: ({ vehicleType, price }) =>
+      `${vehicleType === 'car' ? 'Kereta' : 'Motosikal'} dari ${formatPrice(price)}`,
     closed: 'Ditutup untuk tempahan baharu',
     noFares: 'Belum ada tambang untuk laluan ini',
     date: 'Tarikh serahan pilihan',
@@ -33,12 +46,25 @@ export const shipment = {
     editRoute: 'Ubah laluan',
     editVehicle: 'Ubah kenderaan',
     payAtPort: 'Bayar di pelabuhan',
+    payLater: 'Tiada bayaran sekarang. Tambang dibayar di pelabuhan.',
     confirm: 'Sahkan tempahan',
     offline: 'Anda di luar talian, sambung untuk mengesahkan',
     changeDate: 'Tukar tarikh',
     changeRoute: 'Tukar laluan',
+    changeClass: 'Tukar kelas saiz',
     unsureTitle: 'Tempahan anda mungkin telah berjaya',
-    unsure: 'Tiada jawapan diterima. Sahkan sekali lagi; tempahan tidak akan dibuat dua kali.',
+    unsure:
+      'Tiada jawapan diterima. Kami akan menyemaknya secepat mungkin. Tempahan tidak akan dibuat dua kali.',
+    missedTitle: 'Belum ditempah',
+    missed:
+      'Tempahan anda tidak sampai kepada kami. Sahkan sekali lagi; tempahan tidak akan dibuat dua kali.',
+    earlierTitle: 'Tempahan anda sebelum ini telah berjaya',
+    earlier: ({ plate, booking_code }) =>
+      `${plate} telah ditempah dengan ID ${booking_code}. Perubahan selepas pengesahan tidak termasuk dalam tempahan itu, dan disimpan dalam draf ini.`,
+    viewEarlier: 'Lihat tempahan itu',
+    bookedFor: (booking) =>
+      `${booking.plate} telah ditempah pada harga ${formatPrice(booking.quoted_price_myr)}`,
+    subject: (plate) => `tempahan untuk ${plate}`,
     fareChanged: 'Tambang telah berubah',
     fareChangedBody: 'Belum ada tempahan dibuat. Mahu menempah dengan tambang baharu?',
     oldFare: 'Tambang lama',
@@ -46,7 +72,5 @@ export const shipment = {
     confirmAt: (price) => `Sahkan pada harga ${formatPrice(price)}`,
     notNow: 'Bukan sekarang',
     booked: 'Tempahan disahkan',
-    editsIgnoredTitle: 'Perubahan anda tidak digunakan',
-    editsIgnored: 'Cubaan pertama anda telah berjaya, dan inilah tempahan itu.',
   },
 };

@@ -16,7 +16,8 @@ export const vehicle = {
       car: { make: 'cth. Perodua', model: 'cth. Myvi' },
       motorcycle: { make: 'cth. Yamaha', model: 'cth. Y15ZR' },
     },
-    suggestions: 'Cadangan kereta',
+    suggestions: 'Cadangan kenderaan',
+    notListed: 'Tiada dalam senarai',
     otherColour: 'Pilih di bawah, atau taip',
     commonColours: 'Warna biasa',
     noteExample: 'Apa-apa yang pihak pelabuhan perlu tahu',
@@ -24,16 +25,32 @@ export const vehicle = {
     next: 'Semak tempahan',
   },
 
+  shape: {
+    unknown: 'Model ini tiada dalam senarai kami. Jawapan anda menentukan kelas dan tambangnya.',
+    change: 'Ketik untuk menukar jawapan anda.',
+    question: { car: 'Apakah bentuk kereta anda?', motorcycle: 'Berapakah kapasiti enjinnya?' },
+    answers: {
+      hatchback: 'Hatchback sehingga 4.2 m',
+      long_hatchback: 'Hatchback lebih panjang',
+      saloon: 'Sedan atau wagon',
+      suv: 'SUV',
+      mpv: 'MPV atau van',
+      pickup: 'Pikap',
+      small_bike: 'Sehingga 250 cc',
+      big_bike: 'Melebihi 250 cc',
+    },
+  },
+
   size: {
     choose: 'Bandingkan saiz',
-    unsure: 'Tidak pasti? Taip model kereta anda di bawah dan kami akan mencadangkannya.',
-    suggestedFor: (car) => `Kelas biasa untuk ${common.vehicleName(car)}`,
+    unsure: 'Tidak pasti? Taip modelnya dan kami akan mengisinya.',
+    suggestedFor: (vehicle) => `Kelas biasa untuk ${common.vehicleName(vehicle)}`,
     title: 'Pilih kelas saiz',
     suggested: 'Dicadangkan',
     rules: {
-      small_car: 'Hatchback sehingga kira-kira 4.2 m',
-      sedan: 'Sedan dan hatchback yang lebih panjang',
-      big_car: 'SUV, MPV, pikap dan van',
+      small_car: 'Hatchback dan kereta dua pintu sehingga kira-kira 4.2 m',
+      sedan: 'Sedan, wagon, serta hatchback dan coupe yang lebih panjang',
+      big_car: 'SUV, crossover, MPV, pikap dan van',
       small_bike: 'Sehingga 250 cc',
       big_bike: 'Melebihi 250 cc',
     },
@@ -41,9 +58,15 @@ export const vehicle = {
       small_car: 'Axia, Myvi, Iriz',
       sedan: 'Bezza, Saga, City, Vios',
       big_car: 'Ativa, Alza, X50, Hilux',
+      small_bike: 'Y15ZR, RS150R, EX5, NVX',
+      big_bike: 'MT-09, Z900, Versys 650',
     },
-    advice: ({ car, extraSen }) =>
-      `${common.vehicleName(car)} biasanya dihantar dalam kelas ${common.sizeClasses[car.size_class]}${difference(extraSen)}`,
+    advice: ({ vehicle, extraSen }) =>
+      `${common.vehicleName(vehicle)} biasanya dihantar dalam kelas ${common.sizeClasses[vehicle.size_class]}${difference(extraSen)}`,
+    otherType: (vehicle) =>
+      vehicle.vehicle_type === 'car'
+        ? `${common.vehicleName(vehicle)} ialah kereta. Semak jenis kenderaan.`
+        : `${common.vehicleName(vehicle)} ialah motosikal. Semak jenis kenderaan.`,
     usualUnavailable: 'Kelas itu tidak tersedia di laluan ini.',
     switchTo: (sizeClass) => `Tukar kepada ${common.sizeClasses[sizeClass]}`,
     noFare: 'Tiada tambang',

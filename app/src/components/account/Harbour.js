@@ -1,6 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { colours } from '../../styles/theme';
-import { Car } from '../shipment/CarDrawing';
+import { Car } from '../vehicle/VehicleDrawing';
 
 const DECK_CARS = [
   ['small_car', 46, colours.brand],

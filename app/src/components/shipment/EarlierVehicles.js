@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { tidyPlate } from '@seberang/domain/plate';
+import { answerOf } from '../../shipment/vehicleEntry';
 import { useText } from '../../stores/language';
-import { fillFromEarlier } from '../../stores/draft';
 import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
 import { Chip } from '../kit/Chip';
@@ -10,11 +10,21 @@ import { Icon } from '../kit/Icon';
 
 const MOST_OFFERED = 3;
 
-/** The vehicles of the latest `bookings`, as one-tap fills. */
-export function EarlierVehicles({ bookings = [], plate }) {
+const editFor = ({ vehicle_type, size_class, plate, make, model, colour }) => ({
+  vehicle_type,
+  plate,
+  make,
+  model,
+  colour,
+  ...answerOf(size_class),
+});
+
+/** The vehicles of the latest `past` bookings that are not on an `active` one, as one-tap fills. */
+export function EarlierVehicles({ past = [], active = [], plate, onPick }) {
   const text = useText();
-  const latestOfEach = bookings.filter(
-    (booking, index) => bookings.findIndex((other) => other.plate === booking.plate) === index,
+  const all = [...active, ...past];
+  const latestOfEach = past.filter(
+    (booking) => all.find((other) => other.plate === booking.plate) === booking,
   );
   if (!latestOfEach.length) return null;
   return (
@@ -26,7 +36,7 @@ export function EarlierVehicles({ bookings = [], plate }) {
             label={`${vehicle.model} · ${vehicle.plate}`}
             before={<Icon name={vehicleIcons[vehicle.vehicle_type]} />}
             chosen={vehicle.plate === tidyPlate(plate)}
-            onPress={() => fillFromEarlier(vehicle)}
+            onPress={() => onPick(editFor(vehicle))}
           />
         ))}
       </View>

@@ -3,27 +3,35 @@ import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
 import { colours, space } from '../../styles/theme';
+import { ExpectedSailing } from '../booking/ExpectedSailing';
 import { RouteLine } from '../booking/RouteLine';
-import { Ticket, TicketTotal, VehicleRows } from '../booking/Ticket';
+import { Ticket, VehicleRows } from '../booking/Ticket';
 import { TextButton } from '../kit/Button';
 import { Pill } from '../kit/Pill';
 import { Rows } from '../kit/Rows';
-import { Text } from '../kit/Text';
+import { Hint, Text } from '../kit/Text';
+import { BringLink } from '../operator/BringList';
 
-function SectionTitle({ title, spoken, onEdit }) {
+function SectionTitle({ title, spoken, locked, onEdit }) {
   const text = useText();
   return (
     <View style={[layout.spread, styles.title]}>
       <Text variant="lead" heading={3}>
         {title}
       </Text>
-      <TextButton icon="pencil" label={text.review.edit} spoken={spoken} onPress={onEdit} />
+      <TextButton
+        icon="pencil"
+        label={text.review.edit}
+        spoken={spoken}
+        disabled={locked}
+        onPress={onEdit}
+      />
     </View>
   );
 }
 
-/** Every entry of the draft as it will be booked. `onEdit` is given the step to go back to. */
-export function ReviewTicket({ fields, price, onEdit }) {
+/** Every entry of the draft as it will be booked. `onEdit` is given the step to go back to. The fare is not here but beside Confirm, where it cannot scroll out of view. */
+export function ReviewTicket({ fields, locked, sailings, operator, onEdit }) {
   const text = useText();
   return (
     <Ticket
@@ -43,17 +51,25 @@ export function ReviewTicket({ fields, price, onEdit }) {
       <SectionTitle
         title={text.labels.route}
         spoken={text.review.editRoute}
+        locked={locked}
         onEdit={() => onEdit('Route')}
       />
       <RouteLine routeId={fields.route_id} />
       <Rows rows={[[text.labels.dropoff, text.date(fields.dropoff_date)]]} />
+      <ExpectedSailing
+        routeId={fields.route_id}
+        dropoffDate={fields.dropoff_date}
+        sailings={sailings}
+      />
       <SectionTitle
         title={text.labels.vehicle}
         spoken={text.review.editVehicle}
+        locked={locked}
         onEdit={() => onEdit('Vehicle')}
       />
       <VehicleRows vehicle={fields} />
-      <TicketTotal label={text.labels.fare} price={price} />
+      <Hint>{text.review.payLater}</Hint>
+      <BringLink operator={operator} />
     </Ticket>
   );
 }

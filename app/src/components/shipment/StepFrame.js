@@ -1,37 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { formatPrice } from '@seberang/domain/money';
 import { useText } from '../../stores/language';
-import { fareOf } from '../../shipment/tariff';
 import { useHasDraft } from '../../stores/draft';
-import { layout } from '../../styles/layout';
-import { colours } from '../../styles/theme';
 import { Button, IconButton } from '../kit/Button';
 import { Placeholder } from '../kit/EmptyState';
 import { BackHeader, onDark } from '../kit/Header';
 import { LastUpdated } from '../kit/LastUpdated';
 import { Screen } from '../kit/Screen';
 import { ScrollArea } from '../kit/ScrollArea';
-import { Text } from '../kit/Text';
 import { DiscardSheet } from './DiscardSheet';
+import { RunningFare } from './RunningFare';
 import { Steps } from './Steps';
-
-function RunningFare({ tariff, fields }) {
-  const text = useText();
-  if (!tariff || !fields.route_id || !fields.size_class) return null;
-  const price = fareOf(tariff, fields.route_id, fields.size_class);
-  return (
-    <View testID="running-fare" aria-live="polite" accessible style={layout.spread}>
-      <Text variant="label" colour={colours.label}>
-        {text.size.fareFor(fields.size_class)}
-      </Text>
-      <Text variant="section" colour={price ? colours.accent : colours.danger}>
-        {price ? formatPrice(price) : text.size.noFare}
-      </Text>
-    </View>
-  );
-}
 
 /** The frame of a booking step. Its content shows once the tariff, a resource, has loaded. */
 export function StepFrame({ step, tariff, fields, button, offlineText, children }) {

@@ -5,7 +5,7 @@ import { useText } from '../../stores/language';
 import { TextButton } from '../kit/Button';
 import { TextField } from '../kit/TextField';
 
-/** Flags a plate that is on one of the `active` bookings. The server has the last word. */
+/** Offers the booking, among the `active` ones, that has this plate already. */
 export function PlateField({ form, active }) {
   const text = useText();
   const navigation = useNavigation();
@@ -35,9 +35,7 @@ export function PlateField({ form, active }) {
         <TextButton
           icon="arrow-right-circle"
           label={text.vehicleStep.viewBooking(shipping.booking_code)}
-          onPress={() =>
-            navigation.navigate('BookingDetail', { id: shipping.id, listed: shipping })
-          }
+          onPress={() => navigation.navigate('BookingDetail', { id: shipping.id })}
         />
       )}
     </View>

@@ -1,27 +1,17 @@
+import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '@seberang/domain/money';
 import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
 import { useText } from '../../stores/language';
-import { usualCar } from '../../shipment/advice';
 import { fareOf } from '../../shipment/tariff';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { Choice, ChoiceGroup, ChoiceMark } from '../kit/Choice';
 import { useNarrow, useTextColumn } from '../kit/measures';
-import { IconDisc } from '../kit/Icon';
 import { Pill } from '../kit/Pill';
 import { Sheet } from '../kit/Sheet';
 import { CappedText, Hint, Text } from '../kit/Text';
-import { CarDrawing } from './CarDrawing';
-
-const BIKE_ICONS = { small_bike: 'moped', big_bike: 'motorbike' };
-
-function Picture({ sizeClass, paint }) {
-  const width = useNarrow() ? 84 : 120;
-  if (BIKE_ICONS[sizeClass])
-    return <IconDisc tile name={BIKE_ICONS[sizeClass]} size={56} colour={paint} />;
-  return <CarDrawing sizeClass={sizeClass} width={width} paint={paint} />;
-}
+import { VehicleDrawing } from './VehicleDrawing';
 
 function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
   const text = useText();
@@ -30,6 +20,7 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
   const examples = text.size.examples[sizeClass];
   const fare = price ? formatPrice(price) : text.messages.noFare;
   const spoken = [name, fare, suggested && text.size.suggested, rule, examples];
+  const width = useNarrow() ? 84 : 120;
   const nameColumn = useTextColumn(136);
   const state = { chosen: chosen && Boolean(price), disabled: !price };
 
@@ -41,7 +32,11 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
       {...state}
     >
       <View style={[layout.row, styles.top]}>
-        <Picture sizeClass={sizeClass} paint={price ? colours.brand : colours.fieldBorder} />
+        <VehicleDrawing
+          width={width}
+          sizeClass={sizeClass}
+          paint={price ? colours.brand : colours.fieldBorder}
+        />
         <View style={[layout.row, nameColumn]}>
           <View style={layout.fill}>
             <Text variant="strong">{name}</Text>
@@ -56,7 +51,7 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
       </View>
       <View>
         <Text variant="label">{rule}</Text>
-        {examples && <Hint colour={colours.label}>{examples}</Hint>}
+        <Hint colour={colours.label}>{examples}</Hint>
       </View>
       {!price && <Hint colour={colours.danger}>{fare}</Hint>}
       {suggested && (
@@ -70,10 +65,10 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
   );
 }
 
-/** The classes of the draft's vehicle type side by side, each with its fare on the draft's route. */
+/** The classes of one vehicle type side by side, each with its fare on the chosen route. */
 export function SizeSheet({ tariff, fields, onChoose, onClose }) {
   const text = useText();
-  const suggested = usualCar(fields)?.size_class;
+  const suggested = recogniseVehicle(fields)?.size_class;
   return (
     <Sheet title={text.size.title} subtitle={text.route(fields.route_id)} onClose={onClose}>
       <ChoiceGroup label={text.labels.sizeClass} style={styles.options}>

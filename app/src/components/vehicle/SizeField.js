@@ -1,15 +1,15 @@
+import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { useState } from 'react';
 import { useText } from '../../stores/language';
-import { usualCar } from '../../shipment/advice';
-import { chooseClass } from '../../stores/draft';
+import { choiceOf } from '../../shipment/vehicleEntry';
 import { PickerField } from '../kit/PickerField';
 import { ScrollTarget } from '../kit/ScrollArea';
 import { SizeSheet } from './SizeSheet';
 
 function hintFor(text, fields) {
-  const car = usualCar(fields);
-  if (car) return car.size_class === fields.size_class ? text.size.suggestedFor(car) : undefined;
-  return fields.vehicle_type === 'car' && !fields.size_class ? text.size.unsure : undefined;
+  if (!fields.size_class) return text.size.unsure;
+  const vehicle = recogniseVehicle(fields);
+  return vehicle?.size_class === fields.size_class ? text.size.suggestedFor(vehicle) : undefined;
 }
 
 export function SizeField({ form, tariff }) {
@@ -33,7 +33,7 @@ export function SizeField({ form, tariff }) {
           fields={fields}
           onClose={() => setOpen(false)}
           onChoose={(sizeClass) => {
-            chooseClass(sizeClass);
+            form.change(choiceOf(sizeClass));
             setOpen(false);
           }}
         />
