@@ -40,13 +40,13 @@ export const customerColumn = (qb, { jsonObject }) =>
       .whereRef('users.id', '=', 'bookings.user_id'),
   ).as('customer');
 
-/** What a query on `bookings` selects to show one to `role`. Pass each row to `present`. */
-export function shownColumns(qb, dialect, role) {
+/** The columns of JSON that `role` is shown beside a booking's own. */
+export function relatedColumns(qb, dialect, role) {
   const sailing = qb
     .selectFrom('sailings')
     .select(SAILING)
     .whereRef('sailings.id', '=', 'bookings.sailing_id');
-  const columns = [...BOOKING, dialect.jsonObject(sailing).as('sailing')];
+  const columns = [dialect.jsonObject(sailing).as('sailing')];
   return role === 'staff' ? [...columns, customerColumn(qb, dialect)] : columns;
 }
 

@@ -7,12 +7,10 @@ import { instant, newId } from '../db/values.js';
 import { offeredFare } from '../fares/queries.js';
 import { conflict, invalid } from '../http/errors.js';
 import { newBookingCode } from './code.js';
-import { IS_ACTIVE } from './columns.js';
 import { readBooking } from './detail.js';
-import { lockCustomer } from './locks.js';
 import { requireFare, requireFreePlate } from './refusals.js';
 import { termsOfBooking } from './search-terms.js';
-import { startTimeline } from './timeline.js';
+import { withFirstEvent } from './timeline.js';
 
 export const MAX_ACTIVE_BOOKINGS = 100;
 const ATTEMPTS = 5;
@@ -25,17 +23,12 @@ const GIVEN = [
   ...['created_at', 'updated_at', 'search_terms'],
 ];
 
-const activeCount = (qb, $) =>
-  qb
-    .selectFrom('bookings')
-    .select(qb.fn.countAll().as('count'))
-    .where('user_id', '=', $.user_id)
-    .where(IS_ACTIVE);
-
-const countActive = queryOne(activeCount);
+const countActive = queryOne((qb, $, { activeBookings }) =>
+  qb.selectNoFrom(activeBookings($.user_id).as('count')),
+);
 
 // One statement applies every rule. Why it inserted nothing is worked out only when it did.
-const insertBooking = queryOne((qb, $) =>
+const insertBooking = withFirstEvent((qb, $, { activeBookings }) =>
   qb
     .insertInto('bookings')
     .columns([...GIVEN, 'quoted_price_myr'])
@@ -43,10 +36,9 @@ const insertBooking = queryOne((qb, $) =>
       offeredFare(qb, $)
         .select([...GIVEN.map((name) => $[name].as(name)), 'price_myr'])
         .where('price_myr', '=', sql`coalesce(${$.expected_price_myr}, price_myr)`)
-        .where(activeCount(qb, $), '<', $.most),
+        .where(activeBookings($.user_id), '<', $.most),
     )
-    .onConflict((existing) => existing.doNothing())
-    .returning('quoted_price_myr'),
+    .onConflict((existing) => existing.doNothing()),
 );
 
 const selectRequested = queryOne((qb, $) =>
@@ -71,14 +63,14 @@ export async function refuseRepeat(db, session, request_id) {
 }
 
 /** Throws the reason why nothing was inserted, unless that has passed or was only the code. */
-async function explainRefusal(tx, session, entry) {
-  await refuseRepeat(tx, session, entry.request_id);
-  await requireFreePlate(tx, entry);
+async function explainRefusal(db, session, entry) {
+  await refuseRepeat(db, session, entry.request_id);
+  await requireFreePlate(db, entry);
   const { most } = entry;
-  if (Number((await countActive(tx, entry)).count) >= most) {
+  if ((await countActive(db, entry)).count >= most) {
     throw conflict('too_many_bookings', message('tooManyBookings', { most }));
   }
-  await requireFare(tx, entry);
+  await requireFare(db, entry);
 }
 
 function newEntry(details, booking_code) {
@@ -110,16 +102,10 @@ export async function createBooking(
     throw invalid(errors);
   }
 
-  return db.transaction(async (tx) => {
-    await lockCustomer(tx, user_id);
-    for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-      const entry = newEntry({ ...values, user_id, request_id, most }, newCode());
-      if (await insertBooking(tx, entry)) {
-        await startTimeline(tx, entry);
-        return readBooking(tx, session, entry.id);
-      }
-      await explainRefusal(tx, session, entry);
-    }
-    throw new Error('No booking code was free');
-  });
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    const entry = newEntry({ ...values, user_id, request_id, most }, newCode());
+    if (await insertBooking(db, entry)) return readBooking(db, session, entry.id);
+    await explainRefusal(db, session, entry);
+  }
+  throw new Error('No booking code was free');
 }

@@ -1,6 +1,6 @@
 import { queryOne } from '../db/query.js';
 import { notFound } from '../http/errors.js';
-import { present, shownColumns } from './columns.js';
+import { BOOKING, present, relatedColumns } from './columns.js';
 
 const entries = (qb, table, columns) =>
   qb
@@ -13,8 +13,9 @@ const selectAs = (role) =>
   queryOne((qb, $, dialect) =>
     qb
       .selectFrom('bookings')
-      .select(shownColumns(qb, dialect, role))
       .select([
+        ...BOOKING,
+        ...relatedColumns(qb, dialect, role),
         dialect.jsonRows(entries(qb, 'status_events', ['status'])).as('events'),
         dialect.jsonRows(entries(qb, 'booking_updates', ['kind', 'changes'])).as('updates'),
       ])

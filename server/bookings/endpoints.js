@@ -83,7 +83,10 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
       querystring: listFilters,
       response: { 200: page },
     },
-    handler: ({ session, query }) => listBookings(db, session, query),
+    async handler({ session, query }, reply) {
+      reply.type('application/json; charset=utf-8');
+      return listBookings(db, session, query);
+    },
   });
 
   app.get('/bookings/:id', {

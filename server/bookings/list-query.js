@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { STATUSES } from '../../domain/status.js';
 import { query } from '../db/query.js';
-import { BOOKING, literals, shownColumns } from './columns.js';
+import { BOOKING, literals } from './columns.js';
+import { jsonColumns } from './list-json.js';
 import { WAYS } from './search.js';
 
 // Both databases plan a statement afresh for every LIMIT that is bound rather than written in it.
@@ -48,7 +49,7 @@ const declare = (shape) =>
     (qb, $, dialect) =>
       qb
         .selectFrom(selectPage(qb, $, dialect, shape).as('bookings'))
-        .select([...shownColumns(qb, dialect, shape.role), 'serial']),
+        .select(['id', 'serial', ...jsonColumns(qb, dialect, shape.role)]),
     { replan: shape.role === 'staff' && Boolean(shape.way) },
   );
 

@@ -3,8 +3,8 @@ import { message } from '../../domain/rule.js';
 import { ACTIVE_STATUSES, PAST_STATUSES, STATUSES } from '../../domain/status.js';
 import { countDeskLists, deskFilter } from '../desk/lists.js';
 import { forbidden, invalid } from '../http/errors.js';
-import { present } from './columns.js';
 import { cursorAfter, readCursor } from './cursor.js';
+import { pageJson } from './list-json.js';
 import { listQuery } from './list-query.js';
 import { planSearches } from './search.js';
 
@@ -44,13 +44,14 @@ function requireUsable({ role }, { customer, port, list, counts }) {
   if (!port !== !list) throw invalid({ [port ? 'list' : 'port']: message('portWithList') });
 }
 
+/** Resolves to the answer as JSON text. */
 export async function listBookings(db, session, filters) {
   requireUsable(session, filters);
   const { limit, cursor, counts } = filters;
   const rows = await findRows(db, session, await readCursor(db, session, cursor), filters);
   const next_cursor = rows.length > limit ? cursorAfter(session, rows[limit - 1]) : null;
-  const bookings = rows.slice(0, limit).map(present);
-  // JSON leaves out what is undefined.
-  for (const booking of bookings) booking.serial = undefined;
-  return { bookings, next_cursor, counts: counts && (await countDeskLists(db, counts)) };
+  return pageJson(rows.slice(0, limit), {
+    next_cursor,
+    counts: counts && (await countDeskLists(db, counts)),
+  });
 }

@@ -15,16 +15,16 @@ const findActive = queryOne((qb, $) =>
     .where(IS_ACTIVE),
 );
 
-/** The answer holds only while the customer is locked. */
-export async function requireFreePlate(tx, { user_id, plate }) {
-  if (!(await findActive(tx, { user_id, plate }))) return;
+/** A plate stays free only while the customer is locked. */
+export async function requireFreePlate(db, { user_id, plate }) {
+  if (!(await findActive(db, { user_id, plate }))) return;
   const reason = message('duplicatePlate');
   throw conflict('duplicate_plate', reason, { fields: { plate: reason } });
 }
 
 /** Resolves to today's fare, unless there is none or it is not the one that the caller saw. */
-export async function requireFare(tx, { route_id, size_class, expected_price_myr }) {
-  const fare = await findOfferedFare(tx, { route_id, size_class });
+export async function requireFare(db, { route_id, size_class, expected_price_myr }) {
+  const fare = await findOfferedFare(db, { route_id, size_class });
   if (!fare) throw noFare();
   if (expected_price_myr && expected_price_myr !== fare.price_myr) {
     const reason = message('fareChanged', { price: fare.price_myr });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { query } from '../db/query.js';
+import { query, queryOne } from '../db/query.js';
 import { instant } from '../db/values.js';
 import { queueEntries } from '../mail/queue.js';
 
@@ -22,27 +22,28 @@ const advanceStatus = query((qb, $, dialect) =>
 );
 
 /** Gives each booking an entry at its revision, with columns `copied` from it and others `given`. */
-const insertInto = (table, { copied = [], given }) =>
-  query((qb, $, { idIn, randomId }) =>
+const entriesIn =
+  (table, { copied = [], given }) =>
+  (qb, $, { idIn, randomId }) =>
     qb
       .insertInto(table)
       .columns(['booking_id', 'sequence', 'created_at', ...copied, 'id', ...given])
-      .expression(
-        qb
+      .expression((rows) =>
+        rows
           .selectFrom('bookings')
           .select(['id', 'revision', 'updated_at', ...copied, randomId.as('entry_id')])
           .select(given.map((name) => $[name].as(`entry_${name}`)))
           .where(idIn('id', $.ids)),
-      ),
-  );
+      );
 
-const insertEvents = insertInto('status_events', {
-  copied: ['status'],
-  given: ['note', 'actor_id'],
-});
-const insertUpdates = insertInto('booking_updates', {
-  given: ['kind', 'changes', 'note', 'actor_id', 'request_id'],
-});
+const firstEvent = entriesIn('status_events', { copied: ['status'], given: ['actor_id'] });
+const insertFirstEvent = query(firstEvent);
+const insertEvents = query(
+  entriesIn('status_events', { copied: ['status'], given: ['note', 'actor_id'] }),
+);
+const insertUpdates = query(
+  entriesIn('booking_updates', { given: ['kind', 'changes', 'note', 'actor_id', 'request_id'] }),
+);
 
 /** `entry.ids` is a JSON array of the bookings, whose revisions are the new entries' sequences. */
 async function record(tx, advanceBookings, insertEntries, entry) {
@@ -51,9 +52,29 @@ async function record(tx, advanceBookings, insertEntries, entry) {
   await queueEntries(tx, entry);
 }
 
-/** Writes the one event of a booking that has just been inserted. */
-export const startTimeline = (tx, { id, user_id }) =>
-  insertEvents(tx, { ids: JSON.stringify([id]), note: null, actor_id: user_id });
+/**
+ * Declares a query that inserts one booking or none, as `build` says, with its first event. It
+ * resolves to something truthy if it inserted one.
+ */
+export function withFirstEvent(build) {
+  const insertBooking = queryOne((qb, $, dialect) => build(qb, $, dialect).returning('id'));
+  // A transaction's round trips would put a create on PostgreSQL under its goal of twice the
+  // baseline. Here the new row stands in for the table that the event is copied from.
+  const insertBoth = queryOne((qb, $, dialect) => {
+    const added = qb.with('bookings', () => build(qb, $, dialect).returningAll());
+    return firstEvent(added, $, dialect).returning('id');
+  });
+
+  return (db, booking) => {
+    const values = { ...booking, ids: JSON.stringify([booking.id]), actor_id: booking.user_id };
+    if (db.dialect.insertsInWith) return insertBoth(db, values);
+    return db.transaction(async (tx) => {
+      const added = await insertBooking(tx, values);
+      if (added) await insertFirstEvent(tx, values);
+      return added;
+    });
+  };
+}
 
 /** Moves bookings to `status`, with an event each. A `sailing_id` puts them on that ship. */
 export const moveBookings = (tx, ids, { status, note, actor_id, sailing_id = null }) =>

@@ -22,6 +22,9 @@ export const sqlite = {
     random() & 0xfff, random() & 0xfff, random() & 0xffffffffffff)`,
   // A transaction here is already the only writer.
   locked: (rows) => rows,
+  activeBookings: (userId) => sql`(select count(*) from bookings
+    where user_id = ${userId} and status not in ('collected', 'cancelled'))`,
+  insertsInWith: false,
   likeAnyCase: (column, pattern) => sql`${sql.ref(column)} like ${pattern}`,
   // In upper case, AND, OR and NOT would be operators.
   hasSearchTerms: (terms) =>
@@ -38,6 +41,9 @@ export const postgres = {
     sql`${sql.ref(column)} = any (array(select json_array_elements_text(${jsonArray})::uuid))`,
   randomId: sql`gen_random_uuid()`,
   locked: (rows) => rows.forNoKeyUpdate(),
+  // Locks the customer and then counts afresh. A subquery would count as the statement began.
+  activeBookings: (userId) => sql`active_bookings(${userId})`,
+  insertsInWith: true,
   likeAnyCase: (column, pattern) => sql`lower(${sql.ref(column)} collate "C") like ${pattern}`,
   hasSearchTerms: (terms) =>
     sql`string_to_array(search_terms, ' ') @> string_to_array(${terms}, ' ')`,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { accounts } from './accounts.js';
 import { removals } from './removals.js';
+import { limit } from './limit.js';
 import { sailings } from './sailings.js';
 import { timeline } from './timeline.js';
 import { TYPES } from './types.js';
@@ -10,6 +11,7 @@ const SUBJECTS = {
   accounts,
   timeline,
   sailings,
+  limit,
   removals,
 };
 
