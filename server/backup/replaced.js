@@ -8,6 +8,9 @@ import { OperatorError } from '../operator-error.js';
 
 function readRemovals(connection) {
   try {
+    // A file that "init" has just made knows nothing of the one that was lost.
+    const known = 'select 1 from users union all select 1 from removed_users';
+    if (!connection.prepare(known).get()) return undefined;
     const rowsOf = (table) => connection.prepare(`select * from ${table}`).all();
     return { users: rowsOf('removed_users'), sessions: rowsOf('deleted_sessions') };
   } catch {

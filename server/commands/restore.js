@@ -10,7 +10,8 @@ import { databaseFile } from './database-file.js';
 
 /** Brings the copy up to this release's format, and resolves to the removals repeated in it. */
 async function prepare(copy, removals) {
-  const db = await openDatabase(`sqlite:${copy}`, { inspect: (opened) => opened.checkIntegrity() });
+  const inspect = (opened) => opened.checkIntegrity({ thorough: true });
+  const db = await openDatabase(`sqlite:${copy}`, { inspect });
   try {
     const counts = await repeatRemovals(db, removals);
     await db.eraseDeleted();

@@ -40,7 +40,8 @@ function walModeCheck(path) {
 
 /** SQLite would replay the log that a killed server left over a backup copied into its place. */
 export function requireOwnLog(path) {
-  if (sizeOf(`${path}-wal`) === 0 || walModeCheck(path)()) return;
+  // Beside an empty file, SQLite discards the log itself.
+  if (sizeOf(path) === 0 || sizeOf(`${path}-wal`) === 0 || walModeCheck(path)()) return;
   throw new OperatorError(
     `${path} was copied into place beside the log of another database, which would damage it. Put a backup in place with "seberang restore FILE".`,
   );

@@ -20,6 +20,8 @@ export const PRAGMAS = [
 
 /** The size that the log grows to between checkpoints. */
 const ROOM_TO_WRITE_BYTES = 4 * 2 ** 20;
+/** A check of this much takes about a second. A larger file gets one only if it was left open. */
+const ALWAYS_CHECKED_BYTES = 200 * 2 ** 20;
 
 function translate(error) {
   if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return new BrokenReference(error);
@@ -72,6 +74,7 @@ function connect(path, checkFiles) {
 function connectFile(path) {
   if (!existsSync(path)) file.createPrivately(path);
   file.requireOwnLog(path);
+  const wasClosed = !existsSync(`${path}-wal`);
   let wereReplaced = () => false;
   function checkFiles() {
     if (!wereReplaced()) return;
@@ -97,10 +100,12 @@ function connectFile(path) {
       // From here on, group-commit.js does the waiting.
       await pragma('busy_timeout = 0');
     },
-    async checkIntegrity() {
-      const [{ quick_check }] = await pragma('quick_check(1)');
-      if (quick_check === 'ok') return;
-      throw Object.assign(new Error(quick_check), { code: 'SQLITE_CORRUPT' });
+    /** A `thorough` check also compares each index with its table. */
+    async checkIntegrity({ thorough } = {}) {
+      if (!thorough && wasClosed && file.sizeOf(path) > ALWAYS_CHECKED_BYTES) return;
+      const [row] = await pragma(thorough ? 'integrity_check(1)' : 'quick_check(1)');
+      const [finding] = Object.values(row);
+      if (finding !== 'ok') throw Object.assign(new Error(finding), { code: 'SQLITE_CORRUPT' });
     },
     isWritable: async () =>
       (await db.isWritable()) && !wereReplaced() && file.freeBytes(path) > ROOM_TO_WRITE_BYTES,

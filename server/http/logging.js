@@ -12,7 +12,6 @@ const describeError = (error) => ({
 export const loggingOptions = (stream, level = 'info') => ({
   logger: stream ? { stream, level, serializers: { err: describeError } } : false,
   logController: new LogController({ disableRequestLogging: true }),
-  childLoggerFactory: (logger) => logger,
 });
 
 /** Records what a member of staff did, by ids only. */

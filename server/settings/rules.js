@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { checkEmail } from '../../domain/account.js';
 import { accept } from '../../domain/rule.js';
 import { sqlitePath } from '../db/open.js';
+import { describePostgres } from '../db/postgres.js';
 import { isAddressOrSubnet, withoutBrackets } from './addresses.js';
 
 // One rule per setting, in the manner of domain/rule.js. No message repeats a value: URLs hold
@@ -22,6 +23,18 @@ const pemFile = (path) => {
   }
 };
 
+/** pg parses the URL, and reads any certificate that it names. */
+function postgresUrl(url) {
+  try {
+    describePostgres(url);
+    return accept(url);
+  } catch (error) {
+    return error.syscall
+      ? refuse(`names a certificate or key that cannot be read (${error.code})`)
+      : refuse('is not a valid URL. Percent-encode any special characters in its password');
+  }
+}
+
 export const RULES = {
   // For "localhost", Fastify would add a second server that shutdown does not drain.
   HOST: (host = 'localhost') =>
@@ -34,10 +47,12 @@ export const RULES = {
   PORT: (port = '3000') =>
     wholeNumber(port) <= 65_535 ? accept(Number(port)) : refuse('must be a number from 0 to 65535'),
 
-  DATABASE_URL: (url) =>
-    url === undefined || sqlitePath(url) || /^postgres(ql)?:\/\//i.test(url)
-      ? accept(url)
-      : refuse('must look like sqlite:data/seberang.db or postgres://user:password@host/database'),
+  DATABASE_URL(url) {
+    if (url === undefined || sqlitePath(url)) return accept(url);
+    return /^postgres(ql)?:\/\//i.test(url)
+      ? postgresUrl(url)
+      : refuse('must look like sqlite:data/seberang.db or postgres://user:password@host/database');
+  },
 
   SMTP_URL: (url = '') =>
     /^smtps?:\/\/[^/]/i.test(url) && URL.canParse(url)

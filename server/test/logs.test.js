@@ -36,9 +36,9 @@ test('logs hold errors and staff actions, and nothing personal or secret', async
     ],
   );
   assert.equal(actions.at(-1).user_id, user.profile.id);
-  const { call, err } = lines.find(({ status }) => status === 500);
+  const { call, err, reqId } = lines.find(({ status }) => status === 500);
   assert.equal(call, 'GET /bookings');
-  assert.ok(err.code && err.stack.length > 0);
+  assert.ok(reqId && err.code && err.stack.length > 0);
 
   const { email, full_name, phone } = user.profile;
   const secrets = [

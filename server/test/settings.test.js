@@ -43,6 +43,8 @@ for (const [env, message] of [
   [{ MAX_ACTIVE_BOOKINGS: '0' }, /MAX_ACTIVE_BOOKINGS must/],
   [{ RATE_LIMIT: '1,5' }, /RATE_LIMIT must/],
   [{ DATABASE_URL: 'mysql://user:secret@localhost/db' }, /DATABASE_URL must/],
+  [{ DATABASE_URL: 'postgres://user:secret#1@localhost/db' }, /Percent-encode/],
+  [{ DATABASE_URL: 'postgres://user:secret@localhost/db?sslrootcert=none.pem' }, /cannot be read/],
   [{ SMTP_URL: 'user:secret@localhost' }, /SMTP_URL must/],
   [{ MAIL_FROM: 'Port Desk' }, /MAIL_FROM must/],
   [{ TRUST_PROXY: 'true' }, /TRUST_PROXY must/],

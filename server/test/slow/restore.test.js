@@ -139,6 +139,21 @@ describe('SQLite files', sqliteOnly, () => {
     fs.writeFileSync(path, 'Not a database any more');
     assert.match(await seberang('restore', good), /could not say who.*customers delete/);
     assert.match(await seberang('staff', 'list'), /clerk@example\.com/);
+
+    // The file is lost altogether, and only a log is left.
+    fs.renameSync(path, `${path}-wal`);
+    await seberang('init');
+    assert.match(await seberang('restore', good), /could not say who/);
+  });
+
+  test('a backup whose index disagrees with its table is refused', async () => {
+    const { env, staff } = await stockedDatabase();
+    const file = join(newFolder(), 'copy.db');
+    await runCli(['backup', file], env);
+    const bytes = fs.readFileSync(file);
+    bytes.write('x', bytes.indexOf(staff.email));
+    fs.writeFileSync(file, bytes);
+    await assertRefused(['restore', file], env, /Cannot restore .*index/);
   });
 
   test("an older format's backup is restored without the sessions that it holds", async (t) => {
