@@ -56,7 +56,7 @@ async function startApp(storage) {
     ...require('../src/api/confirm'),
     ...require('../src/shipment/draft'),
     ...require('../src/stores/draft'),
-    ...require('../src/stores/session'),
+    ...require('../src/api/session'),
     cache: new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } }),
   };
   await require('../src/stores/savedStore').loadSavedStores();

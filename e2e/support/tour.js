@@ -1,4 +1,5 @@
 import { accountTour } from './account-tour.js';
+import { fareTour } from './fare-tour.js';
 import {
   card,
   chooseClass,
@@ -99,6 +100,7 @@ async function tracking(user, world, stop, customer) {
   await user.scrollToEnd();
   await stop('timeline');
   const longest = await world.book(customer, LONGEST);
+  await world.move(await world.book(customer), ['cancelled']);
   await world.setRouteOpen('KLG-BKI', false);
   await world.unsetFare('KLG-KCH', 'big_car');
   await user.tap('Back');
@@ -107,11 +109,14 @@ async function tracking(user, world, stop, customer) {
   await user.tap(KLANG_TO_KUCHING);
   await stop('route-closed');
   await user.tap('Continue');
-  await user.tap('Myvi · VAB1234');
+  await user.tap('Saga · WXY1234');
   await stop('vehicle-earlier');
   await user.tap(/^Size class/);
   await stop('size-sheet-no-fare');
   await user.restart();
+  await user.tap('New shipment');
+  await stop('draft-sheet');
+  await user.tap('Close');
   await user.see(longest.booking_code);
   await stop('home');
   await user.tap(card(longest));
@@ -174,6 +179,7 @@ async function staff(user, world, stop, longest) {
 export async function tour(user, world, stop) {
   user.answerPermission('denied');
   await user.restart();
+  await fareTour(user, world, stop);
   await visitor(user, stop);
   await accountTour(user, world, stop);
   const customer = await world.customer({ full_name: 'Devi a/p Contoh' });

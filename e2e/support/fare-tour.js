@@ -1,0 +1,21 @@
+import { KLANG_TO_KK } from './steps.js';
+
+/** Check a fare, from Welcome and back to it. */
+export async function fareTour(user, world, stop) {
+  await world.addSailing({ route_id: 'KLG-BKI' });
+  await user.tap('Check a fare');
+  await user.see('Where is it going?');
+  await stop('fare-route');
+  await user.tap(KLANG_TO_KK);
+  await user.type('Model', 'al');
+  await stop('fare-suggestions');
+  await user.type('Model', 'Bukanmodel');
+  await user.see('Which shape');
+  await stop('fare-shape');
+  await user.tap(/^Pickup/);
+  await stop('fare-result');
+  await user.tap('Motorcycle');
+  await user.type('Model', 'Bukanmodel');
+  await stop('fare-engine');
+  await user.tap('Back');
+}
