@@ -64,9 +64,10 @@ export function WelcomeScreen({ navigation }) {
       }
     >
       <ScrollArea>
+        <LanguageSwitch />
         <DeletedBanner />
         <View style={styles.pitch}>
-          <Harbour height={Math.min(280, height * (height < 640 ? 0.22 : 0.32))} />
+          {height >= 640 && <Harbour height={Math.min(280, height * 0.3)} />}
           <Text variant="title" heading={2} style={layout.centreText}>
             {text.welcome.title}
           </Text>
@@ -75,7 +76,6 @@ export function WelcomeScreen({ navigation }) {
             {text.welcome.body}
           </Text>
         </View>
-        <LanguageSwitch />
       </ScrollArea>
     </Screen>
   );

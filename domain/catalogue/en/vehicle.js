@@ -29,7 +29,7 @@ export const vehicle = {
     change: 'Tap it to change your answer.',
     question: { car: 'Which shape is your car?', motorcycle: 'How big is its engine?' },
     answers: {
-      hatchback: 'Hatchback up to 4.2 m',
+      hatchback: 'Hatchback up to 4.2\u00a0m',
       long_hatchback: 'Longer hatchback',
       saloon: 'Saloon or wagon',
       suv: 'SUV',
@@ -47,7 +47,7 @@ export const vehicle = {
     title: 'Choose a size class',
     suggested: 'Suggested',
     rules: {
-      small_car: 'Hatchbacks and two-door cars up to about 4.2 m',
+      small_car: 'Hatchbacks and two-door cars up to about 4.2\u00a0m',
       sedan: 'Saloons, wagons, and longer hatchbacks and coupes',
       big_car: 'SUVs, crossovers, MPVs, pickups and vans',
       small_bike: 'Up to 250 cc',

@@ -30,7 +30,7 @@ export const vehicle = {
     change: 'Ketik untuk menukar jawapan anda.',
     question: { car: 'Apakah bentuk kereta anda?', motorcycle: 'Berapakah kapasiti enjinnya?' },
     answers: {
-      hatchback: 'Hatchback sehingga 4.2 m',
+      hatchback: 'Hatchback sehingga 4.2\u00a0m',
       long_hatchback: 'Hatchback lebih panjang',
       saloon: 'Sedan atau wagon',
       suv: 'SUV',
@@ -48,7 +48,7 @@ export const vehicle = {
     title: 'Pilih kelas saiz',
     suggested: 'Dicadangkan',
     rules: {
-      small_car: 'Hatchback dan kereta dua pintu sehingga kira-kira 4.2 m',
+      small_car: 'Hatchback dan kereta dua pintu sehingga kira-kira 4.2\u00a0m',
       sedan: 'Sedan, wagon, serta hatchback dan coupe yang lebih panjang',
       big_car: 'SUV, crossover, MPV, pikap dan van',
       small_bike: 'Sehingga 250 cc',

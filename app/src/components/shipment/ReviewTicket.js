@@ -4,13 +4,13 @@ import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
 import { colours, space } from '../../styles/theme';
 import { ExpectedSailing } from '../booking/ExpectedSailing';
-import { RouteLine } from '../booking/RouteLine';
 import { Ticket, VehicleRows } from '../booking/Ticket';
 import { TextButton } from '../kit/Button';
 import { Pill } from '../kit/Pill';
 import { Rows } from '../kit/Rows';
 import { Hint, Text } from '../kit/Text';
 import { BringLink } from '../operator/BringList';
+import { RoutePorts } from './RouteCards';
 
 function SectionTitle({ title, spoken, locked, onEdit }) {
   const text = useText();
@@ -54,7 +54,9 @@ export function ReviewTicket({ fields, locked, sailings, operator, onEdit }) {
         locked={locked}
         onEdit={() => onEdit('Route')}
       />
-      <RouteLine routeId={fields.route_id} />
+      <View style={layout.row}>
+        <RoutePorts routeId={fields.route_id} />
+      </View>
       <Rows rows={[[text.labels.dropoff, text.date(fields.dropoff_date)]]} />
       <ExpectedSailing
         routeId={fields.route_id}

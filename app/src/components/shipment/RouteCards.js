@@ -19,7 +19,7 @@ export function RoutePorts({ routeId, muted }) {
       <View style={styles.rail}>
         <View style={[styles.dot, muted && styles.muted]} />
         <View style={[styles.link, muted && styles.muted]} />
-        <View style={[styles.dot, styles.end, muted && styles.muted]} />
+        <Icon name="map-marker" size={16} colour={muted ? colours.fieldBorder : colours.brand} />
       </View>
       <View style={layout.fill}>
         <Text variant="strong">{text.origin(routeId)}</Text>
@@ -78,9 +78,8 @@ export function RouteCards({ tariff, value, onChoose }) {
 const styles = StyleSheet.create({
   card: { gap: 6, paddingHorizontal: space.l, paddingVertical: 10, borderRadius: radius.card },
   ports: { flexDirection: 'row', gap: 10 },
-  rail: { alignItems: 'center', paddingVertical: 6, width: 16 },
+  rail: { alignItems: 'center', paddingTop: 6, paddingBottom: 3, width: 16 },
   dot: { width: 10, height: 10, borderRadius: 5, borderWidth: 2, borderColor: colours.brand },
-  end: { borderWidth: 5 },
   link: { flex: 1, borderLeftWidth: 2, borderColor: colours.brand },
   muted: { borderColor: colours.fieldBorder },
   fares: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },

@@ -7,7 +7,7 @@ import { ScrollTarget } from '../kit/ScrollArea';
 import { SizeSheet } from './SizeSheet';
 
 function hintFor(text, fields) {
-  if (!fields.size_class) return text.size.unsure;
+  if (!fields.size_class) return fields.model ? undefined : text.size.unsure;
   const vehicle = recogniseVehicle(fields);
   return vehicle?.size_class === fields.size_class ? text.size.suggestedFor(vehicle) : undefined;
 }
