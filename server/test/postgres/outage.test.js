@@ -19,8 +19,8 @@ test('while PostgreSQL is down every call gets 503, and service resumes with not
   const { env, staff } = await stockedDatabase(cluster.url);
   const server = await spawnServe(env);
   t.after(() => server.stop());
-  const { owner, calls } = await customerWithRecords({ signUp: () => signUp(server.url) });
   const clerk = await signIn(server.url, staff);
+  const { owner, calls } = await customerWithRecords({ signUp: () => signUp(server.url), clerk });
 
   const acknowledged = [];
   const load = startWriteLoad(owner, clerk, acknowledged, /unavailable/);
