@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { browserTest } from './support/inChromium.js';
-import { asCustomer, card, signOut, toVehicleStep } from './support/steps.js';
+import { asCustomer, card, seeStatus, signOut, toReview, toVehicleStep } from './support/steps.js';
 import { eventually } from './support/user.js';
 
 const seeInTab = (tab, words) => tab.getByText(words).first().waitFor();
@@ -35,3 +35,27 @@ browserTest('tabs share the draft, the language, what was loaded and a sign-out'
   await user.seeEnabled('Create account');
   assert.ok(!(await user.storage()).includes(customer.profile.id));
 });
+
+browserTest(
+  'a draft booked or discarded in one tab closes its steps in the other',
+  async (scene) => {
+    const { user, world } = scene;
+    await asCustomer(scene);
+    await toReview(user);
+    const first = user.page();
+    await user.open();
+    await user.tap('Continue booking');
+    await user.tap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    await first.getByRole('button', { name: 'Confirm booking' }).waitFor({ state: 'hidden' });
+    assert.equal((await world.bookings()).length, 1);
+
+    await user.tap('Back');
+    await toVehicleStep(user);
+    await first.goto(world.url);
+    await first.getByRole('button', { name: /^Discard/ }).click();
+    await first.getByRole('button', { name: /^Yes, discard/ }).focus();
+    await first.keyboard.press('Enter');
+    await user.seeEnabled('New shipment');
+  },
+);

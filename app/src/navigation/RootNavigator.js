@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSettleDraft } from '../hooks/useConfirm';
+import { useLeaveGoneDraft } from '../hooks/useLeaveGoneDraft';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useNotifier } from '../notifier/useNotifier';
 import { useText } from '../stores/language';
@@ -38,6 +39,7 @@ function stateAfterExpiry() {
 /** What goes on for a customer whichever screen is in front. */
 function CustomerWatch({ navigation }) {
   useSettleDraft(navigation);
+  useLeaveGoneDraft(navigation);
   useNotifier(navigation);
   return null;
 }

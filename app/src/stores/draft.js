@@ -38,6 +38,8 @@ export function editDraft(edit) {
 
 export const discardDraft = (userId = currentUserId()) => saveDraft(userId, undefined);
 
+export const onDraftsChangedElsewhere = useDrafts.persist.onFinishHydration;
+
 /** With nobody signed in, any draft is one that an expired session left. */
 export const useHasAnyDraft = () => useDrafts((drafts) => Object.values(drafts).some(Boolean));
 export const discardAllDrafts = () => useDrafts.setState({}, true);
