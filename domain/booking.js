@@ -44,3 +44,6 @@ export const statusNoteForm = { note: optionalText(NOTE_LIMIT) };
 export const staffNoteForm = {
   note: (typed) => (tidy(typed) ? statusNoteForm.note(typed) : refuse('noteMissing')),
 };
+
+/** A booking ID in the groups that it is read aloud in. */
+export const codeGroups = (code) => [code.slice(0, 2), code.slice(2, 6), code.slice(6)];

@@ -1,8 +1,8 @@
 import { destinationOf, originOf } from './routes.js';
 import { isActive } from './status.js';
 
-// A customer has two errands at a port: 'dropoff' and 'collection'. The operator's details say
-// where each is done and what to bring, and any part of those details may be missing.
+/** What a customer comes to a port for. The operator's details say where, and what to bring. */
+export const ERRANDS = ['dropoff', 'collection'];
 
 /** The errand that comes next. A booking that has ended has none. */
 export function nextErrand(status) {
@@ -18,6 +18,3 @@ export function whatToBring(operator, errand, language) {
   const lists = operator?.[errand] ?? {};
   return [lists[language], ...Object.values(lists)].find((list) => list?.length) ?? [];
 }
-
-/** The first number in what an operator wrote, such as "03-0000 0000 ext. 12", ready to dial. */
-export const dialable = (written) => /\+?\d[\d ().-]{5,}/.exec(written)?.[0].replace(/[^+\d]/g, '');

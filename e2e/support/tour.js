@@ -1,5 +1,6 @@
 import { accountTour } from './account-tour.js';
 import { fareTour } from './fare-tour.js';
+import { followingTour } from './following-tour.js';
 import {
   card,
   chooseClass,
@@ -10,9 +11,9 @@ import {
   signOut,
 } from './steps.js';
 
-const LONG_NAME =
+export const LONG_NAME =
   'Wan Nur Contoh Ujian Percubaan Panjang binti Wan Muhammad Contoh Ujian Percubaan';
-const LONGEST = {
+export const LONGEST = {
   route_id: 'BKI-KLG',
   plate: 'WWWWWWWWWW',
   make: 'W'.repeat(40),
@@ -188,4 +189,5 @@ export async function tour(user, world, stop) {
   const longest = await tracking(user, world, stop, customer);
   await profile(user, stop);
   await staff(user, world, stop, longest);
+  await followingTour(user, world, stop);
 }

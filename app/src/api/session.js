@@ -1,5 +1,6 @@
 // An account's arrival on this device, and its one way of leaving.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { forgetFiles } from '../documents/output';
 import { discardAllDrafts, discardDraft } from '../stores/draft';
 import { oweLogout } from '../stores/logouts';
 import { forgetSeen } from '../stores/notifications';
@@ -34,6 +35,7 @@ useSession.subscribe(({ profile }, before) => {
   if (!before.profile) return;
   AsyncStorage.removeItem(cacheKey(before.profile.id));
   forgetSeen();
+  forgetFiles();
 });
 
 /** Never waits for the server, which is told when it can be. */

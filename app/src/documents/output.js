@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { PAGE_MARGIN_POINTS as margin } from './html';
@@ -10,6 +10,19 @@ const A4 = {
   margins: { top: margin, right: margin, bottom: margin, left: margin },
 };
 
+// Another app may read a shared file long after the share sheet closes, so it stays until sign-out.
+const folder = () => new Directory(Paths.cache, 'documents');
+
+function fileNamed(name) {
+  folder().create({ idempotent: true });
+  return new File(folder(), name);
+}
+
+/** Removes the files that were made for sharing, which hold people's details. */
+export function forgetFiles() {
+  if (folder().exists) folder().delete();
+}
+
 /** Opens the system's print dialog for a `page()`. */
 export const printPage = (html) =>
   Print.printAsync({ html, ...A4 }).catch((error) => {
@@ -20,14 +33,14 @@ export const printPage = (html) =>
 /** Offers a `page()` to other apps, as a PDF with this file name. */
 export async function sharePage(html, name) {
   const { uri } = await Print.printToFileAsync({ html, ...A4 });
-  const file = new File(Paths.cache, name);
+  const file = fileNamed(name);
   await new File(uri).move(file, { overwrite: true });
   await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }
 
 /** Hands a file to the user. `content` is text or a Uint8Array. */
 export async function saveFile({ name, type, content }) {
-  const file = new File(Paths.cache, name);
+  const file = fileNamed(name);
   file.create({ overwrite: true });
   file.write(content);
   await Sharing.shareAsync(file.uri, { mimeType: type });

@@ -19,3 +19,6 @@ export async function saveFile({ name, type, content }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+/** A download belongs to the user, and the app keeps no copy. */
+export function forgetFiles() {}

@@ -1,4 +1,5 @@
 import { BookingDetailScreen } from '../screens/BookingDetailScreen';
+import { ChangeBookingScreen } from '../screens/ChangeBookingScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { DeletionScreen } from '../screens/DeletionScreen';
 import { FareCheckScreen } from '../screens/FareCheckScreen';
@@ -54,6 +55,7 @@ const SCREENS = {
     Vehicle: [VehicleScreen, 'book/vehicle', { over: 'Route', needs: reached('Vehicle') }],
     Review: [ReviewScreen, 'book/review', { over: 'Vehicle', needs: reached('Review') }],
     BookingDetail: [BookingDetailScreen, 'bookings/:id'],
+    ChangeBooking: [ChangeBookingScreen, 'bookings/:id/change', { over: 'BookingDetail', query: ['part'] }],
     Deletion: [DeletionScreen, 'profile/deletion', { over: 'Profile' }],
     Privacy: [PrivacyScreen, 'profile/privacy', { over: 'Profile' }],
   },
@@ -63,6 +65,7 @@ const SCREENS = {
     Profile,
     ChangePassword,
     StaffUpdate: [StaffUpdateScreen, 'queue/:id'],
+    ChangeBooking: [ChangeBookingScreen, 'queue/:id/change', { over: 'StaffUpdate' }],
     Privacy: [PrivacyScreen, 'profile/privacy', { over: 'Profile' }],
   },
 };

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { mayChange } from '@seberang/domain/amendment';
 import { outlookOf } from '@seberang/domain/outlook';
 import { useBooking } from '../api/bookings';
 import { useCancelBooking } from '../api/cancel';
@@ -10,15 +11,17 @@ import { CancelBooking } from '../components/booking/CancelBooking';
 import { ConfirmationRows } from '../components/booking/ConfirmationRows';
 import { StatusTicket } from '../components/booking/StatusTicket';
 import { Timeline } from '../components/booking/Timeline';
+import { Button } from '../components/kit/Button';
 import { Card } from '../components/kit/Card';
 import { Placeholder } from '../components/kit/EmptyState';
+import { MenuRow } from '../components/kit/MenuRow';
 import { ScrollTarget } from '../components/kit/ScrollArea';
 import { Text } from '../components/kit/Text';
 import { PortCard } from '../components/operator/PortCard';
 import { useToday } from '../hooks/useToday';
 import { useText } from '../stores/language';
 
-export function BookingDetailScreen({ route }) {
+export function BookingDetailScreen({ route, navigation }) {
   const text = useText();
   const { id } = route.params;
   const resource = useBooking(id);
@@ -29,13 +32,16 @@ export function BookingDetailScreen({ route }) {
   const day = useToday();
   const outlook = resource.data && outlookOf(resource.data, sailings.data, day);
   const refresh = () => Promise.all([resource.refresh(), sailings.refresh()]);
+  const change = (part) => () => navigation.navigate('ChangeBooking', { id, part });
+  const { collector } = text.change;
+  const title = resource.data ? text.detail.titleFor(resource.data) : text.detail.title;
 
   return (
-    <BookingFrame title={text.detail.title} resource={{ ...resource, refresh }}>
+    <BookingFrame title={title} resource={{ ...resource, refresh }}>
       {(booking) => (
         <>
           <ScrollTarget ref={top}>
-            <StatusTicket booking={booking} outlook={outlook} />
+            <StatusTicket booking={booking} outlook={outlook} onNewDate={change('date')} />
           </ScrollTarget>
           {booking.events ? (
             <Timeline booking={booking} />
@@ -47,10 +53,28 @@ export function BookingDetailScreen({ route }) {
               {text.detail.vehicleAndFare}
             </Text>
             <VehicleAndFare booking={booking} />
+            {mayChange('customer', booking.status, 'plate') && (
+              <Button
+                look="secondary"
+                icon="pencil"
+                label={text.change.action}
+                onPress={change()}
+              />
+            )}
           </Card>
           <PortCard booking={booking} operator={operator} />
           {booking.status !== 'cancelled' && (
             <Card>
+              {mayChange('customer', booking.status, 'collector_name') && (
+                <MenuRow
+                  icon="account-key-outline"
+                  label={collector.title}
+                  detail={
+                    booking.collector_name ? collector.youOr(booking.collector_name) : collector.you
+                  }
+                  onPress={change('collector')}
+                />
+              )}
               <ConfirmationRows booking={booking} outlook={outlook} operator={operator} />
             </Card>
           )}

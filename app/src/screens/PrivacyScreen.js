@@ -1,12 +1,14 @@
 import { catalogueOf, LANGUAGE_NAMES } from '@seberang/domain/language';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useOperator } from '../api/operator';
 import { Card } from '../components/kit/Card';
 import { BackHeader } from '../components/kit/Header';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Segmented } from '../components/kit/Segmented';
 import { Text } from '../components/kit/Text';
+import { OperatorContact } from '../components/operator/OperatorContact';
 import { useLanguage, useText } from '../stores/language';
 import { layout } from '../styles/layout';
 import { colours } from '../styles/theme';
@@ -15,9 +17,10 @@ import { colours } from '../styles/theme';
 export function PrivacyScreen() {
   const text = useText();
   const [language, setLanguage] = useState(useLanguage());
-  const { privacy } = text;
+  const operator = useOperator().data;
+  const notice = catalogueOf(language).privacy;
   return (
-    <Screen header={<BackHeader title={privacy.title} />}>
+    <Screen header={<BackHeader title={text.privacy.title} />}>
       <ScrollArea>
         <Segmented
           label={text.language.label}
@@ -26,7 +29,12 @@ export function PrivacyScreen() {
           onChange={setLanguage}
         />
         <Card lang={language}>
-          {catalogueOf(language).privacy.sections.map(([title, body]) => (
+          {operator?.name && (
+            <Text variant="strong" accessibilityLanguage={language}>
+              {notice.operator(operator.name)}
+            </Text>
+          )}
+          {notice.sections.map(([title, body]) => (
             <View key={title} accessibilityLanguage={language} style={layout.tightStack}>
               <Text variant="lead" heading={2}>
                 {title}
@@ -35,6 +43,7 @@ export function PrivacyScreen() {
             </View>
           ))}
         </Card>
+        <OperatorContact operator={operator} />
       </ScrollArea>
     </Screen>
   );

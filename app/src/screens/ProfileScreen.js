@@ -1,4 +1,5 @@
 import { useMe, useSaveProfile } from '../api/account';
+import { useOperator } from '../api/operator';
 import { signOut } from '../api/session';
 import { IdentityCard } from '../components/account/IdentityCard';
 import { LanguageCard } from '../components/account/LanguageSwitch';
@@ -10,6 +11,7 @@ import { TitleHeader } from '../components/kit/Header';
 import { MenuRow } from '../components/kit/MenuRow';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
+import { OperatorContact } from '../components/operator/OperatorContact';
 import { useText } from '../stores/language';
 import { useProfile } from '../stores/session';
 
@@ -18,6 +20,7 @@ export function ProfileScreen({ navigation }) {
   const profile = useProfile();
   const me = useMe();
   const save = useSaveProfile();
+  const operator = useOperator().data;
   const isCustomer = profile.role === 'customer';
 
   return (
@@ -48,6 +51,7 @@ export function ProfileScreen({ navigation }) {
             />
           )}
         </Card>
+        {isCustomer && <OperatorContact operator={operator} />}
         <SignOut onSignOut={signOut} />
       </ScrollArea>
     </Screen>

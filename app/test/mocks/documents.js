@@ -1,25 +1,42 @@
 // Printing, files and the share sheet. A "PDF" here holds the HTML that it was made from.
-const files = new Map();
+const files = () => (global.device.files ??= new Map());
 
-class File {
+class Directory {
   constructor(...parts) {
     this.uri = parts.join('/');
   }
-  create({ overwrite } = {}) {
-    if (files.has(this.uri) && !overwrite) throw new Error('The file already exists');
-    files.set(this.uri, '');
+  get exists() {
+    return files().has(this.uri);
   }
-  write(content) {
-    files.set(this.uri, Buffer.from(content).toString());
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error('The directory already exists');
+    files().set(this.uri, '');
   }
-  async move(destination, options) {
-    destination.create(options);
-    destination.write(files.get(this.uri));
-    files.delete(this.uri);
+  delete() {
+    if (!this.exists) throw new Error('The directory does not exist');
+    for (const uri of files().keys()) if (uri.startsWith(this.uri)) files().delete(uri);
   }
 }
 
-export const fileSystem = { File, Paths: { cache: 'file:///cache' } };
+class File {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  }
+  create({ overwrite } = {}) {
+    if (files().has(this.uri) && !overwrite) throw new Error('The file already exists');
+    files().set(this.uri, '');
+  }
+  write(content) {
+    files().set(this.uri, Buffer.from(content).toString());
+  }
+  async move(destination, options) {
+    destination.create(options);
+    destination.write(files().get(this.uri));
+    files().delete(this.uri);
+  }
+}
+
+export const fileSystem = { Directory, File, Paths: { cache: 'file:///cache' } };
 
 export const print = {
   // As iOS does when the dialog is closed without printing.
@@ -29,13 +46,13 @@ export const print = {
   },
   async printToFileAsync({ html }) {
     const uri = 'file:///cache/Print/made.pdf';
-    files.set(uri, html);
+    files().set(uri, html);
     return { uri };
   },
 };
 
 export const sharing = {
   async shareAsync(uri) {
-    (global.device.shared ??= []).push({ name: uri.split('/').pop(), content: files.get(uri) });
+    (global.device.shared ??= []).push({ name: uri.split('/').pop(), content: files().get(uri) });
   },
 };

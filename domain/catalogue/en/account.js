@@ -92,6 +92,8 @@ export const account = {
     removed: [
       'Your name, e-mail, mobile number and password',
       'Your past bookings, with their plates, notes and timelines',
+      'The name and number of anyone you named to collect a vehicle',
+      'Your language and e-mail settings, and any updates not yet sent',
     ],
     removedIntro: 'We will remove:',
     processTitle: 'How it works',

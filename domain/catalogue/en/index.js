@@ -1,4 +1,5 @@
 import { account } from './account.js';
+import { change } from './change.js';
 import { common } from './common.js';
 import { errors } from './errors.js';
 import { mail } from './mail.js';
@@ -20,6 +21,7 @@ export const en = {
   ...timeline,
   ...port,
   ...staff,
+  change,
   privacy,
   mail,
   messages: { ...rules, ...errors },

@@ -45,6 +45,7 @@ export const timeline = {
       ready: (outlook) => `Arrived on ${date(outlook.date)}`,
     },
     headlines: { missed: 'Drop-off missed', late: 'Running late', ready: 'Ready to collect' },
+    aboard: (vessel) => `Aboard ${vessel}`,
     arrives: 'Arrives about',
     earlier: (day) => `was ${shortDate(day)}`,
     changed: (day, earlier) => `${shortDate(day)} (was ${shortDate(earlier)})`,

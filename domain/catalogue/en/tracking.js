@@ -24,6 +24,7 @@ export const tracking = {
   },
   detail: {
     title: 'Your booking',
+    titleFor: (booking) => `Booking for ${booking.plate}`,
     copyLabel: 'Copy booking ID',
     copied: 'Booking ID copied',
     quoted: 'Quoted price',

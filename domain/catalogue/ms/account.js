@@ -102,6 +102,8 @@ export const account = {
     removed: [
       'Nama, e-mel, nombor telefon bimbit dan kata laluan anda',
       'Tempahan lepas anda, berserta nombor plat, nota dan garis masanya',
+      'Nama dan nombor setiap wakil pengambilan yang anda namakan',
+      'Tetapan bahasa dan e-mel anda, serta kemas kini yang belum dihantar',
     ],
     removedIntro: 'Kami akan memadam:',
     processTitle: 'Caranya',

@@ -46,6 +46,7 @@ export const timeline = {
       ready: (outlook) => `Tiba pada ${date(outlook.date)}`,
     },
     headlines: { missed: 'Serahan terlepas', late: 'Kapal lewat', ready: 'Sedia diambil' },
+    aboard: (vessel) => `Di atas ${vessel}`,
     arrives: 'Tiba sekitar',
     earlier: (day) => `sebelumnya ${shortDate(day)}`,
     changed: (day, earlier) => `${shortDate(day)} (sebelumnya ${shortDate(earlier)})`,

@@ -26,6 +26,7 @@ export const tracking = {
 
   detail: {
     title: 'Tempahan anda',
+    titleFor: (booking) => `Tempahan untuk ${booking.plate}`,
     copyLabel: 'Salin ID tempahan',
     copied: 'ID tempahan disalin',
     quoted: 'Sebut harga',

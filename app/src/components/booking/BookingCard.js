@@ -6,6 +6,7 @@ import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { outlookTones, vehicleIcons } from '../../styles/symbols';
 import { colours, radius, space, tones } from '../../styles/theme';
+import { groundOf } from '../../styles/variants';
 import { cardStyle } from '../kit/Card';
 import { IconDisc } from '../kit/Icon';
 import { Hint, Text } from '../kit/Text';
@@ -67,7 +68,7 @@ export const BookingCard = memo(function BookingCard({ booking, sailings, day, o
         </Text>
       </View>
       {when && (
-        <View style={[layout.spread, styles.when, tone && { backgroundColor: tone.ground }]}>
+        <View style={[layout.spread, styles.when, tone && groundOf(tone.ground)]}>
           <Text variant={tone ? 'label' : 'small'} colour={tone?.ink ?? colours.secondary}>
             {when[0]}
           </Text>

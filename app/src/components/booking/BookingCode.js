@@ -1,16 +1,20 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { codeGroups } from '@seberang/domain/booking';
 import { Text } from '../kit/Text';
 
 /** A booking ID drawn in groups of 2, 4 and 4 for reading aloud. The gaps are not characters. */
 export function BookingCode({ code, ...props }) {
-  const gap = <View style={{ width: 8, height: 1 }} />;
+  const [first, second, third] = codeGroups(code);
+  const gap = <View style={styles.gap} />;
   return (
     <Text {...props}>
-      {code.slice(0, 2)}
+      {first}
       {gap}
-      {code.slice(2, 6)}
+      {second}
       {gap}
-      {code.slice(6)}
+      {third}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ gap: { width: 8, height: 1 } });

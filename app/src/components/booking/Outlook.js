@@ -4,6 +4,7 @@ import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { outlookTones } from '../../styles/symbols';
 import { colours, radius, space, tones } from '../../styles/theme';
+import { groundOf } from '../../styles/variants';
 import { Pill } from '../kit/Pill';
 import { Text } from '../kit/Text';
 
@@ -13,13 +14,14 @@ export function Outlook({ outlook }) {
   const { kind, date, earlier } = outlook;
   if (kind === 'none') return null;
   const headline = text.outlook.headlines[kind];
-  const sentence = wordOutlook(text, outlook);
+  const sentence =
+    kind === 'aboard' ? text.outlook.aboard(outlook.sailing.vessel) : wordOutlook(text, outlook);
   const { ink, ground } = tones[outlookTones[kind]] ?? {
     ink: colours.heading,
     ground: colours.page,
   };
   return (
-    <View testID="outlook" accessible style={[styles.panel, { backgroundColor: ground }]}>
+    <View testID="outlook" accessible style={[styles.panel, groundOf(ground)]}>
       {!headline && (
         <View style={layout.spread}>
           <Text variant="label" colour={colours.label}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { whatToBring } from '@seberang/domain/errand';
+import { ERRANDS, whatToBring } from '@seberang/domain/errand';
 import { useLanguage, useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
@@ -8,8 +8,6 @@ import { TextButton } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
-
-const ERRANDS = ['dropoff', 'collection'];
 
 /** The operator's list for one errand, under its heading. Nothing when there is none. */
 export function BringList({ operator, errand }) {

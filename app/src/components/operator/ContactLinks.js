@@ -1,5 +1,4 @@
 import { Linking } from 'react-native';
-import { dialable } from '@seberang/domain/errand';
 import { useText } from '../../stores/language';
 import { TextButton } from '../kit/Button';
 
@@ -13,7 +12,7 @@ export function PhoneLink({ phone }) {
       icon="phone"
       label={phone}
       spoken={text.contact.call(phone)}
-      onPress={() => open(`tel:${dialable(phone) ?? ''}`)}
+      onPress={() => open(`tel:${phone.replace(/[^+\d]/g, '')}`)}
     />
   );
 }

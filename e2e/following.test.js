@@ -1,0 +1,119 @@
+// What only a browser can show: where things fall on the screen, and on paper.
+import assert from 'node:assert/strict';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { daysFromToday } from '../domain/dates.js';
+import { LANGUAGE_NAMES } from '../domain/language.js';
+import { browserTest } from './support/inChromium.js';
+import { asCustomer, signIn } from './support/steps.js';
+import { LONG_NAME, LONGEST } from './support/tour.js';
+import { eventually } from './support/user.js';
+
+const LANGUAGES = Object.values(LANGUAGE_NAMES);
+const ANSWER = ['booking-code', 'current-status', 'outlook', 'progress', 'next-step'];
+const DATES = { departs_on: daysFromToday(3), arrives_on: daysFromToday(11) };
+// What a phone's status bar and home bar take from the 844 points.
+const SYSTEM_BARS = 47 + 34;
+
+async function speak(user, language) {
+  await user.tap(/^Profil/);
+  await user.tap(language);
+  await user.tap(/^(Home|Utama)$/);
+}
+
+async function assertOpensOnAnswer(user) {
+  for (const part of [...ANSWER, 'timeline-entry']) {
+    const { y, height } = await user.page().getByTestId(part).first().boundingBox();
+    assert.ok(y >= 0 && y + height <= 844 - SYSTEM_BARS, `${part} ends at ${y + height}`);
+  }
+}
+
+for (const language of LANGUAGES) {
+  browserTest(
+    `Booking Detail opens on the answer, with no scrolling (${language})`,
+    async (scene) => {
+      const { user, world } = scene;
+      const route_id = 'KLG-BKI';
+      const ship = await world.addSailing({ route_id, vessel: 'MV Contoh Samudera', ...DATES });
+      const { booking } = await asCustomer(scene, { route_id });
+      await speak(user, language);
+      await user.tap(new RegExp(booking.booking_code));
+      await user.seeParts('timeline-entry', [/./]);
+      await assertOpensOnAnswer(user);
+      const code = user.page().getByTestId('booking-code');
+      assert.equal(await code.innerText(), booking.booking_code);
+
+      await world.move(booking, ['received_at_port']);
+      await world.depart(ship, [booking]);
+      await world.changeSailing(ship, { arrives_on: daysFromToday(13), note: 'Held by weather.' });
+      await user.page().reload();
+      await user.see('Held by weather');
+      await assertOpensOnAnswer(user);
+    },
+  );
+}
+
+const filled = (length) => 'Wwmm Contoh '.repeat(length).slice(0, length - 1) + '.';
+const port = {
+  terminal: filled(100),
+  address: filled(300),
+  hours: filled(300),
+  phone: '03-0000 0001',
+};
+const list = Array(20).fill(filled(200));
+const MARKUP = '<img src=x><b id="injected">&amp;</b>';
+const OPERATORS = {
+  'no details': null,
+  'the sample details': undefined,
+  'one long list': { dropoff: { en: Array(20).fill(filled(90)) } },
+  'the longest details': {
+    name: MARKUP + filled(60),
+    ports: { KLG: port, BKI: port },
+    dropoff: { en: list },
+    collection: { en: list },
+  },
+};
+
+/** Prints the open booking, and lays the printed HTML out in a page of its own. */
+async function printout(user, control) {
+  const before = (await user.printed()).length;
+  await user.tap(control);
+  const html = await eventually(async () => (await user.printed())[before].toString());
+  const paper = await user.page().context().newPage();
+  await paper.setContent(html);
+  return paper;
+}
+
+browserTest(
+  'the confirmation is one A4 page whose QR code is the ID, and markup in it stays text',
+  async ({ user, world }) => {
+    const customer = await world.customer({ full_name: LONG_NAME });
+    const note = `${MARKUP}\n${'W\n'.repeat(80)}`;
+    const booking = await world.book(customer, { ...LONGEST, note });
+    const collector = { collector_name: LONG_NAME, collector_phone: '011-1234 5678' };
+    await world.amend(booking, collector, customer);
+    await world.addSailing({ route_id: LONGEST.route_id, vessel: filled(60), ...DATES });
+
+    for (const [details, operator] of Object.entries(OPERATORS)) {
+      if (operator !== null) await world.setOperator(operator);
+      await user.switchTo(details);
+      await signIn(user, customer);
+      for (const language of LANGUAGES) {
+        await speak(user, language);
+        await user.tap(new RegExp(booking.booking_code));
+        await user.seeParts('port-card', operator === null ? [] : [/./]);
+        const paper = await printout(user, /^(Print|Cetak)/);
+        const pdf = (await paper.pdf({ preferCSSPageSize: true })).toString('latin1');
+        const pages = pdf.match(/\/MediaBox \[0 0 59[45][.\d]* 84[12]/g);
+        assert.equal(pages.length, 1, `${language}, with ${details}`);
+
+        const { data, width, height } = PNG.sync.read(await paper.locator('svg').screenshot());
+        assert.equal(jsQR(data, width, height).data, booking.booking_code);
+        assert.ok((await paper.innerText('body')).includes(MARKUP));
+        assert.equal(await paper.locator('img, #injected').count(), 0);
+        await paper.close();
+        await user.tap(/^(Back|Kembali)$/);
+      }
+    }
+  },
+);
