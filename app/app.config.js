@@ -8,14 +8,13 @@ module.exports = {
   slug: 'seberang',
   version,
   orientation: 'default',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'light', // On Android, expo-system-ui applies it.
   primaryColor: palette.orangeDeep,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: identifier,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
   },
   android: {
     package: identifier,
@@ -26,8 +25,17 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'en-MY', themeColor: palette.navy },
   plugins: [
-    './plugins/withoutRemotePush', // First in the list is last to run.
-    '@react-native-community/datetimepicker',
+    // First in the list is last to run, so ours can undo what the libraries' add.
+    './plugins/withoutRemotePush',
+    './plugins/withoutBackgroundFetch',
+    // iOS 27 stops an app with no scene manifest at launch. Expo SDK 58 writes one without this.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      '@react-native-community/datetimepicker',
+      { android: { datePicker: { colorAccent: { light: palette.orangeDeep } } } },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'ms'] }],
+    'expo-background-task',
     'expo-font',
     'expo-status-bar',
     ['expo-notifications', { icon: './assets/notification.png', color: palette.orange }],

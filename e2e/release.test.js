@@ -1,49 +1,113 @@
-// The phone app's release settings, as Expo would write them into the native projects.
+// The native projects that `expo prebuild` writes, read from a copy of the app.
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import { json } from 'node:stream/consumers';
-import { test } from 'node:test';
-import { inRoot, startExpo } from '../scripts/expo.js';
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { LANGUAGES } from '../domain/language.js';
+import { inRoot, runExpo } from '../scripts/expo.js';
 
-const expo = startExpo(['config', '--type', 'introspect', '--json'], {
-  stdio: ['ignore', 'pipe', 'inherit'],
+const require = createRequire(import.meta.url);
+const plist = require('@expo/plist').default;
+const { readXMLAsync } = require('expo/config-plugins').XML;
+const { palette } = require('../app/src/styles/palette.js');
+
+const copy = fs.mkdtempSync(join(tmpdir(), 'seberang-prebuild-'));
+after(() => fs.rmSync(copy, { recursive: true }));
+const SOURCES = ['app.config.js', 'package.json', 'assets', 'plugins', 'src/styles'];
+for (const path of ['package.json', ...SOURCES.map((source) => `app/${source}`)]) {
+  fs.cpSync(inRoot(path), join(copy, path), { recursive: true });
+}
+fs.symlinkSync(inRoot('node_modules'), join(copy, 'node_modules'), 'junction');
+const template = inRoot('node_modules/expo/template.tgz');
+await runExpo(['prebuild', '--no-install', '--template', template], {}, join(copy, 'app'));
+
+const iosName = fs
+  .readdirSync(join(copy, 'app/ios'))
+  .find((name) => name.endsWith('.xcodeproj'))
+  .replace('.xcodeproj', '');
+const readIos = (name) => fs.readFileSync(join(copy, 'app/ios', iosName, name), 'utf8');
+const readAndroid = (path) => readXMLAsync({ path: join(copy, 'app/android/app/src/main', path) });
+const named = (elements, name) => elements.find(({ $ }) => $.name === name);
+
+const info = plist.parse(readIos('Info.plist'));
+const { manifest } = await readAndroid('AndroidManifest.xml');
+const application = manifest.application[0].$;
+
+test('iOS has a scene manifest, without which iOS 27 stops the app at launch', () => {
+  const { UIWindowSceneSessionRoleApplication: scenes } =
+    info.UIApplicationSceneManifest.UISceneConfigurations;
+  assert.match(scenes[0].UISceneDelegateClassName, /SceneDelegate$/);
 });
-const config = await json(expo.stdout);
-const { android, ios } = config._internal.modResults;
-const { manifest } = android.manifest;
 
-test('both platforms have our identifier', () => {
-  assert.equal(config.ios.bundleIdentifier, 'my.seberang.app');
-  assert.equal(config.android.package, 'my.seberang.app');
-  assert.equal(ios.infoPlist.CFBundleDisplayName, 'Seberang');
-});
-
-test('the icon and the splash are our own', () => {
-  const [, splash] = config.plugins.find(([name]) => name === 'expo-splash-screen');
-  for (const image of [config.icon, config.android.adaptiveIcon.foregroundImage, splash.image]) {
-    assert.ok(existsSync(inRoot(`app/${image}`)), image);
-  }
-  const ground = android.colors.resources.color.find(
-    ({ $ }) => $.name === 'splashscreen_background',
-  );
-  assert.equal(ground._, '#FD501E');
-});
-
-test('Android asks for the network and vibration only, and makes no backup', () => {
-  const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
-  assert.deepEqual(asked.map(({ $ }) => $['android:name']).sort(), [
-    'android.permission.INTERNET',
-    'android.permission.VIBRATE',
-  ]);
-  assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
-  assert.notEqual(manifest.application[0].$['android:usesCleartextTraffic'], 'true');
-});
-
-test('iOS asks for no permission or entitlement, and refuses plain HTTP', () => {
+test('iOS refuses plain HTTP, except to a development server on the local network', () => {
   assert.deepEqual(
-    Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
+    { ...info.NSAppTransportSecurity },
+    { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+  );
+});
+
+test('iOS allows the background check, and asks for no other permission or entitlement', () => {
+  assert.deepEqual(info.UIBackgroundModes, ['processing']);
+  assert.equal(info.BGTaskSchedulerPermittedIdentifiers.length, 1);
+  assert.deepEqual(
+    Object.keys(info).filter((key) => /UsageDescription|FileSharing/.test(key)),
     [],
   );
-  assert.deepEqual(ios.entitlements, {});
-  assert.deepEqual(ios.infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
+  assert.deepEqual(Object.keys(plist.parse(readIos(`${iosName}.entitlements`))), []);
+});
+
+/** The manifests that Gradle merges into the app's, as far as npm has them. */
+function libraryManifests() {
+  const paths = Object.keys(require('../package-lock.json').packages)
+    .map((folder) => inRoot(`${folder}/android/src/main/AndroidManifest.xml`))
+    .filter((path) => path.includes('node_modules') && fs.existsSync(path));
+  return Promise.all(paths.map(async (path) => (await readXMLAsync({ path })).manifest));
+}
+
+test('Android asks only for what the app and its libraries use, and makes no backup', async () => {
+  const declared = [manifest, ...(await libraryManifests())].flatMap(
+    (each) => each['uses-permission'] ?? [],
+  );
+  const namesOf = (permissions) => permissions.map(({ $ }) => $['android:name']);
+  const blocked = namesOf(declared.filter(({ $ }) => $['tools:node'] === 'remove'));
+  const asked = new Set(namesOf(declared).filter((name) => !blocked.includes(name)));
+  assert.deepEqual([...asked].map((name) => name.replace('android.permission.', '')).sort(), [
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED', // The background check resumes after a restart.
+    'VIBRATE',
+  ]);
+  assert.equal(application['android:allowBackup'], 'false');
+  assert.notEqual(application['android:usesCleartextTraffic'], 'true');
+});
+
+test("both stay light in a dark phone, and Android's date dialog and splash are in our colours", async () => {
+  const [{ string }, { style }, { color }] = await Promise.all(
+    ['strings', 'styles', 'colors'].map(
+      async (name) => (await readAndroid(`res/values/${name}.xml`)).resources,
+    ),
+  );
+  const themed = (theme, item) => named(named(style, theme).item, item)._.replace(/^@\w+\//, '');
+  const dialog = themed('AppTheme', 'android:datePickerDialogTheme');
+  assert.equal(named(color, themed(dialog, 'colorAccent'))._, palette.orangeDeep);
+  assert.equal(
+    named(color, themed('Theme.App.SplashScreen', 'windowSplashScreenBackground'))._,
+    palette.orange,
+  );
+  assert.equal(named(string, 'expo_system_ui_user_interface_style')._, 'light');
+  assert.equal(info.UIUserInterfaceStyle, 'Light');
+});
+
+test('both tell the system of every language that has a catalogue', async () => {
+  const { locale } = (await readAndroid('res/xml/locales_config.xml'))['locale-config'];
+  assert.deepEqual(
+    locale.map(({ $ }) => $['android:name']),
+    LANGUAGES,
+  );
+  assert.equal(application['android:localeConfig'], '@xml/locales_config');
+  assert.deepEqual(info.CFBundleLocalizations, LANGUAGES);
 });

@@ -1,5 +1,6 @@
 // Runs the trial server and Expo's dev server side by side, for Expo Go on the same Wi-Fi.
-// The app finds the API on the computer that it loaded its code from.
+// The app finds the API on the computer that it loaded its code from. EXPO_OFFLINE is left to the
+// caller, since Expo Go on an iPhone wants the command line signed in.
 import { spawn } from 'node:child_process';
 import { inRoot, startExpo } from './expo.js';
 

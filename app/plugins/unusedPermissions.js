@@ -4,8 +4,10 @@ module.exports = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
 
-  // For scheduled and remote notices; ours are neither.
-  'android.permission.RECEIVE_BOOT_COMPLETED',
+  // For long work under a notification, from the WorkManager inside expo-background-task.
+  'android.permission.FOREGROUND_SERVICE',
+
+  // For remote notifications.
   'com.google.android.c2dm.permission.RECEIVE',
 
   // For icon badges, from the badge library inside expo-notifications.
