@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { browserTest } from './support/inChromium.js';
+import { withNotifications } from './support/news.js';
 import { asCustomer, card, seeStatus, signOut, toReview, toVehicleStep } from './support/steps.js';
 import { eventually } from './support/user.js';
 
@@ -57,5 +58,27 @@ browserTest(
     await first.getByRole('button', { name: /^Yes, discard/ }).focus();
     await first.keyboard.press('Enter');
     await user.seeEnabled('New shipment');
+  },
+);
+
+browserTest(
+  'two tabs that learn of an event at the same moment announce it once',
+  async (scene) => {
+    const { user, world } = scene;
+    const { booking } = await withNotifications(scene);
+    const first = user.page();
+    await user.open();
+    await user.seeEnabled(card(booking));
+    const tabs = [first, user.page()];
+    // The worst case: neither hears in time of what the other saves.
+    for (const tab of tabs) await tab.evaluate(() => void (Storage.prototype.setItem = () => {}));
+    await world.move(booking, ['received_at_port']);
+    for (const tab of tabs) {
+      await tab.getByRole('button', { name: card(booking) }).click();
+      await tab.getByTestId('timeline-entry').nth(1).waitFor();
+      await tab.evaluate(() => navigator.locks.query());
+    }
+    const raised = (tab) => tab.evaluate(() => window.notifications);
+    assert.equal((await Promise.all(tabs.map(raised))).flat().length, 1);
   },
 );

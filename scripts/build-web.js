@@ -15,6 +15,7 @@ const SOURCES = [
   'app/assets/fonts',
   'app/assets/icon.png',
   'app/App.js',
+  'app/index.js',
   'app/app.config.js',
   'domain',
   'package-lock.json',

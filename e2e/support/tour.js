@@ -1,6 +1,7 @@
 import { accountTour } from './account-tour.js';
 import { fareTour } from './fare-tour.js';
 import { followingTour } from './following-tour.js';
+import { mailTour } from './news.js';
 import {
   card,
   chooseClass,
@@ -138,10 +139,11 @@ async function tracking(user, world, stop, customer) {
   return longest;
 }
 
-async function profile(user, stop) {
+async function profile(user, world, stop, customer) {
   await user.tap('Profile');
   await user.see('Notifications are off');
   await stop('profile');
+  await mailTour(user, world, stop, customer);
   await user.tap('Request data deletion');
   await stop('deletion');
   await user.tap('Submit request');
@@ -187,7 +189,7 @@ export async function tour(user, world, stop) {
   await signIn(user, customer);
   await booking(user, world, stop);
   const longest = await tracking(user, world, stop, customer);
-  await profile(user, stop);
+  await profile(user, world, stop, customer);
   await staff(user, world, stop, longest);
   await followingTour(user, world, stop);
 }

@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
 import { saveDeviceToken } from '../api/account';
-import { currentText } from '../stores/language';
 import { newId } from '../stores/newId';
 import { useNotifications } from '../stores/notifications';
-import { followStatuses } from './statusFeed';
-import { raiseNotification } from './systemNotifications';
+import { currentUserId } from '../stores/session';
+import { onAnnounced } from './announce';
+import { startBackgroundCheck, stopBackgroundCheck } from './backgroundCheck';
+import { startForegroundCheck } from './foregroundCheck';
+import { clearNotifications } from './systemNotifications';
 
 function deviceToken() {
   if (!useNotifications.getState().installId) useNotifications.setState({ installId: newId() });
@@ -14,36 +16,30 @@ function deviceToken() {
 /**
  * A Notifier has two methods, each of which returns a function that undoes it:
  * - `register(userId)` starts notifications for that user on this device
- * - `onStatusChange(handler)` calls `handler({ booking, event })` for each new status event
+ * - `onStatusChange(handler)` calls `handler({ booking, event })` for each new entry of a timeline.
+ *   A status event's `kind` is 'status'.
  *
- * This one has no delivery service: it raises a notification when a refresh finds a new event.
+ * This one has no delivery service: it raises a notification when a check finds a new entry.
  */
-export function createLocalNotifier(cache) {
-  const handlers = new Set();
-
-  function announce({ booking, event }) {
-    raiseNotification({
-      ...currentText().notification(booking, event),
-      id: event.id,
-      bookingId: booking.id,
+export const createLocalNotifier = (cache) => ({
+  register(userId) {
+    // Run as a query, this waits out an offline start and tries again.
+    cache.prefetchQuery({
+      queryKey: ['device-token'],
+      queryFn: () =>
+        saveDeviceToken({ token: deviceToken(), platform: Platform.OS }).then(() => true),
+      retry: 3,
     });
-    handlers.forEach((handler) => handler({ booking, event }));
-  }
+    startBackgroundCheck();
+    const stopForegroundCheck = startForegroundCheck(cache, userId);
 
-  return {
-    register(userId) {
-      // Run as a query, this waits out an offline start and tries again.
-      cache.prefetchQuery({
-        queryKey: ['device-token'],
-        queryFn: () =>
-          saveDeviceToken({ token: deviceToken(), platform: Platform.OS }).then(() => true),
-        retry: 3,
-      });
-      return followStatuses(cache, userId, announce);
-    },
-    onStatusChange(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
-  };
-}
+    return () => {
+      stopForegroundCheck();
+      // Closing the app unmounts it too, and that is when the background check is wanted.
+      if (currentUserId() === userId) return;
+      stopBackgroundCheck();
+      clearNotifications();
+    };
+  },
+  onStatusChange: onAnnounced,
+});

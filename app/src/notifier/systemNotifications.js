@@ -13,12 +13,13 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android shows the permission prompt, and any notification, only once a channel exists.
+// Android wants a channel before it shows the permission prompt. Expo Go can refuse to make one, and
+// a notification whose channel is missing goes to the library's default.
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
     name: currentText().notifications.channel,
     importance: Notifications.AndroidImportance.HIGH,
-  });
+  }).catch(() => {});
 
 /** One of 'granted', 'unasked' and 'denied'. */
 export async function notificationPermission() {

@@ -1,3 +1,5 @@
+const CLAIM_MS = 60_000;
+
 const shown = new Set();
 let openBooking;
 
@@ -14,8 +16,17 @@ export const askNotificationPermission = () => Notification.requestPermission();
 /** A page cannot open the browser's settings. */
 export const openNotificationSettings = undefined;
 
+/** Tabs hear of each other's storage a little late, so the first to hold this lock is the one to tell. */
+const claim = (id) =>
+  new Promise((resolve) => {
+    navigator.locks.request(`seberang.notification.${id}`, { ifAvailable: true }, (lock) => {
+      resolve(Boolean(lock));
+      return lock && new Promise((release) => setTimeout(release, CLAIM_MS));
+    });
+  });
+
 export async function raiseNotification({ id, title, body, bookingId }) {
-  if ((await notificationPermission()) !== 'granted') return;
+  if ((await notificationPermission()) !== 'granted' || !(await claim(id))) return;
   const notification = new Notification(title, { body, tag: id });
   notification.onclick = () => {
     window.focus();

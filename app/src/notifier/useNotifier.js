@@ -1,9 +1,15 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { storeBooking } from '../api/bookingCache';
+import { bookingKeys, isNewer, storeBooking } from '../api/bookingCache';
 import { currentUserId } from '../stores/session';
 import { createLocalNotifier } from './localNotifier';
-import { clearNotifications, onNotificationTapped } from './systemNotifications';
+import { onNotificationTapped } from './systemNotifications';
+
+/** Storing cancels other loads, so it is spared for news that came from the cache itself. */
+function showNews(cache, booking) {
+  const held = cache.getQueryData(bookingKeys.detail(booking.id));
+  if (!held || isNewer(booking, held)) storeBooking(cache, booking);
+}
 
 /** Runs the Notifier for the signed-in customer. A delivery service would be swapped in here. */
 export function useNotifier(navigation) {
@@ -13,15 +19,11 @@ export function useNotifier(navigation) {
   useEffect(() => {
     if (restoring) return undefined;
     const notifier = createLocalNotifier(cache);
-    const userId = currentUserId();
     const stops = [
-      notifier.onStatusChange(({ booking }) => storeBooking(cache, booking)),
-      notifier.register(userId),
+      notifier.onStatusChange(({ booking }) => showNews(cache, booking)),
+      notifier.register(currentUserId()),
       onNotificationTapped((id) => navigation.navigate('BookingDetail', { id })),
     ];
-    return () => {
-      stops.forEach((stop) => stop());
-      if (currentUserId() !== userId) clearNotifications();
-    };
+    return () => stops.forEach((stop) => stop());
   }, [cache, navigation, restoring]);
 }

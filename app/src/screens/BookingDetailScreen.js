@@ -1,8 +1,10 @@
 import { useRef } from 'react';
 import { mayChange } from '@seberang/domain/amendment';
 import { outlookOf } from '@seberang/domain/outlook';
+import { isActive } from '@seberang/domain/status';
 import { useBooking } from '../api/bookings';
 import { useCancelBooking } from '../api/cancel';
+import { useMailWrites } from '../api/mailUpdates';
 import { useOperator } from '../api/operator';
 import { useSailings } from '../api/sailings';
 import { BookingFrame } from '../components/booking/BookingFrame';
@@ -17,6 +19,7 @@ import { Placeholder } from '../components/kit/EmptyState';
 import { MenuRow } from '../components/kit/MenuRow';
 import { ScrollTarget } from '../components/kit/ScrollArea';
 import { Text } from '../components/kit/Text';
+import { MailUpdatesOffer } from '../components/news/MailUpdates';
 import { PortCard } from '../components/operator/PortCard';
 import { useToday } from '../hooks/useToday';
 import { useText } from '../stores/language';
@@ -28,6 +31,7 @@ export function BookingDetailScreen({ route, navigation }) {
   const sailings = useSailings();
   const operator = useOperator().data;
   const cancel = useCancelBooking(resource.data);
+  const mailWrites = useMailWrites();
   const top = useRef(null);
   const day = useToday();
   const outlook = resource.data && outlookOf(resource.data, sailings.data, day);
@@ -48,6 +52,7 @@ export function BookingDetailScreen({ route, navigation }) {
           ) : (
             <Placeholder resource={resource} cards={1} />
           )}
+          {isActive(booking.status) && <MailUpdatesOffer writes={mailWrites} />}
           <Card>
             <Text variant="lead" heading={2}>
               {text.detail.vehicleAndFare}

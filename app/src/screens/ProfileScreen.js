@@ -1,5 +1,6 @@
 import { useMe, useSaveProfile } from '../api/account';
 import { useOperator } from '../api/operator';
+import { useMailWrites } from '../api/mailUpdates';
 import { signOut } from '../api/session';
 import { IdentityCard } from '../components/account/IdentityCard';
 import { LanguageCard } from '../components/account/LanguageSwitch';
@@ -12,6 +13,7 @@ import { MenuRow } from '../components/kit/MenuRow';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { OperatorContact } from '../components/operator/OperatorContact';
+import { NewsCard } from '../components/news/NewsCard';
 import { useText } from '../stores/language';
 import { useProfile } from '../stores/session';
 
@@ -21,6 +23,7 @@ export function ProfileScreen({ navigation }) {
   const me = useMe();
   const save = useSaveProfile();
   const operator = useOperator().data;
+  const mailWrites = useMailWrites();
   const isCustomer = profile.role === 'customer';
 
   return (
@@ -30,6 +33,7 @@ export function ProfileScreen({ navigation }) {
         {isCustomer && <NotificationHint />}
         <ProfileForm profile={profile} write={save} />
         <LanguageCard />
+        {isCustomer && <NewsCard mailWrites={mailWrites} />}
         <Card>
           <MenuRow
             icon="lock-reset"

@@ -1,9 +1,14 @@
+const { Platform } = require('react-native');
+
 const { device } = global;
 
 module.exports = {
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () => {},
+  // As Expo Go can on Android.
+  async setNotificationChannelAsync() {
+    if (Platform.OS === 'android') throw new Error('The call has been rejected');
+  },
   getPermissionsAsync: async () => ({
     granted: device.permission === 'granted',
     canAskAgain: device.permission !== 'denied',

@@ -30,23 +30,34 @@ export function phoneUser(world, url) {
   const list = () => find(({ props }) => props.refreshControl)[0];
   const fire = (...args) => library.fireEvent(...args);
 
+  function startProcess(name) {
+    inHand = name;
+    global.device = Object.assign((devices[name] ??= newDevice()), { notifications: [] });
+    process.env.EXPO_PUBLIC_API_URL = url;
+    stopTimers = trackTimers();
+    jest.resetModules();
+  }
+
   const user = userOf({
     platform: Platform.OS,
     device,
     /** `prepare` runs when the modules are fresh but nothing has been rendered. */
     async open(name = inHand, prepare) {
-      inHand = name;
-      global.device = Object.assign((devices[name] ??= newDevice()), { notifications: [] });
-      process.env.EXPO_PUBLIC_API_URL = url;
-      stopTimers = trackTimers();
-      jest.resetModules();
+      startProcess(name);
       library = require('@testing-library/react-native/pure');
       prepare?.();
       screen = library.render(require('react').createElement(require('../../App').default));
       await user.see(/\w/);
     },
+    /** Closes the app, and loads its code as the system does for a task: nothing is mounted. */
+    async startHeadless() {
+      await user.close();
+      startProcess(inHand);
+      require('../../index');
+    },
     async close() {
-      screen.unmount();
+      screen?.unmount();
+      screen = undefined;
       stopTimers();
       // A closed app's late callbacks must not reach the storage of its next start.
       devices[inHand] = { ...device(), storage: new Map(device().storage) };

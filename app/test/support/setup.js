@@ -11,6 +11,16 @@ jest.mock('@react-native-async-storage/async-storage', () => require('../mocks/s
 jest.mock('@react-native-community/netinfo', () => require('../mocks/netInfo'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-notifications', () => require('../mocks/notifications'));
+// The preset passes for Expo Go, which runs no background tasks.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+jest.mock(
+  'expo-task-manager/build/ExpoTaskManager',
+  () => require('../mocks/backgroundTasks').taskManager,
+);
+jest.mock(
+  'expo-background-task/build/ExpoBackgroundTaskModule',
+  () => require('../mocks/backgroundTasks').backgroundTask,
+);
 jest.mock('expo-print', () => require('../mocks/documents').print);
 jest.mock('expo-sharing', () => require('../mocks/documents').sharing);
 jest.mock('expo-file-system', () => require('../mocks/documents').fileSystem);

@@ -78,14 +78,6 @@ export const account = {
     signOutConfirm: 'Yes, sign out',
     signOutKeep: 'Stay signed in',
   },
-  notifications: {
-    channel: 'Shipment updates',
-    hint: 'Notifications are off',
-    unasked: 'Enable notifications to hear when your shipment moves. Tracking works either way.',
-    denied: 'Enable notifications for Seberang in your settings. Tracking works either way.',
-    unsupported: 'This browser cannot show them. Tracking still works here.',
-    enable: 'Enable notifications',
-  },
   deletion: {
     title: 'Data deletion',
     warning: 'A completed deletion cannot be undone',

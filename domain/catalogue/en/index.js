@@ -3,6 +3,7 @@ import { change } from './change.js';
 import { common } from './common.js';
 import { errors } from './errors.js';
 import { mail } from './mail.js';
+import { news } from './news.js';
 import { port } from './port.js';
 import { privacy } from './privacy.js';
 import { rules } from './rules.js';
@@ -19,6 +20,7 @@ export const en = {
   ...vehicle,
   ...tracking,
   ...timeline,
+  ...news,
   ...port,
   ...staff,
   change,

@@ -65,8 +65,4 @@ export const tracking = {
     elsewhere: 'This booking had already been cancelled from your account.',
     tooLate: (status) => `Not cancelled: this booking is now ${common.statuses[status]}.`,
   },
-  notification: (booking, event) => ({
-    title: `${booking.booking_code}: ${common.statuses[event.status]}`,
-    body: event.note ?? `${common.vehicleName(booking)}, ${common.route(booking.route_id)}`,
-  }),
 };

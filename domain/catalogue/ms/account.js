@@ -85,17 +85,6 @@ export const account = {
     signOutKeep: 'Kekal log masuk',
   },
 
-  notifications: {
-    channel: 'Kemas kini penghantaran',
-    hint: 'Pemberitahuan dimatikan',
-    unasked:
-      'Benarkan pemberitahuan untuk mengetahui perkembangan penghantaran anda. Penjejakan tetap berfungsi tanpanya.',
-    denied:
-      'Benarkan pemberitahuan untuk Seberang dalam tetapan anda. Penjejakan tetap berfungsi tanpanya.',
-    unsupported: 'Pelayar ini tidak dapat memaparkannya. Penjejakan tetap berfungsi di sini.',
-    enable: 'Benarkan pemberitahuan',
-  },
-
   deletion: {
     title: 'Pemadaman data',
     warning: 'Data yang dipadam tidak dapat dipulihkan',

@@ -69,9 +69,4 @@ export const tracking = {
     elsewhere: 'Tempahan ini telah pun dibatalkan daripada akaun anda.',
     tooLate: (status) => `Tidak dibatalkan: status tempahan ini kini ${common.statuses[status]}.`,
   },
-
-  notification: (booking, event) => ({
-    title: `${booking.booking_code}: ${common.statuses[event.status]}`,
-    body: event.note ?? `${common.vehicleName(booking)}, ${common.route(booking.route_id)}`,
-  }),
 };

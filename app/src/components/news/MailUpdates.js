@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useText } from '../../stores/language';
+import { useProfile } from '../../stores/session';
+import { showToast } from '../../stores/toast';
+import { Card } from '../kit/Card';
+import { ConfirmSheet } from '../kit/ConfirmSheet';
+import { MenuRow } from '../kit/MenuRow';
+import { MailSheet } from './MailSheet';
+
+/** `open()` shows the `sheet` that switches them. A late outcome is reported after it has closed too. */
+function useMailSwitch(writes) {
+  const words = useText().mailUpdates;
+  const { email, mail_updates: isOn } = useProfile();
+  const { requestCode, turnOn, turnOff } = writes;
+  const [turning, setTurning] = useState();
+
+  const onClose = () => setTurning(undefined);
+  const finish = (message) => () => {
+    onClose();
+    showToast(message);
+  };
+  function open() {
+    Object.values(writes).forEach((write) => write.reset());
+    setTurning(isOn ? 'off' : 'on');
+  }
+
+  const sheets = {
+    on: <MailSheet {...{ email, requestCode, turnOn, onClose }} onDone={finish(words.nowOn)} />,
+    off: (
+      <ConfirmSheet
+        {...words.turnOff}
+        write={turnOff}
+        onConfirm={() => turnOff.send({}, { onSuccess: finish(words.nowOff) })}
+        onClose={onClose}
+      />
+    ),
+  };
+  return { isOn, open, sheet: sheets[turning] };
+}
+
+export function MailUpdatesRow({ writes }) {
+  const words = useText().mailUpdates;
+  const { isOn, open, sheet } = useMailSwitch(writes);
+  return (
+    <>
+      <MenuRow
+        icon={isOn ? 'email-check-outline' : 'email-outline'}
+        tone={isOn ? 'success' : 'brand'}
+        label={words.title}
+        detail={isOn ? words.on : words.off}
+        onPress={open}
+      />
+      {sheet}
+    </>
+  );
+}
+
+/** Shows only while they are off. */
+export function MailUpdatesOffer({ writes }) {
+  const words = useText().mailUpdates;
+  const { isOn, open, sheet } = useMailSwitch(writes);
+  return (
+    <>
+      {!isOn && (
+        <Card>
+          <MenuRow icon="email-outline" label={words.offer} detail={words.why} onPress={open} />
+        </Card>
+      )}
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { CODES_A_DAY, RESET_CODE_MINUTES } from '../../account.js';
+import { common } from './common.js';
+
+export const news = {
+  notification: (booking, { title, lines }) => ({
+    title: `${booking.booking_code}: ${title}`,
+    body: lines.join('\n') || `${common.vehicleName(booking)}, ${common.route(booking.route_id)}`,
+  }),
+  notifications: {
+    title: 'Notifications',
+    whenOnPhone:
+      'If allowed, they come within seconds while the app is open. When it is closed, your phone decides when to check, so they can be hours late or wait until you open it.',
+    whenInBrowser: 'If your browser allows them, they come only while Seberang is open in a tab.',
+    channel: 'Shipment updates',
+    hint: 'Notifications are off',
+    unasked: 'Enable notifications to hear when your shipment moves. Tracking works either way.',
+    denied: 'Enable notifications for Seberang in your settings. Tracking works either way.',
+    unsupported: 'This browser cannot show them. Tracking still works here.',
+    enable: 'Enable notifications',
+  },
+  mailUpdates: {
+    title: 'E-mail updates',
+    on: 'On. They normally arrive within minutes.',
+    off: 'Off. Turn them on to hear within minutes, even with the app closed.',
+    offer: 'Get updates by e-mail',
+    why: 'Hear of a delay or an arrival with the app closed',
+    what: 'We mail you each status change, correction, note or new date from the port, normally within minutes. The first mails say where your active bookings stand.',
+    confirmFirst: (email) => `To confirm that it is yours, we first send a code to ${email}.`,
+    send: 'Send code',
+    haveCode: 'I have a code',
+    enterCode: (email) =>
+      `Look for the code at ${email}, in the spam folder too. It works for ${RESET_CODE_MINUTES} minutes.`,
+    code: 'Code from the mail',
+    limits: `We send at most one code a minute and ${CODES_A_DAY} a day.`,
+    resend: 'Send a new code',
+    resent: 'New code requested',
+    turnOn: 'Turn on e-mail updates',
+    turnOff: {
+      title: 'Turn off e-mail updates?',
+      body: 'We will stop mailing you news of your shipments. Turning them on again takes a new code.',
+      confirm: 'Yes, turn them off',
+      keep: 'Keep them on',
+    },
+    nowOn: 'E-mail updates are on',
+    nowOff: 'E-mail updates are off',
+    codeSubject: 'your request for a code',
+    onSubject: 'turning on e-mail updates',
+    offSubject: 'turning off e-mail updates',
+  },
+};
