@@ -107,7 +107,7 @@ export default {
     await user.type('Note (optional)', 'Gate 3, keys received');
     await user.tap('Save update');
     await user.tap('Yes, save');
-    await seeStatus(user, 'Received at Port');
+    await user.seeEnabled(card(booking, 'Received at Port'));
 
     await user.switchTo('own');
     const notification = {

@@ -66,7 +66,7 @@ async function freshSpot(control) {
   return undefined;
 }
 
-const CONTROLS = '[role="button"], [role="radio"], [role="tab"]';
+const CONTROLS = '[role="button"], [role="radio"], [role="checkbox"], [role="tab"]';
 
 /** A user of the web build. Any uncaught error or blocked resource fails `finish()`. */
 export function browserUser(browser, url, { textSize = '100%', ...contextOptions } = {}) {
@@ -137,7 +137,8 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
     type: (label, text) => input(label).fill(text),
     leave: (label) => input(label).blur(),
     valueOf: (label) => input(label).inputValue(),
-    pickDate: (date) => input('Preferred drop-off date').fill(date),
+    enter: (label) => input(label).press('Enter'),
+    pickDate: (date, label = 'Preferred drop-off date') => input(label).fill(date),
     refresh: () => click(reachable('Refresh', CONTROLS)),
     dismissSheet: () => page.keyboard.press('Escape'),
     async scrollToEnd() {

@@ -2,6 +2,7 @@ import { accountTour } from './account-tour.js';
 import { fareTour } from './fare-tour.js';
 import { followingTour } from './following-tour.js';
 import { mailTour } from './news.js';
+import { deskTour } from './desk-tour.js';
 import {
   card,
   chooseClass,
@@ -160,19 +161,7 @@ async function profile(user, world, stop, customer) {
 async function staff(user, world, stop, longest) {
   await world.askDeletion(await world.customer({ full_name: LONG_NAME }), 'I have sold my car.');
   await signIn(user, await world.staff());
-  await user.see(longest.booking_code);
-  await stop('queue');
-  await user.tap(/^State/);
-  await stop('filter-sheet');
-  await user.tap('Confirmed');
-  await user.tap(card(longest));
-  await user.tap('Received at Port');
-  await user.type('Note (optional)', 'Checked in at gate 3.');
-  await stop('staff-update');
-  await user.tap('Save update');
-  await stop('staff-sheet');
-  await user.tap('Go back');
-  await user.tap('Back');
+  await deskTour(user, world, stop, longest);
   await user.tap('Deletions');
   await user.see('sold my car');
   await stop('staff-deletions');

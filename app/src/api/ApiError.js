@@ -31,7 +31,8 @@ export class ApiError extends Error {
 }
 
 /** The failure that a response stands for, or undefined for a success. */
-export function failureOf({ status, data }) {
+export function failureOf({ status, headers, data }, type) {
+  if (type && status === 200 && headers['content-type']?.startsWith(type)) return undefined;
   // Anything but our JSON came from something in between, such as a Wi-Fi sign-in page.
   const isJson = typeof data === 'object' && data !== null;
   if (status < 300 && (isJson || status > 201)) return undefined;

@@ -95,3 +95,14 @@ export function useBookingList(asked) {
     loadMore: () => cursor && !more.isPending && more.mutate(cursor),
   };
 }
+
+/** Returns `find(asked)`: the same list's first rows, read now. It finds none if it cannot ask. */
+export function useFindBookings() {
+  const cache = useQueryClient();
+  return async (asked) => {
+    const filter = filterOf(asked);
+    const query = { queryKey: bookingKeys.list(filter), queryFn: () => refreshList(cache, filter) };
+    const page = await cache.fetchQuery({ ...query, networkMode: 'always' }).catch(() => null);
+    return page?.bookings ?? [];
+  };
+}

@@ -70,9 +70,10 @@ function useNewerRow(id, detail) {
  * One booking. Until its `events` have loaded, its row in any list stands in for it. A row that is
  * newer is shown with the timeline already seen, so `events` can lag behind `status` for a while.
  */
-export function useBooking(id) {
+export function useBooking(id, { live = true } = {}) {
   const cache = useQueryClient();
-  const query = useQuery({ ...detailQuery(id), ...useLive() });
+  const polling = useLive();
+  const query = useQuery({ ...detailQuery(id), ...(live && polling) });
   const detail = query.data;
   const newer = useNewerRow(id, detail);
   const booking = useMemo(

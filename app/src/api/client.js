@@ -8,11 +8,11 @@ import { useSession } from '../stores/session';
 import { ApiError, failureOf } from './ApiError';
 import { tokenRefused } from './session';
 
-/** Makes one call and resolves with its JSON, or rejects with an ApiError. */
+/** Makes one call and resolves with its JSON, or its text if of the media `type` expected, or rejects with an ApiError. */
 export async function call(
   method,
   url,
-  { body, params, token = useSession.getState().token } = {},
+  { body, params, type, token = useSession.getState().token } = {},
 ) {
   // axios's own timeout can fail to fire on Android.
   const limit = new AbortController();
@@ -31,7 +31,7 @@ export async function call(
     .catch(() => null);
   clearTimeout(timer);
 
-  const failure = response ? failureOf(response) : new ApiError('unreachable');
+  const failure = response ? failureOf(response, type) : new ApiError('unreachable');
   setOffline(failure?.kind === 'unreachable');
   if (!failure?.leavesDoubt) followServerClock(response.headers.date);
   if (failure?.code === 'unauthenticated') tokenRefused(token, failure.body);

@@ -11,6 +11,9 @@ import { ProfileScreen } from '../screens/ProfileScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { ReviewScreen } from '../screens/ReviewScreen';
 import { RouteScreen } from '../screens/RouteScreen';
+import { AddSailingScreen, EditSailingScreen } from '../screens/SailingFormScreen';
+import { SailingScreen } from '../screens/SailingScreen';
+import { SailingsScreen } from '../screens/SailingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { StaffDeletionsScreen } from '../screens/StaffDeletionsScreen';
@@ -60,12 +63,16 @@ const SCREENS = {
     Privacy: [PrivacyScreen, 'profile/privacy', { over: 'Profile' }],
   },
   staff: {
-    Queue: [StaffQueueScreen, 'queue', { tab: 'clipboard-list', query: ['status', 'route'] }],
+    Queue: [StaffQueueScreen, 'queue', { tab: 'clipboard-list', query: ['list', 'status', 'route', 'open'] }],
+    Sailings: [SailingsScreen, 'sailings', { tab: 'ferry' }],
     Deletions: [StaffDeletionsScreen, 'deletions', { tab: 'account-remove' }],
     Profile,
     ChangePassword,
     StaffUpdate: [StaffUpdateScreen, 'queue/:id'],
     ChangeBooking: [ChangeBookingScreen, 'queue/:id/change', { over: 'StaffUpdate' }],
+    AddSailing: [AddSailingScreen, 'sailings/new', { over: 'Sailings' }],
+    Sailing: [SailingScreen, 'sailings/:id', { over: 'Sailings' }],
+    EditSailing: [EditSailingScreen, 'sailings/:id/edit', { over: 'Sailing' }],
     Privacy: [PrivacyScreen, 'profile/privacy', { over: 'Profile' }],
   },
 };

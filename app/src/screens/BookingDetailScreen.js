@@ -8,7 +8,7 @@ import { useMailWrites } from '../api/mailUpdates';
 import { useOperator } from '../api/operator';
 import { useSailings } from '../api/sailings';
 import { BookingFrame } from '../components/booking/BookingFrame';
-import { VehicleAndFare } from '../components/booking/BookingTicket';
+import { VehicleAndFare } from '../components/booking/VehicleAndFare';
 import { CancelBooking } from '../components/booking/CancelBooking';
 import { ConfirmationRows } from '../components/booking/ConfirmationRows';
 import { StatusTicket } from '../components/booking/StatusTicket';

@@ -1,68 +1,81 @@
 import { useBooking } from '../api/bookings';
+import { useSailings } from '../api/sailings';
 import { CustomerContact } from '../components/account/CustomerContact';
-import { BookingFrame } from '../components/booking/BookingFrame';
-import { BookingTicket } from '../components/booking/BookingTicket';
 import { Timeline } from '../components/booking/Timeline';
-import { UpdateForm } from '../components/booking/UpdateForm';
+import { BookingParticulars } from '../components/desk/BookingParticulars';
+import { BookingSummary, MayCollect } from '../components/desk/BookingSummary';
+import { ClassCorrection } from '../components/desk/ClassCorrection';
+import { ShipField } from '../components/desk/ShipChoice';
+import { Overtaken, UpdateForm } from '../components/desk/UpdateForm';
+import { PageFrame } from '../components/desk/UpdateFrames';
+import { UpdateSheet } from '../components/desk/UpdateSheet';
 import { Button } from '../components/kit/Button';
 import { Card } from '../components/kit/Card';
-import { ConfirmSheet } from '../components/kit/ConfirmSheet';
 import { Placeholder } from '../components/kit/EmptyState';
-import { Banner } from '../components/kit/Banner';
-import { Rows } from '../components/kit/Rows';
-import { useText } from '../stores/language';
 import { useStatusUpdate } from '../hooks/useStatusUpdate';
+import { nextTurn } from '../stores/desk';
+import { useText } from '../stores/language';
 
-export function StaffUpdateScreen({ route }) {
+function Loaded({ resource, Frame, onClose }) {
   const text = useText();
-  const { id } = route.params;
-  const resource = useBooking(id);
-  const update = useStatusUpdate(id, resource.data?.status);
-  const { choices, write, proposal } = update;
-  const words = text.update;
-  const footer = choices.length > 0 && (
-    <Button label={words.save} disabled={write.button.disabled} onPress={update.propose} />
+  const booking = resource.data;
+  const update = useStatusUpdate(booking, onClose);
+  const { form, write, proposal, overtaken } = update;
+  const sailings =
+    useSailings().data?.filter(({ route_id }) => route_id === booking.route_id) ?? [];
+  const footer = update.choices.length > 0 && (
+    <Button
+      autoFocus
+      label={text.update.save}
+      disabled={write.button.disabled}
+      onPress={update.propose}
+    />
   );
 
   return (
-    <BookingFrame title={words.title} resource={resource} footer={footer}>
-      {(booking) => (
-        <>
-          <BookingTicket booking={booking} />
-          <Card>
-            {update.overtaken && (
-              <Banner urgent tone="danger" message={words.overtaken(booking.status)} />
-            )}
-            <UpdateForm choices={choices} form={update.form} />
-          </Card>
-          {booking.events ? (
-            <>
-              {booking.customer && (
-                <Card>
-                  <CustomerContact customer={booking.customer} />
-                </Card>
-              )}
-              <Timeline booking={booking} />
-            </>
-          ) : (
-            <Placeholder resource={resource} cards={1} />
+    <Frame resource={resource} footer={footer} onClose={onClose}>
+      {overtaken && <Overtaken status={booking.status} overtaken={overtaken} />}
+      <Card>
+        <BookingSummary booking={booking} />
+        {booking.customer && <CustomerContact customer={booking.customer} />}
+        <UpdateForm update={update}>
+          <ClassCorrection booking={booking} />
+          {booking.status === 'arrived' && booking.collector_name && (
+            <MayCollect booking={booking} />
           )}
-          {proposal && (
-            <ConfirmSheet
-              look={proposal.status === 'cancelled' ? 'danger' : 'primary'}
-              title={words.confirmTitle(proposal.status)}
-              body={words.confirmBody(booking)}
-              confirm={words.confirm}
-              keep={words.keep}
-              write={write}
-              onConfirm={update.save}
-              onClose={update.withdraw}
-            >
-              {proposal.note && <Rows rows={[[text.labels.note, proposal.note]]} />}
-            </ConfirmSheet>
+          {form.values.status === 'dispatched' && sailings.length > 0 && (
+            <ShipField sailings={sailings} form={form} />
           )}
-        </>
+        </UpdateForm>
+      </Card>
+      <BookingParticulars booking={booking} sailings={sailings} />
+      {booking.events ? (
+        <Timeline booking={booking} />
+      ) : (
+        <Placeholder resource={resource} cards={1} />
       )}
-    </BookingFrame>
+      {proposal && (
+        <UpdateSheet
+          booking={booking}
+          sailing={sailings.find(({ id }) => id === proposal.sailing_id)}
+          update={update}
+        />
+      )}
+    </Frame>
   );
+}
+
+/** One booking at the desk, in a `Frame` from UpdateFrames.js. A saved state calls `onClose`. */
+export function StaffUpdate(props) {
+  const { resource, Frame, onClose } = props;
+  return resource.data ? <Loaded {...props} /> : <Frame resource={resource} onClose={onClose} />;
+}
+
+export function StaffUpdateScreen({ navigation, route }) {
+  const resource = useBooking(route.params.id);
+  function close() {
+    navigation.goBack();
+    nextTurn();
+  }
+  return <StaffUpdate resource={resource} Frame={PageFrame} onClose={close} />;
 }

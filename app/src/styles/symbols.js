@@ -19,3 +19,9 @@ export const updateLooks = {
 
 /** The outlooks that stand out from a plain date. */
 export const outlookTones = { missed: 'warning', late: 'warning', ready: 'success' };
+
+export const sailingLooks = {
+  planned: { icon: 'calendar-month', tone: 'info' },
+  departed: statusLooks.dispatched,
+  arrived: statusLooks.arrived,
+};

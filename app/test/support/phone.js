@@ -25,7 +25,8 @@ export function phoneUser(world, url) {
 
   const device = () => devices[inHand];
   const find = (test) => shown(screen.UNSAFE_root, test);
-  const controls = () => find(({ props }) => ['button', 'radio', 'tab'].includes(props.role));
+  const controls = () =>
+    find(({ props }) => ['button', 'radio', 'checkbox', 'tab'].includes(props.role));
   const input = (label) => find((node) => node.type === 'TextInput' && nameOf(node) === label)[0];
   const list = () => find(({ props }) => props.refreshControl)[0];
   const fire = (...args) => library.fireEvent(...args);
@@ -89,10 +90,11 @@ export function phoneUser(world, url) {
       fire(input(label), 'changeText', text);
     },
     leave: (label) => fire(input(label), 'blur'),
+    enter: (label) => void fire(input(label), 'submitEditing'),
     valueOf: (label) => input(label).props.value,
     /** With no date, confirms whatever the picker opens at. */
-    async pickDate(date) {
-      await user.tap(/^Preferred drop-off date/);
+    async pickDate(date, label = 'Preferred drop-off date') {
+      await user.tap(new RegExp(`^${label}`));
       const picker = await eventually(() => screen.UNSAFE_getByType('DateTimePicker'));
       const picked = date ? new Date(`${date}T07:30`) : picker.props.value;
       if (date || Platform.OS === 'android') fire(picker, 'change', { type: 'set' }, picked);

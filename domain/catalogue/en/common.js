@@ -28,6 +28,7 @@ export const common = {
     History: 'History',
     Profile: 'Profile',
     Queue: 'Queue',
+    Sailings: 'Sailings',
     Deletions: 'Deletions',
   },
   failure: {

@@ -39,6 +39,7 @@ export const common = {
     History: 'Sejarah',
     Profile: 'Profil',
     Queue: 'Giliran',
+    Sailings: 'Pelayaran',
     Deletions: 'Pemadaman',
   },
 

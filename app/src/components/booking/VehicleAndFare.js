@@ -1,8 +1,6 @@
 import { isActive } from '@seberang/domain/status';
 import { useText } from '../../stores/language';
-import { CodeBand } from './CodeBand';
-import { RouteLine } from './RouteLine';
-import { Ticket, TicketTotal, VehicleRows } from './Ticket';
+import { TicketTotal, VehicleRows } from './Ticket';
 
 /** What was booked, and at what price. */
 export function VehicleAndFare({ booking }) {
@@ -21,10 +19,3 @@ export function VehicleAndFare({ booking }) {
     </>
   );
 }
-
-export const BookingTicket = ({ booking }) => (
-  <Ticket band={<CodeBand booking={booking} />}>
-    <RouteLine routeId={booking.route_id} />
-    <VehicleAndFare booking={booking} />
-  </Ticket>
-);

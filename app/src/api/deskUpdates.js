@@ -1,0 +1,38 @@
+// What a clerk adds to one booking's timeline.
+import { currentUserId } from '../stores/session';
+import { useBookingCall } from './bookings';
+import { useWrite } from './useWrite';
+
+/** `isDone(booking, body)` tells, after a lost reply, whether the booking shows this very write. */
+function useBookingWrite({ id }, { path, isDone, subject }) {
+  const send = useBookingCall();
+  async function perform(body) {
+    const { booking, refusal } = await send(`/bookings/${id}/${path}`, body);
+    if (refusal) throw refusal;
+    return booking;
+  }
+  async function check(body) {
+    const { booking } = await send(`/bookings/${id}`, undefined, 'get');
+    return isDone(booking, body) && booking;
+  }
+  return useWrite(perform, { check, subject });
+}
+
+const isMine = (entry, note) => entry.actor_id === currentUserId() && entry.note === note;
+
+/** A state that is already set is a refusal, even if this account set it from another device. */
+export const useAddEvent = (booking) =>
+  useBookingWrite(booking, {
+    path: 'events',
+    isDone: ({ events }, { status, note }) =>
+      events.some((event) => event.status === status && isMine(event, note)),
+    subject: ({ status }, text) => text.update.subject(booking.plate, status),
+  });
+
+export const useAddNote = (booking) =>
+  useBookingWrite(booking, {
+    path: 'notes',
+    isDone: ({ updates }, { note }) =>
+      updates.some((update) => update.sequence > booking.revision && isMine(update, note)),
+    subject: (_, text) => text.update.noteSubject(booking.plate),
+  });

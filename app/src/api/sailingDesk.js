@@ -1,0 +1,92 @@
+// What staff do with sailings.
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { bookingKeys } from './bookingCache';
+import { call } from './client';
+import { useLive, useResource } from './resource';
+import { useWrite } from './useWrite';
+
+const keys = {
+  all: ['sailings'],
+  timetable: ['sailings', 'list', 'desk'],
+  vehicles: (id) => ['sailings', 'vehicles', id],
+};
+
+const pathOf = (id) => `/sailings/${encodeURIComponent(id)}`;
+const fetchTimetable = async () =>
+  (await call('get', '/sailings', { params: { arrived: 'recent' } })).sailings;
+const fetchVehicles = (id) => call('get', `${pathOf(id)}/vehicles`);
+
+export const fetchManifest = (id) => call('get', `${pathOf(id)}/manifest`, { type: 'text/csv' });
+
+/** The sailings that are planned, at sea or lately arrived. */
+export const useTimetable = () =>
+  useResource(useQuery({ queryKey: keys.timetable, queryFn: fetchTimetable, ...useLive() }));
+
+/** `{ sailing, yard, aboard }`. No copy outlives its screen, so a tick list opens on today's yard. */
+export const useSailingVehicles = (id) =>
+  useResource(
+    useQuery({
+      queryKey: keys.vehicles(id),
+      queryFn: () => fetchVehicles(id),
+      gcTime: 0,
+      ...useLive(),
+    }),
+  );
+
+/** A write after which, however it ended, the sailings and the bookings on them are read again. */
+function useSailingWrite(perform, { check, subject }) {
+  const cache = useQueryClient();
+  const thenReload = (work) => (input) =>
+    work(input).finally(() => {
+      cache.invalidateQueries({ queryKey: keys.all });
+      // The queue reloads when it comes to the front.
+      cache.invalidateQueries({ queryKey: bookingKeys.all, refetchType: 'none' });
+    });
+  return useWrite(thenReload(perform), { check: thenReload(check), subject });
+}
+
+const hasFields = (sailing, { note, request_id, ...fields }) =>
+  Object.entries(fields).every(([field, value]) => sailing[field] === value);
+
+export const useAddSailing = () =>
+  useSailingWrite(async (body) => (await call('post', '/sailings', { body })).sailing, {
+    check: async (body) => (await fetchTimetable()).find((sailing) => hasFields(sailing, body)),
+    subject: ({ vessel }, text) => text.timetable.subject(vessel),
+  });
+
+export const useChangeSailing = ({ id, vessel }) =>
+  useSailingWrite(async (body) => (await call('patch', pathOf(id), { body })).sailing, {
+    check: async (body) =>
+      (await fetchTimetable()).find((sailing) => sailing.id === id && hasFields(sailing, body)),
+    subject: (_, text) => text.timetable.subject(vessel),
+  });
+
+export const useRemoveSailing = ({ id, vessel }) =>
+  useSailingWrite(() => call('delete', pathOf(id)), {
+    check: async () => (await fetchTimetable()).every((sailing) => sailing.id !== id),
+    subject: (_, text) => text.timetable.removeSubject(vessel),
+  });
+
+/** What a move did, read from where its vehicles are now. Undefined if it did not happen. */
+function moveSeenIn({ sailing, aboard }, { action, booking_ids }) {
+  const arriving = action === 'arrive';
+  const there = aboard.filter(({ status }) => !arriving || status !== 'dispatched');
+  const ids = new Set(there.map(({ id }) => id));
+  const moved = booking_ids.filter((id) => ids.has(id));
+  const shipMoved = arriving ? sailing.state === 'arrived' : sailing.state !== 'planned';
+  if (!shipMoved || (booking_ids.length && !moved.length)) return undefined;
+  const reason = arriving ? 'not_aboard' : 'wrong_status';
+  const skipped = booking_ids.filter((id) => !ids.has(id)).map((id) => ({ id, reason }));
+  return { sailing, moved, skipped };
+}
+
+/** Sends `{ action, booking_ids, note }`, where `action` is 'depart', 'add' or 'arrive'. */
+export const useMoveVehicles = ({ id, vessel }) =>
+  useSailingWrite(
+    ({ action, ...body }) =>
+      call('post', `${pathOf(id)}/${action === 'arrive' ? 'arrive' : 'depart'}`, { body }),
+    {
+      check: async (move) => moveSeenIn(await fetchVehicles(id), move),
+      subject: ({ action }, text) => text.cargo.actions[action].subject(vessel),
+    },
+  );

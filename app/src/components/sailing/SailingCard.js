@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useText } from '../../stores/language';
+import { layout } from '../../styles/layout';
+import { sailingLooks } from '../../styles/symbols';
+import { colours, radius, shadows, space } from '../../styles/theme';
+import { RouteLine } from '../booking/RouteLine';
+import { Gradient } from '../kit/Gradient';
+import { Pill } from '../kit/Pill';
+import { Text } from '../kit/Text';
+import { Touchable } from '../kit/Touchable';
+
+/** A timetable's ticket: the ship on an orange band, over its ports and their dates. */
+export function SailingTicket({ sailing }) {
+  const text = useText();
+  const { vessel, state } = sailing;
+  return (
+    <View style={styles.ticket}>
+      <Gradient name="action" style={[layout.spread, styles.band]}>
+        <Text variant="lead" colour={colours.onDark} style={layout.shrink}>
+          {vessel}
+        </Text>
+        <Pill label={text.timetable.states[state]} ground={colours.card} {...sailingLooks[state]} />
+      </Gradient>
+      <View style={styles.body}>
+        <RouteLine routeId={sailing.route_id} />
+        <View style={layout.spread}>
+          <Pill label={text.date(sailing.departs_on)} />
+          <Pill label={text.date(sailing.arrives_on)} tone="success" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export const SailingCard = memo(function SailingCard({ sailing, onOpen }) {
+  const text = useText();
+  const words = text.timetable;
+  const spoken = [
+    sailing.vessel,
+    words.states[sailing.state],
+    text.route(sailing.route_id),
+    `${words.departs} ${text.date(sailing.departs_on)}`,
+    `${words.arrives} ${text.date(sailing.arrives_on)}`,
+  ];
+  return (
+    <Touchable aria-label={spoken.join(', ')} onPress={() => onOpen(sailing)}>
+      <SailingTicket sailing={sailing} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  ticket: { borderRadius: radius.card, backgroundColor: colours.card, ...shadows.card },
+  band: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  body: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
+});

@@ -1,0 +1,69 @@
+import { common } from './common.js';
+
+export const desk = {
+  queue: {
+    title: 'Staff queue',
+    port: 'Your port',
+    choosePort: 'Choose your port to see its lists for today',
+    towns: { KLG: 'Klang', BKI: 'Kota Kinabalu', KCH: 'Kuching' },
+    lists: { due: 'Due today', overdue: 'Overdue', in_yard: 'In yard', to_collect: 'To collect' },
+    search: 'Search by ID, plate, name or mobile number',
+    searchExample: 'ID, plate, name or mobile',
+    searchingAll: 'Searching every booking, whatever the filters',
+    state: 'State',
+    allStates: 'All states',
+    allRoutes: 'All routes',
+    customer: 'Customer',
+    empty: 'No bookings found',
+    emptyBody: 'New bookings appear here by themselves. If you expected one, check the filters.',
+    noMatchBody: 'Check the ID or plate, or try part of the name or the whole mobile number.',
+    noneOpen: 'Scan or type a booking ID and press Enter, or pick a row.',
+  },
+  update: {
+    title: 'Update booking',
+    call: (phone) => `Call ${phone}`,
+    nextState: 'Next state',
+    noteHint: 'The customer sees this note.',
+    save: 'Save update',
+    change: 'Change booking',
+    confirmTitle: (plate, status) => `Mark ${plate} as ${common.statuses[status]}?`,
+    confirmBody: (booking) =>
+      `${common.vehicleName(booking)}, booking ${booking.booking_code}. The customer will see it, and it cannot be undone.`,
+    mayCollect: 'Hand over only to',
+    namedCollector: 'Named collector',
+    confirm: 'Yes, save',
+    keep: 'Go back',
+    subject: (plate, status) => `${plate} as ${common.statuses[status]}`,
+    saved: (plate, status) => `${plate} saved as ${common.statuses[status]}`,
+    moved: (status) =>
+      `This booking is now ${common.statuses[status]}. It was moved from another screen.`,
+    overtaken: (status) => `Not saved: this booking is now ${common.statuses[status]}.`,
+    alreadyDone: (status) =>
+      `Already done: this booking was marked as ${common.statuses[status]} from another screen.`,
+    unsentNote: (note) => `Your note was not sent: “${note}”`,
+    finished: 'This booking has ended and takes no more updates.',
+
+    sendNote: 'Send the note only',
+    noteSubject: (plate) => `the note on ${plate}`,
+    noteSent: (plate) => `Note added to ${plate}`,
+
+    sailing: 'Sailing',
+    noSailing: 'Not named',
+    sailingName: (sailing) => `${sailing.vessel}, ${common.shortDate(sailing.departs_on)}`,
+    moveShip: 'Move to another sailing',
+    moveShipBody: (plate) =>
+      `For a vehicle that missed its ship. The customer is told the new dates for ${plate}.`,
+    confirmMove: 'Yes, move it',
+    movedShip: (plate, vessel) => `${plate} is now on ${vessel}`,
+
+    wrongClass: (booking, usual) =>
+      `Booked as ${common.sizeClasses[booking.size_class]}, but this model usually ships as ${common.sizeClasses[usual]}.`,
+    correctClass: (usual) => `Correct to ${common.sizeClasses[usual]}`,
+    correctTitle: (plate, usual) => `Change ${plate} to ${common.sizeClasses[usual]}?`,
+    correctBody: 'The customer sees the old fare and the new one.',
+    oldFare: (sizeClass) => `Old fare, ${common.sizeClasses[sizeClass]}`,
+    newFare: (sizeClass) => `New fare, ${common.sizeClasses[sizeClass]}`,
+    confirmCorrection: 'Yes, correct it',
+    corrected: (plate, usual) => `${plate} is now booked as ${common.sizeClasses[usual]}`,
+  },
+};

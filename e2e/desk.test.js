@@ -1,0 +1,211 @@
+// What only a browser can show of the desk: how much fits, what has the focus, and what it costs.
+import assert from 'node:assert/strict';
+import { daysFromToday } from '../domain/dates.js';
+import { atDesk, NOTE, openSailing, SEARCH, seeRows, tickRow } from './support/desk.js';
+import { browserTest } from './support/inChromium.js';
+import { card, signIn } from './support/steps.js';
+import { eventually } from './support/user.js';
+
+const DESK = { viewport: { width: 1440, height: 900 } };
+
+/** How many of the elements can be seen whole, with nothing over their top or bottom edge. */
+const countInView = (locator) =>
+  locator.evaluateAll(
+    (elements) =>
+      elements.filter((element) => {
+        const { x, width, top, bottom } = element.getBoundingClientRect();
+        const at = (y) => document.elementFromPoint(x + width / 2, y);
+        return element.contains(at(top + 1)) && element.contains(at(bottom - 1));
+      }).length,
+  );
+
+const seeFocus = (page, name) =>
+  eventually(async () =>
+    assert.equal(await page.evaluate(() => document.activeElement.ariaLabel), name),
+  );
+
+browserTest('a phone shows 6 rows, and a desk 15 beside the open booking', async (scene) => {
+  const { user, world } = scene;
+  const page = user.page();
+  await world.fillYard(20);
+  const { booking } = await atDesk(scene, {});
+  const seeAtLeast = (least, locator) =>
+    eventually(async () => assert.ok((await countInView(locator)) >= least, `${least} in view`));
+  const rows = page.getByTestId('queue-row');
+  const essentials = page.getByLabel(/^(Call 013|Received at Port$|Cancelled$|Save update$)/);
+  await user.tap('Port Klang');
+  await user.seeEnabled('In yard: 20');
+  await seeAtLeast(6, rows);
+  await user.tap(card(booking));
+  await seeAtLeast(4, essentials);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seeAtLeast(4, essentials);
+  await user.tap('Back');
+
+  await page.setViewportSize(DESK.viewport);
+  await user.tap(card(booking));
+  for (const width of [1440, 900]) {
+    await page.setViewportSize({ width, height: 900 });
+    await seeAtLeast(15, rows);
+    await seeAtLeast(4, essentials);
+  }
+});
+
+browserTest(
+  'a reload keeps the list, the filters and the open booking',
+  async (scene) => {
+    const { user, world } = scene;
+    const [kuching] = await world.fillYard(1);
+    await world.fillYard(1, { route_id: 'KLG-BKI' });
+    await atDesk(scene, {});
+    await user.tap('Port Klang');
+    await user.tap('In yard: 2');
+    await user.tap('Route: All routes');
+    await user.tap('Port Klang → Port Kuching');
+    await user.tap(card(kuching));
+    await user.see('Timeline');
+    await user.page().reload();
+    await seeRows(user, kuching);
+    await user.seeParts('current-status', [new RegExp(kuching.plate)]);
+
+    await user.page().goto(`${world.url}/app/queue?list=constructor&status=lost&route=%00`);
+    await user.seeParts('queue-row', [/./, /./, /./]);
+  },
+  DESK,
+);
+
+for (const [where, layout] of Object.entries({ 'a desk': DESK, 'a narrow screen': {} })) {
+  browserTest(
+    `at ${where}, scan after scan is received with three presses of Enter`,
+    async (scene) => {
+      const { user } = scene;
+      const page = user.page();
+      const { bookings } = await atDesk(scene, { plate: 'WAA1' }, { plate: 'WAA2' });
+      await page.getByLabel(SEARCH).focus();
+      for (const { booking_code, plate } of bookings) {
+        await page.keyboard.type(`${booking_code}\n`);
+        for (const button of ['Save update', 'Yes, save']) {
+          await seeFocus(page, button);
+          await user.seeEnabled(button);
+          await page.keyboard.press('Enter');
+        }
+        await user.see(`${plate} saved as Received at Port`);
+        await seeFocus(page, SEARCH);
+        await user.seeValue(SEARCH, '');
+      }
+    },
+    layout,
+  );
+}
+
+browserTest(
+  'a scan made while another booking is open never presses that booking’s buttons',
+  async (scene) => {
+    const { user, world } = scene;
+    const page = user.page();
+    const { bookings } = await atDesk(scene, { plate: 'WAA1' }, { plate: 'WAA2' });
+    for (const { booking_code, plate } of bookings) {
+      await page.keyboard.type(`${booking_code}\n`);
+      await user.seeParts('current-status', [new RegExp(plate)]);
+      await seeFocus(page, 'Save update');
+    }
+    await page.keyboard.press('Enter');
+    await seeFocus(page, 'Yes, save');
+    await page.keyboard.type(`${bookings[0].booking_code}\n`);
+    await user.tap('Go back');
+    assert.deepEqual(world.calls('/events'), []);
+  },
+  DESK,
+);
+
+browserTest(
+  'an idle desk makes one request a refresh, and still learns that its open booking moved',
+  async (scene) => {
+    const { user, world } = scene;
+    const page = user.page();
+    await page.clock.install();
+    await page.reload();
+    const [booking] = await world.fillYard(1);
+    await atDesk(scene);
+    await user.tap('Port Klang');
+    await user.tap('In yard: 1');
+    await user.tap(card(booking));
+    await user.see('Timeline');
+    await page.waitForLoadState('networkidle');
+
+    const requests = () => world.calls('.').length;
+    const before = requests();
+    for (let seconds = 0; seconds < 60; seconds += 4) {
+      await page.clock.fastForward(4000);
+      await page.waitForTimeout(50);
+    }
+    assert.ok(
+      requests() - before >= 3 && requests() - before <= 5,
+      `${requests() - before} a minute`,
+    );
+
+    await world.move(booking, ['dispatched']);
+    await page.clock.fastForward(12_000);
+    await user.see('This booking is now Dispatched');
+    await user.seeEnabled('In yard: 0');
+  },
+  DESK,
+);
+
+browserTest(
+  'of 120 cars, 118 depart in 6 taps, hear of a delay once, and arrive in 4',
+  async ({ user, world }) => {
+    const page = user.page();
+    const sailing = await world.addSailing();
+    const cars = await world.fillYard(120);
+    const behind = [cars[1], cars[117]];
+    await signIn(user, await world.staff());
+    await page.evaluate(() => addEventListener('click', () => (window.taps += 1), true));
+    async function tapsOf(steps) {
+      await page.evaluate(() => (window.taps = 0));
+      await steps();
+      return page.evaluate(() => window.taps);
+    }
+
+    const departing = await tapsOf(async () => {
+      await openSailing(user, sailing);
+      await user.tap(tickRow(behind[0]));
+      await eventually(async () => {
+        await user.scrollToEnd();
+        await user.seeEnabled(tickRow(behind[1]), 100);
+      });
+      await user.tap(tickRow(behind[1]));
+      await user.tap('Depart with 118 vehicles');
+      await user.tap('Yes, depart');
+      await user.see('Sample Ship departed with 118 vehicles');
+    });
+
+    await user.tap(/^Sample Ship, At sea/);
+    await user.tap('Change date');
+    await user.pickDate(daysFromToday(14), 'Arrival date');
+    await user.type(NOTE, 'Held by the monsoon');
+    await world.spoil({ call: '^PATCH', times: 1, reply: 'lost' });
+    await user.doubleTap('Save sailing');
+    await user.see('Sample Ship saved');
+    await user.tap('Back');
+    await user.tap('Queue');
+
+    const arriving = await tapsOf(async () => {
+      await openSailing(user, sailing);
+      await user.tap('Arrive with 118 vehicles');
+      await user.tap('Yes, arrive');
+      await user.see('Sample Ship arrived with 118 vehicles');
+    });
+    assert.deepEqual([departing, arriving], [6, 4]);
+
+    for (const car of cars) {
+      const headers = { authorization: `Bearer ${car.token}` };
+      const answer = await fetch(`${world.directUrl}/bookings/${car.id}`, { headers });
+      const { status, updates } = (await answer.json()).booking;
+      assert.deepEqual(
+        [status, updates.map(({ note }) => note)],
+        behind.includes(car) ? ['received_at_port', []] : ['arrived', ['Held by the monsoon']],
+      );
+    }
+  },
+);

@@ -1,0 +1,34 @@
+// Stretches of the staff screens that many scenarios pass through.
+import { signIn } from './steps.js';
+
+export const SEARCH = 'Search by ID, plate, name or mobile number';
+export const NOTE = 'Note (optional)';
+
+/** Signs in as a clerk, once one customer has made these bookings. */
+export async function atDesk({ user, world }, ...bookingFields) {
+  const customer = await world.customer({ full_name: 'Jelani anak Contoh', phone: '013-812 3456' });
+  const bookings = [];
+  for (const fields of bookingFields) bookings.push(await world.book(customer, fields));
+  await signIn(user, await world.staff());
+  return { customer, bookings, booking: bookings[0] };
+}
+
+/** The queue lists exactly these bookings, in this order. */
+export const seeRows = (user, ...bookings) =>
+  user.seeParts(
+    'queue-row',
+    bookings.map(({ booking_code }) => new RegExp(booking_code)),
+  );
+
+export async function saveUpdate(user) {
+  await user.tap('Save update');
+  await user.tap('Yes, save');
+}
+
+export async function openSailing(user, { vessel }) {
+  await user.tap('Sailings');
+  await user.tap(new RegExp(`^${vessel}, `));
+}
+
+/** The name of a vehicle's row in a tick list. */
+export const tickRow = ({ plate }) => new RegExp(`^${plate}, `);
