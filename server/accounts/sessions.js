@@ -29,8 +29,8 @@ const selectSessions = query((qb, $, { anyOf }) =>
 
 /**
  * Returns `findSession(token)`. Nothing is cached, so a session ends at once for every server
- * process; calls that arrive together share one query instead. Without that, listing and booking on
- * PostgreSQL fall short of twice the baseline's speed.
+ * process; calls that arrive together share one query instead. Without that, a list on PostgreSQL
+ * misses its goal of twice the baseline's speed.
  */
 export function sessionFinder(db) {
   const lookUp = gather((hashes) =>

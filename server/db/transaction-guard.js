@@ -6,6 +6,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
  */
 export function guardTransactions(db) {
   const current = new AsyncLocalStorage();
+  let running = 0;
 
   const outsideOnly =
     (method) =>
@@ -18,10 +19,13 @@ export function guardTransactions(db) {
     const scope = { open: true };
     const whileOpen = (...args) =>
       scope.open ? execute(...args) : Promise.reject(new Error('This transaction has ended'));
+    running++;
     try {
       return await current.run(scope, work, { dialect, execute: whileOpen });
     } finally {
       scope.open = false;
+      // Before Node 24, following a context slows every promise in the process while it is on.
+      if (--running === 0) current.disable();
     }
   }
 
