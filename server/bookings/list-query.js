@@ -37,11 +37,11 @@ function selectPage(qb, $, dialect, shape) {
     .selectFrom('bookings')
     .select([...BOOKING, 'sailing_id', 'serial'])
     .where('serial', '<', $.before)
-    .$if(Boolean(shape.dropoff), (some) => some.where('dropoff_date', shape.dropoff, $.today))
-    .$if(Boolean(way), (some) => some.where(way.isMatch($, dialect)));
-  if (shape.role !== 'staff') return fromFew(rows, sql`user_id = ${$.user_id}`, shape);
-  if (shape.isIndexed) return fromFew(rows, way.isCandidate($, dialect), shape);
-  return fromQueue(qb, rows, shape);
+    .$if(Boolean(shape.dropoff), (some) => some.where('dropoff_date', shape.dropoff, $.today));
+  if (shape.isIndexed) return fromFew(rows, way.isMatchAmong($, dialect), shape);
+  const matches = way ? rows.where(way.isMatch($, dialect)) : rows;
+  if (shape.role === 'staff') return fromQueue(qb, matches, shape);
+  return fromFew(matches, sql`user_id = ${$.user_id}`, shape);
 }
 
 const declare = (shape) =>

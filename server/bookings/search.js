@@ -12,6 +12,9 @@ import { termsOfSearch } from './search-terms.js';
 const MOST_BOOKINGS = 4000;
 const MOST_CUSTOMERS = 1000;
 
+/** Text this long is most of a plate or an ID. */
+const ALWAYS_RARE = 6;
+
 const selectOneTooMany = query(
   (qb, $, { hasSearchTerms }) =>
     qb
@@ -24,15 +27,19 @@ const selectOneTooMany = query(
 );
 
 /** A way of finding bookings by a part of `column`. */
-const byPartOf = (column) => ({
-  isMatch: ($) => sql`${column} like ${$.pattern}`,
-  isCandidate: ($, { hasSearchTerms }) => hasSearchTerms($.candidates),
-  pattern: (text) => `%${text}%`,
-  async findCandidates(db, text) {
-    const terms = termsOfSearch(text);
-    return terms && (await selectOneTooMany(db, { terms })).length === 0 ? terms : null;
-  },
-});
+function byPartOf(column) {
+  const isMatch = ($) => sql`${column} like ${$.pattern}`;
+  return {
+    isMatch,
+    isMatchAmong: ($, { hasSearchTerms }) => sql`${hasSearchTerms($.candidates)} and ${isMatch($)}`,
+    pattern: (text) => `%${text}%`,
+    async findCandidates(db, text) {
+      const terms = termsOfSearch(text);
+      if (text.length >= ALWAYS_RARE) return terms;
+      return terms && (await selectOneTooMany(db, { terms })).length === 0 ? terms : null;
+    },
+  };
+}
 
 /** A way of finding bookings by their customer. */
 function byCustomer(isCustomer, pattern) {
@@ -46,7 +53,7 @@ function byCustomer(isCustomer, pattern) {
   return {
     isMatch: ($, dialect) =>
       sql`(select ${isCustomer($, dialect)} from users where users.id = user_id)`,
-    isCandidate: ($, { idIn }) => idIn('user_id', $.candidates),
+    isMatchAmong: ($, { idIn }) => idIn('user_id', $.candidates),
     pattern,
     async findCandidates(db, sought) {
       const customers = await selectCustomers(db, { pattern: pattern(sought) });
@@ -59,8 +66,8 @@ function byCustomer(isCustomer, pattern) {
 
 /**
  * The ways of searching, named as domain/booking-search.js names what is sought. `isMatch` is the
- * condition on a booking. `findCandidates` resolves to the value for `isCandidate`, a wider
- * condition that an index serves, or to null when scanning is quicker.
+ * condition on a booking. `findCandidates` resolves to the value for `isMatchAmong`, which finds
+ * the same through an index, or to null when scanning is quicker.
  */
 export const WAYS = {
   text: byPartOf(sql`booking_code || ' ' || plate`),

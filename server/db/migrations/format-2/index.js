@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { accounts } from './accounts.js';
-import { removals } from './removals.js';
+import { desk } from './desk.js';
 import { limit } from './limit.js';
+import { removals } from './removals.js';
 import { sailings } from './sailings.js';
 import { timeline } from './timeline.js';
 import { TYPES } from './types.js';
@@ -11,6 +12,7 @@ const SUBJECTS = {
   accounts,
   timeline,
   sailings,
+  desk,
   limit,
   removals,
 };
