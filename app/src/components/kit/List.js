@@ -1,4 +1,5 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { createContext, memo, useContext, useMemo } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
 import { useOffline } from '../../stores/connection';
 import { layout } from '../../styles/layout';
@@ -9,6 +10,24 @@ import { useGutter } from './measures';
 import { LastUpdated } from './LastUpdated';
 import { usePullToRefresh } from './Refresh';
 
+const Rows = createContext();
+
+// FlatList renders every cell again for each one that it adds. This cell draws its own row, and
+// only when that has changed. The space below a card is the cell's, so that the list measures it.
+const Cell = memo(
+  function Cell({ item, index, onLayout, onFocusCapture }) {
+    const { renderItem, dense } = useContext(Rows);
+    return (
+      <View style={!dense && styles.cell} {...{ onLayout, onFocusCapture }}>
+        {renderItem({ item, index })}
+      </View>
+    );
+  },
+  (before, now) => before.item === now.item && before.index === now.index,
+);
+
+const drawnByCell = () => null;
+
 /**
  * A list `resource` in each of its states: loading, failed, empty, stale and full. `header` scrolls
  * with it, and `empty` is an EmptyState's props. `dense` rows are low, and touch.
@@ -16,55 +35,56 @@ import { usePullToRefresh } from './Refresh';
 export function List({ resource, renderItem, header, empty, dense }) {
   const text = useText();
   const offline = useOffline();
+  const rows = useMemo(() => ({ renderItem, dense }), [renderItem, dense]);
   return (
-    <FlatList
-      data={resource.data}
-      renderItem={renderItem}
-      initialNumToRender={dense ? 16 : 5}
-      maxToRenderPerBatch={dense ? 6 : 2}
-      updateCellsBatchingPeriod={20}
-      windowSize={7}
-      onEndReached={resource.failure ? undefined : resource.loadMore}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh(resource)}
-      contentContainerStyle={[styles.content, useGutter()]}
-      ListHeaderComponentStyle={(header || resource.staleSince || !dense) && styles.header}
-      ListHeaderComponent={
-        <View style={styles.headerContent}>
-          {header}
-          <LastUpdated resource={resource} />
-        </View>
-      }
-      ListEmptyComponent={
-        resource.data ? <EmptyState {...empty} /> : <Placeholder resource={resource} />
-      }
-      CellRendererComponent={dense ? undefined : Cell}
-      ListFooterComponent={
-        resource.hasMore ? (
-          <Button
-            look="secondary"
-            label={text.loadMore}
-            disabled={offline}
-            busy={resource.loadingMore}
-            onPress={resource.loadMore}
-          />
-        ) : null
-      }
-      style={layout.fill}
-    />
+    <Rows value={rows}>
+      <FlatList
+        data={resource.data}
+        renderItem={drawnByCell}
+        initialNumToRender={dense ? 16 : 5}
+        maxToRenderPerBatch={dense ? 4 : 1}
+        updateCellsBatchingPeriod={20}
+        windowSize={5}
+        onEndReached={resource.failure ? undefined : resource.loadMore}
+        onEndReachedThreshold={2}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(resource)}
+        contentContainerStyle={[styles.content, useGutter()]}
+        ListHeaderComponentStyle={(header || resource.staleSince || !dense) && styles.header}
+        ListHeaderComponent={
+          <View style={styles.headerContent}>
+            {header}
+            <LastUpdated resource={resource} />
+          </View>
+        }
+        ListEmptyComponent={
+          resource.data ? <EmptyState {...empty} /> : <Placeholder resource={resource} />
+        }
+        CellRendererComponent={Cell}
+        ListFooterComponent={
+          resource.hasMore ? (
+            <Button
+              look="secondary"
+              label={text.loadMore}
+              disabled={offline}
+              busy={resource.loadingMore}
+              onPress={resource.loadMore}
+            />
+          ) : null
+        }
+        style={layout.fill}
+      />
+    </Rows>
   );
 }
 
-// The space between cards belongs to the cell, so that the list measures it.
-const Cell = ({ style, onLayout, onFocusCapture, children }) => (
-  <View style={[style, styles.cell]} {...{ onLayout, onFocusCapture }}>
-    {children}
-  </View>
-);
-
 const styles = StyleSheet.create({
-  content: { paddingTop: space.xs, paddingBottom: space.gutter },
+  content: {
+    paddingTop: space.xs,
+    paddingBottom: space.gutter,
+    // A browser measures every child of a flex column again when one is added.
+    ...(Platform.OS === 'web' && { display: 'block' }),
+  },
   header: { paddingBottom: space.m },
   headerContent: { gap: space.m },
   cell: { paddingBottom: space.m },

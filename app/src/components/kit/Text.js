@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BAR_TEXT_GROWTH, barType, colours, type } from '../../styles/theme';
 import { inkOf } from '../../styles/variants';
+import { BaseText } from './BaseText';
 
 const free = StyleSheet.create(type);
 const inBar = StyleSheet.create(barType);
@@ -15,7 +16,7 @@ export const CappedText = ({ children }) => <IsCapped value>{children}</IsCapped
 export function Text({ variant = 'body', colour = colours.heading, heading, style, ...props }) {
   const capped = useContext(IsCapped);
   return (
-    <NativeText
+    <BaseText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={capped ? BAR_TEXT_GROWTH : undefined}
       style={[(capped ? inBar : free)[variant], inkOf(colour), style]}
