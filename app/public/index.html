@@ -26,9 +26,10 @@
         font: 800 1.5rem system-ui;
         color: GrayText;
       }
-      /* A screen that is not in front costs no style or layout work. */
-      main[inert] {
-        content-visibility: hidden;
+      /* The navigator takes a preloaded screen out of the layout, which would leave that work to
+         the tap that opens it. Its card is invisible as it is. */
+      [style='display: none;']:has(> [aria-hidden='true']) {
+        display: flex !important;
       }
       /* A field's whole box shows the focus, in place of the bare input. */
       input,

@@ -21,12 +21,14 @@ function useLastFields() {
 /**
  * The fare as it first showed, so that no refresh moves a price under the customer's thumb. It is
  * dropped while there is no fare, and `accept` moves it to one that the customer is being shown.
+ * Review is rendered before it is `inFront`, and until then follows the current fare.
  */
-function useHeldPrice(current, { route_id, size_class }) {
+function useHeldPrice(current, { route_id, size_class }, inFront) {
   const subject = current && `${route_id} ${size_class}`;
   const [held, setHeld] = useState({ subject, price: current });
-  if (held.subject !== subject) setHeld({ subject, price: current });
-  return [held.subject === subject ? held.price : current, (price) => setHeld({ subject, price })];
+  const moved = held.subject !== subject || (!inFront && held.price !== current);
+  if (moved) setHeld({ subject, price: current });
+  return [moved ? current : held.price, (price) => setHeld({ subject, price })];
 }
 
 /** What Review shows, and where each refusal of Confirm leads. */
@@ -36,7 +38,7 @@ export function useReview(navigation) {
   const fields = tidyFields(typed);
   const fareIn = (tariff) => tariff && fareOf(tariff, fields.route_id, fields.size_class);
   const tariff = useTariff((latest) => !fareIn(latest));
-  const [price, accept] = useHeldPrice(fareIn(tariff.data), fields);
+  const [price, accept] = useHeldPrice(fareIn(tariff.data), fields, navigation.isFocused());
   const [fareChange, setFareChange] = useState(null);
   const attempt = useDraft(({ sentPrice, missed }) => ({ sentPrice, missed }));
   const busy = useConfirming();

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSettleDraft } from '../hooks/useConfirm';
 import { useLeaveGoneDraft } from '../hooks/useLeaveGoneDraft';
@@ -9,7 +9,9 @@ import { useNotifier } from '../notifier/useNotifier';
 import { useText } from '../stores/language';
 import { useSession } from '../stores/session';
 import { layout } from '../styles/layout';
-import { guardedRouter, linkingOf } from './addresses';
+import { linkingOf } from './addresses';
+import { renderAhead, steadied } from './ahead';
+import { routerOf } from './router';
 import { screensOf } from './screens';
 import { Tabs } from './Tabs';
 
@@ -25,10 +27,16 @@ const SCREEN_OPTIONS = {
 
 function navigatorOf(role) {
   const screens = screensOf(role);
-  const tabs = Object.values(screens).filter(({ tab }) => tab);
-  const stacked = Object.values(screens).filter(({ tab }) => !tab);
+  const all = Object.values(screens);
+  const tabs = all.filter(({ tab }) => tab);
+  const stacked = all
+    .filter(({ tab }) => !tab)
+    .map(({ name, component }) => ({
+      name,
+      component: all.some(({ ahead }) => ahead === name) ? steadied(component) : component,
+    }));
   if (tabs.length) stacked.unshift({ name: 'Tabs', component: () => <Tabs tabs={tabs} /> });
-  return { stacked, linking: linkingOf(screens), router: guardedRouter(screens) };
+  return { screens, stacked, linking: linkingOf(screens), router: routerOf(screens) };
 }
 
 function stateAfterExpiry() {
@@ -48,7 +56,11 @@ export function RootNavigator({ role = 'visitor' }) {
   const text = useText();
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
-  const { stacked, linking, router } = useMemo(() => navigatorOf(role), [role]);
+  const { screens, stacked, linking, router } = useMemo(() => navigatorOf(role), [role]);
+  useEffect(
+    () => (ready ? renderAhead(navigation, screens) : undefined),
+    [navigation, ready, screens],
+  );
   const motion = useReducedMotion() ? { animation: 'none' } : {};
 
   return (

@@ -11,7 +11,7 @@ function addressParams({ path, query = [] }, params = {}) {
 }
 
 /** The routes before the first that lacks what it needs. */
-function usable(screens, routes) {
+export function usable(screens, routes) {
   const lacking = routes.findIndex(
     ({ name, params }) => screens[name]?.needs && !screens[name].needs(params),
   );
@@ -46,18 +46,3 @@ export function linkingOf(screens) {
     },
   };
 }
-
-/**
- * The browser's history restores a whole stack, which may hold the steps of a draft now booked.
- * Such a stack reopens nothing.
- */
-export const guardedRouter = (screens) => (stack) => ({
-  getStateForAction(state, action, options) {
-    const asked = action.type === 'RESET' ? action.payload.routes : [];
-    if (usable(screens, asked) === asked) return stack.getStateForAction(state, action, options);
-    const isOpen = (route) => state.routes.some(({ key }) => key === route.key);
-    const routes = asked.filter((route, index) => index === 0 || isOpen(route));
-    const payload = { ...action.payload, routes, index: routes.length - 1 };
-    return stack.getStateForAction(state, { ...action, payload }, options);
-  },
-});

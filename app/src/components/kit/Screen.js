@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { colours, radius, shadows, space } from '../../styles/theme';
@@ -26,13 +26,16 @@ export function Screen({
   children,
 }) {
   const focused = useIsFocused();
+  const { key } = useRoute();
+  const { preloadedRoutes } = useNavigation().getState();
+  const behind = !focused && !preloadedRoutes?.some((route) => route.key === key);
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const bottom = inTabs ? 0 : insets.bottom;
 
   return (
     // In a browser, a tab that is not in front stays in the page, where Tab would reach it.
-    <View role="main" inert={!focused} style={styles.page}>
+    <View role="main" inert={!focused} style={[styles.page, behind && styles.behind]}>
       {ground && <Gradient name={ground} style={StyleSheet.absoluteFill} />}
       {focused && <StatusBar style={darkHeader || ground === 'backdrop' ? 'light' : 'dark'} />}
       <KeyboardAvoidingView
@@ -60,6 +63,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colours.page },
+  // A screen that has been left costs a browser no style or layout work.
+  behind: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
   footer: {
     gap: space.s,
     paddingTop: space.m,

@@ -8,6 +8,7 @@ import { BackHeader, onDark } from '../kit/Header';
 import { LastUpdated } from '../kit/LastUpdated';
 import { Screen } from '../kit/Screen';
 import { ScrollArea } from '../kit/ScrollArea';
+import { Unhurried } from '../kit/Unhurried';
 import { DiscardSheet } from './DiscardSheet';
 import { RunningFare } from './RunningFare';
 import { Steps } from './Steps';
@@ -28,28 +29,31 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
   );
 
   return (
-    <Screen
-      ground="backdrop"
-      offlineText={offlineText}
-      header={
-        <BackHeader dark title={text.steps.title} action={discard}>
-          <Steps step={step} />
-        </BackHeader>
-      }
-      footer={
-        <>
-          <RunningFare tariff={tariff.data} fields={fields} />
-          <Button {...button} disabled={button.disabled || !tariff.data} />
-        </>
-      }
-    >
-      <ScrollArea>
-        {tariff.data ? children : <Placeholder resource={tariff} cards={3} />}
-        <LastUpdated resource={tariff} />
-      </ScrollArea>
-      {discarding && (
-        <DiscardSheet onDiscarded={navigation.popToTop} onClose={() => setDiscarding(false)} />
-      )}
-    </Screen>
+    <Unhurried>
+      {' '}
+      <Screen
+        ground="backdrop"
+        offlineText={offlineText}
+        header={
+          <BackHeader dark title={text.steps.title} action={discard}>
+            <Steps step={step} />
+          </BackHeader>
+        }
+        footer={
+          <>
+            <RunningFare tariff={tariff.data} fields={fields} />
+            <Button {...button} disabled={button.disabled || !tariff.data} />
+          </>
+        }
+      >
+        <ScrollArea>
+          {tariff.data ? children : <Placeholder resource={tariff} cards={3} />}
+          <LastUpdated resource={tariff} />
+        </ScrollArea>
+        {discarding && (
+          <DiscardSheet onDiscarded={navigation.popToTop} onClose={() => setDiscarding(false)} />
+        )}
+      </Screen>
+    </Unhurried>
   );
 }

@@ -4,7 +4,7 @@ import {
   recogniseVehicle,
   suggestVehicles,
 } from '@seberang/domain/vehicle-search';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { fareOf } from '../../shipment/tariff';
 import { answerOf } from '../../shipment/vehicleEntry';
@@ -38,6 +38,12 @@ export function MakeAndModel({ form, tariff }) {
   const pair = useRef(null);
   const half = useTextColumn(110);
   const reveal = useReveal();
+  // The first search reads the list, which is better done before the first keystroke.
+  const { vehicle_type } = fields;
+  useEffect(
+    () => void suggestVehicles({ vehicle_type, make: '', model: 'a' }, 'model'),
+    [vehicle_type],
+  );
 
   const { vehicles, unlisted } = helpFor(fields, typingIn);
   const asking = unlisted && !vehicles.length && (typingIn !== undefined || !fields.size_class);
