@@ -62,7 +62,9 @@ const readState = () => ({
   address: location.href,
   sheets: document.querySelectorAll('[aria-modal="true"]').length,
   typingIn: document.activeElement.matches('input, textarea') && document.activeElement.ariaLabel,
-  chosen: [...document.querySelectorAll('[aria-checked="true"]')].map(({ ariaLabel }) => ariaLabel),
+  chosen: [...document.querySelectorAll('[aria-checked="true"]:not([inert] *)')].map(
+    ({ ariaLabel }) => ariaLabel,
+  ),
   errors: document.querySelectorAll('[aria-invalid="true"]').length,
 });
 

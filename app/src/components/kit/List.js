@@ -1,5 +1,5 @@
 import { createContext, memo, useContext, useMemo } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
 import { useOffline } from '../../stores/connection';
 import { layout } from '../../styles/layout';
@@ -9,6 +9,10 @@ import { EmptyState, Placeholder } from './EmptyState';
 import { useGutter } from './measures';
 import { LastUpdated } from './LastUpdated';
 import { usePullToRefresh } from './Refresh';
+
+// Without a deadline, react-native-web adds rows in idle callbacks, which Chromium can hold back
+// after a scroll until the next frame. The list then stops short.
+if (Platform.OS === 'web') InteractionManager.setDeadline(8);
 
 const Rows = createContext();
 
