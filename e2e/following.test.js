@@ -5,7 +5,7 @@ import { PNG } from 'pngjs';
 import { daysFromToday } from '../domain/dates.js';
 import { LANGUAGE_NAMES } from '../domain/language.js';
 import { browserTest } from './support/inChromium.js';
-import { asCustomer, signIn } from './support/steps.js';
+import { asCustomer, card, signIn } from './support/steps.js';
 import { LONG_NAME, LONGEST } from './support/tour.js';
 import { eventually } from './support/user.js';
 
@@ -52,6 +52,33 @@ for (const language of LANGUAGES) {
     },
   );
 }
+
+browserTest(
+  "a clerk's change opens by its address; the browser's Back asks before losing one",
+  async (scene) => {
+    const { user, world } = scene;
+    const booking = await world.book(await world.customer());
+    await world.move(booking, ['received_at_port']);
+    await signIn(user, await world.staff());
+    await user.page().goto(`${world.url}/app/queue/${booking.id}/change`);
+    await user.type('Registration plate', 'wxy 1243');
+    await user.seeNo(/drop-off date|Note \(optional\)|Collector/);
+    await user.tap('Save changes');
+    await user.see('By the port\nPlate: WXY1234 → WXY1243');
+
+    await user.switchTo('customer');
+    const { booking: own } = await asCustomer(scene, {});
+    await user.tap(card(own));
+    await user.tap('Change booking');
+    await user.type('Registration plate', 'JAA2');
+    await user.browserBack();
+    await user.tap('Keep editing');
+    await user.seeValue('Registration plate', 'JAA2');
+    await user.browserBack();
+    await user.tap('Yes, leave');
+    await user.see('Vehicle and fare');
+  },
+);
 
 const filled = (length) => 'Wwmm Contoh '.repeat(length).slice(0, length - 1) + '.';
 const port = {

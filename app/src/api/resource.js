@@ -75,3 +75,12 @@ export function useSlowResource(options) {
   useRefreshOnFocus({ refetch, isEnabled: true });
   return { data: query.data, refresh: query.refetch };
 }
+
+/** `resource`, whose refresh by hand reloads a slow one too. Offline that waits, so it is not awaited. */
+export const alsoRefreshing = (resource, slow) => ({
+  ...resource,
+  refresh() {
+    slow.refresh();
+    return resource.refresh();
+  },
+});

@@ -6,6 +6,7 @@ import { useBooking } from '../api/bookings';
 import { useCancelBooking } from '../api/cancel';
 import { useMailWrites } from '../api/mailUpdates';
 import { useOperator } from '../api/operator';
+import { alsoRefreshing } from '../api/resource';
 import { useSailings } from '../api/sailings';
 import { BookingFrame } from '../components/booking/BookingFrame';
 import { VehicleAndFare } from '../components/booking/VehicleAndFare';
@@ -35,13 +36,12 @@ export function BookingDetailScreen({ route, navigation }) {
   const top = useRef(null);
   const day = useToday();
   const outlook = resource.data && outlookOf(resource.data, sailings.data, day);
-  const refresh = () => Promise.all([resource.refresh(), sailings.refresh()]);
   const change = (part) => () => navigation.navigate('ChangeBooking', { id, part });
   const { collector } = text.change;
   const title = resource.data ? text.detail.titleFor(resource.data) : text.detail.title;
 
   return (
-    <BookingFrame title={title} resource={{ ...resource, refresh }}>
+    <BookingFrame title={title} resource={alsoRefreshing(resource, sailings)}>
       {(booking) => (
         <>
           <ScrollTarget ref={top}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useActiveBookings } from '../api/bookings';
 import { useOperator } from '../api/operator';
+import { alsoRefreshing } from '../api/resource';
 import { useSailings } from '../api/sailings';
 import { useTariff } from '../api/tariff';
 import { BookingList } from '../components/booking/BookingList';
@@ -19,8 +20,8 @@ import { colours, space } from '../styles/theme';
 export function HomeScreen() {
   const text = useText();
   const profile = useProfile();
-  const active = useActiveBookings();
   const sailings = useSailings();
+  const active = alsoRefreshing(useActiveBookings(), sailings);
   useOperator(); // Loaded ahead, so that any booking has its port and papers offline.
   const shipment = useNewShipment();
   useTariff(); // Loaded ahead, so that a draft can be started at once, and offline.

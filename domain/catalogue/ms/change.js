@@ -17,8 +17,8 @@ export const change = {
   reprice: {
     title: 'Kelas baharu, tambang baharu',
     body: (booking) => `${booking.plate} akan dikenakan tambang semasa bagi kelas baharunya.`,
-    was: (sizeClass) => `Tambang lama, ${common.sizeClasses[sizeClass]}`,
-    now: (sizeClass) => `Tambang baharu, ${common.sizeClasses[sizeClass]}`,
+    was: (sizeClass) => `Lama: ${common.sizeClasses[sizeClass]}`,
+    now: (sizeClass) => `Baharu: ${common.sizeClasses[sizeClass]}`,
     confirm: (price) => `Ubah pada ${formatPrice(price)}`,
     keep: 'Kembali menyunting',
   },

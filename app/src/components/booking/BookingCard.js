@@ -63,8 +63,11 @@ export const BookingCard = memo(function BookingCard({ booking, sailings, day, o
       {isActive(status) && <ProgressBar status={status} />}
       <View style={layout.spread}>
         <StatusPill status={status} />
-        <Text variant="label" colour={colours.label}>
-          {booking_code}
+        <Text variant="caption" colour={colours.secondary}>
+          {text.labels.bookingId}{' '}
+          <Text variant="label" colour={colours.label}>
+            {booking_code}
+          </Text>
         </Text>
       </View>
       {when && (
