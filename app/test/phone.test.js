@@ -20,7 +20,7 @@ phoneTests({
     user.shiftClock(86_400_000);
     await scene.world.shiftClock(86_400_000);
     await user.restart();
-    await user.tap('New shipment');
+    await user.tap('Continue booking');
     await user.see('must be tomorrow or later');
     await user.pickDate();
     await user.see(english.date(dropoffWindow().earliest));

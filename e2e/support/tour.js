@@ -134,7 +134,7 @@ async function tracking(user, world, stop, customer) {
     reply: { status: 500, body: '{"error":{"code":"internal"}}' },
   });
   await user.tap('Past');
-  await user.see("Couldn't load");
+  await user.see("Couldn't refresh");
   await stop('history-failed');
   await world.mend();
   return longest;
