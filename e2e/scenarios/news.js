@@ -68,10 +68,10 @@ export default {
     await user.tap(card(booking));
     await user.tap(/^Get updates by e-mail/);
     await user.tap('I have a code');
-    await user.type('Code from the mail', code === '00000000' ? '11111111' : '00000000');
+    await user.type('Code from the e-mail', code === '00000000' ? '11111111' : '00000000');
     await user.tap('Turn on e-mail updates');
     await user.see('That code is wrong');
-    await user.type('Code from the mail', ` ${code.slice(0, 4)} ${code.slice(4)} `);
+    await user.type('Code from the e-mail', ` ${code.slice(0, 4)} ${code.slice(4)} `);
     await world.spoil({ call: '^PATCH /me', reply: 'lost', times: 1 });
     await user.tap('Turn on e-mail updates');
     await user.see('E-mail updates are on');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { enterPassword, signIn, signOut } from '../support/steps.js';
 import { eventually } from '../support/user.js';
 
-const CODE = 'Code from the mail';
+const CODE = 'Code from the e-mail';
 const NEW_PASSWORD = 'kata laluan baharu';
 
 async function toForgot(user, email) {
@@ -33,7 +33,7 @@ export default {
     );
     await user.type('New password', NEW_PASSWORD);
     await user.tap('Save password');
-    await user.see(/Code from the mail\n[^\n]*code is wrong.*already saved a new password/s);
+    await user.see(/Code from the e-mail\n[^\n]*code is wrong.*already saved a new password/s);
 
     await user.type(CODE, `${code.slice(0, 4)} ${code.slice(4)}`);
     await world.spoil({ call: '/auth/reset', reply: 'lost' });

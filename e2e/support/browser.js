@@ -6,10 +6,12 @@ export const LAYOUTS = {
   phone: { viewport: { width: 390, height: 844 } },
   'small-phone': { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' },
   'large-text': { viewport: { width: 390, height: 844 }, textSize: '200%' },
+  desk: { viewport: { width: 1440, height: 900 } },
 };
 
-/** Runs in the page before the app: sets the text size and the clock, and records notifications. */
-function preparePage({ permission, clockShift, textSize }) {
+/** Runs in the page before the app: sets up the device, and records notifications. */
+function preparePage({ permission, clockShift, textSize, language }) {
+  Object.defineProperty(navigator, 'languages', { value: [language] });
   addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = textSize));
   addEventListener('click', (event) => (window.lastClick = event), true);
   const now = Date.now;
@@ -43,10 +45,11 @@ function readPage([what, selector]) {
   if (what === 'text') return textOf(document.body);
   const found = [...root.querySelectorAll(selector)].filter(shown);
   if (what === 'parts') return found.map(textOf);
-  return found.map(({ role, ariaLabel, ariaDisabled }) => ({
+  return found.map(({ role, ariaLabel, ariaDisabled, ariaChecked }) => ({
     role,
     label: ariaLabel,
     disabled: ariaDisabled === 'true',
+    chosen: ariaChecked === 'true',
   }));
 }
 
@@ -71,7 +74,7 @@ const CONTROLS = '[role="button"], [role="radio"], [role="checkbox"], [role="tab
 /** A user of the web build. Any uncaught error or blocked resource fails `finish()`. */
 export function browserUser(browser, url, { textSize = '100%', ...contextOptions } = {}) {
   const devices = new Map();
-  const settings = { permission: 'granted', clockShift: 0, textSize };
+  const settings = { permission: 'granted', clockShift: 0, textSize, language: 'en-MY' };
   const problems = [];
   const downloads = [];
   let context;
@@ -147,7 +150,8 @@ export function browserUser(browser, url, { textSize = '100%', ...contextOptions
     },
 
     setAirplaneMode: (on) => context.setOffline(on),
-    /** These two take effect at the next start. */
+    /** These three take effect at the next start. */
+    setDeviceLanguage: (tag) => void (settings.language = tag),
     shiftClock: (ms) => void (settings.clockShift = ms),
     answerPermission: (answer) => void (settings.permission = answer),
     notifications: () =>

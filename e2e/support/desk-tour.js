@@ -31,6 +31,10 @@ async function counter(user, world, stop) {
   await user.see('New fare');
   await stop('staff-class-sheet');
   await user.tap('Go back');
+  await user.tap('Change booking');
+  await user.seeDisabled('Save changes');
+  await stop('staff-change');
+  await user.tap('Back');
 
   await world.move(alza, ['received_at_port', 'dispatched']);
   await user.restart();
@@ -61,6 +65,13 @@ async function sailings(user, world, stop, cars) {
   await stop('sailing-form');
   await user.tap('Back');
   await openSailing(user, sailing);
+  await user.tap('Edit sailing');
+  await user.seeValue('Vessel', sailing.vessel);
+  await stop('sailing-edit');
+  await user.type('Vessel', 'MV Contoh Tiga');
+  await user.tap('Back');
+  await stop('sailing-leave-sheet');
+  await user.tap('Yes, leave');
   await user.tap('Remove');
   await stop('sailing-remove-sheet');
   await user.tap('Go back');
@@ -72,6 +83,9 @@ async function sailings(user, world, stop, cars) {
   await user.tap('Yes, depart');
   await user.seeEnabled(/^Arrive with/);
   await stop('sailing-at-sea');
+  await user.tap(/^Arrive with/);
+  await stop('sailing-arrive-sheet');
+  await user.tap('Go back');
   await user.tap('Back');
 }
 

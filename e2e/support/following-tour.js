@@ -1,5 +1,5 @@
 import { daysFromToday } from '../../domain/dates.js';
-import { card, chooseClass, signIn } from './steps.js';
+import { backToHome, card, chooseClass, signIn, toReview } from './steps.js';
 
 async function changing(user, world, stop, booking) {
   await user.tap('Change booking');
@@ -59,6 +59,12 @@ export async function followingTour(user, world, stop) {
   await user.see('Ready to collect');
   await stop('detail-ready');
   await user.tap('Back');
+  await toReview(user);
+  await stop('review-sailing');
+  await user.tap('What to bring');
+  await stop('bring-sheet');
+  await user.tap('Close');
+  await backToHome(user, 3);
   await user.tap('Profile');
   await user.tap('Privacy notice');
   await user.see('This service is run by');

@@ -34,7 +34,7 @@ export async function mailTour(user, world, stop, customer) {
   await user.tap('Send code');
   await user.tap('Turn on e-mail updates');
   await stop('mail-code-sheet');
-  await user.type('Code from the mail', await mailedCode(world, customer));
+  await user.type('Code from the e-mail', await mailedCode(world, customer));
   await user.tap('Turn on e-mail updates');
   await user.tap(/^E-mail updates, On/);
   await stop('mail-off-sheet');

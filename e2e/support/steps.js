@@ -5,8 +5,9 @@ export const KLANG_TO_KK = /^Port Klang → Port Kota Kinabalu/;
 export const OFFLINE = "You're offline";
 export const NO_FARE = 'This route is not available for this vehicle';
 
+/** A customer's card or a clerk's row. */
 export const card = (booking, status = '') =>
-  new RegExp(`${status}, Booking ID ${booking.booking_code}`);
+  new RegExp(`^(?=.*, ${status}).*, (Booking ID )?${booking.booking_code}`);
 
 export async function enterPassword(user, { email, password }) {
   await user.type('E-mail', email);

@@ -32,7 +32,6 @@ async function visitor(user, stop) {
   await user.see('Malaysian mobile');
   await stop('sign-up');
   await user.tap('Privacy notice');
-  await user.tap('Bahasa Melayu');
   await stop('privacy');
   await user.tap('Back');
   await user.tap(/^Have an account/);
@@ -99,8 +98,10 @@ async function tracking(user, world, stop, customer) {
   await world.move(myvi, ['dispatched'], 'Sailed this evening, due in about four days.');
   await user.refresh();
   await user.see('Sailed this evening');
+  await user.seeNo('Booking confirmed');
+  await user.page().getByTestId('current-status').scrollIntoViewIfNeeded();
   await stop('detail');
-  await user.scrollToEnd();
+  await user.page().getByTestId('timeline-entry').last().scrollIntoViewIfNeeded();
   await stop('timeline');
   const longest = await world.book(customer, LONGEST);
   await world.move(await world.book(customer), ['cancelled']);
@@ -134,7 +135,7 @@ async function tracking(user, world, stop, customer) {
     reply: { status: 500, body: '{"error":{"code":"internal"}}' },
   });
   await user.tap('Past');
-  await user.see("Couldn't refresh");
+  await user.see(/Couldn't (load|refresh)/);
   await stop('history-failed');
   await world.mend();
   return longest;
@@ -165,7 +166,16 @@ async function staff(user, world, stop, longest) {
   await user.tap('Deletions');
   await user.see('sold my car');
   await stop('staff-deletions');
+  await user.tap('Complete deletion');
+  await stop('staff-deletion-sheet');
+  await user.tap('Not now');
+  await user.tap('Profile');
+  await stop('staff-profile');
 }
+
+/** The staff's part alone. */
+export const staffTour = async (user, world, stop) =>
+  staff(user, world, stop, await world.book(await world.customer(), LONGEST));
 
 /** Visits every screen and sheet, and calls `stop(name)` at each. */
 export async function tour(user, world, stop) {

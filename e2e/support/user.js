@@ -49,6 +49,8 @@ export function userOf(driver) {
     doubleTap: async (name) => driver.press(await ready(name, false), 2),
     seeEnabled: (name, patience) => ready(name, false, patience),
     seeDisabled: (name) => ready(name, true),
+    seeChosen: (name) =>
+      eventually(async () => assert.ok((await control(name)).chosen, `${name} is not chosen`)),
     type: (label, text) => eventually(() => driver.type(label, text)),
     see: (wanted, patience) =>
       eventually(async () => {

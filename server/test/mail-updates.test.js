@@ -90,7 +90,7 @@ Route: Port Klang → Port Kuching
 Status now: Dispatched
 Aboard MV Contoh, arriving about ${shortDate(later)}
 
-The Seberang app has the whole timeline. To stop these mails, turn off e-mail updates on Profile.
+The Seberang app has the whole timeline. To stop these e-mails, turn off e-mail updates on Profile.
 
 Kapal Contoh Sdn Bhd
 `,

@@ -16,7 +16,8 @@ import { colours } from '../styles/theme';
 /** Malaysia's Personal Data Protection Act asks for the notice in both Malay and English. */
 export function PrivacyScreen() {
   const text = useText();
-  const [language, setLanguage] = useState(useLanguage());
+  const inUse = useLanguage();
+  const [language = inUse, setLanguage] = useState();
   const operator = useOperator().data;
   const notice = catalogueOf(language).privacy;
   return (

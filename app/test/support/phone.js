@@ -21,7 +21,7 @@ export function phoneUser(world, url) {
   const devices = {};
   const realNow = Date.now;
   let inHand = 'own';
-  let library, screen, focused, stopTimers;
+  let library, screen, focused, stopTimers, language;
 
   const device = () => devices[inHand];
   const find = (test) => shown(screen.UNSAFE_root, test);
@@ -33,7 +33,7 @@ export function phoneUser(world, url) {
 
   function startProcess(name) {
     inHand = name;
-    global.device = Object.assign((devices[name] ??= newDevice()), { notifications: [] });
+    global.device = Object.assign((devices[name] ??= newDevice()), { notifications: [], language });
     process.env.EXPO_PUBLIC_API_URL = url;
     stopTimers = trackTimers();
     jest.resetModules();
@@ -75,6 +75,7 @@ export function phoneUser(world, url) {
         role: node.props.role,
         label: nameOf(node),
         disabled: Boolean(node.props.accessibilityState?.disabled),
+        chosen: Boolean(node.props.accessibilityState?.checked),
       })),
     press(label, times) {
       const control = controls().find((node) => nameOf(node) === label);
@@ -109,6 +110,7 @@ export function phoneUser(world, url) {
       await (on ? world.spoil({ call: '.', reply: 'refused' }) : world.mend());
       device().onNetwork({ isConnected: !on, isInternetReachable: !on });
     },
+    setDeviceLanguage: (tag) => void (language = tag),
     shiftClock: (ms) => void (Date.now = () => realNow() + ms),
     answerPermission: (answer) => void (device().permissionAnswer = answer),
     notifications: () => device().notifications.map(({ title, body }) => ({ title, body })),

@@ -53,9 +53,9 @@ export const account = {
   reset: {
     title: 'Set a new password',
     body: (email) =>
-      `If ${email} has an account, its code comes by mail and works for ${RESET_CODE_MINUTES} minutes.`,
-    code: 'Code from the mail',
-    limits: `A code allows ${CODE_TRIES} wrong tries. We send at most one code a minute and ${CODES_A_DAY} a day. Past those limits, enter the long code from a mail of the last ${LONG_CODE_HOURS} hours.`,
+      `If ${email} has an account, its code comes by e-mail and works for ${RESET_CODE_MINUTES} minutes.`,
+    code: 'Code from the e-mail',
+    limits: `A code allows ${CODE_TRIES} wrong tries. We send at most one code a minute and ${CODES_A_DAY} a day. Past those limits, enter the long code from an e-mail of the last ${LONG_CODE_HOURS} hours.`,
     alreadySet: 'If you have already saved a new password, sign in with it.',
     resend: 'Send a new code',
     resent: (email) => `New code requested for ${email}`,

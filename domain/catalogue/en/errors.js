@@ -46,7 +46,7 @@ export const errors = {
   emailTaken: 'An account with this e-mail already exists',
   wrongPassword: 'That is not your current password',
   wrongCode: `That code is wrong or has expired. After ${CODE_TRIES} wrong tries, ask for a new one`,
-  wrongResetCode: `That code is wrong or has expired. After ${CODE_TRIES} wrong tries, use the long code from a mail of the last ${LONG_CODE_HOURS} hours`,
+  wrongResetCode: `That code is wrong or has expired. After ${CODE_TRIES} wrong tries, use the long code from an e-mail of the last ${LONG_CODE_HOURS} hours`,
   tooManyCodes: ({ minutes }) =>
     `We send at most ${CODES_A_DAY} codes a day. Try again in ${minutes > 60 ? `${Math.ceil(minutes / 60)} hours` : inMinutes(minutes)}`,
   deviceTokenMissing: 'Enter the device token',

@@ -10,14 +10,14 @@ Enter it in the Seberang app within ${RESET_CODE_MINUTES} minutes to choose a ne
 If the app refuses it, enter this long code instead. It works for ${LONG_CODE_HOURS} hours:
 ${spacedCode(longCode)}
 
-Give these codes to no one. If you did not ask for them, ignore this mail. Your password is unchanged.`,
+Give these codes to no one. If you did not ask for them, ignore this e-mail. Your password is unchanged.`,
   }),
   updatesCode: ({ code }) => ({
     subject: 'Your Seberang code for e-mail updates',
     body: `Your code is ${code}
 
 Enter it in the Seberang app within ${RESET_CODE_MINUTES} minutes to get news of your shipments at this address.
-If you did not ask for it, ignore this mail. No updates will be sent.`,
+If you did not ask for it, ignore this e-mail. No updates will be sent.`,
   }),
 
   updateSubject: ({ plate, title, booking_code }) => `${plate}: ${title} (${booking_code})`,
@@ -25,5 +25,5 @@ If you did not ask for it, ignore this mail. No updates will be sent.`,
   detail: (label, value) => `${label}: ${value}`,
   statusNow: (status) => `Status now: ${status}`,
   howToStop:
-    'The Seberang app has the whole timeline. To stop these mails, turn off e-mail updates on Profile.',
+    'The Seberang app has the whole timeline. To stop these e-mails, turn off e-mail updates on Profile.',
 };

@@ -10,7 +10,7 @@ import { common } from './common.js';
 export const account = {
   welcome: {
     title: 'Kenderaan anda,\nke seberang laut',
-    body: 'Hantar kereta atau motosikal anda antara Pelabuhan Klang dengan Kota Kinabalu atau Kuching. Semak tambang dahulu, kemudian jejakinya sehingga anda mengambilnya.',
+    body: 'Hantar kereta atau motosikal anda antara Pelabuhan Klang dengan Kota Kinabalu atau Kuching. Semak tambang dahulu, kemudian jejaki kenderaan anda sehingga diambil.',
   },
 
   auth: {
@@ -26,7 +26,7 @@ export const account = {
     passwordHint: `Sekurang-kurangnya ${PASSWORD_LENGTH.least} aksara`,
     signUpSubject: (email) => `akaun baharu untuk ${email}`,
     alreadyYours: 'Jika akaun itu milik anda, sila log masuk.',
-    expired: 'Sesi anda telah tamat. Log masuk semula untuk menyambung.',
+    expired: 'Sesi anda telah tamat. Log masuk semula untuk meneruskan.',
   },
 
   forget: {
@@ -60,8 +60,8 @@ export const account = {
     body: (email) =>
       `Jika ${email} mempunyai akaun, kodnya dihantar melalui e-mel dan sah selama ${RESET_CODE_MINUTES} minit.`,
     code: 'Kod daripada e-mel',
-    limits: `Setiap kod membenarkan ${CODE_TRIES} cubaan yang salah. Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari. Jika melebihi had itu, masukkan kod panjang daripada e-mel yang diterima dalam ${LONG_CODE_HOURS} jam yang lalu.`,
-    alreadySet: 'Jika anda sudah menyimpan kata laluan baharu, log masuk dengannya.',
+    limits: `Setiap kod dihadkan kepada ${CODE_TRIES} cubaan yang salah. Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari. Jika melebihi had itu, masukkan kod panjang daripada e-mel yang diterima dalam ${LONG_CODE_HOURS} jam yang lalu.`,
+    alreadySet: 'Jika anda sudah menyimpan kata laluan baharu, gunakannya untuk log masuk.',
     resend: 'Hantar kod baharu',
     resent: (email) => `Kod baharu telah diminta untuk ${email}`,
     done: 'Kata laluan telah ditukar. Anda sudah log masuk.',
@@ -71,7 +71,7 @@ export const account = {
     title: 'Profil',
     roles: { customer: 'Pelanggan', staff: 'Kakitangan pelabuhan' },
     details: 'Butiran anda',
-    emailFixed: 'Anda log masuk dengan alamat ini. Ia tidak boleh ditukar.',
+    emailFixed: 'Alamat ini digunakan untuk log masuk dan tidak boleh ditukar.',
     save: 'Simpan perubahan',
     saved: 'Profil disimpan',
     subject: 'perubahan pada profil anda',
@@ -90,8 +90,8 @@ export const account = {
     warning: 'Data yang dipadam tidak dapat dipulihkan',
     removed: [
       'Nama, e-mel, nombor telefon bimbit dan kata laluan anda',
-      'Tempahan lepas anda, berserta nombor plat, nota dan garis masanya',
-      'Nama dan nombor setiap wakil pengambilan yang anda namakan',
+      'Tempahan terdahulu anda, berserta nombor plat, nota dan garis masanya',
+      'Nama dan nombor telefon setiap wakil pengambilan yang anda namakan',
       'Tetapan bahasa dan e-mel anda, serta kemas kini yang belum dihantar',
     ],
     removedIntro: 'Kami akan memadam:',
@@ -99,7 +99,7 @@ export const account = {
     process:
       'Anda menghantar permohonan dan kakitangan kami menyelesaikannya. Sementara itu, akaun anda berfungsi seperti biasa. Permohonan tidak dapat diselesaikan selagi anda mempunyai penghantaran aktif. Setelah selesai, anda akan dilog keluar daripada semua peranti.',
     submit: 'Hantar permohonan',
-    confirmTitle: 'Minta kami memadam data anda?',
+    confirmTitle: 'Mohon pemadaman data anda?',
     confirmBody:
       'Anda boleh menarik balik permohonan selagi kakitangan kami belum menyelesaikannya.',
     confirm: 'Ya, mohon pemadaman',

@@ -5,13 +5,13 @@ export const change = {
   action: 'Ubah tempahan',
   title: 'Ubah tempahan',
   intro: 'ID tempahan tidak berubah. Tambang juga kekal, kecuali jika kelas saiz diubah.',
-  fixed: 'Laluan atau jenis kenderaan yang lain memerlukan tempahan baharu.',
+  fixed: 'Laluan atau jenis kenderaan yang berbeza memerlukan tempahan baharu.',
   nothing: (status) =>
-    `Status tempahan ini ${common.statuses[status]}, jadi tiada apa yang boleh diubah di sini.`,
+    `Status tempahan ini ialah ${common.statuses[status]}, jadi tiada apa yang boleh diubah di sini.`,
   save: 'Simpan perubahan',
   saved: (booking) => `Perubahan pada ${booking.plate} disimpan`,
   subject: (booking) => `perubahan pada ${booking.plate}`,
-  fareKept: 'Tambang, seperti sebut harga',
+  fareKept: 'Tambang tidak berubah',
   fareWas: (price) => `Tambang baharu, sebelumnya ${formatPrice(price)}`,
 
   reprice: {
@@ -19,13 +19,13 @@ export const change = {
     body: (booking) => `${booking.plate} akan dikenakan tambang semasa bagi kelas baharunya.`,
     was: (sizeClass) => `Lama: ${common.sizeClasses[sizeClass]}`,
     now: (sizeClass) => `Baharu: ${common.sizeClasses[sizeClass]}`,
-    confirm: (price) => `Ubah pada ${formatPrice(price)}`,
-    keep: 'Kembali menyunting',
+    confirm: (price) => `Terima tambang ${formatPrice(price)}`,
+    keep: 'Tidak jadi',
   },
 
   meanwhile: {
     title: 'Tempahan ini baru sahaja diubah',
-    body: 'Apa yang anda isi belum disimpan. Semak dahulu perubahannya:',
+    body: 'Butiran yang anda masukkan belum disimpan. Semak dahulu perubahannya:',
     status: (status) => `Statusnya kini ${common.statuses[status]}`,
     action: 'Sudah disemak, teruskan',
   },
@@ -34,7 +34,7 @@ export const change = {
     title: 'Keluar tanpa menyimpan?',
     body: 'Tempahan akan kekal seperti sedia ada.',
     confirm: 'Ya, keluar',
-    keep: 'Terus menyunting',
+    keep: 'Teruskan mengubah',
   },
 
   collector: {
@@ -42,7 +42,7 @@ export const change = {
     you: 'Anda. Ketik untuk menamakan wakil.',
     youOr: (name) => `Anda atau ${name}`,
     intro:
-      'Pelabuhan memberikan kenderaan kepada anda, atau kepada wakil yang anda namakan di sini. Maklumkan kepadanya bahawa anda telah memberi kami nama dan nombornya.',
+      'Kenderaan boleh diambil oleh anda, atau oleh wakil yang anda namakan di sini. Maklumkan kepada wakil anda bahawa nama dan nombor telefonnya telah diberikan kepada kami.',
     name: 'Nama penuh wakil',
     phone: 'Nombor telefon bimbit wakil',
     remove: 'Buang wakil pengambilan',

@@ -32,7 +32,7 @@ export const common = {
   hidePassword: 'Sembunyikan kata laluan',
   counter: (length, most) => `${length}/${most}`,
   lastUpdated: (instant) => `Kali terakhir dikemas kini ${common.instant(instant)}`,
-  offline: 'Anda di luar talian. Cuba menyambung semula…',
+  offline: 'Anda di luar talian. Sedang menyambung semula…',
 
   tabs: {
     Home: 'Utama',
@@ -50,12 +50,12 @@ export const common = {
     notSaved: (subject) => `Tidak disimpan: ${subject}`,
   },
   crash: {
-    title: 'Ada masalah berlaku',
+    title: 'Maaf, ada masalah',
     body: 'Tempahan dan draf anda selamat.',
     action: 'Kembali ke permulaan',
   },
   insecureBuild: {
-    title: 'Aplikasi ini tiada pelayan yang selamat',
+    title: 'Tiada pelayan selamat untuk aplikasi ini',
     body: 'Aplikasi ini dibina tanpa alamat HTTPS, jadi butiran anda tidak akan dihantar ke mana-mana. Sila minta versi baharu daripada pengendali.',
   },
 
@@ -98,7 +98,7 @@ export const common = {
     vehicleType: 'Jenis kenderaan',
     sizeClass: 'Kelas saiz',
     status: 'Status',
-    plate: 'Plat',
+    plate: 'Nombor plat',
     make: 'Jenama',
     model: 'Model',
     colour: 'Warna',

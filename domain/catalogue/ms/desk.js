@@ -7,7 +7,7 @@ export const desk = {
     choosePort: 'Pilih pelabuhan anda untuk melihat senarai hari ini',
     towns: { KLG: 'Klang', BKI: 'Kota Kinabalu', KCH: 'Kuching' },
     lists: { due: 'Hari ini', overdue: 'Lewat', in_yard: 'Di yad', to_collect: 'Sedia diambil' },
-    search: 'Cari dengan ID, plat, nama atau nombor telefon bimbit',
+    search: 'Cari dengan ID, nombor plat, nama atau nombor telefon bimbit',
     searchExample: 'ID, plat, nama atau telefon',
     searchingAll: 'Mencari dalam semua tempahan, tanpa penapis',
     state: 'Status',
@@ -17,7 +17,8 @@ export const desk = {
     empty: 'Tiada tempahan ditemui',
     emptyBody:
       'Tempahan baharu muncul di sini secara automatik. Jika tempahan yang dicari tiada, semak penapis.',
-    noMatchBody: 'Semak ID atau plat, atau cuba sebahagian nama atau nombor telefon penuh.',
+    noMatchBody:
+      'Semak ID atau nombor plat, atau cuba sebahagian nama atau nombor telefon yang lengkap.',
     noneOpen: 'Imbas atau taip ID tempahan dan tekan Enter, atau pilih satu baris.',
   },
   update: {
@@ -30,14 +31,14 @@ export const desk = {
     confirmTitle: (plate, status) => `Tandakan ${plate} sebagai ${common.statuses[status]}?`,
     confirmBody: (booking) =>
       `${common.vehicleName(booking)}, tempahan ${booking.booking_code}. Pelanggan akan melihatnya, dan tindakan ini muktamad.`,
-    mayCollect: 'Serahkan hanya kepada',
+    mayCollect: 'Hanya boleh diambil oleh',
     namedCollector: 'Wakil pengambilan',
     confirm: 'Ya, simpan',
-    keep: 'Kembali semula',
+    keep: 'Tidak jadi',
     subject: (plate, status) => `${plate} sebagai ${common.statuses[status]}`,
     saved: (plate, status) => `${plate} disimpan sebagai ${common.statuses[status]}`,
     moved: (status) =>
-      `Status tempahan ini kini ${common.statuses[status]}. Ia dikemas kini dari skrin lain.`,
+      `Tempahan ini telah dikemas kini dari skrin lain. Statusnya kini ${common.statuses[status]}.`,
     overtaken: (status) => `Tidak disimpan: status tempahan ini kini ${common.statuses[status]}.`,
     alreadyDone: (status) =>
       `Sudah dibuat: tempahan ini telah ditandakan sebagai ${common.statuses[status]} dari skrin lain.`,
@@ -53,18 +54,18 @@ export const desk = {
     sailingName: (sailing) => `${sailing.vessel}, ${common.shortDate(sailing.departs_on)}`,
     moveShip: 'Pindah ke pelayaran lain',
     moveShipBody: (plate) =>
-      `Untuk kenderaan yang tertinggal kapal. Pelanggan akan dimaklumkan tarikh baharu bagi ${plate}.`,
+      `Untuk kenderaan yang tertinggal kapal. Pelanggan akan dimaklumkan tentang tarikh baharu bagi ${plate}.`,
     confirmMove: 'Ya, pindahkan',
-    movedShip: (plate, vessel) => `${plate} kini di atas ${vessel}`,
+    movedShip: (plate, vessel) => `${plate} kini di atas kapal ${vessel}`,
 
     wrongClass: (booking, usual) =>
-      `Ditempah sebagai ${common.sizeClasses[booking.size_class]}, tetapi model ini biasanya dihantar sebagai ${common.sizeClasses[usual]}.`,
+      `Ditempah dalam kelas ${common.sizeClasses[booking.size_class]}, tetapi model ini biasanya dihantar dalam kelas ${common.sizeClasses[usual]}.`,
     correctClass: (usual) => `Betulkan kepada ${common.sizeClasses[usual]}`,
-    correctTitle: (plate, usual) => `Tukar ${plate} kepada ${common.sizeClasses[usual]}?`,
+    correctTitle: (plate, usual) => `Tukar kelas ${plate} kepada ${common.sizeClasses[usual]}?`,
     correctBody: 'Pelanggan dapat melihat tambang lama dan tambang baharu.',
     oldFare: (sizeClass) => `Tambang lama, ${common.sizeClasses[sizeClass]}`,
     newFare: (sizeClass) => `Tambang baharu, ${common.sizeClasses[sizeClass]}`,
     confirmCorrection: 'Ya, betulkan',
-    corrected: (plate, usual) => `${plate} kini ditempah sebagai ${common.sizeClasses[usual]}`,
+    corrected: (plate, usual) => `${plate} kini ditempah dalam kelas ${common.sizeClasses[usual]}`,
   },
 };

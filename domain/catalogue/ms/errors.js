@@ -6,13 +6,13 @@ export const errors = {
   unreachable: 'Seberang tidak dapat dihubungi. Semak sambungan anda dan cuba lagi.',
   broken: 'Sistem kami mengalami masalah. Sila cuba lagi.',
   unknown:
-    'Tiada jawapan diterima. Kami akan menyemak sama ada ia telah disimpan. Anda tidak perlu mengulanginya.',
+    'Tiada respons diterima. Kami akan menyemak sama ada tindakan anda telah disimpan. Anda tidak perlu mengulanginya.',
   unsaved: 'Tidak disimpan. Sila cuba lagi.',
   asWorded: ({ words }) => words,
 
   // Any call
   notHttp: 'Permintaan ini bukan HTTP yang sah',
-  tooSlow: 'Permintaan ini terlalu lambat dihantar',
+  tooSlow: 'Permintaan ini mengambil masa terlalu lama',
   headersTooLarge: 'Alamat atau pengepala terlalu panjang',
   bodyTooLarge: ({ kilobytes }) =>
     `Terlalu besar untuk dihantar sekali gus: hadnya ${kilobytes} KB`,
@@ -64,7 +64,7 @@ export const errors = {
   cannotCancel: 'Tempahan ini tidak boleh dibatalkan lagi',
   wrongStep: 'Langkah itu tidak boleh dibuat daripada status semasa tempahan ini',
   tooManyBookings: ({ most }) =>
-    `Anda telah mencapai had tempahan aktif (${most}). Tempah semula selepas satu diambil atau dibatalkan`,
+    `Anda telah mencapai had tempahan aktif (${most}). Tempah semula selepas salah satunya selesai atau dibatalkan`,
   cannotChange: 'Butiran ini tidak boleh diubah pada peringkat penghantaran ini',
   needsNewBooking: 'Laluan atau jenis kenderaan yang berbeza memerlukan tempahan baharu',
   stale: 'Tempahan ini baru sahaja diubah. Semak dan simpan semula',
@@ -77,11 +77,11 @@ export const errors = {
   // Sailings
   sailingNotFound: 'Pelayaran itu tidak ditemui',
   sailingOtherRoute: 'Pelayaran itu untuk laluan lain',
-  sailingWithDispatch: 'Pelayaran hanya boleh dipilih semasa kenderaan dihantar',
+  sailingWithDispatch: 'Pelayaran hanya boleh dipilih untuk status Telah Berlepas',
   sailingNotDeparted: 'Kapal ini belum berlepas',
   sailingDeparted: 'Kapal ini telah pun berlepas',
   sailingArrived: 'Kapal ini telah pun tiba',
-  sailingHasVehicles: 'Pelayaran ini mempunyai kenderaan. Pindahkannya ke kapal lain dahulu',
+  sailingHasVehicles: 'Masih ada kenderaan dalam pelayaran ini. Pindahkan ke kapal lain dahulu',
   notIdList: 'Hantar senarai id tempahan',
   tooManyIds: ({ most }) => `Hantar paling banyak ${most} kenderaan sekali gus`,
 };

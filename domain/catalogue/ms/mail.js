@@ -2,12 +2,12 @@ import { LONG_CODE_HOURS, RESET_CODE_MINUTES, spacedCode } from '../../account.j
 
 export const mail = {
   resetCode: ({ code, longCode }) => ({
-    subject: 'Kod tetapan semula kata laluan Seberang anda',
+    subject: 'Kod untuk menetapkan semula kata laluan Seberang anda',
     body: `Kod anda ialah ${code}
 
 Masukkan kod ini dalam aplikasi Seberang dalam masa ${RESET_CODE_MINUTES} minit untuk memilih kata laluan baharu.
 
-Jika aplikasi menolaknya, masukkan kod panjang ini. Kod ini sah selama ${LONG_CODE_HOURS} jam:
+Jika kod itu tidak diterima oleh aplikasi, masukkan kod panjang ini. Kod ini sah selama ${LONG_CODE_HOURS} jam:
 ${spacedCode(longCode)}
 
 Jangan berikan kod ini kepada sesiapa. Jika anda tidak memintanya, abaikan e-mel ini. Kata laluan anda tidak berubah.`,
@@ -16,7 +16,7 @@ Jangan berikan kod ini kepada sesiapa. Jika anda tidak memintanya, abaikan e-mel
     subject: 'Kod Seberang anda untuk kemas kini melalui e-mel',
     body: `Kod anda ialah ${code}
 
-Masukkan kod ini dalam aplikasi Seberang dalam masa ${RESET_CODE_MINUTES} minit untuk menerima berita penghantaran anda di alamat ini.
+Masukkan kod ini dalam aplikasi Seberang dalam masa ${RESET_CODE_MINUTES} minit untuk menerima kemas kini penghantaran anda di alamat ini.
 Jika anda tidak memintanya, abaikan e-mel ini. Tiada kemas kini akan dihantar.`,
   }),
 

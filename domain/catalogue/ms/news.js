@@ -9,9 +9,9 @@ export const news = {
   notifications: {
     title: 'Pemberitahuan',
     whenOnPhone:
-      'Jika dibenarkan, ia tiba dalam beberapa saat semasa aplikasi dibuka. Apabila aplikasi ditutup, telefon anda menentukan masa semakan, jadi ia mungkin lewat berjam-jam atau hanya tiba apabila anda membukanya.',
+      'Jika dibenarkan, pemberitahuan diterima dalam beberapa saat semasa aplikasi dibuka. Apabila aplikasi ditutup, telefon anda yang menentukan masa semakan, jadi pemberitahuan mungkin lewat beberapa jam atau hanya muncul apabila aplikasi dibuka semula.',
     whenInBrowser:
-      'Jika pelayar anda membenarkannya, ia hanya tiba semasa Seberang dibuka dalam tab.',
+      'Jika dibenarkan oleh pelayar, pemberitahuan hanya diterima semasa Seberang dibuka dalam tab.',
     channel: 'Kemas kini penghantaran',
     hint: 'Pemberitahuan dimatikan',
     unasked:
@@ -23,17 +23,17 @@ export const news = {
   },
   mailUpdates: {
     title: 'Kemas kini melalui e-\u2060mel', // A word joiner keeps "e-mel" on one line.
-    on: 'Dihidupkan. Biasanya tiba dalam beberapa minit.',
-    off: 'Dimatikan. Hidupkan untuk menerima berita dalam beberapa minit, walaupun aplikasi ditutup.',
+    on: 'Dihidupkan. Biasanya diterima dalam beberapa minit.',
+    off: 'Dimatikan. Hidupkan untuk menerima kemas kini dalam beberapa minit, walaupun aplikasi ditutup.',
     offer: 'Dapatkan kemas kini melalui e-mel',
     why: 'Ketahui kelewatan atau ketibaan walaupun aplikasi ditutup',
     what: 'Kami menghantar e-mel bagi setiap perubahan status, pembetulan, nota atau tarikh baharu daripada pelabuhan, biasanya dalam beberapa minit. E-mel pertama menyatakan status tempahan aktif anda.',
     confirmFirst: (email) =>
-      `Untuk mengesahkan alamat anda, kami menghantar kod ke ${email} terlebih dahulu.`,
+      `Untuk mengesahkan alamat anda, kami akan menghantar kod ke ${email} terlebih dahulu.`,
     send: 'Hantar kod',
     haveCode: 'Saya sudah ada kod',
     enterCode: (email) =>
-      `Cari kod di ${email}, termasuk dalam folder spam. Kod itu sah selama ${RESET_CODE_MINUTES} minit.`,
+      `Semak peti masuk ${email}, termasuk folder spam. Kod itu sah selama ${RESET_CODE_MINUTES} minit.`,
     code: 'Kod daripada e-mel',
     limits: `Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari.`,
     resend: 'Hantar kod baharu',

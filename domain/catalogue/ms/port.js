@@ -8,13 +8,14 @@ export const port = {
 
   bring: {
     title: 'Apa yang perlu dibawa',
-    subtitle: 'Sesetengah dokumen mengambil masa beberapa hari, jadi mohonlah awal.',
+    subtitle:
+      'Sesetengah dokumen mengambil masa beberapa hari untuk diperoleh, jadi mohon lebih awal.',
   },
 
   contact: {
     title: 'Hubungi kami',
-    call: (phone) => `Telefon ${phone}`,
-    write: (email) => `E-mel ${email}`,
+    call: (phone) => `Hubungi ${phone}`,
+    write: (email) => `E-mel ke ${email}`,
   },
 
   confirmation: {
@@ -31,6 +32,6 @@ export const port = {
     sailing: 'Pelayaran',
     notReceipt: 'Ini bukan resit. Tambang dibayar di pelabuhan.',
     asOf: (instant) =>
-      `Tepat pada ${common.instant(instant)}, waktu Malaysia. Tarikh pelayaran boleh berubah; lihat aplikasi untuk yang terkini.`,
+      `Maklumat setakat ${common.instant(instant)}, waktu Malaysia. Tarikh pelayaran boleh berubah; lihat aplikasi untuk yang terkini.`,
   },
 };

@@ -5,11 +5,11 @@ export const privacy = {
   sections: [
     [
       'Data yang kami kumpul',
-      'Anda memberi kami nama, alamat e-mel, nombor telefon bimbit dan kata laluan anda, serta butiran setiap kenderaan dan tempahan. Jika anda menamakan wakil pengambilan, anda memberi kami nama dan nombor telefon bimbitnya, jadi sila minta izinnya dahulu. Kami juga menyimpan pilihan bahasa anda dan sama ada anda mahukan kemas kini e-mel. Aplikasi ini menghantar pengecam rawak untuk pemberitahuan, dan kami menyimpan cincangan alamat rangkaian setiap log masuk selama 90 hari, untuk menghalang orang lain meneka kata laluan anda. Kami tidak mengumpul data analitik atau lokasi.',
+      'Anda memberi kami nama, alamat e-mel, nombor telefon bimbit dan kata laluan anda, serta butiran setiap kenderaan dan tempahan. Jika anda menamakan wakil pengambilan, anda memberi kami nama dan nombor telefon bimbitnya, jadi sila minta izinnya dahulu. Kami juga menyimpan pilihan bahasa anda dan sama ada anda mahukan kemas kini melalui e-mel. Aplikasi ini menghantar pengecam rawak untuk pemberitahuan, dan kami menyimpan cincangan alamat rangkaian setiap log masuk selama 90 hari, untuk menghalang orang lain meneka kata laluan anda. Kami tidak mengumpul data analitik atau lokasi.',
     ],
     [
       'Tujuan',
-      'Untuk mengendalikan akaun anda, menghantar kenderaan anda, menunjukkan statusnya dan menghubungi anda mengenainya. Nota, sebab, wakil pengambilan dan kemas kini e-mel adalah pilihan. Tanpa maklumat yang lain, kami tidak dapat menerima tempahan.',
+      'Untuk mengendalikan akaun anda, menghantar kenderaan anda, menunjukkan statusnya dan menghubungi anda mengenainya. Nota, sebab, wakil pengambilan dan kemas kini melalui e-mel tidak wajib. Tanpa maklumat yang lain, kami tidak dapat menerima tempahan.',
     ],
     [
       'Siapa yang melihatnya',
@@ -17,11 +17,11 @@ export const privacy = {
     ],
     [
       'Cara kami menyimpannya',
-      'Data disulitkan semasa dihantar kepada kami, dan kata laluan anda hanya disimpan dalam bentuk cincangan. Salinan tempahan anda kekal pada peranti anda sehingga anda log keluar. Kami menyimpan data anda, dan data wakil anda, sehingga anda meminta ia dipadam; salinan sandaran hilang apabila digantikan.',
+      'Data disulitkan semasa dihantar kepada kami, dan kata laluan anda hanya disimpan dalam bentuk cincangan. Salinan tempahan anda kekal pada peranti anda sehingga anda log keluar. Kami menyimpan data anda, dan data wakil anda, sehingga anda memohon pemadaman; salinan sandaran dipadam apabila digantikan.',
     ],
     [
       'Hak anda',
-      'Di bawah Akta Perlindungan Data Peribadi 2010, anda boleh mengakses dan membetulkan data anda, mengehadkan penggunaannya atau menarik balik persetujuan anda. Gunakan halaman Profil untuk mengubah butiran, mematikan kemas kini e-mel atau memohon pemadaman. Untuk permintaan lain atau aduan, hubungi kakitangan kami di Pelabuhan Klang, Kota Kinabalu atau Kuching.',
+      'Di bawah Akta Perlindungan Data Peribadi 2010, anda boleh mengakses dan membetulkan data anda, mengehadkan penggunaannya atau menarik balik persetujuan anda. Gunakan halaman Profil untuk mengubah butiran, mematikan kemas kini melalui e-mel atau memohon pemadaman. Untuk permintaan lain atau aduan, hubungi kakitangan kami di Pelabuhan Klang, Kota Kinabalu atau Kuching.',
     ],
   ],
 };

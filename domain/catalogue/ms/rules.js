@@ -1,5 +1,5 @@
 export const rules = {
-  tooLong: ({ most, length }) => `Had ialah ${most} aksara (kini ${length})`,
+  tooLong: ({ most, length }) => `Maksimum ${most} aksara (kini ${length})`,
 
   nameTooShort: ({ least }) => `Masukkan nama penuh anda, sekurang-kurangnya ${least} aksara`,
   nameNeedsLetter: 'Nama mesti mengandungi sekurang-kurangnya satu huruf',
@@ -15,7 +15,7 @@ export const rules = {
   plateCharacters: 'Nombor plat hanya boleh mengandungi huruf A–Z dan angka',
   plateLength: ({ least, most }) => `Nombor plat mesti ada ${least} hingga ${most} huruf dan angka`,
   plateTooLong: ({ least, most }) =>
-    `Nombor plat mesti ada ${least} hingga ${most} huruf dan angka. Pendekkannya, dan tulis nombor plat penuh dalam nota`,
+    `Nombor plat mesti ada ${least} hingga ${most} huruf dan angka. Masukkan versi pendek, dan tulis nombor plat penuh dalam nota`,
   makeMissing: 'Masukkan jenama',
   modelMissing: 'Masukkan model',
   colourMissing: 'Masukkan warna',
@@ -28,7 +28,7 @@ export const rules = {
   date: 'Pilih tarikh serahan',
   dateTooEarly: 'Tarikh serahan mestilah esok atau selepasnya',
   dateTooLate: ({ days }) => `Tarikh serahan mestilah dalam tempoh ${days} hari`,
-  price: 'Masukkan harga dalam ringgit yang melebihi sifar, seperti 1850 atau RM1,850.50',
+  price: 'Masukkan tambang dalam ringgit yang melebihi sifar, seperti 1850 atau RM1,850.50',
   noFare: 'Laluan ini tidak tersedia untuk kenderaan ini',
   duplicatePlate: 'Kenderaan ini sudah mempunyai penghantaran aktif',
 

@@ -12,7 +12,7 @@ export const sailingDesk = {
     departs: 'Tarikh berlepas',
     arrives: 'Tarikh tiba',
     noteHint: 'Setiap pelanggan yang kenderaannya di atas kapal dapat melihat nota ini.',
-    keep: 'Kembali semula',
+    keep: 'Tidak jadi',
 
     add: 'Tambah pelayaran',
     edit: 'Ubah pelayaran',
@@ -36,7 +36,7 @@ export const sailingDesk = {
     yard: (count) => `Di yad (${count})`,
     find: 'Cari plat, ID atau nama',
     ticked: (count, all) => `${count} daripada ${all} ditanda`,
-    tickAll: 'Tanda semua',
+    tickAll: 'Tandakan semua',
     untickAll: 'Nyahtanda semua',
     isNew: 'Baharu',
     newcomers: (count) =>
@@ -51,7 +51,7 @@ export const sailingDesk = {
         title: (vessel, count) => `${vessel} berlepas dengan ${count} kenderaan?`,
         left: (count) => `Kekal di yad: ${count} kenderaan`,
         confirm: 'Ya, berlepas',
-        subject: (vessel) => `pelepasan ${vessel}`,
+        subject: (vessel) => `perlepasan ${vessel}`,
         done: (vessel, count) => `${vessel} telah berlepas dengan ${count} kenderaan`,
       },
       add: {
@@ -78,7 +78,7 @@ export const sailingDesk = {
     confirmBody: 'Setiap pelanggan akan melihatnya, dan tindakan ini muktamad.',
     plates: (plates, others) => plates.join(', ') + (others ? ` dan ${others} lagi` : ''),
     tooMany: (most) =>
-      `Paling banyak ${most} kenderaan pada satu masa. Nyahtanda sebahagian, dan kemas kini selepas ini.`,
+      `Paling banyak ${most} kenderaan pada satu masa. Nyahtanda sebahagian, dan kemas kini bakinya kemudian.`,
     skipped: (count) => `${count} kenderaan tidak dikemas kini`,
     reasons: {
       not_found: 'Tempahan sudah tiada',
@@ -93,7 +93,7 @@ export const sailingDesk = {
     title: 'Manifes',
     print: 'Cetak manifes',
     download: 'Muat turun CSV',
-    total: (count) => `Jumlah ${count} kenderaan`,
+    total: (count) => `Jumlah: ${count} kenderaan`,
     printed: (instant) => `Dicetak pada ${common.instant(instant)}`,
     failed: (vessel) => `Manifes ${vessel} tidak dapat diperoleh`,
   },

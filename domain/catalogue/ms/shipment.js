@@ -16,7 +16,7 @@ export const shipment = {
       'Anda mempunyai tempahan yang belum selesai. Sambung tempahan itu, atau buang dan mula semula.',
     afresh: 'Mula semula',
     discardUnsure:
-      'Butiran yang anda masukkan akan dibuang. Jika tempahan anda telah berjaya, ia kekal dan akan muncul di halaman Utama.',
+      'Butiran yang anda masukkan akan dibuang. Jika tempahan anda telah berjaya, tempahan itu kekal dan akan muncul di halaman Utama.',
     discard: 'Buang draf',
     discardTitle: 'Buang draf ini?',
     discardBody: 'Butiran yang anda masukkan akan dibuang. Tiada tempahan yang diubah.',
@@ -36,8 +36,8 @@ export const shipment = {
       `${vehicleType === 'car' ? 'Kereta' : 'Motosikal'} dari ${formatPrice(price)}`,
     closed: 'Ditutup untuk tempahan baharu',
     noFares: 'Belum ada tambang untuk laluan ini',
-    date: 'Tarikh serahan pilihan',
-    dateHint: `Mulai esok, sehingga ${DROPOFF_DAYS_AHEAD} hari akan datang`,
+    date: 'Tarikh serahan pilihan anda',
+    dateHint: `Mulai esok, sehingga ${DROPOFF_DAYS_AHEAD} hari dari sekarang`,
   },
 
   review: {
@@ -48,13 +48,13 @@ export const shipment = {
     payAtPort: 'Bayar di pelabuhan',
     payLater: 'Tiada bayaran sekarang. Tambang dibayar di pelabuhan.',
     confirm: 'Sahkan tempahan',
-    offline: 'Anda di luar talian, sambung untuk mengesahkan',
+    offline: 'Anda di luar talian. Sambung ke Internet untuk mengesahkan',
     changeDate: 'Tukar tarikh',
     changeRoute: 'Tukar laluan',
     changeClass: 'Tukar kelas saiz',
     unsureTitle: 'Tempahan anda mungkin telah berjaya',
     unsure:
-      'Tiada jawapan diterima. Kami akan menyemaknya secepat mungkin. Tempahan tidak akan dibuat dua kali.',
+      'Tiada respons diterima. Kami akan menyemaknya secepat mungkin. Tempahan tidak akan dibuat dua kali.',
     missedTitle: 'Belum ditempah',
     missed:
       'Tempahan anda tidak sampai kepada kami. Sahkan sekali lagi; tempahan tidak akan dibuat dua kali.',
@@ -63,13 +63,13 @@ export const shipment = {
       `${plate} telah ditempah dengan ID ${booking_code}. Perubahan selepas pengesahan tidak termasuk dalam tempahan itu, dan disimpan dalam draf ini.`,
     viewEarlier: 'Lihat tempahan itu',
     bookedFor: (booking) =>
-      `${booking.plate} telah ditempah pada harga ${formatPrice(booking.quoted_price_myr)}`,
+      `${booking.plate} telah ditempah dengan tambang ${formatPrice(booking.quoted_price_myr)}`,
     subject: (plate) => `tempahan untuk ${plate}`,
     fareChanged: 'Tambang telah berubah',
     fareChangedBody: 'Belum ada tempahan dibuat. Mahu menempah dengan tambang baharu?',
     oldFare: 'Tambang lama',
     newFare: 'Tambang baharu',
-    confirmAt: (price) => `Sahkan pada harga ${formatPrice(price)}`,
+    confirmAt: (price) => `Terima tambang ${formatPrice(price)}`,
     notNow: 'Bukan sekarang',
     booked: 'Tempahan disahkan',
   },

@@ -3,7 +3,7 @@ import { common } from './common.js';
 export const staff = {
   deletions: {
     title: 'Permohonan pemadaman',
-    empty: 'Tiada permohonan tertunggak',
+    empty: 'Tiada permohonan untuk diproses',
     emptyBody: 'Pelanggan yang memohon pemadaman data disenaraikan di sini.',
     asked: (instant) => `Dimohon pada ${common.instant(instant)}`,
     reason: 'Sebab',

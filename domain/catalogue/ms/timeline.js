@@ -10,7 +10,7 @@ export const timeline = {
       moved: 'Dipindahkan ke kapal lain',
       note: 'Nota daripada pelabuhan',
       schedule: 'Pelayaran diubah',
-      delayed: 'Ketibaan tertunda',
+      delayed: 'Ketibaan lewat',
       other: 'Kemas kini',
     },
     fields: {
@@ -26,7 +26,7 @@ export const timeline = {
       quoted_price_myr: labels.fare,
       note: labels.note,
       collector_name: 'Wakil pengambilan',
-      collector_phone: 'Nombor wakil',
+      collector_phone: 'Nombor telefon wakil',
     },
     changed: (field, from, to) => `${field}: ${from} → ${to}`,
     added: (field, value) => `${field}: ${value}`,
@@ -38,15 +38,15 @@ export const timeline = {
     sentences: {
       missed: (outlook) => `Kenderaan anda sepatutnya diserahkan pada ${date(outlook.date)}.`,
       expected: ({ sailing }) =>
-        `Dijangka menaiki ${sailing.vessel}, berlepas ${shortDate(sailing.departs_on)}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
+        `Dijangka dihantar dengan kapal ${sailing.vessel}, berlepas ${shortDate(sailing.departs_on)}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
       aboard: ({ sailing }) =>
-        `Di atas ${sailing.vessel}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
+        `Di atas kapal ${sailing.vessel}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
       late: ({ sailing }) =>
         `${sailing.vessel} sepatutnya tiba pada ${shortDate(sailing.arrives_on)}. Pelabuhan belum memberikan tarikh baharu.`,
       ready: (outlook) => `Tiba pada ${date(outlook.date)}`,
     },
-    headlines: { missed: 'Serahan terlepas', late: 'Kapal lewat', ready: 'Sedia diambil' },
-    aboard: (vessel) => `Di atas ${vessel}`,
+    headlines: { missed: 'Terlepas tarikh serahan', late: 'Kapal lewat', ready: 'Sedia diambil' },
+    aboard: (vessel) => `Di atas kapal ${vessel}`,
     arrives: 'Tiba sekitar',
     earlier: (day) => `sebelumnya ${shortDate(day)}`,
     changed: (day, earlier) => `${shortDate(day)} (sebelumnya ${shortDate(earlier)})`,

@@ -7,18 +7,18 @@ export const tracking = {
     active: 'Penghantaran aktif',
     empty: 'Tiada penghantaran aktif',
     emptyBody:
-      'Ketik Penghantaran baharu untuk menempah bagi kereta atau motosikal anda. Tambang dipaparkan sebelum anda mengesahkannya.',
+      'Ketik Penghantaran baharu untuk menghantar kereta atau motosikal anda. Tambang dipaparkan sebelum anda mengesahkan tempahan.',
   },
 
   history: {
     title: 'Sejarah',
-    tabs: { active: 'Aktif', past: 'Lepas' },
+    tabs: { active: 'Aktif', past: 'Terdahulu' },
     search: 'Cari dengan ID tempahan atau nombor plat',
-    searchExample: 'ID tempahan atau plat',
+    searchExample: 'ID atau nombor plat',
     empty: 'Belum ada penghantaran',
     emptyBody: {
       active: 'Penghantaran yang sedang berjalan disenaraikan di sini.',
-      past: 'Penghantaran yang telah diambil atau dibatalkan disenaraikan di sini.',
+      past: 'Penghantaran yang telah selesai atau dibatalkan disenaraikan di sini.',
     },
     noMatch: 'Tiada penghantaran yang sepadan',
     noMatchBody: 'Semak ID tempahan atau nombor plat, atau lihat tab yang satu lagi.',
@@ -26,10 +26,10 @@ export const tracking = {
 
   detail: {
     title: 'Tempahan anda',
-    titleFor: (booking) => `Tempahan untuk ${booking.plate}`,
+    titleFor: (booking) => `Tempahan ${booking.plate}`,
     copyLabel: 'Salin ID tempahan',
     copied: 'ID tempahan disalin',
-    quoted: 'Sebut harga',
+    quoted: 'Tambang dipersetujui',
     timeline: 'Garis masa',
     timeZone: 'Waktu Malaysia',
     stages: {
@@ -53,7 +53,8 @@ export const tracking = {
           ? `Seterusnya: anda atau ${booking.collector_name} boleh mengambil kenderaan di ${common.destination(booking.route_id)}.`
           : `Seterusnya: ambil sendiri kenderaan anda di ${common.destination(booking.route_id)}, atau namakan wakil pengambilan.`,
       collected: () => 'Penghantaran ini telah selesai. Selamat memandu!',
-      cancelled: () => 'Tempahan ini tidak diteruskan. Anda boleh menempah semula bila-bila masa.',
+      cancelled: () =>
+        'Tempahan ini tidak diteruskan. Anda boleh menempah semula pada bila-bila masa.',
     },
   },
 

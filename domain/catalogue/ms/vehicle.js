@@ -9,7 +9,7 @@ function difference(extraSen) {
 
 export const vehicle = {
   vehicleStep: {
-    earlier: 'Hantar sekali lagi',
+    earlier: 'Pernah dihantar',
     plate: 'Nombor plat',
     plateExample: 'cth. ABC 1234',
     examples: {
@@ -43,7 +43,7 @@ export const vehicle = {
 
   size: {
     choose: 'Bandingkan saiz',
-    unsure: 'Tidak pasti? Taip modelnya dan kami akan mengisinya.',
+    unsure: 'Tidak pasti? Taip modelnya dan kami akan pilihkan kelasnya.',
     suggestedFor: (vehicle) => `Kelas biasa untuk ${common.vehicleName(vehicle)}`,
     title: 'Pilih kelas saiz',
     suggested: 'Dicadangkan',

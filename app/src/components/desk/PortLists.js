@@ -24,15 +24,15 @@ export function PortLists({ counts, value, onChange }) {
             onPress={() => onChange(chosen ? undefined : list)}
             style={[column, styles.list, chosen && styles.chosen]}
           >
-            <Text variant="lead" colour={chosen ? colours.accent : colours.heading}>
-              {count}
-            </Text>
             <Text
               variant="caption"
               colour={chosen ? colours.accent : colours.label}
               style={layout.centreText}
             >
               {name}
+            </Text>
+            <Text variant="lead" colour={chosen ? colours.accent : colours.heading}>
+              {count}
             </Text>
           </Touchable>
         );
@@ -44,6 +44,8 @@ export function PortLists({ counts, value, onChange }) {
 const styles = StyleSheet.create({
   lists: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   list: {
+    flexDirection: 'column-reverse', // The count is drawn above its name, but read after it.
+    justifyContent: 'flex-end',
     alignItems: 'center',
     padding: space.xs,
     borderRadius: radius.field,

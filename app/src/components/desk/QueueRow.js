@@ -29,15 +29,8 @@ function Status({ status }) {
   );
 }
 
-function RowButton({ booking, open, onOpen, style, children }) {
-  const text = useText();
-  const spoken = [
-    booking.plate,
-    text.vehicleName(booking),
-    booking.customer?.full_name,
-    text.statuses[booking.status],
-    `${text.labels.bookingId} ${booking.booking_code}`,
-  ];
+/** `spoken` is the row's words in the order shown, so that voice control finds it by them. */
+function RowButton({ booking, spoken, open, onOpen, style, children }) {
   return (
     <Touchable
       testID="queue-row"
@@ -55,32 +48,39 @@ function RowButton({ booking, open, onOpen, style, children }) {
 export const QueueRow = memo(function QueueRow({ booking, onOpen }) {
   const text = useText();
   const rest = useTextColumn(60);
+  const { plate, status, customer, booking_code } = booking;
+  const name = text.vehicleName(booking);
+  const spoken = [plate, name, text.statuses[status], customer?.full_name, booking_code];
   return (
-    <RowButton booking={booking} onOpen={onOpen}>
+    <RowButton booking={booking} spoken={spoken} onOpen={onOpen}>
       <View style={styles.line}>
-        <Text variant="strong">{booking.plate}</Text>
-        <Line style={rest}>{text.vehicleName(booking)}</Line>
-        <Status status={booking.status} />
+        <Text variant="strong">{plate}</Text>
+        <Line style={rest}>{name}</Line>
+        <Status status={status} />
       </View>
       <View style={styles.line}>
-        <Line style={rest}>{booking.customer?.full_name}</Line>
-        <Line>{booking.booking_code}</Line>
+        <Line style={rest}>{customer?.full_name}</Line>
+        <Line>{booking_code}</Line>
       </View>
     </RowButton>
   );
 });
 
-/** Each column's title, share of the width, and cell. The last two need a `roomy` table. */
+const PlainCell = ({ words }) => <Line>{words}</Line>;
+const PlateCell = ({ words }) => <Text variant="label">{words}</Text>;
+const StatusCell = ({ booking }) => <Status status={booking.status} />;
+
+/** Each column's title, share of the width, words and cell. The last two need a `roomy` table. */
 function columnsOf(text, roomy) {
   const { labels, queue } = text;
   const columns = [
-    [labels.plate, 12, ({ plate }) => <Text variant="label">{plate}</Text>],
-    [labels.vehicle, 11, (booking) => <Line>{text.vehicleName(booking)}</Line>],
-    [queue.customer, roomy ? 16 : 11, ({ customer }) => <Line>{customer?.full_name}</Line>],
-    [labels.bookingId, 15, ({ booking_code }) => <Line>{booking_code}</Line>],
-    [queue.state, 12, ({ status }) => <Status status={status} />],
-    [labels.route, 9, ({ route_id }) => <Line>{route_id}</Line>],
-    [labels.dropoff, 7, ({ dropoff_date }) => <Line>{text.shortDate(dropoff_date)}</Line>],
+    [labels.plate, 12, ({ plate }) => plate, PlateCell],
+    [labels.vehicle, 11, text.vehicleName],
+    [queue.customer, roomy ? 16 : 11, ({ customer }) => customer?.full_name],
+    [labels.bookingId, 15, ({ booking_code }) => booking_code],
+    [queue.state, 12, ({ status }) => text.statuses[status], StatusCell],
+    [labels.route, 9, ({ route_id }) => route_id],
+    [labels.dropoff, 7, ({ dropoff_date }) => text.shortDate(dropoff_date)],
   ];
   return roomy ? columns : columns.slice(0, -2);
 }
@@ -99,11 +99,13 @@ export function TableHead({ roomy }) {
 
 /** The same in one line of a table. */
 export const TableRow = memo(function TableRow({ roomy, ...props }) {
+  const columns = columnsOf(useText(), roomy);
+  const spoken = columns.map(([, , wordsOf]) => wordsOf(props.booking));
   return (
-    <RowButton {...props} style={styles.cells}>
-      {columnsOf(useText(), roomy).map(([title, flex, cell]) => (
+    <RowButton {...props} spoken={spoken} style={styles.cells}>
+      {columns.map(([title, flex, , Cell = PlainCell], index) => (
         <View key={title} style={shareOf(flex)}>
-          {cell(props.booking)}
+          <Cell booking={props.booking} words={spoken[index]} />
         </View>
       ))}
     </RowButton>

@@ -51,6 +51,8 @@ export function List({ resource, renderItem, header, empty, dense }) {
         windowSize={5}
         onEndReached={resource.failure ? undefined : resource.loadMore}
         onEndReachedThreshold={2}
+        // An empty list may have no control by which the keyboard could scroll it.
+        tabIndex={resource.data?.length === 0 ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(resource)}
         contentContainerStyle={[styles.content, useGutter()]}

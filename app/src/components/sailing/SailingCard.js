@@ -35,13 +35,15 @@ export function SailingTicket({ sailing }) {
 
 export const SailingCard = memo(function SailingCard({ sailing, onOpen }) {
   const text = useText();
-  const words = text.timetable;
   const spoken = [
     sailing.vessel,
-    words.states[sailing.state],
-    text.route(sailing.route_id),
-    `${words.departs} ${text.date(sailing.departs_on)}`,
-    `${words.arrives} ${text.date(sailing.arrives_on)}`,
+    text.timetable.states[sailing.state],
+    text.labels.from,
+    text.origin(sailing.route_id),
+    text.labels.to,
+    text.destination(sailing.route_id),
+    text.date(sailing.departs_on),
+    text.date(sailing.arrives_on),
   ];
   return (
     <Touchable aria-label={spoken.join(', ')} onPress={() => onOpen(sailing)}>

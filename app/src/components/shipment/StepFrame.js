@@ -30,7 +30,6 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
 
   return (
     <Unhurried>
-      {' '}
       <Screen
         ground="backdrop"
         offlineText={offlineText}
