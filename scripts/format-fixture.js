@@ -18,7 +18,9 @@ const folder = join(import.meta.dirname, `../server/test/fixtures/format-${proce
 mkdirSync(folder);
 
 async function fill(databaseUrl) {
-  const { clerk, staff, signUp, setRouteOpen, close } = await startWorld({ databaseUrl });
+  const { clerk, staff, signUp, setOperator, setRouteOpen, close } = await startWorld({
+    databaseUrl,
+  });
   const customer = { email: 'customer@example.com', password: PASSWORD, request_id: randomUUID() };
   const user = await signUp({ email: customer.email, full_name: 'Contoh 例子' });
   const bookings = [await user.book({ request_id: customer.request_id, note: 'Key in the tray' })];
@@ -26,6 +28,19 @@ async function fill(databaseUrl) {
     bookings.push(await user.book());
     await clerk.advance(bookings.at(-1), status, 'Bay 4');
   }
+  const sailing = await clerk.addSailing();
+  const aboard = await user.book();
+  const collector = { collector_name: 'Wakil Contoh', collector_phone: '019-876 5432' };
+  await expect(user.amend(aboard, { plate: 'CHANGED 1', ...collector }), 200);
+  await expect(clerk.move(aboard, 'received_at_port'), 201);
+  await expect(clerk.depart(sailing, [aboard]), 200);
+  await expect(
+    clerk.reschedule(sailing, { arrives_on: aboard.dropoff_date, note: 'Rough seas' }),
+    200,
+  );
+  await expect(clerk.addNote(aboard, 'Deck 4'), 201);
+  bookings.push(aboard);
+  await setOperator();
   await user.put('/device-token', { token: 'local:fixture', platform: 'android' });
   await user.askForDeletion('Moving abroad');
   await clerk.complete(await (await signUp()).askForDeletion());
@@ -34,6 +49,8 @@ async function fill(databaseUrl) {
   const answers = [];
   for (const [caller, ...paths] of [
     [user, '/me', '/routes', '/fares', '/bookings', ...bookings.map(({ id }) => `/bookings/${id}`)],
+    [user, '/sailings', '/operator'],
+    [clerk, `/sailings/${sailing.id}/vehicles`],
     [clerk, '/deletion-requests', `/bookings?q=${bookings[0].booking_code}`],
   ]) {
     for (const path of paths)

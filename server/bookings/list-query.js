@@ -9,6 +9,13 @@ import { WAYS } from './search.js';
 const newestFirst = (rows, { pageSize }) =>
   rows.orderBy('serial', 'desc').limit(sql.lit(pageSize + 1));
 
+const select = (qb, $, { dropoff }, columns) =>
+  qb
+    .selectFrom('bookings')
+    .select(columns)
+    .where('serial', '<', $.before)
+    .$if(Boolean(dropoff), (rows) => rows.where('dropoff_date', dropoff, $.today));
+
 /** Sorts the few rows that `narrow` finds. `|| ''` keeps the planner off the queue's indexes. */
 function fromFew(rows, narrow, shape) {
   const { statuses, routes } = shape;
@@ -31,14 +38,22 @@ function fromQueue(qb, rows, shape) {
   return newestFirst(merged, shape);
 }
 
+/** Picks the page of a few customers' bookings from their index, and reads only those rows. */
+function fromCustomers(qb, $, narrow, shape) {
+  const keys = fromFew(select(qb, $, shape, ['user_id', 'serial']), narrow, shape);
+  return qb
+    .selectFrom('bookings')
+    .selectAll()
+    .where(sql`(user_id, serial)`, 'in', keys);
+}
+
 function selectPage(qb, $, dialect, shape) {
   const way = WAYS[shape.way];
-  const rows = qb
-    .selectFrom('bookings')
-    .select([...BOOKING, 'sailing_id', 'serial'])
-    .where('serial', '<', $.before)
-    .$if(Boolean(shape.dropoff), (some) => some.where('dropoff_date', shape.dropoff, $.today));
-  if (shape.isIndexed) return fromFew(rows, way.isMatchAmong($, dialect), shape);
+  const rows = select(qb, $, shape, [...BOOKING, 'sailing_id', 'serial']);
+  if (shape.isIndexed) {
+    const narrow = way.isMatchAmong($, dialect);
+    return way.isByCustomer ? fromCustomers(qb, $, narrow, shape) : fromFew(rows, narrow, shape);
+  }
   const matches = way ? rows.where(way.isMatch($, dialect)) : rows;
   if (shape.role === 'staff') return fromQueue(qb, matches, shape);
   return fromFew(matches, sql`user_id = ${$.user_id}`, shape);

@@ -4,6 +4,9 @@ import { CODE_ALPHABET } from './code.js';
 // characters in them. A shorter search needs no index when codes can hold it: they are random, so
 // a page fills within a few thousand rows. The short runs that no code can hold are indexed too.
 //
+// FTS5's trigram tokenizer and pg_trgm index no short runs. With them, a search for "IO" would read
+// every booking, which in a million takes over twice the goal of 100 ms.
+//
 // The terms are stored, so changing them needs a migration.
 
 const NOT_IN_CODES = new RegExp(`[^${CODE_ALPHABET}]`);
@@ -24,6 +27,7 @@ export function termsOfBooking(code, plate) {
 
 /** The terms that every match for `text` has; empty when the index cannot help. */
 export function termsOfSearch(text) {
-  if (text.length >= 3) return runs(text, 3).join(' ');
+  // Every code starts with RR, so that run costs the most to look up and narrows the least.
+  if (text.length >= 3) return runs(text.replace(/^R(?=R...)/, ''), 3).join(' ');
   return isRare(text) ? text : '';
 }

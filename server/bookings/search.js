@@ -53,6 +53,7 @@ function byCustomer(isCustomer, pattern) {
   return {
     isMatch: ($, dialect) =>
       sql`(select ${isCustomer($, dialect)} from users where users.id = user_id)`,
+    isByCustomer: true,
     isMatchAmong: ($, { idIn }) => idIn('user_id', $.candidates),
     pattern,
     async findCandidates(db, sought) {

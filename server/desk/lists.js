@@ -24,11 +24,12 @@ export function deskFilter(port, list) {
   };
 }
 
-const countOf = (qb, $, { statuses, routes, dropoff }) =>
+const countOf = (qb, $, { statuses: [status], routes, dropoff }) =>
   qb
     .selectFrom('bookings')
     .select(sql`cast(count(*) as integer)`.as('count'))
-    .where('status', 'in', literals(statuses))
+    // SQLite would not use the index on drop-off dates for an IN.
+    .where('status', '=', sql.lit(status))
     .where('route_id', 'in', literals(routes))
     .$if(Boolean(dropoff), (some) => some.where('dropoff_date', dropoff, $.today));
 

@@ -52,6 +52,7 @@ test("a port's four lists and their counts follow the day in Malaysia", async (t
   const due = async (more) => plates(await clerk.list(`port=KLG&list=due&${more}`));
   assert.deepEqual(await due('route=KLG-KCH'), ['DUE1']);
   assert.deepEqual(await due('search=due2'), ['DUE2']);
+  assert.deepEqual(await due('customer=test'), ['DUE2', 'DUE1']);
   assert.deepEqual([await due('route=KCH-KLG'), await due('status=past')], [[], []]);
 
   assert.deepEqual(Object.keys(await refusedFields(clerk.get('/bookings?list=due'))), ['port']);

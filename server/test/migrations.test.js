@@ -16,7 +16,7 @@ import { stopClock } from './support/time.js';
 const FIXTURES = join(import.meta.dirname, 'fixtures');
 const formats = readdirSync(FIXTURES);
 
-test('processes that start together migrate once, and every earlier format has a fixture', async (t) => {
+test('processes that start together migrate once, and every format has a fixture', async (t) => {
   const DATABASE_URL = await newDatabase();
   for (const { code, stderr } of await atOnce(6, () => runCli(['init'], { DATABASE_URL }))) {
     assert.equal(code, 0, stderr);
@@ -27,10 +27,7 @@ test('processes that start together migrate once, and every earlier format has a
   const applied = (await rowsOf(db, 'kysely_migration')).map(
     ({ name }) => `format-${Number(name)}`,
   );
-  assert.deepEqual(
-    applied.slice(0, -1).filter((format) => !formats.includes(format)),
-    [],
-  );
+  assert.deepEqual(applied, formats);
 });
 
 // Processes rarely collide exactly; these do every time.
