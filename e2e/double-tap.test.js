@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { atDesk } from './support/desk.js';
 import { browserTest } from './support/inChromium.js';
-import { asCustomer, card, fillVehicle, KLANG_TO_KUCHING, signIn } from './support/steps.js';
+import { asCustomer, card, chooseClass, fillVehicle, KLANG_TO_KUCHING } from './support/steps.js';
 
 /** The time between the two taps, taken in turn. */
 const GAPS_MS = [100, 200, 300];
@@ -26,6 +27,7 @@ const JOURNEYS = {
       ['Profile', 'Sign out'],
       ['Sign out', 'Sign out?', (user) => user.tap('Close')],
       ['Home', 'New shipment'],
+      ['New shipment', 'afresh', (user) => user.tap('Close')],
       ['Continue booking', 'Check your booking'],
       ['Confirm booking', 'Timeline'],
     ],
@@ -34,23 +36,50 @@ const JOURNEYS = {
     start: (scene) => asCustomer(scene, {}),
     rows: ({ booking }) => [
       [card(booking), 'Timeline'],
+      [/^Who collects/, "Collector's full name", (user) => user.tap('Back')],
+      ['Change booking', 'Save changes', (user) => chooseClass(user, 'Big Car')],
+      ['Save changes', 'New fare', (user) => user.tap('Close')],
+      ['Back', 'Yes, leave'],
+      ['Yes, leave', 'Timeline'],
       ['Cancel booking', 'Reason (optional)'],
-      ['Yes, cancel it', 'Cancelled', (user) => user.tap('Back')],
+      ['Yes, cancel it', 'Booking cancelled', (user) => user.tap('Back')],
       ['Profile', 'Sign out'],
-      [/^Request data deletion/, 'Data deletion'],
+      ['Change password', 'Save password', (user) => user.tap('Back')],
+      [/^Request data deletion/, 'Submit request'],
+      ['Submit request', 'Yes, request deletion'],
     ],
   },
-  'the port desk': {
-    async start({ user, world }) {
-      const booking = await world.book(await world.customer());
+  visiting: {
+    start: async () => ({}),
+    rows: () => [
+      ['Check a fare', 'Where is it going?'],
+      [KLANG_TO_KUCHING, 'Vehicle type', (user) => user.restart()],
+      ['Create account', 'Full name', (user) => user.tap('Back')],
+      ['Sign in', 'Welcome back'],
+      ['Forgot password?', 'Send code'],
+    ],
+  },
+  'working at the port desk': {
+    async start(scene) {
+      const { world } = scene;
       await world.askDeletion(await world.customer());
-      await signIn(user, await world.staff());
-      return { booking };
+      const sailing = await world.addSailing();
+      return { sailing, ...(await atDesk(scene, { make: 'Perodua', model: 'Alza' })) };
     },
-    rows: ({ booking }) => [
-      [card(booking), 'Timeline', (user) => user.tap('Received at Port')],
+    rows: ({ booking, sailing }) => [
+      [/^State/, 'Received at Port', (user) => user.tap('Close')],
+      [card(booking), 'Timeline'],
+      ['Correct to Big Car', 'New fare'],
+      ['Go back', 'Timeline'],
       ['Save update', 'Yes, save'],
-      ['Go back', 'Timeline', (user) => user.tap('Back')],
+      ['Yes, save', 'Staff queue'],
+      ['Sailings', sailing.vessel],
+      ['Add sailing', 'Vessel', (user) => user.tap('Back')],
+      [new RegExp(`^${sailing.vessel}, `), 'Depart with'],
+      ['Remove', 'Go back', (user) => user.tap('Go back')],
+      [/^Depart with/, 'Yes, depart'],
+      ['Yes, depart', 'Arrive with'],
+      [/^Arrive with/, 'Go back', (user) => user.tap('Go back').then(() => user.tap('Back'))],
       ['Deletions', 'Complete deletion'],
       [/^Complete deletion/, 'Yes, delete'],
     ],
@@ -75,7 +104,10 @@ const readState = () => ({
 async function doubleTap(user, name, gap, between) {
   const page = user.page();
   const label = await user.seeEnabled(name);
-  const control = page.getByLabel(label, { exact: true }).locator('visible=true').last();
+  const control = page
+    .getByLabel(label, { exact: true })
+    .and(page.locator(':visible:not([inert] *)'))
+    .last();
   await sleep(500);
   await control.click({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
@@ -101,7 +133,7 @@ for (const [journey, { start, rows }] of Object.entries(JOURNEYS)) {
     const { user, world } = scene;
     const state = async () => ({
       ...(await user.page().evaluate(readState)),
-      writes: (await world.calls('^(POST|PATCH|DELETE)')).length,
+      writes: (await world.calls('^(POST|PATCH|DELETE) ')).length,
     });
     for (const [index, [control, shown, then]] of rows(await start(scene)).entries()) {
       let afterOne;
