@@ -149,3 +149,23 @@ for (const [journey, { start, rows }] of Object.entries(JOURNEYS)) {
     }
   });
 }
+
+browserTest('a toast lies over no control, however its screen is scrolled', async (scene) => {
+  const { user } = scene;
+  await asCustomer(scene);
+  await user.tap('Profile');
+  await user.type('Full name', 'Devi Contoh');
+  await user.tap(/^Save/);
+  const toast = user.page().getByTestId('toast');
+  const controlsBeneath = await toast.evaluate((element) => {
+    // Down the length of the screen, so that every control comes as near to it as it can.
+    const area = element.previousElementSibling;
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return Array.from({ length: Math.ceil(area.scrollHeight / 20) }).flatMap((_, step) => {
+      area.scrollTop = step * 20;
+      const stack = document.elementsFromPoint(x + width / 2, y + height / 2);
+      return stack.map(({ ariaLabel }) => ariaLabel).filter(Boolean);
+    });
+  });
+  assert.deepEqual(controlsBeneath, []);
+});

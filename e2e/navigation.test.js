@@ -113,6 +113,29 @@ browserTest(
   },
 );
 
+browserTest(
+  'Review, rendered ahead, opens with the fare that the step before it showed',
+  async (scene) => {
+    const { user, world } = scene;
+    await asCustomer(scene);
+    await toReview(user);
+    await user.seeParts('running-fare', [/1,850/]);
+    await user.page().waitForTimeout(500); // Until Review's own refresh is over.
+    // The new fare arrives when Review has already been rendered with the old one.
+    await world.spoil({ call: '^GET /fares', delay: 2000 });
+    await world.setFare('KLG-KCH', 'sedan', 1999);
+    await user.tap('Back');
+    await user.seeParts('running-fare', [/1,999/]);
+    await user.tap('Review booking');
+    await user.see(/Check your booking.*1,999/s);
+  },
+);
+
+browserTest('the page states the language in use', async ({ user }) => {
+  await user.tap('Bahasa Melayu');
+  await user.page().locator('html[lang="ms-MY"]').waitFor();
+});
+
 async function assertInView(page, role, count) {
   await eventually(async () => {
     const boxes = await Promise.all(

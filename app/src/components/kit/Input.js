@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colours, space, type } from '../../styles/theme';
-import { isSecondTap } from './doubleTap';
 import { fieldBox } from './Field';
 import { IconDisc } from './Icon';
 
-const PLATFORM_PROPS = Platform.select({
+const SELECTION_COLOURS = Platform.select({
   // Android paints a selection in its colour at full strength, behind the text.
   android: {
     selectionColor: colours.tintDeep,
@@ -13,7 +12,6 @@ const PLATFORM_PROPS = Platform.select({
     selectionHandleColor: colours.accent,
   },
   ios: { selectionColor: colours.accent },
-  web: { onMouseDown: (event) => isSecondTap(event) && event.preventDefault() },
 });
 
 /** A bordered text input, with an `icon` before it and a control `after` it. `as` replaces TextInput. */
@@ -34,7 +32,7 @@ export function Input({ as: Control = TextInput, icon, after, error, onFocus, on
           setFocused(false);
           onBlur?.();
         }}
-        {...PLATFORM_PROPS}
+        {...SELECTION_COLOURS}
         {...props}
       />
       {after}

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { BAR_TEXT_GROWTH, barType, colours, type } from '../../styles/theme';
 import { inkOf } from '../../styles/variants';
@@ -13,7 +13,13 @@ const IsCapped = createContext(false);
 export const CappedText = ({ children }) => <IsCapped value>{children}</IsCapped>;
 
 /** `variant` names a size in the theme's type scale, and `heading` is a heading's level. */
-export function Text({ variant = 'body', colour = colours.heading, heading, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  colour = colours.heading,
+  heading,
+  style,
+  ...props
+}) {
   const capped = useContext(IsCapped);
   return (
     <BaseText
@@ -23,7 +29,7 @@ export function Text({ variant = 'body', colour = colours.heading, heading, styl
       {...props}
     />
   );
-}
+});
 
 /** A supporting line. On a tinted ground, give it `colours.label`. */
 export const Hint = (props) => <Text variant="small" colour={colours.secondary} {...props} />;

@@ -6,6 +6,7 @@ import { layout } from '../../styles/layout';
 import { colours, radius, space, TOUCH_TARGET } from '../../styles/theme';
 import { groundOf } from '../../styles/variants';
 import { Icon } from './Icon';
+import { useNarrow } from './measures';
 import { Text } from './Text';
 
 const ICONS = { success: 'check-circle', danger: 'alert-circle' };
@@ -16,6 +17,7 @@ const ICONS = { success: 'check-circle', danger: 'alert-circle' };
  */
 export function Toast() {
   const { toast } = useToast();
+  const margins = { marginHorizontal: useNarrow() ? space.m : space.gutter };
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -32,7 +34,7 @@ export function Toast() {
     <View
       role="alert"
       testID="toast"
-      style={[layout.tightRow, styles.toast, groundOf(colours[toast.tone])]}
+      style={[layout.tightRow, styles.toast, margins, groundOf(colours[toast.tone])]}
     >
       <Icon name={ICONS[toast.tone]} colour={colours.onDark} />
       <Text variant="label" colour={colours.onDark} style={layout.shrink}>
@@ -46,7 +48,7 @@ const styles = StyleSheet.create({
   toast: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
-    marginHorizontal: space.m,
+
     marginVertical: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.s,

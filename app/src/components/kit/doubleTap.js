@@ -26,3 +26,6 @@ export const singleTap = (onPress) => (event) => {
   lastTap = tapOf(event);
   if (!second) onPress?.();
 };
+
+/** In a browser, the second tap would otherwise move the focus into a field, or out of one. */
+export const keepFocusOnSecondTap = (event) => isSecondTap(event) && event.preventDefault();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
 import { STEPS } from '../../shipment/steps';
@@ -10,7 +11,7 @@ const groundOf = (offset) =>
   offset < 0 ? colours.success : offset ? colours.ahead : colours.accent;
 
 /** Numbered circles: a green tick behind, orange now, slate ahead. */
-export function Steps({ step }) {
+export const Steps = memo(function Steps({ step }) {
   const text = useText();
   const now = STEPS.indexOf(step);
   const spoken = text.steps.position(now + 1, STEPS.length, text.steps.names[step]);
@@ -42,7 +43,7 @@ export function Steps({ step }) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', gap: 6, paddingVertical: space.xs },

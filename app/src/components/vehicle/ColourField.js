@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOURS, namedColour } from '@seberang/domain/colours';
 import { useText } from '../../stores/language';
@@ -6,6 +6,27 @@ import { layout } from '../../styles/layout';
 import { colours, paints } from '../../styles/theme';
 import { Chip } from '../kit/Chip';
 import { TextField } from '../kit/TextField';
+
+// Memoised, since the whole form renders at each keystroke in any of its fields.
+const ColourChips = memo(function ColourChips({ chosen, onPick }) {
+  const text = useText();
+  return (
+    <View role="radiogroup" aria-label={text.vehicleStep.commonColours} style={layout.wrap}>
+      {COLOURS.map((paint) => (
+        <Chip
+          key={paint}
+          role="radio"
+          label={text.colour(paint)}
+          chosen={chosen === paint}
+          aria-checked={chosen === paint}
+          before={<View style={[styles.swatch, { backgroundColor: paints[paint] }]} />}
+          onPress={() => onPick(paint)}
+          style={styles.chip}
+        />
+      ))}
+    </View>
+  );
+});
 
 export function ColourField({ form }) {
   const text = useText();
@@ -19,10 +40,14 @@ export function ColourField({ form }) {
     field.onChangeText(colour);
   }
 
-  function pick(colour) {
-    setTyped(null);
-    field.onChangeText(colour);
-  }
+  const { change } = form;
+  const pick = useCallback(
+    (colour) => {
+      setTyped(null);
+      change({ colour });
+    },
+    [change],
+  );
 
   return (
     <View style={layout.tightStack}>
@@ -35,20 +60,7 @@ export function ColourField({ form }) {
         autoCapitalize="words"
         autoComplete="off"
       />
-      <View role="radiogroup" aria-label={text.vehicleStep.commonColours} style={layout.wrap}>
-        {COLOURS.map((paint) => (
-          <Chip
-            key={paint}
-            role="radio"
-            label={text.colour(paint)}
-            chosen={chosen === paint}
-            aria-checked={chosen === paint}
-            before={<View style={[styles.swatch, { backgroundColor: paints[paint] }]} />}
-            onPress={() => pick(paint)}
-            style={styles.chip}
-          />
-        ))}
-      </View>
+      <ColourChips chosen={chosen} onPick={pick} />
     </View>
   );
 }
