@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { atDesk } from './support/desk.js';
+import { atDesk, openSailing } from './support/desk.js';
 import { browserTest } from './support/inChromium.js';
 import { asCustomer, card, chooseClass, fillVehicle, KLANG_TO_KUCHING } from './support/steps.js';
 
@@ -78,7 +78,7 @@ const JOURNEYS = {
       [new RegExp(`^${sailing.vessel}, `), 'Depart with'],
       ['Remove', 'Go back', (user) => user.tap('Go back')],
       [/^Depart with/, 'Yes, depart'],
-      ['Yes, depart', 'Arrive with'],
+      ['Yes, depart', 'Add sailing', (user) => openSailing(user, sailing)],
       [/^Arrive with/, 'Go back', (user) => user.tap('Go back').then(() => user.tap('Back'))],
       ['Deletions', 'Complete deletion'],
       [/^Complete deletion/, 'Yes, delete'],
