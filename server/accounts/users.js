@@ -61,12 +61,8 @@ export const updateProfile = (db, { mail_updates, ...changes }) =>
   updateUser(db, { ...changes, mail_updates: mail_updates === null ? null : Number(mail_updates) });
 
 /** Holds the user's row until the transaction ends, and resolves to what may just have changed. */
-export const lockUser = queryUser((qb, $) =>
-  qb
-    .updateTable('users')
-    .set({ role: sql.ref('role') })
-    .where('id', '=', $.id)
-    .returning(['password_hash', 'mail_updates']),
+export const lockUser = queryUser((qb, $, { locked }) =>
+  locked(qb.selectFrom('users').select(['password_hash', 'mail_updates']).where('id', '=', $.id)),
 );
 
 const updatePassword = query((qb, $) =>

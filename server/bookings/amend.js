@@ -8,12 +8,13 @@ import {
 import { expectedPriceForm } from '../../domain/booking.js';
 import { checkForm, message } from '../../domain/rule.js';
 import { SCHEDULE_FIELDS } from '../../domain/sailing.js';
+import { lockUser } from '../accounts/users.js';
 import { query, slotsFor } from '../db/query.js';
 import { ApiError, conflict, invalid } from '../http/errors.js';
 import { accepted } from '../http/input.js';
 import { lockSailing, requireBoardable } from '../sailings/queries.js';
 import { readBooking } from './detail.js';
-import { lockBookings, lockCustomer } from './locks.js';
+import { lockBookings } from './locks.js';
 import { requireFare, requireFreePlate } from './refusals.js';
 import { termsOfBooking } from './search-terms.js';
 import { addUpdate } from './timeline.js';
@@ -64,7 +65,8 @@ function acceptedChanges(session, booking, input) {
 export const amendBooking = (db, session, id, input) =>
   db.transaction(async (tx) => {
     const { expected_price_myr } = accepted(expectedPriceForm, input);
-    await lockCustomer(tx, (await readBooking(tx, session, id)).user_id);
+    // So that no other booking of theirs takes the plate meanwhile.
+    await lockUser(tx, { id: (await readBooking(tx, session, id)).user_id });
     const sailing = input.sailing_id && (await lockSailing(tx, input.sailing_id));
     await lockBookings(tx, [id]);
     const before = await readBooking(tx, session, id);

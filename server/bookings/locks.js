@@ -1,20 +1,10 @@
 import { query } from '../db/query.js';
 
 // A write holds the rows that it decides by until its transaction ends. To rule out deadlocks they
-// are taken in one order: the customer, the sailing (see `lockSailing`), then bookings by id.
-
-const selectCustomer = query((qb, $, { locked }) =>
-  locked(qb.selectFrom('users').select('id').where('id', '=', $.user_id)),
-);
-
-/** Makes one customer's plates and count of bookings stand still. */
-export const lockCustomer = (tx, user_id) => selectCustomer(tx, { user_id });
+// are taken in one order: the customer (`lockUser`), the sailing (`lockSailing`), bookings by id.
 
 const inOrder = (qb) =>
-  qb
-    .selectFrom('bookings')
-    .select(['id', 'user_id', 'route_id', 'status', 'sailing_id'])
-    .orderBy('id');
+  qb.selectFrom('bookings').select(['id', 'route_id', 'status', 'sailing_id']).orderBy('id');
 
 const selectByIds = query((qb, $, { locked, idIn }) =>
   locked(inOrder(qb).where(idIn('id', $.ids))),

@@ -1,19 +1,20 @@
 import { sql } from 'kysely';
 import { message } from '../../domain/rule.js';
-import { removeUser } from '../accounts/users.js';
+import { lockUser, removeUser } from '../accounts/users.js';
 import { IS_ACTIVE } from '../bookings/columns.js';
 import { BrokenReference } from '../db/errors.js';
 import { query, queryOne } from '../db/query.js';
 import { conflict } from '../http/errors.js';
 
-const lockRequest = queryOne((qb, $) =>
+const pending = (qb, $) =>
   qb
-    .updateTable('deletion_requests')
-    .set({ state: 'pending' })
+    .selectFrom('deletion_requests')
+    .select('user_id')
     .where('id', '=', $.id)
-    .where('state', '=', 'pending')
-    .returning('user_id'),
-);
+    .where('state', '=', 'pending');
+
+const findPending = queryOne(pending);
+const lockPending = queryOne((qb, $, { locked }) => locked(pending(qb, $)));
 const markDone = query((qb, $) =>
   qb
     .updateTable('deletion_requests')
@@ -33,6 +34,8 @@ const deletePastBookings = query((qb, $) =>
  * booking cannot both succeed, from any number of processes.
  */
 export async function deleteCustomer(tx, user_id) {
+  // The customer comes first, as in every other write (see bookings/locks.js).
+  await lockUser(tx, { id: user_id });
   try {
     await markDone(tx, { user_id });
     await deletePastBookings(tx, { user_id });
@@ -46,7 +49,11 @@ export async function deleteCustomer(tx, user_id) {
 /** Resolves to the id of the deleted customer, or to undefined if no such request is pending. */
 export const completeRequest = (db, id) =>
   db.transaction(async (tx) => {
-    const request = await lockRequest(tx, { id });
-    if (request) await deleteCustomer(tx, request.user_id);
-    return request?.user_id;
+    const { user_id } = (await findPending(tx, { id })) ?? {};
+    if (!user_id) return;
+    await lockUser(tx, { id: user_id });
+    // It may have been withdrawn or completed while this waited.
+    if (!(await lockPending(tx, { id }))) return;
+    await deleteCustomer(tx, user_id);
+    return user_id;
   });
