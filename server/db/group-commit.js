@@ -7,9 +7,9 @@ const LOCK_WAIT_MS = 5000;
 /**
  * Runs the transactions that arrive together under a single SQLite commit, so they share one
  * fsync. Each has a savepoint and fails alone, and none is answered before the commit is on disk.
- * `checkFiles()` may refuse a commit by throwing.
+ * `beforeCommit()` may refuse a commit by throwing.
  */
-export function groupCommit({ run, inTransaction, checkFiles }) {
+export function groupCommit({ run, inTransaction, beforeCommit }) {
   let writing = null;
   let refused = false;
 
@@ -46,7 +46,7 @@ export function groupCommit({ run, inTransaction, checkFiles }) {
     let finish;
     writing = new Promise((resolve) => (finish = resolve));
     try {
-      checkFiles();
+      beforeCommit();
       run('begin immediate');
       for (const transaction of group) await attempt(transaction);
       run('commit');

@@ -36,6 +36,8 @@ function connect(path, checkFiles) {
 
   const statements = new Map();
   function run(text, parameters = []) {
+    // A call whose client has gone can still be running when the server stops.
+    if (!connection.open) throw new DatabaseUnavailable({ code: 'CLOSED' });
     try {
       if (!statements.has(text)) statements.set(text, connection.prepare(text));
       const statement = statements.get(text);
@@ -48,7 +50,9 @@ function connect(path, checkFiles) {
   }
 
   const inTransaction = () => connection.inTransaction;
-  const commits = groupCommit({ run, inTransaction, checkFiles });
+  // Closing removes the log, which would look like a replacement.
+  const beforeCommit = () => connection.open && checkFiles();
+  const commits = groupCommit({ run, inTransaction, beforeCommit });
   const { whenFree, write } = commits;
   const inside = { dialect, execute: async ({ text }, parameters) => run(text, parameters) };
   const nothingToDo = async () => {};

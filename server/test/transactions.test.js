@@ -69,6 +69,13 @@ test('a value that a query names but is not given throws, rather than pass as NU
   await assert.rejects(async () => setFare(db, misspelt), /no value for \$\.size_class/);
 });
 
+test('a query that outlives its database is not blamed on replaced files', sqliteOnly, async () => {
+  const db = await openDatabase(await newDatabase());
+  await db.close();
+  await assert.rejects(write(db, 'sedan'), { code: 'CLOSED' });
+  await assert.rejects(written(db), { code: 'CLOSED' });
+});
+
 test('SQLite syncs every commit to its write-ahead log', sqliteOnly, async (t) => {
   const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(
     kyselyOf(await open(t)),
