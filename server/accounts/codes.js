@@ -9,7 +9,7 @@ import {
 } from '../../domain/account.js';
 import { query, slotsFor } from '../db/query.js';
 import { HOUR, instant, MINUTE, newId } from '../db/values.js';
-import { fingerprint, hashSecret, newCode } from './secrets.js';
+import { fingerprint, hashSecret, newCode, refuseIfBusy } from './secrets.js';
 import { lockUser } from './users.js';
 
 // Mailed codes, whose `purpose` is "reset" or "mail_updates". Asking for one never voids another.
@@ -87,9 +87,11 @@ export async function issueCode(db, user_id, purpose) {
   if (wait) return wait;
 
   const code = newCode(RESET_CODE_LENGTH);
-  const longCode = purpose === 'reset' ? newCode(LONG_CODE_LENGTH) : null;
-  // A user's codes share a salt, so that one slow hash checks a guess against them all.
-  const code_hash = await hashSecret(code, user_id);
+  const isReset = purpose === 'reset';
+  const longCode = isReset ? newCode(LONG_CODE_LENGTH) : null;
+  // A user's codes share a salt, so that one slow hash checks a guess against them all. Whoever
+  // asked for a reset has already been told to expect it.
+  const code_hash = await hashSecret(code, { salt: user_id, mustRun: isReset });
   const long_code_hash = longCode && fingerprint(longCode);
 
   return db.transaction(async (tx) => {
@@ -110,13 +112,15 @@ export async function findCode(db, user_id, purpose, typed) {
     const issued = await selectIssued(db, codes);
     return issued.find(({ long_code_hash }) => long_code_hash === fingerprint(typed))?.id;
   }
+  // Asked first, so that a 503 costs no try.
+  refuseIfBusy();
   const tried = await db.transaction(async (tx) => {
     await lockUser(tx, { id: user_id });
     return countTry(tx, codes);
   });
   // A reset takes as long with no code to try, so that timing reveals no account.
   if (tried.length === 0 && purpose !== 'reset') return;
-  const hash = await hashSecret(typed, user_id);
+  const hash = await hashSecret(typed, { salt: user_id, mustRun: true });
   return tried.find(({ code_hash }) => code_hash === hash)?.id;
 }
 

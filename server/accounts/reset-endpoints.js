@@ -6,6 +6,7 @@ import { addressOf } from '../http/limits.js';
 import { logStaffAction } from '../http/logging.js';
 import { codeMailer } from '../mail/codes.js';
 import { resetPassword } from './passwords.js';
+import { refuseIfBusy } from './secrets.js';
 import { findAccount } from './users.js';
 
 export function resetEndpoints(app, services) {
@@ -21,6 +22,7 @@ export function resetEndpoints(app, services) {
     },
     async handler(request, reply) {
       const account = await findAccount(db, accepted(forgotForm, request.body));
+      refuseIfBusy();
       // Not awaited, or the answer's timing would show who has an account.
       if (account) mailCode(account, 'reset');
       reply.code(202);

@@ -13,10 +13,14 @@ const LONGEST_WAIT_MS = 5000;
 const lanes = [Promise.resolve(), Promise.resolve()];
 let queued = 0;
 
-async function inTurn(work) {
+export function refuseIfBusy() {
   if (queued >= HASH_QUEUE_LIMIT) throw busy();
+}
+
+async function enqueue(work, { mustRun } = {}) {
+  if (!mustRun) refuseIfBusy();
   queued += 1;
-  const deadline = performance.now() + LONGEST_WAIT_MS;
+  const deadline = mustRun ? Infinity : performance.now() + LONGEST_WAIT_MS;
   const result = lanes.shift().then(() => {
     if (performance.now() > deadline) throw busy();
     return work();
@@ -25,16 +29,20 @@ async function inTurn(work) {
   return result.finally(() => (queued -= 1));
 }
 
-/** For what can be guessed: passwords and short codes. The salt is random unless it is given. */
-export const hashSecret = (secret, salt) =>
-  inTurn(() => hash(secret, { ...COST, salt: salt && Buffer.from(salt) }));
+/**
+ * For what can be guessed: passwords and short codes. The `salt` is random unless it is given.
+ * `mustRun` waives the queue's limits, for a caller that is past the point of refusing and asked
+ * `refuseIfBusy` before it.
+ */
+export const hashSecret = (secret, { salt, mustRun } = {}) =>
+  enqueue(() => hash(secret, { ...COST, salt: salt && Buffer.from(salt) }), { mustRun });
 
 // Well formed, with a salt and digest of zeros, which nothing hashes to.
 const DECOY = `$argon2id$v=19$m=${COST.memoryCost},t=${COST.timeCost},p=${COST.parallelism}$${'A'.repeat(22)}$${'A'.repeat(43)}`;
 
 /** Takes as long when there is no hash to compare with, so that timing reveals no account. */
 export const matchesSecret = (secretHash, secret) =>
-  inTurn(() => verify(secretHash ?? DECOY, secret));
+  enqueue(() => verify(secretHash ?? DECOY, secret));
 
 /** For lookup keys that should not be stored as they are. */
 export const fingerprint = (text) => digest('sha256', text, 'base64url');

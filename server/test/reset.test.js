@@ -188,6 +188,6 @@ test("mail follows the profile's language, and is signed by the operator", async
   const { email } = (await own.signUp({ language: 'ms' })).profile;
   await forgot(email, own.stranger);
   const { subject, text } = await eventually(() => own.mails[0]);
-  assert.match(subject, /^Kod tetapan semula/);
+  assert.match(subject, /^Kod untuk menetapkan semula/);
   assert.match(text, /^Kod anda ialah \d{8}\n[^]*\nKapal Contoh – Sdn Bhd\n03-0000 0000\n$/);
 });

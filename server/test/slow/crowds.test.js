@@ -6,6 +6,8 @@ import { get } from 'node:http';
 import { join } from 'node:path';
 import { finished } from 'node:stream/promises';
 import { test } from 'node:test';
+import { CODE_TRIES } from '../../../domain/account.js';
+import { issueCode } from '../../accounts/codes.js';
 import { HASH_QUEUE_LIMIT, hashSecret } from '../../accounts/secrets.js';
 import { startSession } from '../../accounts/sessions.js';
 import { trialSettings } from '../../settings/read.js';
@@ -13,6 +15,18 @@ import { atOnce, client, expect, tally } from '../support/client.js';
 import { newFolder } from '../support/databases.js';
 import { eventually, stopClock } from '../support/time.js';
 import { worldFor } from '../support/world.js';
+
+/** Keeps it full, as a crowd would whose members come straight back, until the result is called. */
+function fillHashQueue() {
+  let crowded = true;
+  const crowd = atOnce(HASH_QUEUE_LIMIT, async () => {
+    while (crowded) await hashSecret('a password').catch(() => {});
+  });
+  return () => {
+    crowded = false;
+    return crowd;
+  };
+}
 
 test('2,000 apps behind one address are all served, with the default limit', async (t) => {
   // However long this takes, the limits see it all in one minute.
@@ -40,17 +54,12 @@ test('2,000 apps behind one address are all served, with the default limit', asy
 test('sign-ins past the hashing queue get 503 and are logged in one line, while others are served', async (t) => {
   const lines = [];
   const logStream = { write: (line) => lines.push(JSON.parse(line)) };
-  const world = await worldFor(t, { logStream });
+  const world = await worldFor(t, { logStream, webRoot: newFolder() });
 
-  // The queue is kept full, as by a crowd whose members each come straight back.
-  let crowded = true;
-  const crowd = atOnce(HASH_QUEUE_LIMIT, async () => {
-    while (crowded) await hashSecret('a password').catch(() => {});
-  });
+  const disperse = fillHashQueue();
   const answers = await atOnce(50, () => world.stranger.post('/auth/login', world.staff));
   await world.clerk.list();
-  crowded = false;
-  await crowd;
+  await disperse();
 
   assert.deepEqual(tally(answers), { '503 unavailable': 50 });
   assert.equal(answers[0].headers.get('retry-after'), '5');
@@ -60,6 +69,33 @@ test('sign-ins past the hashing queue get 503 and are logged in one line, while 
     lines.filter(({ level }) => level > 30).map(({ refused }) => refused),
     [{ busy: { 'POST /auth/login': 50 } }],
   );
+});
+
+test('a full hashing queue refuses a reset for any e-mail alike, and uses up no try', async (t) => {
+  const { db, signUp, stranger } = await worldFor(t);
+  const { id, email } = (await signUp()).profile;
+  const { code } = await issueCode(db, id, 'reset');
+  const reset = () => stranger.post('/auth/reset', { email, code, password: 'a new password' });
+
+  const disperse = fillHashQueue();
+  const answers = await Promise.all([
+    stranger.post('/auth/forgot', { email }),
+    stranger.post('/auth/forgot', { email: 'nobody@example.com' }),
+    ...Array.from({ length: CODE_TRIES }, reset),
+  ]);
+  await disperse();
+  assert.deepEqual(tally(answers), { '503 unavailable': 2 + CODE_TRIES });
+  await expect(reset(), 204);
+});
+
+test('a reset code that was promised is mailed, however long it waits to be hashed', async (t) => {
+  const { signUp, stranger, mails } = await worldFor(t);
+  const { email } = (await signUp()).profile;
+  // Every look at the clock is long after the last.
+  let now = performance.now();
+  t.mock.method(performance, 'now', () => (now += 15_000));
+  await expect(stranger.post('/auth/forgot', { email }), 202);
+  assert.equal((await eventually(() => mails[0])).to, email);
 });
 
 test('a password that has waited too long for its turn is not hashed', async (t) => {
