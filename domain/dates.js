@@ -13,18 +13,17 @@ const MALAYSIA_OFFSET_MS = 8 * 3_600_000;
 
 const malaysianClock = (instant) => new Date(new Date(instant).getTime() + MALAYSIA_OFFSET_MS);
 const calendarDate = (clock) => clock.toISOString().slice(0, 10);
-const malaysianDate = (now, daysAhead) => calendarDate(malaysianClock(now + daysAhead * DAY_MS));
-
-/** The date in Malaysia. */
-export const today = (now = currentTime()) => malaysianDate(now, 0);
 
 /** The date in Malaysia `days` from now, or before now when negative. */
-export const daysFromToday = (days, now = Date.now()) => malaysianDate(now, days);
+export const daysFromToday = (days, now = currentTime()) =>
+  calendarDate(malaysianClock(now + days * DAY_MS));
+
+export const today = (now) => daysFromToday(0, now);
 
 /** The first and last day on which a vehicle booked at `now` may be dropped off. */
 export const dropoffWindow = (now = currentTime()) => ({
-  earliest: malaysianDate(now, 1),
-  latest: malaysianDate(now, DROPOFF_DAYS_AHEAD),
+  earliest: daysFromToday(1, now),
+  latest: daysFromToday(DROPOFF_DAYS_AHEAD, now),
 });
 
 export function isCalendarDate(date) {

@@ -5,7 +5,7 @@ import { accept, oneOf, refuse } from './rule.js';
 import { optionalText, requiredText } from './text.js';
 
 export const SAILING_STATES = ['planned', 'departed', 'arrived'];
-export const VESSEL_LIMIT = 60;
+const VESSEL_LIMIT = 60;
 
 /** The most vehicles that one call departs or arrives. */
 export const SHIPLOAD_LIMIT = 2000;
@@ -20,9 +20,9 @@ export const SKIP_REASONS = [
 ];
 
 /** The first and last day for a sailing. It is there to catch a wrong year. */
-export const sailingWindow = (now = Date.now()) => ({
-  earliest: daysFromToday(-180, now),
-  latest: daysFromToday(365, now),
+export const sailingWindow = () => ({
+  earliest: daysFromToday(-180),
+  latest: daysFromToday(365),
 });
 
 function checkSailingDate(date) {

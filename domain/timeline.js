@@ -35,11 +35,11 @@ const FORMATS = {
   collector_phone: formatPhone,
 };
 
-/** A line for each of `changes`, which maps a field to `{ from, to }`. */
+/** A line for each field that differs in `changes`, which maps a field to `{ from, to }`. */
 export function wordChanges(text, changes) {
   const { fields, changed, added, removed } = text.entries;
   return Object.entries(FORMATS)
-    .filter(([field]) => changes?.[field])
+    .filter(([field]) => changes?.[field]?.from !== changes?.[field]?.to)
     .map(([field, format]) => {
       const { from, to } = changes[field];
       if (!to) return removed(fields[field]);
@@ -57,7 +57,7 @@ function titleOf(text, { kind, status, changes }) {
     return arrival?.to > arrival?.from ? titles.delayed : titles.schedule;
   }
   if (kind !== 'amended') return titles.other;
-  if (changes.vessel || changes.sailing_id) return titles.moved;
+  if (changes.vessel) return titles.moved;
   const onlyCollector = Object.keys(changes).every((field) => field.startsWith('collector_'));
   return onlyCollector ? titles.collector : titles.amended;
 }
