@@ -177,6 +177,26 @@ export default {
     );
   },
 
+  async 'a dispatch on a sailing that has gone meanwhile says so, and can go without it'(scene) {
+    const { user, world } = scene;
+    const [booking] = await world.fillYard(1);
+    const ship = await world.addSailing({ vessel: 'First Ship' });
+    await signIn(user, await world.staff());
+    await user.tap(card(booking));
+    await user.tap('Sailing: Not named');
+    await user.tap(/^First Ship/);
+    await world.depart(ship, []);
+    await world.arrive(ship);
+    await saveUpdate(user);
+    await user.see('This ship has already arrived');
+    await user.tap('Go back');
+
+    await user.tap('Sailing: Choose a sailing');
+    await user.tap('Not named');
+    await saveUpdate(user);
+    await user.seeEnabled(card(booking, 'Dispatched'));
+  },
+
   async 'one car is dispatched on a named sailing, and moved when it misses that ship'(scene) {
     const { user, world } = scene;
     const [booking] = await world.fillYard(1);

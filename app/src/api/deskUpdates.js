@@ -1,13 +1,22 @@
 // What a clerk adds to one booking's timeline.
+import { useQueryClient } from '@tanstack/react-query';
 import { currentUserId } from '../stores/session';
 import { useBookingCall } from './bookings';
+import { sailingKeys } from './sailings';
 import { useWrite } from './useWrite';
 
 /** `isDone(booking, body)` tells, after a lost reply, whether the booking shows this very write. */
 function useBookingWrite({ id }, { path, isDone, subject }) {
+  const cache = useQueryClient();
   const send = useBookingCall();
+  function reloadIfSailingGone(error) {
+    if (error.fields?.sailing_id) cache.invalidateQueries({ queryKey: sailingKeys.all });
+    throw error;
+  }
   async function perform(body) {
-    const { booking, refusal } = await send(`/bookings/${id}/${path}`, body);
+    const { booking, refusal } = await send(`/bookings/${id}/${path}`, body).catch(
+      reloadIfSailingGone,
+    );
     if (refusal) throw refusal;
     return booking;
   }

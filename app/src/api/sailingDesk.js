@@ -3,13 +3,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { bookingKeys } from './bookingCache';
 import { call } from './client';
 import { useLive, useResource } from './resource';
+import { sailingKeys } from './sailings';
 import { useWrite } from './useWrite';
-
-const keys = {
-  all: ['sailings'],
-  timetable: ['sailings', 'list', 'desk'],
-  vehicles: (id) => ['sailings', 'vehicles', id],
-};
 
 const pathOf = (id) => `/sailings/${encodeURIComponent(id)}`;
 const fetchTimetable = async () =>
@@ -20,13 +15,15 @@ export const fetchManifest = (id) => call('get', `${pathOf(id)}/manifest`, { typ
 
 /** The sailings that are planned, at sea or lately arrived. */
 export const useTimetable = () =>
-  useResource(useQuery({ queryKey: keys.timetable, queryFn: fetchTimetable, ...useLive() }));
+  useResource(
+    useQuery({ queryKey: sailingKeys.deskTimetable, queryFn: fetchTimetable, ...useLive() }),
+  );
 
 /** `{ sailing, yard, aboard }`. No copy outlives its screen, so a tick list opens on today's yard. */
 export const useSailingVehicles = (id) =>
   useResource(
     useQuery({
-      queryKey: keys.vehicles(id),
+      queryKey: sailingKeys.vehicles(id),
       queryFn: () => fetchVehicles(id),
       gcTime: 0,
       ...useLive(),
@@ -38,7 +35,7 @@ function useSailingWrite(perform, { check, subject }) {
   const cache = useQueryClient();
   const thenReload = (work) => (input) =>
     work(input).finally(() => {
-      cache.invalidateQueries({ queryKey: keys.all });
+      cache.invalidateQueries({ queryKey: sailingKeys.all });
       // The queue reloads when it comes to the front.
       cache.invalidateQueries({ queryKey: bookingKeys.all, refetchType: 'none' });
     });

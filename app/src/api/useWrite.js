@@ -25,7 +25,8 @@ function useIsMounted() {
  *   late or after its screen has gone.
  *
  * `send(input, { onSuccess, onError })` ignores a second press while one is under way, even within
- * the same frame. Its callbacks don't run once the screen has gone.
+ * the same frame. Its callbacks don't run once the screen has gone. Only an `onError` can put a
+ * refusal beside its fields, so without one `WriteError` shows it.
  */
 export function useWrite(perform, { check, subject } = {}) {
   const [state, setState] = useState({});
@@ -67,8 +68,9 @@ export function useWrite(perform, { check, subject } = {}) {
     if (late) ending = await findOut(input);
     if (!ending) return;
 
-    setState(ending);
     const { error, result } = ending;
+    if (error && !onError) error.fields = undefined;
+    setState(ending);
     const notSaved = ending.outcome === 'refused';
     if (notSaved && subject && (late || !mounted.current) && userId === currentUserId()) {
       const text = currentText();

@@ -43,9 +43,7 @@ function Loaded({ resource, Frame, onClose }) {
           {booking.status === 'arrived' && booking.collector_name && (
             <MayCollect booking={booking} />
           )}
-          {form.values.status === 'dispatched' && sailings.length > 0 && (
-            <ShipField sailings={sailings} form={form} />
-          )}
+          {form.values.status === 'dispatched' && <ShipField sailings={sailings} form={form} />}
         </UpdateForm>
       </Card>
       <BookingParticulars booking={booking} sailings={sailings} />

@@ -10,12 +10,14 @@ import { SelectField } from '../kit/SelectField';
 const optionsOf = (text, sailings) =>
   sailings.map((sailing) => [sailing.id, text.update.sailingName(sailing)]);
 
-/** The sailing that a single dispatch may name. */
+/** The sailing that a single dispatch may name. Nothing when there is none to name or to take back. */
 export function ShipField({ sailings, form }) {
   const text = useText();
   const { value, onChangeText } = form.field('sailing_id');
+  if (!sailings.length && !value) return null;
   return (
     <SelectField
+      placeholder={text.messages.sailing}
       label={text.update.sailing}
       options={[['', text.update.noSailing], ...optionsOf(text, sailings)]}
       value={value}

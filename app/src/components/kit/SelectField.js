@@ -5,10 +5,13 @@ import { Icon } from './Icon';
 import { PickerField } from './PickerField';
 import { Sheet } from './Sheet';
 
-/** A field with its `[value, label]` options in a sheet. A `compact` one is only a chip. */
-export function SelectField({ label, options, value, onChange, compact, style }) {
+/**
+ * A field with its `[value, label]` options in a sheet. A `compact` one is only a chip. It shows its
+ * `placeholder` once a refresh has taken the chosen option away.
+ */
+export function SelectField({ label, options, value, placeholder, onChange, compact }) {
   const [open, setOpen] = useState(false);
-  const [, shown] = options.find(([option]) => option === value);
+  const shown = options.find(([option]) => option === value)?.[1] ?? placeholder;
   function choose(option) {
     onChange(option);
     setOpen(false);
@@ -23,7 +26,7 @@ export function SelectField({ label, options, value, onChange, compact, style })
           onPress={() => setOpen(true)}
         />
       ) : (
-        <PickerField label={label} value={shown} style={style} onPress={() => setOpen(true)} />
+        <PickerField label={label} value={shown} onPress={() => setOpen(true)} />
       )}
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
