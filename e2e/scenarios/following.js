@@ -22,6 +22,9 @@ export default {
     await seeOutlook(user, 'Arrives about', long(11), expected);
 
     await world.move(booking, ['received_at_port']);
+    await user.tap('Back');
+    await user.tap('History');
+    await user.tap(new RegExp(`${booking.booking_code}, Arrives about ${long(11)}$`));
     await world.addNote(booking, 'Mirror folded\nKeys in the office');
     await world.depart(ship, [booking]);
     await world.changeSailing(ship, { arrives_on: daysFromToday(13), note: 'Monsoon' });

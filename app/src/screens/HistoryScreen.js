@@ -1,4 +1,6 @@
 import { useBookingList } from '../api/bookingList';
+import { alsoRefreshing } from '../api/resource';
+import { useSailings } from '../api/sailings';
 import { BookingList } from '../components/booking/BookingList';
 import { ListScreen } from '../components/kit/ListScreen';
 import { SearchField } from '../components/kit/SearchField';
@@ -12,7 +14,8 @@ export function HistoryScreen({ navigation, route }) {
   const text = useText();
   const status = route.params?.status === 'past' ? 'past' : 'active';
   const { box, search } = useSearch();
-  const list = useBookingList({ status, q: search });
+  const sailings = useSailings();
+  const list = alsoRefreshing(useBookingList({ status, q: search }), sailings);
   const words = text.history;
   const empty = search
     ? { icon: 'magnify', title: words.noMatch, body: words.noMatchBody }
@@ -22,7 +25,7 @@ export function HistoryScreen({ navigation, route }) {
     <ListScreen title={words.title} resource={list}>
       <BookingList
         resource={list}
-        opens="BookingDetail"
+        sailings={sailings.data}
         empty={empty}
         header={
           <>

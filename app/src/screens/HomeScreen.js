@@ -47,7 +47,6 @@ export function HomeScreen() {
       <BookingList
         resource={active}
         sailings={sailings.data}
-        opens="BookingDetail"
         empty={{ icon: 'ferry', title: text.home.empty, body: text.home.emptyBody }}
         header={
           <View style={[layout.stack, styles.top]}>

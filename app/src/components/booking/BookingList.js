@@ -4,11 +4,11 @@ import { useToday } from '../../hooks/useToday';
 import { List } from '../kit/List';
 import { BookingCard } from './BookingCard';
 
-/** Booking cards, each of which `opens` the screen of that name. */
-export function BookingList({ opens, sailings, ...list }) {
+/** A customer's bookings as cards. Other props go to its List. */
+export function BookingList({ sailings, ...list }) {
   const navigation = useNavigation();
   const day = useToday();
-  const open = useCallback(({ id }) => navigation.navigate(opens, { id }), [navigation, opens]);
+  const open = useCallback(({ id }) => navigation.navigate('BookingDetail', { id }), [navigation]);
   const renderItem = useCallback(
     ({ item }) => <BookingCard booking={item} sailings={sailings} day={day} onOpen={open} />,
     [open, sailings, day],
