@@ -35,9 +35,7 @@ export function useAmendBooking(booking) {
 
   const patch = (body) =>
     request(path, body, 'patch').catch((error) => {
-      if (error.code === 'fare_changed' || error.code === 'no_fare') {
-        correctFare(cache, { ...booking, ...body }, error.body.price_myr);
-      }
+      correctFare(cache, { ...booking, ...body }, error);
       throw error;
     });
 

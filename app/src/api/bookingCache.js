@@ -3,7 +3,7 @@ import { isActive } from '@seberang/domain/status';
 
 export const LARGEST_PAGE = 100;
 
-export const isSearch = (filter) => Boolean(filter.q || filter.search || filter.customer);
+const isSearch = (filter) => Boolean(filter.q || filter.search || filter.customer);
 
 export const bookingKeys = {
   all: ['bookings'],
@@ -13,6 +13,8 @@ export const bookingKeys = {
   list: (filter) => [...(isSearch(filter) ? bookingKeys.searches : bookingKeys.lists), filter],
   details: ['bookings', 'detail'],
   detail: (id) => [...bookingKeys.details, id],
+  filterIn: ([, , filter = { status: 'active' }]) => filter,
+  idIn: ([, , id]) => id,
 };
 
 /** Copies that release 0.1.0 saved have no revision. */
@@ -42,10 +44,9 @@ function loadedLists(cache) {
   return [active, lists, searches]
     .flatMap((start) => loaded(cache, start))
     .map(({ queryKey, state: { data, dataUpdatedAt: updatedAt } }) => {
-      const [, , filter = { status: 'active' }] = queryKey;
       const shaped = (bookings) => (data.bookings ? { ...data, bookings } : bookings);
       return {
-        filter,
+        filter: bookingKeys.filterIn(queryKey),
         updatedAt,
         rows: data.bookings ?? data,
         complete: !data.next_cursor,

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { partialMatchKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchMe, storeMe } from './account';
 import { call } from './client';
 import { useLive, useResource } from './resource';
@@ -59,10 +59,14 @@ export function useCompleteDeletion() {
   async function store(id, answer) {
     if (answer?.deletion_request.state === 'pending') return undefined;
     await cache.cancelQueries({ queryKey: deletionKeys.pending });
-    cache.setQueryData(deletionKeys.pending, (requests) => requests?.filter((one) => one.id !== id));
+    cache.setQueryData(deletionKeys.pending, (requests) =>
+      requests?.filter((one) => one.id !== id),
+    );
     if (!answer) return 'withdrawn';
     // Any other copy on this device may hold the customer's bookings, name or number.
-    cache.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== deletionKeys.pending[0] });
+    cache.resetQueries({
+      predicate: ({ queryKey }) => !partialMatchKey(queryKey, deletionKeys.pending),
+    });
     return 'deleted';
   }
   const ask = async (id, ...request) => store(id, await call(...request).catch(unlessGone));

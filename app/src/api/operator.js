@@ -1,8 +1,10 @@
 import { call } from './client';
 import { useSlowResource } from './resource';
 
+export const operatorKey = ['operator'];
+
 const operatorQuery = {
-  queryKey: ['operator'],
+  queryKey: operatorKey,
   queryFn: async () => (await call('get', '/operator')).operator,
   staleTime: 600_000,
 };

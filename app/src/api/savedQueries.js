@@ -1,15 +1,19 @@
 import { partialMatchKey } from '@tanstack/react-query';
+import { accountKeys } from './account';
 import { bookingKeys, LARGEST_PAGE } from './bookingCache';
+import { operatorKey } from './operator';
+import { sailingKeys } from './sailings';
+import { tariffKey } from './tariff';
 
 /** What is kept for offline use: the start of a query key, and how many such queries at most. */
 export const SAVED_QUERIES = [
   [bookingKeys.active, 1],
   [bookingKeys.lists, 12],
   [bookingKeys.details, 150],
-  [['me'], 1],
-  [['tariff'], 1],
-  [['sailings', 'list'], 2],
-  [['operator'], 1],
+  [accountKeys.me, 1],
+  [tariffKey, 1],
+  [sailingKeys.timetable, 2],
+  [operatorKey, 1],
 ];
 
 const CUSTOMER_DETAILS = new Set(['customer', 'collector_name', 'collector_phone']);

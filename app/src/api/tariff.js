@@ -27,8 +27,14 @@ export function useTariff(blocked) {
   return useResource(useQuery({ ...tariffQuery, refetchInterval: whileBlocked }));
 }
 
-/** Takes the server's word on one fare at once; `price` is undefined when there is none. */
-export function correctFare(cache, fields, price) {
-  cache.setQueryData(tariffKey, (tariff) => tariff && withFare(tariff, fields, price));
+export const isAboutFare = (error) => ['fare_changed', 'no_fare'].includes(error?.code);
+
+/** Takes a refusal's word on the fare for `fields` at once. Any other error changes nothing. */
+export function correctFare(cache, fields, error) {
+  if (!isAboutFare(error)) return;
+  cache.setQueryData(
+    tariffKey,
+    (tariff) => tariff && withFare(tariff, fields, error.body.price_myr),
+  );
   cache.invalidateQueries({ queryKey: tariffKey });
 }

@@ -9,7 +9,7 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
  * Repeats a read-only `question` until the server answers it, for as long as it is `wanted()` and
  * the same person is signed in. Resolves with `{ answer }`, or undefined once it is given up.
  */
-export async function askUntilAnswered(question, wanted = () => true) {
+async function askUntilAnswered(question, wanted) {
   const userId = currentUserId();
   for (;;) {
     await whenOnline();

@@ -16,8 +16,6 @@ import { showToast } from '../stores/toast';
 /** Whether a Confirm is on its way. It outlasts Review, which the customer may leave meanwhile. */
 export const useConfirming = create(() => false);
 
-export const isAboutFare = (error) => ['fare_changed', 'no_fare'].includes(error?.code);
-
 /** Tells the customer of their booking, and opens it if they are still in the steps of its draft. */
 function announce(navigation, { booking, asShown, draftKept }) {
   if (booking.user_id !== currentUserId()) return;
@@ -44,7 +42,7 @@ export function useConfirm(navigation) {
       try {
         announce(navigation, await confirmDraft(cache, shown));
       } catch (error) {
-        if (isAboutFare(error)) correctFare(cache, shown.fields, error.body.price_myr);
+        correctFare(cache, shown.fields, error);
         throw error;
       } finally {
         useConfirming.setState(false);

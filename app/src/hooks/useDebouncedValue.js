@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-/** `value`, once it has stayed the same for `pause` milliseconds; `initial` until then. */
-export function useDebouncedValue(value, pause, initial = value) {
-  const [settled, setSettled] = useState(initial);
+/** `value`, once it has stayed the same for `pause` milliseconds. */
+export function useDebouncedValue(value, pause) {
+  const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), pause);
     return () => clearTimeout(timer);

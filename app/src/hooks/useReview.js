@@ -1,13 +1,13 @@
 import { bookingForm } from '@seberang/domain/booking';
 import { checkForm } from '@seberang/domain/rule';
 import { useState } from 'react';
-import { useTariff } from '../api/tariff';
+import { isAboutFare, useTariff } from '../api/tariff';
 import { tidyFields } from '../shipment/draft';
 import { stepHolding } from '../shipment/steps';
 import { fareOf, withFare } from '../shipment/tariff';
 import { savedDraft, useDraft } from '../stores/draft';
 import { useWording } from '../stores/language';
-import { isAboutFare, useConfirm, useConfirming } from './useConfirm';
+import { useConfirm, useConfirming } from './useConfirm';
 import { useDropoffWindow } from './useDropoffWindow';
 
 /** Once its draft is booked or discarded, Review keeps showing it while it slides away. */

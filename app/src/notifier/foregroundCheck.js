@@ -29,7 +29,7 @@ export function startForegroundCheck(cache, userId) {
       readActive(state.data);
     } else if (partialMatchKey(queryKey, bookingKeys.details)) {
       if (state.data) announceNews(state.data);
-      else stopFollowing(queryKey.at(-1));
+      else stopFollowing(bookingKeys.idIn(queryKey));
     }
   });
   const stopPolling = new QueryObserver(cache, {

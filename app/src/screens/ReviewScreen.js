@@ -10,16 +10,12 @@ import { StepFrame } from '../components/shipment/StepFrame';
 import { takesBookings } from '../shipment/tariff';
 import { editDraft } from '../stores/draft';
 import { useText } from '../stores/language';
-import { DOUBLE_TAP_MS } from '../config/timing';
 import { useReview } from '../hooks/useReview';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 
 export function ReviewScreen({ navigation }) {
   const text = useText();
   const review = useReview(navigation);
   const { tariff, fields, price, button, confirm } = review;
-  // Confirm appears where the last step's button was, so a double tap there must not reach it.
-  const held = useDebouncedValue(false, DOUBLE_TAP_MS, true);
   const sailings = useSailings().data;
   const operator = useOperator().data;
   const active = useActiveBookings();
@@ -31,7 +27,7 @@ export function ReviewScreen({ navigation }) {
       tariff={tariff}
       fields={fields}
       offlineText={text.review.offline}
-      button={{ ...button, held, label: text.review.confirm, onPress: confirm }}
+      button={{ ...button, label: text.review.confirm, onPress: confirm }}
     >
       {review.unsure && (
         <Banner

@@ -2,12 +2,11 @@ import { TitleHeader } from './Header';
 import { RefreshButton } from './Refresh';
 import { Screen } from './Screen';
 
-/** The frame of a tab that lists a resource. Other props go to its `Screen`. */
-export const ListScreen = ({ title, resource, children, ...screen }) => (
+/** The frame of a tab that lists a resource. */
+export const ListScreen = ({ title, resource, children }) => (
   <Screen
     inTabs
     header={<TitleHeader title={title} action={<RefreshButton resource={resource} />} />}
-    {...screen}
   >
     {children}
   </Screen>
