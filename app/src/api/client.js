@@ -8,7 +8,10 @@ import { useSession } from '../stores/session';
 import { ApiError, failureOf } from './ApiError';
 import { tokenRefused } from './session';
 
-/** Makes one call and resolves with its JSON, or its text if of the media `type` expected, or rejects with an ApiError. */
+/**
+ * Makes one call, and resolves with its JSON or rejects with an ApiError. With a media `type`, it
+ * resolves with the text of an answer of that type.
+ */
 export async function call(
   method,
   url,

@@ -4,7 +4,7 @@ import { tidyPlate } from '@seberang/domain/plate';
 import { SEARCH_PAUSE_MS } from '../config/timing';
 import { useDebouncedValue } from './useDebouncedValue';
 
-// A pasted page of text finds nothing, as does its start, which is short enough for an address.
+// A pasted page of text would make too long a URL. Its start finds nothing either.
 const LONGER_THAN_ANY_MATCH = 20;
 
 /** `box` is the props of a search field, and `search` its tidied text once typing has paused. */

@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { deletionForm, REASON_LIMIT } from '@seberang/domain/account';
-import { useMe } from '../api/account';
+import { REASON_LIMIT } from '@seberang/domain/account';
 import { useActiveBookings } from '../api/bookings';
-import { useRequestDeletion, useWithdrawDeletion } from '../api/deletion';
 import { Button } from '../components/kit/Button';
 import { Card } from '../components/kit/Card';
 import { ConfirmSheet } from '../components/kit/ConfirmSheet';
@@ -13,32 +10,17 @@ import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Hint, Text } from '../components/kit/Text';
 import { TextField } from '../components/kit/TextField';
+import { useDeletion } from '../hooks/useDeletion';
 import { useText } from '../stores/language';
-import { useForm } from '../hooks/useForm';
-import { showToast } from '../stores/toast';
 import { layout } from '../styles/layout';
 import { colours, space } from '../styles/theme';
 
 export function DeletionScreen() {
   const text = useText();
-  const request = useMe().data?.deletion_request;
-  const heldUp = useActiveBookings().data?.length > 0;
-  const write = useRequestDeletion();
-  const withdrawal = useWithdrawDeletion();
-  const form = useForm(deletionForm);
-  const [asking, setAsking] = useState(false);
   const words = text.deletion;
-  const ask = () => form.submit(() => setAsking(true));
-  const submit = form.sender(write, () => {
-    setAsking(false);
-    form.clear();
-    showToast(words.received);
-  });
-  function withdraw() {
-    setAsking(false);
-    write.reset();
-    withdrawal.send(request.id, { onSuccess: () => showToast(words.withdrawn) });
-  }
+  const heldUp = useActiveBookings().data?.length > 0;
+  const deletion = useDeletion();
+  const { request, form, write, withdrawal } = deletion;
 
   return (
     <Screen
@@ -50,7 +32,7 @@ export function DeletionScreen() {
             <Button
               look="secondary"
               label={words.withdraw}
-              onPress={withdraw}
+              onPress={deletion.withdraw}
               {...withdrawal.button}
             />
           </>
@@ -59,7 +41,7 @@ export function DeletionScreen() {
             look="danger"
             label={words.submit}
             disabled={write.button.disabled}
-            onPress={ask}
+            onPress={deletion.ask}
           />
         )
       }
@@ -99,15 +81,15 @@ export function DeletionScreen() {
           )}
         </Card>
       </ScrollArea>
-      {asking && !request && (
+      {deletion.asking && (
         <ConfirmSheet
           title={words.confirmTitle}
           body={words.confirmBody}
           confirm={words.confirm}
           keep={words.keep}
           write={write}
-          onConfirm={submit}
-          onClose={() => setAsking(false)}
+          onConfirm={deletion.submit}
+          onClose={deletion.stopAsking}
         />
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useSailings } from '../api/sailings';
 import { useTariff } from '../api/tariff';
@@ -11,17 +10,14 @@ import { LastUpdated } from '../components/kit/LastUpdated';
 import { Screen } from '../components/kit/Screen';
 import { ScrollArea } from '../components/kit/ScrollArea';
 import { Text } from '../components/kit/Text';
-import { RouteCards, RoutePorts } from '../components/shipment/RouteCards';
+import { RouteCards } from '../components/shipment/RouteCards';
+import { RoutePorts } from '../components/shipment/RoutePorts';
 import { RunningFare } from '../components/shipment/RunningFare';
 import { ClassAdvice } from '../components/vehicle/ClassAdvice';
 import { MakeAndModel } from '../components/vehicle/MakeAndModel';
 import { SizeField } from '../components/vehicle/SizeField';
 import { VehicleTypeField } from '../components/vehicle/VehicleTypeField';
-import { useFields } from '../hooks/useForm';
-import { blankDraft, editedDraft } from '../shipment/draft';
-import { bookableClass } from '../shipment/rules';
-import { fareOf } from '../shipment/tariff';
-import { keepCheckedFare } from '../stores/fareCheck';
+import { useFareCheck } from '../hooks/useFareCheck';
 import { useText } from '../stores/language';
 import { layout } from '../styles/layout';
 import { colours } from '../styles/theme';
@@ -32,18 +28,8 @@ export function FareCheckScreen({ navigation }) {
   const words = text.fareCheck;
   const tariff = useTariff();
   const sailings = useSailings().data;
-  const [{ fields, classChosen }, setDraft] = useState(blankDraft);
-  const change = (edit) => setDraft((draft) => editedDraft(draft, edit));
-  const form = useFields({ size_class: bookableClass(tariff.data) }, fields, change, {
-    eager: ['size_class'],
-  });
-  const price = fields.route_id && fareOf(tariff.data, fields.route_id, fields.size_class);
-
-  function book() {
-    const { dropoff_date, ...chosen } = fields;
-    keepCheckedFare({ ...chosen, classChosen });
-    navigation.navigate('SignUp');
-  }
+  const { form, price, book } = useFareCheck(tariff.data, navigation);
+  const { values: fields, change } = form;
 
   return (
     <Screen

@@ -21,7 +21,6 @@ export const desk = {
   },
   update: {
     title: 'Update booking',
-    call: (phone) => `Call ${phone}`,
     nextState: 'Next state',
     noteHint: 'The customer sees this note.',
     save: 'Save update',

@@ -23,7 +23,6 @@ export const desk = {
   },
   update: {
     title: 'Kemas kini tempahan',
-    call: (phone) => `Hubungi ${phone}`,
     nextState: 'Status seterusnya',
     noteHint: 'Pelanggan dapat melihat nota ini.',
     save: 'Simpan kemas kini',

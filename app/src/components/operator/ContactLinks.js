@@ -5,18 +5,20 @@ import { TextButton } from '../kit/Button';
 // A tablet may have nothing that dials or mails. The number or address is on screen all the same.
 const open = (url) => Linking.openURL(url).catch(() => {});
 
-export function PhoneLink({ phone }) {
+/** Calls `phone`. `shown` is how it is written on screen. */
+export function PhoneLink({ phone, shown = phone }) {
   const text = useText();
   return (
     <TextButton
       icon="phone"
-      label={phone}
-      spoken={text.contact.call(phone)}
+      label={shown}
+      spoken={text.contact.call(shown)}
       onPress={() => open(`tel:${phone.replace(/[^+\d]/g, '')}`)}
     />
   );
 }
 
+/** Starts a mail to `email`. */
 export function EmailLink({ email }) {
   const text = useText();
   return (

@@ -4,13 +4,14 @@ import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
 import { colours, space } from '../../styles/theme';
 import { ExpectedSailing } from '../booking/ExpectedSailing';
-import { Ticket, VehicleRows } from '../booking/Ticket';
+import { Ticket } from '../booking/Ticket';
 import { TextButton } from '../kit/Button';
 import { Pill } from '../kit/Pill';
 import { Rows } from '../kit/Rows';
 import { Hint, Text } from '../kit/Text';
 import { BringLink } from '../operator/BringList';
-import { RoutePorts } from './RouteCards';
+import { VehicleRows } from '../vehicle/VehicleRows';
+import { RoutePorts } from './RoutePorts';
 
 function SectionTitle({ title, spoken, locked, onEdit }) {
   const text = useText();
@@ -30,7 +31,10 @@ function SectionTitle({ title, spoken, locked, onEdit }) {
   );
 }
 
-/** Every entry of the draft as it will be booked. `onEdit` is given the step to go back to. The fare is not here but beside Confirm, where it cannot scroll out of view. */
+/**
+ * Every entry of the draft as it will be booked. `onEdit` is given the step to go back to. The fare
+ * is not here but beside Confirm, where it cannot scroll out of view.
+ */
 export function ReviewTicket({ fields, locked, sailings, operator, onEdit }) {
   const text = useText();
   return (

@@ -10,24 +10,7 @@ import { colours, radius, space } from '../../styles/theme';
 import { Choice, ChoiceGroup, ChoiceMark } from '../kit/Choice';
 import { Icon } from '../kit/Icon';
 import { Hint, Text } from '../kit/Text';
-
-/** The origin above the destination, a line each, joined by a rail. */
-export function RoutePorts({ routeId, muted }) {
-  const text = useText();
-  return (
-    <View style={[layout.fill, styles.ports]}>
-      <View style={styles.rail}>
-        <View style={[styles.dot, muted && styles.muted]} />
-        <View style={[styles.link, muted && styles.muted]} />
-        <Icon name="map-marker" size={16} colour={muted ? colours.fieldBorder : colours.brand} />
-      </View>
-      <View style={layout.fill}>
-        <Text variant="strong">{text.origin(routeId)}</Text>
-        <Text variant="strong">{text.destination(routeId)}</Text>
-      </View>
-    </View>
-  );
-}
+import { RoutePorts } from './RoutePorts';
 
 const RouteCard = memo(function RouteCard({ tariff, routeId, chosen, onChoose }) {
   const text = useText();
@@ -77,10 +60,5 @@ export function RouteCards({ tariff, value, onChoose }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingHorizontal: space.l, paddingVertical: 10, borderRadius: radius.card },
-  ports: { flexDirection: 'row', gap: 10 },
-  rail: { alignItems: 'center', paddingTop: 6, paddingBottom: 3, width: 16 },
-  dot: { width: 10, height: 10, borderRadius: 5, borderWidth: 2, borderColor: colours.brand },
-  link: { flex: 1, borderLeftWidth: 2, borderColor: colours.brand },
-  muted: { borderColor: colours.fieldBorder },
   fares: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
 });

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useText } from '../../stores/language';
 import { useHasDraft } from '../../stores/draft';
 import { Button, IconButton } from '../kit/Button';
+import { DeferredOffscreen } from '../kit/DeferredOffscreen';
 import { Placeholder } from '../kit/EmptyState';
 import { BackHeader, onDark } from '../kit/Header';
 import { LastUpdated } from '../kit/LastUpdated';
 import { Screen } from '../kit/Screen';
 import { ScrollArea } from '../kit/ScrollArea';
-import { Unhurried } from '../kit/Unhurried';
 import { DiscardSheet } from './DiscardSheet';
 import { RunningFare } from './RunningFare';
 import { Steps } from './Steps';
@@ -29,7 +29,7 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
   );
 
   return (
-    <Unhurried>
+    <DeferredOffscreen>
       <Screen
         ground="backdrop"
         offlineText={offlineText}
@@ -53,6 +53,6 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
           <DiscardSheet onDiscarded={navigation.popToTop} onClose={() => setDiscarding(false)} />
         )}
       </Screen>
-    </Unhurried>
+    </DeferredOffscreen>
   );
 }
