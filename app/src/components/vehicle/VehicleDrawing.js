@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { colours } from '../../styles/theme';
+import { Path, Svg } from '../kit/Svg';
 import { BIKE_SHAPES, CAR_SHAPES, LONGEST, ROAD } from './shapes';
 
 const USUAL_BODY = { small_car: 'hatchback', sedan: 'saloon', big_car: 'suv' };
