@@ -45,7 +45,7 @@ const collectorName = (typed) => {
   return checked.error?.code === 'nameTooShort' ? refuse('collectorName') : checked;
 };
 
-export const collectorForm = {
+const collectorForm = {
   collector_name: collectorRule(collectorName, 'collectorName'),
   collector_phone: collectorRule(checkPhone, 'collectorPhone'),
 };

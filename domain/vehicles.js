@@ -24,8 +24,7 @@ const CLASS_BY_BODY = {
   van: 'big_car',
 };
 
-export const BODIES = Object.keys(CLASS_BY_BODY);
 export const classOfBody = (body) => CLASS_BY_BODY[body];
 
-export const SMALL_BIKE_MOST_CC = 250;
+const SMALL_BIKE_MOST_CC = 250;
 export const classOfCapacity = (cc) => (cc <= SMALL_BIKE_MOST_CC ? 'small_bike' : 'big_bike');

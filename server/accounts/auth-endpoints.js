@@ -7,7 +7,7 @@ import { invalid } from '../http/errors.js';
 import { accepted, choice, text } from '../http/input.js';
 import { addressOf } from '../http/limits.js';
 import { logStaffAction } from '../http/logging.js';
-import { admit, logIn } from './login.js';
+import { completeSignIn, logIn } from './login.js';
 import { hashSecret } from './secrets.js';
 import { endSession } from './sessions.js';
 import { createUser } from './users.js';
@@ -39,7 +39,7 @@ export function authEndpoints(app, { db }) {
           role: 'customer',
         });
         if (!user) throw invalid({ email: message('emailTaken') });
-        return admit(tx, user, addressOf(request));
+        return completeSignIn(tx, user, addressOf(request));
       });
     },
   });

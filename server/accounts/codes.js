@@ -9,7 +9,8 @@ import {
 } from '../../domain/account.js';
 import { query, slotsFor } from '../db/query.js';
 import { HOUR, instant, MINUTE, newId } from '../db/values.js';
-import { fingerprint, hashSecret, newCode, refuseIfBusy } from './secrets.js';
+import { refuseIfBusy } from './hash-queue.js';
+import { fingerprint, hashSecret, newCode } from './secrets.js';
 import { lockUser } from './users.js';
 
 // Mailed codes, whose `purpose` is "reset" or "mail_updates". Asking for one never voids another.

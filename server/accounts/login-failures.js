@@ -8,8 +8,8 @@ import { fingerprint } from './secrets.js';
 // none. Each source has a count of its own, so a stranger's guesses stop the stranger. Guesses from
 // many addresses stop every address but those from which the owner has signed in.
 
-export const FAILURES_FROM_ONE = 10;
-export const FAILURES_FROM_ALL = 30;
+const FAILURES_FROM_ONE = 10;
+const FAILURES_FROM_ALL = 30;
 const WINDOW = 15 * MINUTE;
 const KNOWN_FOR = 90 * DAY;
 

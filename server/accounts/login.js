@@ -11,7 +11,7 @@ import { startSession } from './sessions.js';
 import { findAccount, lockUser } from './users.js';
 
 /** The answer to whoever has proved that the account is theirs. */
-export async function admit(tx, profile, address) {
+export async function completeSignIn(tx, profile, address) {
   await rememberAddress(tx, profile, address);
   return { token: await startSession(tx, profile), profile };
 }
@@ -39,6 +39,6 @@ export async function logIn(db, { email, password }, address) {
     await refuseIfLockedOut(tx, attempt);
     // A reset or a removal may have come in while the password was being checked.
     if ((await lockUser(tx, profile))?.password_hash !== password_hash) throw badCredentials();
-    return admit(tx, profile, address);
+    return completeSignIn(tx, profile, address);
   });
 }

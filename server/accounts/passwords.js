@@ -2,7 +2,7 @@ import { message } from '../../domain/rule.js';
 import { accountDeleted, invalid, unauthenticated } from '../http/errors.js';
 import { endCodes, findCode } from './codes.js';
 import { attemptOn } from './login-failures.js';
-import { admit, tryPassword } from './login.js';
+import { completeSignIn, tryPassword } from './login.js';
 import { hashSecret } from './secrets.js';
 import { sessionExists } from './sessions.js';
 import { findAccount, findAccountById, findProfile, lockUser, replacePassword } from './users.js';
@@ -22,7 +22,7 @@ export async function resetPassword(db, { email, code, password }, address) {
     await lockUser(tx, { id });
     if (!(await endCodes(tx, id, 'reset')).includes(codeId)) throw wrongCode();
     await replacePassword(tx, { id, email }, password_hash);
-    return address && admit(tx, await findProfile(tx, { id }), address);
+    return address && completeSignIn(tx, await findProfile(tx, { id }), address);
   });
 }
 

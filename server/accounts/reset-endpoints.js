@@ -5,8 +5,8 @@ import { accepted, flag, text } from '../http/input.js';
 import { addressOf } from '../http/limits.js';
 import { logStaffAction } from '../http/logging.js';
 import { codeMailer } from '../mail/codes.js';
+import { refuseIfBusy } from './hash-queue.js';
 import { resetPassword } from './passwords.js';
-import { refuseIfBusy } from './secrets.js';
 import { findAccount } from './users.js';
 
 export function resetEndpoints(app, services) {
@@ -22,6 +22,7 @@ export function resetEndpoints(app, services) {
     },
     async handler(request, reply) {
       const account = await findAccount(db, accepted(forgotForm, request.body));
+      // With or without an account, or the 503 would show which.
       refuseIfBusy();
       // Not awaited, or the answer's timing would show who has an account.
       if (account) mailCode(account, 'reset');

@@ -1,39 +1,11 @@
 import { hash as digest, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { busy } from '../http/errors.js';
+import { enqueue } from './hash-queue.js';
 
 // Argon2id, which is this library's default, at OWASP's recommended cost.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-// A few seconds of work. Past either limit, the last in line would give up before their turn.
-export const HASH_QUEUE_LIMIT = 200;
-const LONGEST_WAIT_MS = 5000;
-
-// A hash holds 19 MB and one of Node's four worker threads, so only two run at a time.
-const lanes = [Promise.resolve(), Promise.resolve()];
-let queued = 0;
-
-export function refuseIfBusy() {
-  if (queued >= HASH_QUEUE_LIMIT) throw busy();
-}
-
-async function enqueue(work, { mustRun } = {}) {
-  if (!mustRun) refuseIfBusy();
-  queued += 1;
-  const deadline = mustRun ? Infinity : performance.now() + LONGEST_WAIT_MS;
-  const result = lanes.shift().then(() => {
-    if (performance.now() > deadline) throw busy();
-    return work();
-  });
-  lanes.push(result.catch(() => {}));
-  return result.finally(() => (queued -= 1));
-}
-
-/**
- * For what can be guessed: passwords and short codes. The `salt` is random unless it is given.
- * `mustRun` waives the queue's limits, for a caller that is past the point of refusing and asked
- * `refuseIfBusy` before it.
- */
+/** For what can be guessed: passwords and short codes. The `salt` is random unless it is given. */
 export const hashSecret = (secret, { salt, mustRun } = {}) =>
   enqueue(() => hash(secret, { ...COST, salt: salt && Buffer.from(salt) }), { mustRun });
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { gather } from '../db/gather.js';
+import { batch } from '../db/batch.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { DAY, HOUR, instant } from '../db/values.js';
 import { fingerprint, newToken } from './secrets.js';
@@ -33,7 +33,7 @@ const selectSessions = query((qb, $, { anyOf }) =>
  * misses its goal of twice the baseline's speed.
  */
 export function sessionFinder(db) {
-  const lookUp = gather((hashes) =>
+  const lookUp = batch((hashes) =>
     selectSessions(db, { hashes: JSON.stringify(hashes), now: instant() }),
   );
   return async (token) => {

@@ -50,8 +50,7 @@ export function relatedColumns(qb, dialect, role) {
   return role === 'staff' ? [...columns, customerColumn(qb, dialect)] : columns;
 }
 
-/** Decodes the columns of a row that hold JSON. */
-export function present(row) {
+export function parseJsonColumns(row) {
   for (const name of ['sailing', 'customer', 'events', 'updates'])
     row[name] &&= JSON.parse(row[name]);
   return row;

@@ -1,6 +1,6 @@
 import { queryOne } from '../db/query.js';
 import { notFound } from '../http/errors.js';
-import { BOOKING, present, relatedColumns } from './columns.js';
+import { BOOKING, parseJsonColumns, relatedColumns } from './columns.js';
 
 const entries = (qb, table, columns) =>
   qb
@@ -29,7 +29,7 @@ const SELECT = { customer: selectAs('customer'), staff: selectAs('staff') };
 export async function readBooking(db, { role, user_id }, id) {
   const row = await SELECT[role](db, { id, user_id });
   if (!row) throw notFound('bookingNotFound');
-  const booking = present(row);
+  const booking = parseJsonColumns(row);
   for (const update of booking.updates) update.changes = JSON.parse(update.changes);
   return booking;
 }

@@ -3,7 +3,7 @@ import { STATUSES } from '../../domain/status.js';
 import { query } from '../db/query.js';
 import { BOOKING, literals } from './columns.js';
 import { jsonColumns } from './list-json.js';
-import { WAYS } from './search.js';
+import { STRATEGIES } from './search.js';
 
 // Both databases plan a statement afresh for every LIMIT that is bound rather than written in it.
 const newestFirst = (rows, { pageSize }) =>
@@ -48,13 +48,15 @@ function fromCustomers(qb, $, narrow, shape) {
 }
 
 function selectPage(qb, $, dialect, shape) {
-  const way = WAYS[shape.way];
+  const strategy = STRATEGIES[shape.strategy];
   const rows = select(qb, $, shape, [...BOOKING, 'sailing_id', 'serial']);
   if (shape.isIndexed) {
-    const narrow = way.isMatchAmong($, dialect);
-    return way.isByCustomer ? fromCustomers(qb, $, narrow, shape) : fromFew(rows, narrow, shape);
+    const narrow = strategy.isMatchAmong($, dialect);
+    return strategy.isByCustomer
+      ? fromCustomers(qb, $, narrow, shape)
+      : fromFew(rows, narrow, shape);
   }
-  const matches = way ? rows.where(way.isMatch($, dialect)) : rows;
+  const matches = strategy ? rows.where(strategy.isMatch($, dialect)) : rows;
   if (shape.role === 'staff') return fromQueue(qb, matches, shape);
   return fromFew(matches, sql`user_id = ${$.user_id}`, shape);
 }
@@ -65,14 +67,14 @@ const declare = (shape) =>
       qb
         .selectFrom(selectPage(qb, $, dialect, shape).as('bookings'))
         .select(['id', 'serial', ...jsonColumns(qb, dialect, shape.role)]),
-    { replan: shape.role === 'staff' && Boolean(shape.way) },
+    { replan: shape.role === 'staff' && Boolean(shape.strategy) },
   );
 
 const queries = new Map();
 
 /**
  * The query for one shape of list: `role`, `pageSize`, and where they apply `statuses`, `routes`,
- * `dropoff` (how the date compares with today), a `way` of searching and whether it `isIndexed`.
+ * `dropoff` (how the date compares with today), a search `strategy` and whether it `isIndexed`.
  * It finds the newest rows, in no order, and one more than a page if there are that many.
  */
 export function listQuery(shape) {

@@ -26,7 +26,7 @@ const selectOneTooMany = query(
   { replan: true },
 );
 
-/** A way of finding bookings by a part of `column`. */
+/** A strategy that finds bookings by a part of `column`. */
 function byPartOf(column) {
   const isMatch = ($) => sql`${column} like ${$.pattern}`;
   return {
@@ -41,7 +41,7 @@ function byPartOf(column) {
   };
 }
 
-/** A way of finding bookings by their customer. */
+/** A strategy that finds bookings by their customer. */
 function byCustomer(isCustomer, pattern) {
   const selectCustomers = query((qb, $, dialect) =>
     qb
@@ -66,11 +66,11 @@ function byCustomer(isCustomer, pattern) {
 }
 
 /**
- * The ways of searching, named as domain/booking-search.js names what is sought. `isMatch` is the
+ * The search strategies, named as domain/booking-search.js names what is sought. `isMatch` is the
  * condition on a booking. `findCandidates` resolves to the value for `isMatchAmong`, which finds
  * the same through an index, or to null when scanning is quicker.
  */
-export const WAYS = {
+export const STRATEGIES = {
   text: byPartOf(sql`booking_code || ' ' || plate`),
   code: byPartOf(sql`booking_code`),
   phone: byCustomer(
@@ -83,7 +83,7 @@ export const WAYS = {
   ),
 };
 
-/** What the filters ask for, by way of searching; undefined when they ask for no search. */
+/** What the filters ask for, by strategy; undefined when they ask for no search. */
 function readSearch(role, { q, customer, search }) {
   const readings = [
     tidyPlate(q) && readCodeOrPlate(q),
@@ -96,8 +96,8 @@ function readSearch(role, { q, customer, search }) {
 }
 
 /**
- * Resolves to the searches whose results together answer the filters, each as `{ way, pattern,
- * candidates }`. A customer's bookings are few, and need no index but their own.
+ * Resolves to the searches whose results together answer the filters, each as
+ * `{ strategy, pattern, candidates }`. A customer's bookings are few, and need no other index.
  */
 export function planSearches(db, role, filters) {
   const reading = readSearch(role, filters);
@@ -105,10 +105,10 @@ export function planSearches(db, role, filters) {
   return Promise.all(
     Object.entries(reading)
       .filter(([, sought]) => sought)
-      .map(async ([way, sought]) => ({
-        way,
-        pattern: WAYS[way].pattern(sought),
-        candidates: role === 'staff' ? await WAYS[way].findCandidates(db, sought) : null,
+      .map(async ([strategy, sought]) => ({
+        strategy,
+        pattern: STRATEGIES[strategy].pattern(sought),
+        candidates: role === 'staff' ? await STRATEGIES[strategy].findCandidates(db, sought) : null,
       })),
   );
 }

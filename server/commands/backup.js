@@ -1,6 +1,6 @@
 import { existsSync, renameSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { withScratchFile } from '../backup/scratch.js';
+import { withTempFile } from '../backup/temp-file.js';
 import { snapshot } from '../backup/snapshot.js';
 import { requireOwnLog } from '../db/sqlite-file.js';
 import { OperatorError } from '../operator-error.js';
@@ -12,7 +12,7 @@ export async function backup(name) {
   requireOwnLog(source);
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose a new name.`);
 
-  await withScratchFile(file, async (copy, signal) => {
+  await withTempFile(file, async (copy, signal) => {
     await snapshot(source, copy, signal);
     renameSync(copy, file);
   }).catch((error) => {

@@ -1,9 +1,9 @@
-import { locationOf, openDatabase, requireLasting } from '../db/open.js';
+import { locationOf, openDatabase, requirePersistent } from '../db/open.js';
 import { databaseUrl } from '../settings/read.js';
 
 export async function init() {
   const url = databaseUrl(process.env);
-  requireLasting(url);
+  requirePersistent(url);
   let created = false;
   const db = await openDatabase(url, { beforeCreating: () => (created = true) });
   await db.close();

@@ -2,7 +2,7 @@ import { existsSync, realpathSync, renameSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { repeatRemovals } from '../backup/repeat-removals.js';
 import { setAside, takeOver } from '../backup/replaced.js';
-import { withScratchFile } from '../backup/scratch.js';
+import { withTempFile } from '../backup/temp-file.js';
 import { snapshot } from '../backup/snapshot.js';
 import { openDatabase } from '../db/open.js';
 import { OperatorError } from '../operator-error.js';
@@ -32,7 +32,7 @@ export async function restore(name) {
     );
   }
 
-  const { counts, aside } = await withScratchFile(path, async (copy, signal) => {
+  const { counts, aside } = await withTempFile(path, async (copy, signal) => {
     const { removals, release } = takeOver(path);
     const repeated = await snapshot(file, copy, signal)
       .then(() => prepare(copy, removals))

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DatabaseUnavailable } from './errors.js';
-import { gather } from './gather.js';
+import { batch } from './batch.js';
 
 const LOCK_WAIT_MS = 5000;
 
@@ -17,13 +17,13 @@ export function groupCommit({ run, inTransaction, beforeCommit }) {
    * The connection is shared, so all else waits rather than see what is not yet committed. Another
    * process's lock is waited for here too: SQLite's own wait would stop every call.
    */
-  async function whenFree(work, patience = LOCK_WAIT_MS) {
+  async function whenFree(work, timeoutMs = LOCK_WAIT_MS) {
     for (let waited = 0, pause = 1; ; waited += pause, pause = Math.min(pause * 2, 50)) {
       while (writing) await writing;
       try {
         return await work();
       } catch (error) {
-        if (!error.code?.startsWith('SQLITE_BUSY') || waited >= patience) throw error;
+        if (!error.code?.startsWith('SQLITE_BUSY') || waited >= timeoutMs) throw error;
       }
       await sleep(pause);
     }
@@ -58,7 +58,7 @@ export function groupCommit({ run, inTransaction, beforeCommit }) {
     }
   }
 
-  const joinGroup = gather((group) =>
+  const joinGroup = batch((group) =>
     whenFree(() => commit(group)).catch((error) => {
       refused = true;
       throw error;
@@ -75,8 +75,9 @@ export function groupCommit({ run, inTransaction, beforeCommit }) {
   return {
     whenFree,
     write: writeWith(joinGroup),
-    /** Waits for the lock for as long as it takes. */
-    writePatiently: writeWith((transaction) => whenFree(() => commit([transaction]), Infinity)),
+    writeWithoutTimeout: writeWith((transaction) =>
+      whenFree(() => commit([transaction]), Infinity),
+    ),
     lastWriteFailed: () => refused,
   };
 }

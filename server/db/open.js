@@ -15,12 +15,12 @@ export function sqlitePath(url) {
 /** Where a database is, in words that hold no password. */
 export const locationOf = (url) => sqlitePath(url) ?? describePostgres(url);
 
-export const noDatabase = (url) =>
+const noDatabase = (url) =>
   new OperatorError(
     `There is no Seberang database at ${locationOf(url)}. Check the folder and DATABASE_URL, or create one with "seberang init".`,
   );
 
-export function requireLasting(url) {
+export function requirePersistent(url) {
   if (sqlitePath(url) !== IN_MEMORY) return;
   throw new OperatorError(
     'A database in memory is lost when the program stops. Name a file in DATABASE_URL.',
@@ -29,7 +29,7 @@ export function requireLasting(url) {
 
 /** For a SQLite URL, refuses a file that is not there. */
 export function requireFile(url) {
-  requireLasting(url);
+  requirePersistent(url);
   const path = sqlitePath(url);
   if (path && !existsSync(path)) throw noDatabase(url);
 }

@@ -32,7 +32,7 @@ export function eraser(db, path, emptyLog) {
     await markErased(db, { last, now: instant() });
   }
 
-  function inTurn(largeToo) {
+  function enqueue(largeToo) {
     const erasing = latest.then(() => erase(largeToo));
     latest = erasing.catch(() => {});
     return erasing;
@@ -40,8 +40,8 @@ export function eraser(db, path, emptyLog) {
 
   return {
     /** For after a removal. That is done whatever happens here, so a failure is left to `retry`. */
-    attempt: () => inTurn(false).catch(() => {}),
-    retry: () => inTurn(true).catch((error) => stopping.signal.aborted || Promise.reject(error)),
+    attempt: () => enqueue(false).catch(() => {}),
+    retry: () => enqueue(true).catch((error) => stopping.signal.aborted || Promise.reject(error)),
     stop() {
       stopping.abort();
       return latest;

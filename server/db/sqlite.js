@@ -64,7 +64,7 @@ function connect(path, checkFiles) {
       (reads ? whenFree : write)(() => run(text, parameters)),
     transaction: (work) => write(() => work(inside)),
     // Kysely's migrator takes no lock and opens no transaction on SQLite.
-    whileMigrating: commits.writePatiently,
+    whileMigrating: commits.writeWithoutTimeout,
     afterMigrating: nothingToDo,
     checkIntegrity: nothingToDo,
     isWritable: async () => !commits.lastWriteFailed(),

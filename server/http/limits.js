@@ -13,7 +13,8 @@ export const addressOf = (request) => normalizeIP(request.ip ?? 'closed');
 /**
  * Resolves to `limit(request)`, which allows `perMinute` calls to each session, and as many to each
  * address for calls without one: a carrier puts thousands of phones behind one address. A route
- * that sets `config.perMinute` has a tighter count of its own, always by address.
+ * that sets `config.perMinute` costs a slow hash, so it has a tighter count of its own. That is by
+ * address even when signed in, since one caller can hold many sessions.
  */
 export async function rateLimiter(app, perMinute) {
   await app.register(rateLimit, { global: false, timeWindow: MINUTE });

@@ -108,31 +108,3 @@ export function readOperatorFile(source) {
 }
 
 export const writeOperatorFile = (details) => stringify(details, { lineWidth: 0 });
-
-const templatePort = (id) => `  ${id}:
-    terminal:
-    address:
-    hours:
-    phone:`;
-const templateLists = LANGUAGES.map((language) => `  ${language}:\n    -`).join('\n');
-
-export const TEMPLATE = `# Your details, as customers see them. Fill in what you want shown and leave the rest empty.
-# Put "quotes" around a text that has a colon or a #. Load it with: seberang operator load FILE
-
-# The name is also in the privacy notice and in every mail.
-name:
-phone:
-email:
-
-# Where to go: KLG is Port Klang, BKI is Kota Kinabalu and KCH is Kuching.
-ports:
-${PORT_IDS.map(templatePort).join('\n')}
-
-# What to bring to the drop-off, one thing after each "- ", in each language.
-dropoff:
-${templateLists}
-
-# What to bring to the collection.
-collection:
-${templateLists}
-`;

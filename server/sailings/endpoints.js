@@ -84,7 +84,7 @@ export function sailingEndpoints(app, { db }) {
     },
   });
 
-  for (const [name, take, body, summary] of [
+  for (const [name, moveShip, body, summary] of [
     ['depart', depart, departBody, 'Dispatch received vehicles on a sailing'],
     ['arrive', arrive, arriveBody, 'Mark a sailing and its vehicles as arrived'],
   ]) {
@@ -94,7 +94,7 @@ export function sailingEndpoints(app, { db }) {
       schema: { summary, params: idParams, body, response: { 200: shipload, 409: wrongState } },
       async handler(request) {
         const { session, params, body } = request;
-        const result = await take(db, session, params.id, {
+        const result = await moveShip(db, session, params.id, {
           ...body,
           ...accepted(statusNoteForm, body),
         });

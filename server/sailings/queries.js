@@ -52,8 +52,7 @@ export const readSailing = async (db, id) => found(await selectSailing(db, { id 
 /** Holds the sailing, if there is one, until the transaction ends. Take it before its bookings. */
 export const lockSailing = (tx, id) => selectLocked(tx, { id });
 
-/** The same, for a sailing that a call is about. */
-export const holdSailing = async (tx, id) => found(await lockSailing(tx, id));
+export const lockSailingOrThrow = async (tx, id) => found(await lockSailing(tx, id));
 
 /** The refusal of something that a sailing's state rules out. */
 export const wrongState = (messageCode, sailing) =>

@@ -5,7 +5,7 @@ import { addUpdate } from '../bookings/timeline.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { newId } from '../db/values.js';
 import { accepted } from '../http/input.js';
-import { bookingsOnSailing, holdSailing, SAILING, wrongState } from './queries.js';
+import { bookingsOnSailing, lockSailingOrThrow, SAILING, wrongState } from './queries.js';
 
 const insertSailing = queryOne((qb) =>
   qb
@@ -45,7 +45,7 @@ const updateSailing = queryOne((qb, $) =>
  */
 export const changeSchedule = (db, session, id, input) =>
   db.transaction(async (tx) => {
-    const before = await holdSailing(tx, id);
+    const before = await lockSailingOrThrow(tx, id);
     const { note, ...after } = accepted(scheduleForm, { ...before, ...input });
     const fields = SCHEDULE_FIELDS.filter((field) => after[field] !== before[field]);
     const { last_note } = await findLastNote(tx, { id });
@@ -73,7 +73,7 @@ const deleteIfEmpty = query((qb, $) =>
 
 export const removeSailing = (db, id) =>
   db.transaction(async (tx) => {
-    const sailing = await holdSailing(tx, id);
+    const sailing = await lockSailingOrThrow(tx, id);
     if (sailing.state !== 'planned') throw wrongState('sailingDeparted', sailing);
     const deleted = await deleteIfEmpty(tx, { id });
     if (deleted.length === 0) throw wrongState('sailingHasVehicles', sailing);

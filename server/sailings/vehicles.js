@@ -1,4 +1,4 @@
-import { customerColumn, present } from '../bookings/columns.js';
+import { customerColumn, parseJsonColumns } from '../bookings/columns.js';
 import { query } from '../db/query.js';
 
 /** What a ship's lists show of a booking, beside its customer. */
@@ -29,7 +29,9 @@ const selectAboard = query((qb, $, dialect) =>
 );
 
 /** The vehicles that are waiting on a sailing's route, by plate. */
-export const listYard = async (db, sailing) => (await selectYard(db, sailing)).map(present);
+export const listYard = async (db, sailing) =>
+  (await selectYard(db, sailing)).map(parseJsonColumns);
 
 /** Every vehicle that is or was on a sailing, by plate. */
-export const listAboard = async (db, sailing) => (await selectAboard(db, sailing)).map(present);
+export const listAboard = async (db, sailing) =>
+  (await selectAboard(db, sailing)).map(parseJsonColumns);

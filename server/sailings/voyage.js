@@ -3,7 +3,7 @@ import { lockAboard, lockBookings } from '../bookings/locks.js';
 import { moveBookings } from '../bookings/timeline.js';
 import { queryOne } from '../db/query.js';
 import { instant } from '../db/values.js';
-import { holdSailing, SAILING, wrongState } from './queries.js';
+import { lockSailingOrThrow, SAILING, wrongState } from './queries.js';
 
 const updateState = queryOne((qb, $) =>
   qb
@@ -35,11 +35,11 @@ const ARRIVAL = {
 };
 
 /** Makes the call that takes a ship and its vehicles through `step`, all in one transaction. */
-const take =
+const moveShip =
   (step) =>
   (db, session, id, { booking_ids, note }) =>
     db.transaction(async (tx) => {
-      const sailing = await holdSailing(tx, id);
+      const sailing = await lockSailingOrThrow(tx, id);
       const refusal = step.refusals[sailing.state];
       if (refusal) throw wrongState(refusal, sailing);
 
@@ -62,7 +62,7 @@ const take =
       return { sailing: await updateState(tx, { id, state, arrived_at }), moved, skipped };
     });
 
-export const depart = take(DEPARTURE);
+export const depart = moveShip(DEPARTURE);
 
 /** Without `booking_ids`, everything aboard arrives. */
-export const arrive = take(ARRIVAL);
+export const arrive = moveShip(ARRIVAL);

@@ -1,4 +1,4 @@
-// The server now writes a booking's first event itself, and a plate can change.
+// In this format the server writes a booking's first event itself, and a plate can change.
 const TRIGGERS = {
   sqlite: [
     'drop trigger booking_added',

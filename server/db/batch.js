@@ -4,14 +4,14 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
  * Turns `handle(items)` into `add(item)`. The items added in one turn of the event loop are
  * handled together just after it, and each `add` resolves to that one result.
  */
-export function gather(handle) {
+export function batch(handle) {
   let items, result;
   return (item) => {
     if (!items) {
-      const gathered = (items = []);
+      const collected = (items = []);
       result = nextTurn().then(() => {
         items = undefined;
-        return handle(gathered);
+        return handle(collected);
       });
     }
     items.push(item);

@@ -5,10 +5,10 @@ import { dirname, join } from 'node:path';
 const SIGNALS = ['SIGTERM', 'SIGINT', 'SIGHUP'];
 
 /**
- * Runs `work(scratchFile, signal)`, to make a file that gets the name `target` only when it is
+ * Runs `work(tempFile, signal)`, to make a file that gets the name `target` only when it is
  * finished. Whatever else `work` leaves is removed, also when the command is told to stop.
  */
-export async function withScratchFile(target, work) {
+export async function withTempFile(target, work) {
   const stopping = new AbortController();
   let folder;
   const remove = () => folder && rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
