@@ -158,9 +158,9 @@ export default {
     await user.tap('Correct to Big Car');
     await user.see(/Old fare, Sedan\nRM.1,850.*New fare, Big Car\nRM.2,500/s);
     await world.setFare('KLG-KCH', 'big_car', 2600);
-    await user.tap('Yes, correct it');
+    await user.tap(/^Change at RM.2,500/);
     await user.see(/New fare, Big Car\nRM.2,600/);
-    await user.tap('Yes, correct it');
+    await user.tap(/^Change at RM.2,600/);
     await user.see('WXY1234 is now booked as Big Car');
     await user.seeNo('usually ships as');
 

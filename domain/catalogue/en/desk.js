@@ -58,11 +58,6 @@ export const desk = {
     wrongClass: (booking, usual) =>
       `Booked as ${common.sizeClasses[booking.size_class]}, but this model usually ships as ${common.sizeClasses[usual]}.`,
     correctClass: (usual) => `Correct to ${common.sizeClasses[usual]}`,
-    correctTitle: (plate, usual) => `Change ${plate} to ${common.sizeClasses[usual]}?`,
-    correctBody: 'The customer sees the old fare and the new one.',
-    oldFare: (sizeClass) => `Old fare, ${common.sizeClasses[sizeClass]}`,
-    newFare: (sizeClass) => `New fare, ${common.sizeClasses[sizeClass]}`,
-    confirmCorrection: 'Yes, correct it',
     corrected: (plate, usual) => `${plate} is now booked as ${common.sizeClasses[usual]}`,
   },
 };

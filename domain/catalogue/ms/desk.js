@@ -60,11 +60,6 @@ export const desk = {
     wrongClass: (booking, usual) =>
       `Ditempah dalam kelas ${common.sizeClasses[booking.size_class]}, tetapi model ini biasanya dihantar dalam kelas ${common.sizeClasses[usual]}.`,
     correctClass: (usual) => `Betulkan kepada ${common.sizeClasses[usual]}`,
-    correctTitle: (plate, usual) => `Tukar kelas ${plate} kepada ${common.sizeClasses[usual]}?`,
-    correctBody: 'Pelanggan dapat melihat tambang lama dan tambang baharu.',
-    oldFare: (sizeClass) => `Tambang lama, ${common.sizeClasses[sizeClass]}`,
-    newFare: (sizeClass) => `Tambang baharu, ${common.sizeClasses[sizeClass]}`,
-    confirmCorrection: 'Ya, betulkan',
     corrected: (plate, usual) => `${plate} kini ditempah dalam kelas ${common.sizeClasses[usual]}`,
   },
 };

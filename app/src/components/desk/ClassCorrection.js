@@ -1,13 +1,11 @@
 import { mayChange } from '@seberang/domain/amendment';
-import { formatPrice } from '@seberang/domain/money';
 import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { useState } from 'react';
 import { useClassCorrection } from '../../hooks/useClassCorrection';
 import { useText } from '../../stores/language';
+import { RepriceSheet } from '../change/RepriceSheet';
 import { Banner } from '../kit/Banner';
-import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Placeholder } from '../kit/EmptyState';
-import { Rows } from '../kit/Rows';
 import { Sheet } from '../kit/Sheet';
 
 /** The class that the vehicle usually ships in, when it is booked in another and that can be mended. */
@@ -24,12 +22,10 @@ export function usualClassOf(booking) {
 
 function CorrectionSheet({ booking, usual, onClose }) {
   const text = useText();
-  const words = text.update;
   const { tariff, price, write, correct } = useClassCorrection(booking, usual, onClose);
-  const title = words.correctTitle(booking.plate, usual);
   if (!price) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={text.update.correctClass(usual)} onClose={onClose}>
         {tariff.data ? (
           <Banner tone="danger" message={text.messages.noFare} />
         ) : (
@@ -39,23 +35,7 @@ function CorrectionSheet({ booking, usual, onClose }) {
     );
   }
   return (
-    <ConfirmSheet
-      look="primary"
-      title={title}
-      body={words.correctBody}
-      confirm={words.confirmCorrection}
-      keep={words.keep}
-      write={write}
-      onConfirm={correct}
-      onClose={onClose}
-    >
-      <Rows
-        rows={[
-          [words.oldFare(booking.size_class), formatPrice(booking.quoted_price_myr)],
-          [words.newFare(usual), formatPrice(price)],
-        ]}
-      />
-    </ConfirmSheet>
+    <RepriceSheet {...{ booking, price, write, onClose }} sizeClass={usual} onConfirm={correct} />
   );
 }
 

@@ -1,6 +1,6 @@
 import { bookingMatcher } from '@seberang/domain/booking-search';
 import { SHIPLOAD_LIMIT } from '@seberang/domain/sailing';
-import { useCallback, useDeferredValue, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useDeferredValue, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useOffline } from '../../stores/connection';
 import { useText } from '../../stores/language';
@@ -8,10 +8,9 @@ import { openTicks, tick, useMarks } from '../../stores/ticks';
 import { layout } from '../../styles/layout';
 import { Banner } from '../kit/Banner';
 import { Button, TextButton } from '../kit/Button';
-import { List } from '../kit/List';
 import { SearchField } from '../kit/SearchField';
 import { Text } from '../kit/Text';
-import { TickRow } from './TickRow';
+import { TickRows } from './TickRows';
 
 // A tick renders its own row and the footer. The list around them does not follow the marks.
 
@@ -21,22 +20,18 @@ const idsOf = (vehicles) => vehicles.map(({ id }) => id);
 export function TickList({ resource, cargo: { action, listKey, vehicles }, header }) {
   const words = useText().cargo;
   const [typed, setTyped] = useState('');
-  const shown = vehicles.filter(bookingMatcher(useDeferredValue(typed)));
+  const search = useDeferredValue(typed);
+  const shown = useMemo(() => vehicles.filter(bookingMatcher(search)), [vehicles, search]);
 
   // Once a ship has left, what is in the yard is mostly waiting for the next one.
   const open = useEffectEvent(() => openTicks(listKey, idsOf(vehicles), action !== 'add'));
   useLayoutEffect(() => open(), []);
 
-  const renderItem = useCallback(
-    ({ item }) => <TickRow listKey={listKey} vehicle={item} />,
-    [listKey],
-  );
   const { empty, emptyBody } = words.actions[action];
   return (
-    <List
-      dense
+    <TickRows
+      listKey={listKey}
       resource={{ ...resource, data: shown }}
-      renderItem={renderItem}
       empty={
         vehicles.length
           ? { icon: 'magnify', title: words.noMatch, body: words.noMatchBody }
