@@ -14,7 +14,7 @@ export function useTickRow(listKey, vehicle) {
     isNew,
     title: `${plate} · ${name}`,
     detail: `${booking_code} · ${customer.full_name}`,
-    spoken: [plate, name, customer.full_name, isNew].filter(Boolean).join(', '),
+    spoken: [plate, name, booking_code, customer.full_name, isNew].filter(Boolean).join(', '),
     toggle: () => tick(listKey, [id], !mark),
   };
 }
