@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { seeNotifications } from '../support/news.js';
 import { card, seeStatus, signIn } from '../support/steps.js';
+import { eventually } from '../support/user.js';
 
 async function signUp(user, takenEmail) {
   await user.tap('Daftar akaun');
@@ -44,6 +45,10 @@ export default {
     await book(user, 'VAB 2');
     const booking = (await world.bookings()).find(({ plate }) => plate === 'VAB2');
     assert.equal(booking.colour, 'White');
+    await user.tap(/^Cetak/);
+    await eventually(async () =>
+      assert.match((await user.printed())[0], /lang="ms.*Putih.*Ini bukan resit/s),
+    );
 
     user.setDeviceLanguage('en-MY');
     await user.switchTo('desk');

@@ -8,8 +8,9 @@ async function changing(user, world, stop, booking) {
   await chooseClass(user, 'Big Car');
   await user.tap('Save changes');
   await stop('reprice-sheet');
+  await user.tap('Go back');
   await world.amend(booking, { colour: 'Grey' });
-  await user.tap(/^Change at/);
+  await user.refresh();
   await user.see('changed meanwhile');
   await stop('change-meanwhile');
   await user.tap('Back');

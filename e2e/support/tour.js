@@ -166,7 +166,7 @@ async function staff(user, world, stop, longest) {
   await user.tap('Deletions');
   await user.see('sold my car');
   await stop('staff-deletions');
-  await user.tap('Complete deletion');
+  await user.page().getByRole('button', { name: 'Complete deletion', disabled: false }).click();
   await stop('staff-deletion-sheet');
   await user.tap('Not now');
   await user.tap('Profile');

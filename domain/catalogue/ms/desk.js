@@ -2,13 +2,13 @@ import { common } from './common.js';
 
 export const desk = {
   queue: {
-    title: 'Giliran kaunter',
+    title: 'Giliran',
     port: 'Pelabuhan anda',
     choosePort: 'Pilih pelabuhan anda untuk melihat senarai hari ini',
     towns: { KLG: 'Klang', BKI: 'Kota Kinabalu', KCH: 'Kuching' },
     lists: { due: 'Hari ini', overdue: 'Lewat', in_yard: 'Di yad', to_collect: 'Sedia diambil' },
     search: 'Cari dengan ID, nombor plat, nama atau nombor telefon bimbit',
-    searchExample: 'ID, plat, nama atau telefon',
+    searchExample: 'ID, plat, nama, telefon',
     searchingAll: 'Mencari dalam semua tempahan, tanpa penapis',
     state: 'Status',
     allStates: 'Semua status',

@@ -34,7 +34,7 @@ export const sailingDesk = {
     lists: 'Kenderaan',
     aboard: (count) => `Di kapal (${count})`,
     yard: (count) => `Di yad (${count})`,
-    find: 'Cari plat, ID atau nama',
+    find: 'Cari plat, ID, nama',
     ticked: (count, all) => `${count} daripada ${all} ditanda`,
     tickAll: 'Tandakan semua',
     untickAll: 'Nyahtanda semua',
@@ -47,7 +47,7 @@ export const sailingDesk = {
       depart: {
         empty: 'Tiada kenderaan di yad',
         emptyBody: 'Kenderaan bagi laluan ini disenaraikan di sini setelah diterima.',
-        button: (count) => `Berlepas dengan ${count} kenderaan`,
+        button: (count) => `Berlepas: ${count} kenderaan`,
         title: (vessel, count) => `${vessel} berlepas dengan ${count} kenderaan?`,
         left: (count) => `Kekal di yad: ${count} kenderaan`,
         confirm: 'Ya, berlepas',
@@ -67,7 +67,7 @@ export const sailingDesk = {
       arrive: {
         empty: 'Tiada kenderaan di kapal',
         emptyBody: 'Kenderaan yang telah tiba kekal dalam manifes.',
-        button: (count) => `Tiba dengan ${count} kenderaan`,
+        button: (count) => `Tiba: ${count} kenderaan`,
         title: (vessel, count) => `${vessel} tiba dengan ${count} kenderaan?`,
         left: (count) => `Kekal di kapal: ${count} kenderaan`,
         confirm: 'Ya, tiba',

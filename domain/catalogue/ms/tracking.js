@@ -14,7 +14,7 @@ export const tracking = {
     title: 'Sejarah',
     tabs: { active: 'Aktif', past: 'Terdahulu' },
     search: 'Cari dengan ID tempahan atau nombor plat',
-    searchExample: 'ID atau nombor plat',
+    searchExample: 'ID atau plat',
     empty: 'Belum ada penghantaran',
     emptyBody: {
       active: 'Penghantaran yang sedang berjalan disenaraikan di sini.',

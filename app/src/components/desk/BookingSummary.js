@@ -19,7 +19,7 @@ export function BookingSummary({ booking }) {
   return (
     <View style={styles.summary}>
       <View testID="current-status" style={layout.spread}>
-        <Text variant="total" heading={2} style={layout.shrink}>
+        <Text variant="total" heading={2} style={styles.plate}>
           {booking.plate}
         </Text>
         <StatusPill status={booking.status} />
@@ -53,4 +53,4 @@ export function MayCollect({ booking: { customer, collector_name, collector_phon
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: space.xs } });
+const styles = StyleSheet.create({ plate: { maxWidth: '100%' }, summary: { gap: space.xs } });
