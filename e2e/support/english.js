@@ -16,6 +16,7 @@ const TYPED = [
   'I have sold my car.',
   'Sample Ship',
   'Yard Customer',
+  'Trial Staff',
   'Bukanmodel',
   'Ali bin',
   /Contoh( Satu| Dua| Tiga)?/g,
@@ -25,7 +26,8 @@ const TYPED = [
 
 const SHARED = `
   Seberang English Bahasa Melayu Klang Kota Kinabalu Kuching Devi Jelani anak Siti Pelanggan al
-  Model Status Sedan data digit tab spam folder hatchback wagon van cc Versys Jan Feb Apr Jun Jul Sep Nov`;
+  Model Status Sedan bank geran data digit tab spam folder hatchback wagon van cc Versys
+  Jan Feb Apr Jun Jul Sep Nov`;
 
 const wordsIn = (line) => (line.match(/\b[A-Z]?[a-z]+\b/g) ?? []).map((word) => word.toLowerCase());
 const vehicles = VEHICLE_TYPES.flatMap((type) => listOf(type).models);
