@@ -1,3 +1,4 @@
+import { mayChange } from '@seberang/domain/amendment';
 import { toSen } from '@seberang/domain/money';
 import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { fareOf } from './tariff';
@@ -13,4 +14,16 @@ export function classAdvice(tariff, fields) {
   const chosen = fareOf(tariff, fields.route_id, fields.size_class);
   const extraSen = usual && chosen ? toSen(usual) - toSen(chosen) : undefined;
   return { vehicle, canSwitch: Boolean(usual), extraSen };
+}
+
+/** The vehicle's usual class, when it is booked in another and the desk can still correct that. */
+export function usualClassOf(booking) {
+  if (!mayChange('staff', booking.status, 'size_class')) return undefined;
+  const vehicle = recogniseVehicle(booking);
+  if (!vehicle) return undefined;
+  // A name sold in several bodies is right in the class of any of them.
+  const classes = vehicle.size_class
+    ? [vehicle.size_class]
+    : vehicle.options.map((one) => one.size_class);
+  return classes.includes(booking.size_class) ? undefined : classes[0];
 }

@@ -1,24 +1,11 @@
-import { mayChange } from '@seberang/domain/amendment';
-import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { useState } from 'react';
 import { useClassCorrection } from '../../hooks/useClassCorrection';
+import { usualClassOf } from '../../shipment/advice';
 import { useText } from '../../stores/language';
 import { RepriceSheet } from '../change/RepriceSheet';
 import { Banner } from '../kit/Banner';
 import { Placeholder } from '../kit/EmptyState';
 import { Sheet } from '../kit/Sheet';
-
-/** The class that the vehicle usually ships in, when it is booked in another and that can be mended. */
-export function usualClassOf(booking) {
-  if (!mayChange('staff', booking.status, 'size_class')) return undefined;
-  const vehicle = recogniseVehicle(booking);
-  if (!vehicle) return undefined;
-  // A name sold in several bodies is right in the class of any of them.
-  const classes = vehicle.size_class
-    ? [vehicle.size_class]
-    : vehicle.options.map((one) => one.size_class);
-  return classes.includes(booking.size_class) ? undefined : classes[0];
-}
 
 function CorrectionSheet({ booking, usual, onClose }) {
   const text = useText();

@@ -1,9 +1,9 @@
+import { usualClassOf } from '../../shipment/advice';
 import { useText } from '../../stores/language';
 import { Banner } from '../kit/Banner';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Rows } from '../kit/Rows';
 import { MayCollect } from './BookingSummary';
-import { usualClassOf } from './ClassCorrection';
 
 /** Asks before a state is saved. `sailing` is the one that a dispatch names. */
 export function UpdateSheet({ booking, sailing, update }) {
