@@ -52,7 +52,7 @@ browserTest('a phone shows 6 rows, and a desk 15 beside the open booking', async
 });
 
 browserTest(
-  'a reload keeps the list, the filters and the open booking',
+  'another tab and a reload keep the list, the filters and the open booking',
   async (scene) => {
     const { user, world } = scene;
     const [kuching] = await world.fillYard(1);
@@ -64,6 +64,9 @@ browserTest(
     await user.tap('Port Klang → Port Kuching');
     await user.tap(card(kuching));
     await user.see('Timeline');
+    await user.tap('Sailings');
+    await user.tap('Queue');
+    await seeRows(user, kuching);
     await user.page().reload();
     await seeRows(user, kuching);
     await user.seeParts('current-status', [new RegExp(kuching.plate)]);

@@ -23,7 +23,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
           role="tab"
           aria-label={title}
           aria-selected={selected}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={() => navigation.navigate(route.name, route.params)}
           style={[layout.centre, styles.tab]}
         >
           <Icon name={icon} size={26} colour={selected ? colours.brand : colours.fieldBorder} />
