@@ -35,7 +35,6 @@ export async function web(app, { webRoot = WEB_BUILD, limit }) {
     root: webRoot,
     preCompressed: true,
     dotfiles: 'ignore',
-    suppressWarning: true,
     acceptRanges: false,
     // Both come from a file's size and time, which two releases of index.html can share.
     etag: false,

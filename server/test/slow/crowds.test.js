@@ -55,7 +55,7 @@ test('2,000 apps behind one address are all served, with the default limit', asy
 test('sign-ins past the hashing queue get 503 and are logged in one line, while others are served', async (t) => {
   const lines = [];
   const logStream = { write: (line) => lines.push(JSON.parse(line)) };
-  const world = await worldFor(t, { logStream, webRoot: newFolder() });
+  const world = await worldFor(t, { logStream });
 
   const disperse = fillHashQueue();
   const answers = await atOnce(50, () => world.stranger.post('/auth/login', world.staff));

@@ -2,7 +2,7 @@ import { addStaff } from '../../accounts/staff.js';
 import { openDatabase } from '../../db/open.js';
 import { setSampleFares } from '../../fares/samples.js';
 import { client } from './client.js';
-import { newDatabase, onPostgres } from './databases.js';
+import { newDatabase, newFolder, onPostgres } from './databases.js';
 import { signIn, signUp } from './people.js';
 import { startServer } from './start.js';
 import { fillYard } from './yard.js';
@@ -10,7 +10,8 @@ import { fillYard } from './yard.js';
 /** A server in this process on the database under test, and the people who call it. */
 export async function startWorld(options) {
   const databaseUrl = onPostgres ? await newDatabase() : undefined;
-  const server = await startServer({ databaseUrl, ...options });
+  // An empty web root, so that no test depends on whether the web app has been built.
+  const server = await startServer({ databaseUrl, webRoot: newFolder(), ...options });
   const clerk = await signIn(server.url, server.staff);
   return {
     ...server,

@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
-import { issueCode } from '../accounts/codes.js';
-import { fingerprint } from '../accounts/secrets.js';
-import { openDatabase } from '../db/open.js';
-import { expect } from './support/client.js';
-import { newFolder, rowsOf, sqliteOnly } from './support/databases.js';
-import { holds, installation } from './support/files.js';
-import { signIn } from './support/people.js';
-import { runCli, spawnServe } from './support/processes.js';
-import { stockedDatabase } from './support/world.js';
+import { issueCode } from '../../accounts/codes.js';
+import { fingerprint } from '../../accounts/secrets.js';
+import { openDatabase } from '../../db/open.js';
+import { expect } from '../support/client.js';
+import { newFolder, rowsOf, sqliteOnly } from '../support/databases.js';
+import { holds, installation } from '../support/files.js';
+import { signIn } from '../support/people.js';
+import { runCli, spawnServe } from '../support/processes.js';
+import { stockedDatabase } from '../support/world.js';
 
 test(
   'a backup is private, holds no sessions or codes, and can be served',

@@ -3,16 +3,16 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
-import { kyselyOf } from '../db/bare.js';
-import { openDatabase, sqlitePath } from '../db/open.js';
-import { atOnce, expect } from './support/client.js';
-import { onPostgres } from './support/databases.js';
-import { signIn } from './support/people.js';
-import { spawnServe } from './support/processes.js';
-import { eventually } from './support/time.js';
-import { stockedDatabase } from './support/world.js';
-import { assertIntact } from './support/write-load.js';
-import { fillYard } from './support/yard.js';
+import { kyselyOf } from '../../db/bare.js';
+import { openDatabase, sqlitePath } from '../../db/open.js';
+import { atOnce, expect } from '../support/client.js';
+import { onPostgres } from '../support/databases.js';
+import { signIn } from '../support/people.js';
+import { spawnServe } from '../support/processes.js';
+import { eventually } from '../support/time.js';
+import { stockedDatabase } from '../support/world.js';
+import { assertIntact } from '../support/write-load.js';
+import { fillYard } from '../support/yard.js';
 
 const CARS = 200;
 
