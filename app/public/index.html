@@ -35,6 +35,12 @@
       input,
       textarea {
         outline: none;
+        /* Its label and its error are scrolled into view with it. */
+        scroll-margin-block: 2.5rem 3rem;
+      }
+      /* A screen's title takes the focus only to be read out, and for Tab to start from. */
+      [role='heading'] {
+        outline: none;
       }
       /* The date input lies unseen over its tile. */
       :has(> input[type='date']:focus) {

@@ -35,6 +35,7 @@ function ChangeForm({ resource, part }) {
   const { form, fields, write, meanwhile, offer, guard } = amendment;
   const shows = (name) => fields.includes(PARTS[name]) && (!PARTS[part] || part === name);
   const anything = Object.keys(PARTS).some(shows);
+  const ready = !write.button.disabled && amendment.unsaved && !meanwhile;
 
   const footer = anything && (
     <>
@@ -45,7 +46,7 @@ function ChangeForm({ resource, part }) {
       <Button
         label={words.save}
         busy={write.button.busy}
-        disabled={write.button.disabled || !amendment.unsaved || Boolean(meanwhile)}
+        disabled={!ready}
         onPress={amendment.submit}
       />
     </>
@@ -57,8 +58,9 @@ function ChangeForm({ resource, part }) {
         <>
           <View style={styles.intro}>
             <Text variant="strong" colour={colours.onDark}>
-              {`${booking.booking_code} · ${text.route(booking.route_id)}`}
+              {`${booking.plate} · ${booking.booking_code}`}
             </Text>
+            <Hint colour={colours.onDark}>{text.route(booking.route_id)}</Hint>
             {shows('vehicle') && <Hint colour={colours.onDarkMuted}>{words.intro}</Hint>}
           </View>
           {meanwhile && (
@@ -82,7 +84,9 @@ function ChangeForm({ resource, part }) {
                 <Hint>{words.fixed}</Hint>
               </Card>
             )}
-            {shows('collector') && <CollectorFields form={form} />}
+            {shows('collector') && (
+              <CollectorFields form={form} onDone={ready ? amendment.submit : undefined} />
+            )}
           </View>
           {offer && (
             <RepriceSheet

@@ -5,7 +5,7 @@ import { Card } from '../kit/Card';
 import { Hint, Text } from '../kit/Text';
 
 /** Someone else who may collect the vehicle. Autofill is off, as it would offer the customer. */
-export function CollectorFields({ form }) {
+export function CollectorFields({ form, onDone }) {
   const words = useText().change.collector;
   const { collector_name, collector_phone } = form.values;
   return (
@@ -20,7 +20,12 @@ export function CollectorFields({ form }) {
         autoComplete="off"
         onNext={() => form.focus('collector_phone')}
       />
-      <PhoneField {...form.field('collector_phone')} label={words.phone} autoComplete="off" />
+      <PhoneField
+        {...form.field('collector_phone')}
+        label={words.phone}
+        autoComplete="off"
+        onDone={onDone}
+      />
       {Boolean(collector_name || collector_phone) && (
         <TextButton
           icon="account-remove-outline"

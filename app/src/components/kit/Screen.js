@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '../../hooks/useScreenFocus';
 import { layout } from '../../styles/layout';
 import { colours, radius, shadows, space } from '../../styles/theme';
 import { Gradient } from './Gradient';
@@ -26,6 +27,7 @@ export function Screen({
   children,
 }) {
   const focused = useIsFocused();
+  const ref = useScreenFocus(focused);
   const { key } = useRoute();
   const { preloadedRoutes } = useNavigation().getState();
   const behind = !focused && !preloadedRoutes?.some((route) => route.key === key);
@@ -35,7 +37,7 @@ export function Screen({
 
   return (
     // In a browser, a tab that is not in front stays in the page, where Tab would reach it.
-    <View role="main" inert={!focused} style={[styles.page, behind && styles.behind]}>
+    <View ref={ref} role="main" inert={!focused} style={[styles.page, behind && styles.behind]}>
       {ground && <Gradient name={ground} style={StyleSheet.absoluteFill} />}
       {focused && <StatusBar style={darkHeader || ground === 'backdrop' ? 'light' : 'dark'} />}
       <KeyboardAvoidingView

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
@@ -10,6 +10,9 @@ import { singleTap } from './doubleTap';
 import { useGutter } from './measures';
 import { SheetLayer } from './SheetLayer';
 import { CappedText, Hint, Text } from './Text';
+
+// A browser's sheet starts on the first thing that can take the focus, as one with -1 still can.
+const NO_FOCUS = Platform.OS === 'web' ? null : -1;
 
 /**
  * A bottom sheet with a `title`, open while it is rendered. It is as tall as its content, and scrolls
@@ -31,7 +34,12 @@ export function Sheet({ title, subtitle, busy, onClose, children }) {
       topInset={insets.top + space.s}
       panelStyle={styles.panel}
       scrim={
-        <Pressable aria-hidden tabIndex={-1} onPress={singleTap(dismiss)} style={styles.scrim} />
+        <Pressable
+          aria-hidden
+          tabIndex={NO_FOCUS}
+          onPress={singleTap(dismiss)}
+          style={styles.scrim}
+        />
       }
       locked={busy}
       onClose={dismiss}

@@ -46,13 +46,15 @@ export const SailingCard = memo(function SailingCard({ sailing, onOpen }) {
     text.date(sailing.arrives_on),
   ];
   return (
-    <Touchable aria-label={spoken.join(', ')} onPress={() => onOpen(sailing)}>
+    <Touchable aria-label={spoken.join(', ')} onPress={() => onOpen(sailing)} style={styles.card}>
       <SailingTicket sailing={sailing} />
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
+  // The keyboard's ring is drawn beneath the ticket, so it has to stand clear of it.
+  card: { borderRadius: radius.card, outlineOffset: 2 },
   ticket: { borderRadius: radius.card, backgroundColor: colours.card, ...shadows.card },
   band: {
     paddingHorizontal: space.l,
