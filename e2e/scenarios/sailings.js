@@ -29,8 +29,10 @@ export default {
     await user.tap('Edit sailing');
     await user.type('Vessel', 'MV Lain');
     await world.changeSailing(sailing, { arrives_on: daysFromToday(18) });
+    await world.spoil({ call: '^GET /sailings', delay: 5000 });
     await user.tap('Save sailing');
     await user.see('MV Lain saved');
+    assert.doesNotMatch(await user.text(), /MV Contoh/);
     assert.equal((await world.sailings())[0].arrives_on, daysFromToday(18));
 
     await user.setAirplaneMode(true);
@@ -38,8 +40,7 @@ export default {
     await user.setAirplaneMode(false);
     await user.tap('Remove');
     await user.tap('Yes, remove it');
-    await user.see('MV Lain removed');
-    await user.see('No sailings yet');
+    await user.see(/No sailings yet.*MV Lain removed/s);
   },
 
   async 'ticks outlast a refresh and a restart, and no car sails unseen or stays unexplained'(

@@ -30,15 +30,36 @@ export const useSailingVehicles = (id) =>
     }),
   );
 
-/** A write after which, however it ended, the sailings and the bookings on them are read again. */
-function useSailingWrite(perform, { check, subject }) {
+/** Puts `sailing` in the timetable under `id`. With none, that one is taken out. */
+function storeSailing(cache, id, sailing) {
+  cache.setQueryData(sailingKeys.deskTimetable, (sailings) =>
+    sailings
+      ?.filter((other) => other.id !== id)
+      .concat(sailing ?? [])
+      .sort(
+        (one, other) =>
+          one.departs_on.localeCompare(other.departs_on) || one.id.localeCompare(other.id),
+      ),
+  );
+}
+
+/**
+ * A write after which, however it ended, the sailings and the bookings on them are read again.
+ * Until then, `store(cache, result)` makes what is on screen agree with the word of success.
+ */
+function useSailingWrite(perform, { check, store, subject }) {
   const cache = useQueryClient();
-  const thenReload = (work) => (input) =>
-    work(input).finally(() => {
+  const thenReload = (work) => async (input) => {
+    try {
+      const result = await work(input);
+      if (result) store(cache, result);
+      return result;
+    } finally {
       cache.invalidateQueries({ queryKey: sailingKeys.all });
       // The queue reloads when it comes to the front.
       cache.invalidateQueries({ queryKey: bookingKeys.all, refetchType: 'none' });
-    });
+    }
+  };
   return useWrite(thenReload(perform), { check: thenReload(check), subject });
 }
 
@@ -48,6 +69,7 @@ const hasFields = (sailing, { note, request_id, ...fields }) =>
 export const useAddSailing = () =>
   useSailingWrite(async (body) => (await call('post', '/sailings', { body })).sailing, {
     check: async (body) => (await fetchTimetable()).find((sailing) => hasFields(sailing, body)),
+    store: (cache, sailing) => storeSailing(cache, sailing.id, sailing),
     subject: ({ vessel }, text) => text.timetable.subject(vessel),
   });
 
@@ -55,12 +77,17 @@ export const useChangeSailing = ({ id, vessel }) =>
   useSailingWrite(async (body) => (await call('patch', pathOf(id), { body })).sailing, {
     check: async (body) =>
       (await fetchTimetable()).find((sailing) => sailing.id === id && hasFields(sailing, body)),
+    store(cache, sailing) {
+      storeSailing(cache, id, sailing);
+      cache.setQueryData(sailingKeys.vehicles(id), (shown) => shown && { ...shown, sailing });
+    },
     subject: (_, text) => text.timetable.subject(vessel),
   });
 
 export const useRemoveSailing = ({ id, vessel }) =>
-  useSailingWrite(() => call('delete', pathOf(id)), {
+  useSailingWrite(() => call('delete', pathOf(id)).then(() => true), {
     check: async () => (await fetchTimetable()).every((sailing) => sailing.id !== id),
+    store: (cache) => storeSailing(cache, id),
     subject: (_, text) => text.timetable.removeSubject(vessel),
   });
 
@@ -84,6 +111,7 @@ export const useMoveVehicles = ({ id, vessel }) =>
       call('post', `${pathOf(id)}/${action === 'arrive' ? 'arrive' : 'depart'}`, { body }),
     {
       check: async (move) => moveSeenIn(await fetchVehicles(id), move),
+      store: (cache, { sailing }) => storeSailing(cache, id, sailing),
       subject: ({ action }, text) => text.cargo.actions[action].subject(vessel),
     },
   );
