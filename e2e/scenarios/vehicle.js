@@ -45,12 +45,14 @@ export default {
     await asCustomer(scene);
     await toVehicleStep(user);
     await user.type('Registration plate', 'VAB1234');
+    await user.leave('Registration plate');
     await typeName(user, 'Perodua', 'Myvi');
     await user.type('Note (optional)', 'Roof box');
 
     await user.tap('Motorcycle');
     await user.seeValue('Registration plate', '');
     await user.seeValue('Note (optional)', '');
+    await user.seeNo('Enter the');
     await user.type('Model', 'Myvi');
     await user.see('The Perodua Myvi is a car');
     await typeName(user, 'Kawasaki', 'Bukanmodel');

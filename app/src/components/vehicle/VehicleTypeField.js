@@ -5,6 +5,11 @@ import { Segmented } from '../kit/Segmented';
 
 export function VehicleTypeField({ form }) {
   const text = useText();
+  // Each type has its own entries, and the other's may not have been started.
+  function choose(vehicle_type) {
+    if (vehicle_type !== form.values.vehicle_type) form.hideErrors();
+    form.change({ vehicle_type });
+  }
   return (
     <Field label={text.labels.vehicleType}>
       <Segmented
@@ -12,7 +17,7 @@ export function VehicleTypeField({ form }) {
         options={text.vehicleTypes}
         icons={vehicleIcons}
         value={form.values.vehicle_type}
-        onChange={(vehicle_type) => form.change({ vehicle_type })}
+        onChange={choose}
       />
     </Field>
   );
