@@ -17,6 +17,9 @@ export function tidyLines(typed) {
   return typed.split(LINE_BREAK).map(tidy).filter(Boolean).join('\n');
 }
 
+/** Words that are read as one, such as a price or a date, kept on one line of a sentence. */
+export const unbroken = (words) => words.replaceAll(' ', '\u00a0');
+
 /** Length in characters, where `String.length` counts UTF-16 units. */
 export const characterCount = (text) => Array.from(text).length;
 

@@ -48,6 +48,11 @@ export function wordChanges(text, changes) {
     });
 }
 
+function collectorTitle(titles, { collector_name: name }) {
+  if (!name || (name.from && name.to)) return titles.collector;
+  return name.to ? titles.collectorNamed : titles.collectorRemoved;
+}
+
 function titleOf(text, { kind, status, changes }) {
   const { titles } = text.entries;
   if (kind === 'status') return text.statuses[status];
@@ -59,7 +64,7 @@ function titleOf(text, { kind, status, changes }) {
   if (kind !== 'amended') return titles.other;
   if (changes.vessel) return titles.moved;
   const onlyCollector = Object.keys(changes).every((field) => field.startsWith('collector_'));
-  return onlyCollector ? titles.collector : titles.amended;
+  return onlyCollector ? collectorTitle(titles, changes) : titles.amended;
 }
 
 /**

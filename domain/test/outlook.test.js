@@ -30,7 +30,7 @@ const said = (...args) => wordOutlook(catalogueOf('en'), outlookOf(...args));
 test('before dispatch, the ship is the first that leaves after the drop-off and has not left', () => {
   assert.equal(
     said(booking('confirmed'), TIMETABLE, '2027-01-10'),
-    'Expected on MV Satu, leaving 12 Jan, arriving about 20 Jan',
+    'Expected on MV Satu, leaving 12\u00a0Jan, arriving about 20\u00a0Jan',
   );
   assert.match(said(booking('received_at_port'), TIMETABLE, '2027-01-13'), /MV Dua/);
 });

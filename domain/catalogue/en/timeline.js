@@ -1,12 +1,16 @@
+import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 const { date, shortDate, labels } = common;
+const wholeDate = (day) => unbroken(shortDate(day));
 
 export const timeline = {
   entries: {
     titles: {
       amended: 'Booking changed',
       collector: 'Collector changed',
+      collectorNamed: 'Collector named',
+      collectorRemoved: 'Collector removed',
       moved: 'Moved to another ship',
       note: 'Note from the port',
       schedule: 'Sailing changed',
@@ -37,11 +41,11 @@ export const timeline = {
     sentences: {
       missed: (outlook) => `Your vehicle was due at the port on ${date(outlook.date)}.`,
       expected: ({ sailing }) =>
-        `Expected on ${sailing.vessel}, leaving ${shortDate(sailing.departs_on)}, arriving about ${shortDate(sailing.arrives_on)}`,
+        `Expected on ${sailing.vessel}, leaving ${wholeDate(sailing.departs_on)}, arriving about ${wholeDate(sailing.arrives_on)}`,
       aboard: ({ sailing }) =>
         `Aboard ${sailing.vessel}, arriving about ${shortDate(sailing.arrives_on)}`,
       late: ({ sailing }) =>
-        `${sailing.vessel} was due on ${shortDate(sailing.arrives_on)}. The port has not given a new date yet.`,
+        `${sailing.vessel} was due on ${wholeDate(sailing.arrives_on)}. The port has not given a new date yet.`,
       ready: (outlook) => `Arrived on ${date(outlook.date)}`,
     },
     headlines: { missed: 'Drop-off missed', late: 'Running late', ready: 'Ready to collect' },

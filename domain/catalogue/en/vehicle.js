@@ -1,10 +1,11 @@
 import { formatPrice, fromSen } from '../../money.js';
+import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 function difference(extraSen) {
   if (extraSen === undefined) return '';
   if (extraSen === 0) return ' (same fare)';
-  return ` (${formatPrice(fromSen(Math.abs(extraSen)))} ${extraSen > 0 ? 'more' : 'less'})`;
+  return ` (${unbroken(formatPrice(fromSen(Math.abs(extraSen))))} ${extraSen > 0 ? 'more' : 'less'})`;
 }
 
 export const vehicle = {

@@ -1,12 +1,16 @@
+import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 const { date, shortDate, labels } = common;
+const wholeDate = (day) => unbroken(shortDate(day));
 
 export const timeline = {
   entries: {
     titles: {
       amended: 'Tempahan diubah',
       collector: 'Wakil pengambilan diubah',
+      collectorNamed: 'Wakil pengambilan dinamakan',
+      collectorRemoved: 'Wakil pengambilan dibuang',
       moved: 'Dipindahkan ke kapal lain',
       note: 'Nota daripada pelabuhan',
       schedule: 'Pelayaran diubah',
@@ -38,11 +42,11 @@ export const timeline = {
     sentences: {
       missed: (outlook) => `Kenderaan anda sepatutnya diserahkan pada ${date(outlook.date)}.`,
       expected: ({ sailing }) =>
-        `Dijangka dihantar dengan kapal ${sailing.vessel}, berlepas ${shortDate(sailing.departs_on)}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
+        `Dijangka dihantar dengan kapal ${sailing.vessel}, berlepas ${wholeDate(sailing.departs_on)}, tiba sekitar ${wholeDate(sailing.arrives_on)}`,
       aboard: ({ sailing }) =>
         `Di atas kapal ${sailing.vessel}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
       late: ({ sailing }) =>
-        `${sailing.vessel} sepatutnya tiba pada ${shortDate(sailing.arrives_on)}. Pelabuhan belum memberikan tarikh baharu.`,
+        `${sailing.vessel} sepatutnya tiba pada ${wholeDate(sailing.arrives_on)}. Pelabuhan belum memberikan tarikh baharu.`,
       ready: (outlook) => `Tiba pada ${date(outlook.date)}`,
     },
     headlines: { missed: 'Terlepas tarikh serahan', late: 'Kapal lewat', ready: 'Sedia diambil' },

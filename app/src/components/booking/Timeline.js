@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { unbroken } from '@seberang/domain/text';
 import { timelineOf, wordEntry } from '@seberang/domain/timeline';
 import { useText } from '../../stores/language';
 import { useProfile } from '../../stores/session';
@@ -41,7 +42,7 @@ function Entry({ entry, author, newest, last }) {
       </View>
       <View style={[layout.fill, !last && styles.gapBelow]}>
         <Text variant="strong">{title}</Text>
-        <Hint>{`${text.instant(entry.created_at)} · ${author}`}</Hint>
+        <Hint>{`${text.instant(entry.created_at)} · ${unbroken(author)}`}</Hint>
         {changes.map((line) => (
           <Text key={line} variant="label" colour={colours.label} style={styles.change}>
             {line}

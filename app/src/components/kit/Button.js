@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   },
   gradient: { position: 'absolute', inset: 0, borderRadius: radius.button },
   round: { borderRadius: radius.pill },
-  text: { maxWidth: '100%' },
+  text: { maxWidth: '100%', paddingVertical: space.s },
 });

@@ -24,7 +24,7 @@ export function ClassOption({ name, sizeClass, body, price, style, ...props }) {
         <Text variant="strong">{name}</Text>
         <View style={layout.spread}>
           <Hint colour={colours.label}>{size}</Hint>
-          <Text variant="label" colour={colours.accent}>
+          <Text variant="label" colour={colours.accent} style={styles.fare}>
             {fare}
           </Text>
         </View>
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.page,
     overflow: 'hidden',
   },
+  fare: { marginLeft: 'auto' },
   option: { paddingHorizontal: space.m, paddingVertical: 6 },
 });
 
