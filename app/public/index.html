@@ -27,9 +27,12 @@
         color: GrayText;
       }
       /* The navigator takes a preloaded screen out of the layout, which would leave that work to
-         the tap that opens it. Its card is invisible as it is. */
+         the tap that opens it. It stays invisible, and so takes no taps. */
       [style='display: none;']:has(> [aria-hidden='true']) {
         display: flex !important;
+      }
+      [style='display: none;'] > [aria-hidden='true'] {
+        visibility: hidden !important;
       }
       /* A field's whole box shows the focus, in place of the bare input. */
       input,

@@ -96,3 +96,7 @@ export function useBookingCall() {
     return answer;
   };
 }
+
+/** The id on Home's first card, once that list has been loaded. */
+export const useNewestActiveId = () =>
+  useQuery({ ...activeQuery, enabled: false, select: (bookings) => bookings[0]?.id }).data;

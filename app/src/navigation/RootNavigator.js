@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
+import { useNewestActiveId } from '../api/bookings';
 import { useSettleDraft } from '../hooks/useConfirm';
 import { useLeaveGoneDraft } from '../hooks/useLeaveGoneDraft';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -33,7 +34,7 @@ function navigatorOf(role) {
     .filter(({ tab }) => !tab)
     .map(({ name, component }) => ({
       name,
-      component: all.some(({ ahead }) => ahead === name) ? steadied(component) : component,
+      component: all.some(({ ahead }) => ahead?.includes(name)) ? steadied(component) : component,
     }));
   if (tabs.length) stacked.unshift({ name: 'Tabs', component: () => <Tabs tabs={tabs} /> });
   return { screens, stacked, linking: linkingOf(screens), router: routerOf(screens) };
@@ -57,9 +58,11 @@ export function RootNavigator({ role = 'visitor' }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   const { screens, stacked, linking, router } = useMemo(() => navigatorOf(role), [role]);
+  const id = useNewestActiveId();
   useEffect(
-    () => (ready ? renderAhead(navigation, screens) : undefined),
-    [navigation, ready, screens],
+    () =>
+      ready ? renderAhead(navigation, screens, { BookingDetail: id ? { id } : null }) : undefined,
+    [navigation, ready, screens, id],
   );
   const motion = useReducedMotion() ? { animation: 'none' } : {};
 

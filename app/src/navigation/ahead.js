@@ -5,15 +5,25 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 /** Long enough for the screen in front to be painted and to start its requests. */
 const PAUSE_MS = 150;
 
-/** Preloads the `ahead` of whichever screen is in front. Returns a stop function. */
-export function renderAhead(navigation, screens) {
+/**
+ * Preloads the `ahead` of whichever screen is in front, one screen a pause. `likely` has the params
+ * of those that take any, or null while none is likely. Returns a stop function.
+ */
+export function renderAhead(navigation, screens, likely) {
   let timer;
   function preload() {
     const { key, preloadedRoutes } = navigation.getRootState();
     const { name, params } = navigation.getCurrentRoute();
-    const { ahead, needs = () => true } = screens[name] ?? {};
-    if (!ahead || !needs(params) || preloadedRoutes.some((route) => route.name === ahead)) return;
-    navigation.dispatch({ ...CommonActions.preload(ahead), target: key });
+    const { ahead = [], needs = () => true } = screens[name] ?? {};
+    const isReady = (one) =>
+      preloadedRoutes.some((route) => route.name === one && route.params?.id === likely[one]?.id);
+    const next = needs(params) && ahead.find((one) => likely[one] !== null && !isReady(one));
+    if (!next) return;
+    navigation.dispatch({
+      ...CommonActions.preload(next, likely[next]),
+      target: key,
+      keeping: ahead.filter(isReady),
+    });
   }
   function schedule() {
     clearTimeout(timer);

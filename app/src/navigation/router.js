@@ -10,12 +10,13 @@ function restored(screens, state, { routes: asked, ...rest }) {
   return { ...rest, routes, index: routes.length - 1, preloadedRoutes: [] };
 }
 
-/** The stack's router, which also keeps no screen preloaded but the latest. */
+/** The stack's router, which also drops the preloaded screens that a new one is not `keeping`. */
 export const routerOf = (screens) => (stack) => ({
   getStateForAction(state, action, options) {
-    const { type, payload } = action;
+    const { type, payload, keeping } = action;
+    const kept = () => state.preloadedRoutes.filter(({ name }) => keeping.includes(name));
     return stack.getStateForAction(
-      type === 'PRELOAD' ? { ...state, preloadedRoutes: [] } : state,
+      type === 'PRELOAD' ? { ...state, preloadedRoutes: kept() } : state,
       type === 'RESET' ? { ...action, payload: restored(screens, state, payload) } : action,
       options,
     );

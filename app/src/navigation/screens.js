@@ -37,7 +37,7 @@ const ChangePassword = [ChangePasswordScreen, 'profile/password', { over: 'Profi
  * - `query`: the params that its address keeps, besides the path's. No other param is ever shown.
  * - `over`: the screen beneath it when it is opened by its address. By default, the first.
  * - `needs(params)`: when false, its address opens the screen beneath instead.
- * - `ahead`: the screen that usually follows, which is rendered while this one is read.
+ * - `ahead`: the screens that usually follow, which are rendered while this one is read.
  */
 // prettier-ignore
 const SCREENS = {
@@ -51,12 +51,12 @@ const SCREENS = {
     Privacy: [PrivacyScreen, 'privacy'],
   },
   customer: {
-    Home: [HomeScreen, '', { tab: 'home-variant', ahead: 'Route' }],
+    Home: [HomeScreen, '', { tab: 'home-variant', ahead: ['Route', 'BookingDetail'] }],
     History: [HistoryScreen, 'history', { tab: 'clipboard-text-clock', query: ['status'] }],
     Profile,
     ChangePassword,
-    Route: [RouteScreen, 'book/route', { ahead: 'Vehicle' }],
-    Vehicle: [VehicleScreen, 'book/vehicle', { over: 'Route', needs: reached('Vehicle'), ahead: 'Review' }],
+    Route: [RouteScreen, 'book/route', { ahead: ['Vehicle'] }],
+    Vehicle: [VehicleScreen, 'book/vehicle', { over: 'Route', needs: reached('Vehicle'), ahead: ['Review'] }],
     Review: [ReviewScreen, 'book/review', { over: 'Vehicle', needs: reached('Review') }],
     BookingDetail: [BookingDetailScreen, 'bookings/:id'],
     ChangeBooking: [ChangeBookingScreen, 'bookings/:id/change', { over: 'BookingDetail', query: ['part'] }],
