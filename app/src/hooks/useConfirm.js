@@ -1,7 +1,8 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { isActive } from '@seberang/domain/status';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { create } from 'zustand';
 import { confirmDraft, settleDraft } from '../api/confirm';
 import { correctFare } from '../api/tariff';
@@ -21,7 +22,7 @@ function announce(navigation, { booking, asShown, draftKept }) {
   if (booking.user_id !== currentUserId()) return;
   const words = currentText().review;
   const opening =
-    !draftKept && navigation.getState().routes.some(({ name }) => STEPS.includes(name));
+    !draftKept && navigation.getRootState().routes.some(({ name }) => STEPS.includes(name));
   if (opening) {
     navigation.reset({
       routes: [{ name: 'Tabs' }, { name: 'BookingDetail', params: { id: booking.id } }],
@@ -34,7 +35,8 @@ function announce(navigation, { booking, asShown, draftKept }) {
 }
 
 /** The write that books `{ fields, price }`. Its ending is announced even if Review has gone. */
-export function useConfirm(navigation) {
+export function useConfirm() {
+  const navigation = useContext(NavigationContainerRefContext);
   const cache = useQueryClient();
   return useWrite(
     async (shown) => {

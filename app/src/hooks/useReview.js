@@ -42,7 +42,7 @@ export function useReview(navigation) {
   const [fareChange, setFareChange] = useState(null);
   const attempt = useDraft(({ sentPrice, missed }) => ({ sentPrice, missed }));
   const busy = useConfirming();
-  const write = useConfirm(navigation);
+  const write = useConfirm();
   useDropoffWindow();
 
   function leadTo(refusedFields) {
