@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import hooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -69,7 +70,7 @@ export default [
   },
   {
     files: ['app/**/*.js'],
-    plugins: { react, 'react-hooks': hooks },
+    plugins: { import: imports, react, 'react-hooks': hooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
       globals: {
@@ -81,13 +82,15 @@ export default [
         cancelAnimationFrame: 'readonly',
       },
     },
-    settings: { react: { version: 'detect' } },
+    settings: { react: { version: 'detect' }, 'import/ignore': ['node_modules/(?!@seberang)'] },
     rules: {
       ...react.configs.flat.recommended.rules,
       ...react.configs.flat['jsx-runtime'].rules,
       ...hooks.configs.flat.recommended.rules,
       'react-hooks/exhaustive-deps': 'error',
       'react/prop-types': 'off',
+      // Metro makes a name that is not exported undefined, without a word.
+      'import/named': 'error',
     },
   },
   { files: ['app/App.js', 'app/src/**'], rules: forbid(notServer) },
