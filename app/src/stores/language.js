@@ -4,13 +4,13 @@ import {
   pickLanguage,
   wordMessage,
 } from '@seberang/domain/language';
-import { getLocales } from 'expo-localization';
+import { deviceLanguages } from '../config/deviceLanguages';
 import { savedStore } from './savedStore';
 
 /** The choice belongs to the device, so it outlasts a sign-out. Until one is made, the phone's. */
 export const useLanguageChoice = savedStore('language', { chosen: null });
 
-const phoneLanguage = pickLanguage(getLocales().map(({ languageTag }) => languageTag));
+const phoneLanguage = pickLanguage(deviceLanguages());
 const inUse = ({ chosen }) => chosen ?? phoneLanguage;
 
 export const chooseLanguage = (chosen) => useLanguageChoice.setState({ chosen });

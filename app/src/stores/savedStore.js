@@ -7,6 +7,7 @@ import { onSavedElsewhere } from './storageEvents';
 export const STORAGE_VERSION = 1;
 
 const loaders = [];
+let started = false;
 
 const write = (key, value) =>
   AsyncStorage.setItem(key, value).then(
@@ -41,10 +42,15 @@ export function savedStore(name, initial) {
       },
     }),
   );
-  loaders.push(() => (loading ??= store.persist.rehydrate()));
+  const load = () => (loading ??= store.persist.rehydrate());
+  loaders.push(load);
+  if (started) load();
   onSavedElsewhere(key, store.persist.rehydrate);
   return store;
 }
 
 /** Reads each store once, so a background task can ask whether or not the app is running. */
-export const loadSavedStores = () => Promise.all(loaders.map((load) => load()));
+export function loadSavedStores() {
+  started = true;
+  return Promise.all(loaders.map((load) => load()));
+}

@@ -1,0 +1,2 @@
+// expo-localization also works out number formats, which slows a browser's start.
+export const deviceLanguages = () => navigator.languages;

@@ -1,0 +1,26 @@
+import { BookingDetailScreen } from '../../screens/BookingDetailScreen';
+import { ChangeBookingScreen } from '../../screens/ChangeBookingScreen';
+import { DeletionScreen } from '../../screens/DeletionScreen';
+import { HistoryScreen } from '../../screens/HistoryScreen';
+import { HomeScreen } from '../../screens/HomeScreen';
+import { ReviewScreen } from '../../screens/ReviewScreen';
+import { RouteScreen } from '../../screens/RouteScreen';
+import { VehicleScreen } from '../../screens/VehicleScreen';
+import { stepsToResume } from '../../shipment/steps';
+import { savedDraft } from '../../stores/draft';
+import { profileScreens } from './profile';
+
+const reached = (step) => () => savedDraft() && stepsToResume(savedDraft()).includes(step);
+
+// prettier-ignore
+export const screens = {
+  Home: [HomeScreen, '', { tab: 'home-variant', ahead: ['Route', 'BookingDetail'] }],
+  History: [HistoryScreen, 'history', { tab: 'clipboard-text-clock', query: ['status'] }],
+  ...profileScreens,
+  Route: [RouteScreen, 'book/route', { ahead: ['Vehicle'] }],
+  Vehicle: [VehicleScreen, 'book/vehicle', { over: 'Route', needs: reached('Vehicle'), ahead: ['Review'] }],
+  Review: [ReviewScreen, 'book/review', { over: 'Vehicle', needs: reached('Review') }],
+  BookingDetail: [BookingDetailScreen, 'bookings/:id'],
+  ChangeBooking: [ChangeBookingScreen, 'bookings/:id/change', { over: 'BookingDetail', query: ['part'] }],
+  Deletion: [DeletionScreen, 'profile/deletion', { over: 'Profile' }],
+};
