@@ -6,7 +6,11 @@ import { lookAround, VIEWS } from '../e2e/support/views.js';
 import { startWorld } from '../e2e/support/world.js';
 import { inRoot } from './expo.js';
 
-const IN_README = ['size-sheet', 'review', 'timeline'];
+const IN_README = {
+  fare: 'phone/size-sheet',
+  timeline: 'phone/detail-delayed',
+  desk: 'phone/queue',
+};
 
 const browser = await launchChromium();
 
@@ -26,6 +30,6 @@ await Promise.all(Object.entries(VIEWS).map(photograph));
 await browser.close();
 
 fs.mkdirSync(inRoot('docs/images'), { recursive: true });
-for (const name of IN_README) {
-  fs.copyFileSync(inRoot(`screenshots/phone/${name}.png`), inRoot(`docs/images/${name}.png`));
+for (const [name, stop] of Object.entries(IN_README)) {
+  fs.copyFileSync(inRoot(`screenshots/${stop}.png`), inRoot(`docs/images/${name}.png`));
 }
