@@ -1,7 +1,7 @@
 import { english as text } from '@seberang/domain/test/english';
 import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
-import { classAdvice } from '../src/shipment/advice';
+import { classAdvice } from '@seberang/domain/class-advice';
 
 test("the sheet's examples are in the class that they illustrate", () => {
   for (const [vehicle_type, classes] of Object.entries(CLASSES_BY_TYPE)) {

@@ -54,7 +54,7 @@ async function startApp(storage) {
   const app = {
     ...require('../src/api/client'),
     ...require('../src/api/confirm'),
-    ...require('../src/shipment/draft'),
+    ...require('../src/draft/edit'),
     ...require('../src/stores/draft'),
     ...require('../src/api/session'),
     cache: new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } }),

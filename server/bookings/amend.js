@@ -4,7 +4,7 @@ import {
   describeChanges,
   mayChange,
   mayEverChange,
-} from '../../domain/amendment.js';
+} from '../../domain/booking-change.js';
 import { expectedPriceForm } from '../../domain/booking.js';
 import { checkForm, message } from '../../domain/rule.js';
 import { SCHEDULE_FIELDS } from '../../domain/sailing.js';

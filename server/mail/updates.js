@@ -1,4 +1,4 @@
-import { outlookOf, wordOutlook } from '../../domain/outlook.js';
+import { outlookOf, wordOutlook } from '../../domain/arrival.js';
 import { timelineOf, wordEntry } from '../../domain/timeline.js';
 import { fingerprint } from '../accounts/secrets.js';
 import { findProfile } from '../accounts/users.js';

@@ -1,4 +1,4 @@
-import { describeChanges } from '../../domain/amendment.js';
+import { describeChanges } from '../../domain/booking-change.js';
 import { SCHEDULE_FIELDS, sailingForm, scheduleForm } from '../../domain/sailing.js';
 import { lockAboard } from '../bookings/locks.js';
 import { addUpdate } from '../bookings/timeline.js';

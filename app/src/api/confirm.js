@@ -1,5 +1,5 @@
 import { isActive } from '@seberang/domain/status';
-import { holdsFields } from '../shipment/draft';
+import { holdsFields } from '../draft/edit';
 import { discardDraft, savedDraft, saveDraft } from '../stores/draft';
 import { newId } from '../stores/newId';
 import { currentUserId } from '../stores/session';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { withFare } from '../shipment/tariff';
+import { withFare } from '@seberang/domain/tariff';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 

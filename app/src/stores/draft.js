@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { blankDraft, editedDraft } from '../shipment/draft';
+import { blankDraft, editedDraft } from '../draft/edit';
 import { newId } from './newId';
 import { savedStore } from './savedStore';
 import { currentUserId, useProfile } from './session';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ERRANDS, whatToBring } from '@seberang/domain/errand';
+import { ERRANDS, whatToBring } from '@seberang/domain/port-visit';
 import { useLanguage, useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';

@@ -1,6 +1,6 @@
 import { recogniseOtherType } from '@seberang/domain/vehicle-search';
-import { classAdvice } from '../../shipment/advice';
-import { answerOf } from '../../shipment/vehicleEntry';
+import { classAdvice } from '@seberang/domain/class-advice';
+import { answerOf } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
 import { Banner } from '../kit/Banner';
 

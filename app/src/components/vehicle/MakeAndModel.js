@@ -6,8 +6,8 @@ import {
 } from '@seberang/domain/vehicle-search';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { fareOf } from '../../shipment/tariff';
-import { answerOf } from '../../shipment/vehicleEntry';
+import { fareOf } from '@seberang/domain/tariff';
+import { answerOf } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { useTextColumn } from '../kit/measures';

@@ -1,7 +1,7 @@
 import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { useState } from 'react';
 import { useText } from '../../stores/language';
-import { choiceOf } from '../../shipment/vehicleEntry';
+import { choiceOf } from '../../draft/vehicleEntry';
 import { PickerField } from '../kit/PickerField';
 import { ScrollTarget } from '../kit/ScrollArea';
 import { SizeSheet } from './SizeSheet';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '@seberang/domain/money';
 import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
 import { useText } from '../../stores/language';
-import { fareOf } from '../../shipment/tariff';
+import { fareOf } from '@seberang/domain/tariff';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { Choice, ChoiceGroup, ChoiceMark } from '../kit/Choice';

@@ -1,12 +1,12 @@
-import { BookingDetailScreen } from '../../screens/BookingDetailScreen';
-import { ChangeBookingScreen } from '../../screens/ChangeBookingScreen';
-import { DeletionScreen } from '../../screens/DeletionScreen';
-import { HistoryScreen } from '../../screens/HistoryScreen';
-import { HomeScreen } from '../../screens/HomeScreen';
-import { ReviewScreen } from '../../screens/ReviewScreen';
-import { RouteScreen } from '../../screens/RouteScreen';
-import { VehicleScreen } from '../../screens/VehicleScreen';
-import { stepsToResume } from '../../shipment/steps';
+import { BookingDetailScreen } from '../../screens/track/BookingDetailScreen';
+import { ChangeBookingScreen } from '../../screens/change/ChangeBookingScreen';
+import { DeletionScreen } from '../../screens/account/DeletionScreen';
+import { HistoryScreen } from '../../screens/track/HistoryScreen';
+import { HomeScreen } from '../../screens/track/HomeScreen';
+import { ReviewScreen } from '../../screens/book/ReviewScreen';
+import { RouteScreen } from '../../screens/book/RouteScreen';
+import { VehicleScreen } from '../../screens/book/VehicleScreen';
+import { stepsToResume } from '../../draft/steps';
 import { savedDraft } from '../../stores/draft';
 import { profileScreens } from './profile';
 

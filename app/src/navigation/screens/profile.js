@@ -1,6 +1,6 @@
-import { ChangePasswordScreen } from '../../screens/ChangePasswordScreen';
-import { PrivacyScreen } from '../../screens/PrivacyScreen';
-import { ProfileScreen } from '../../screens/ProfileScreen';
+import { ChangePasswordScreen } from '../../screens/account/ChangePasswordScreen';
+import { PrivacyScreen } from '../../screens/account/PrivacyScreen';
+import { ProfileScreen } from '../../screens/account/ProfileScreen';
 
 export const profileScreens = {
   Profile: [ProfileScreen, 'profile', { tab: 'account-circle' }],

@@ -1,10 +1,10 @@
-import { ChangeBookingScreen } from '../../screens/ChangeBookingScreen';
-import { AddSailingScreen, EditSailingScreen } from '../../screens/SailingFormScreen';
-import { SailingScreen } from '../../screens/SailingScreen';
-import { SailingsScreen } from '../../screens/SailingsScreen';
-import { StaffDeletionsScreen } from '../../screens/StaffDeletionsScreen';
-import { StaffQueueScreen } from '../../screens/StaffQueueScreen';
-import { StaffUpdateScreen } from '../../screens/StaffUpdateScreen';
+import { ChangeBookingScreen } from '../../screens/change/ChangeBookingScreen';
+import { AddSailingScreen, EditSailingScreen } from '../../screens/sailings/SailingFormScreen';
+import { SailingScreen } from '../../screens/sailings/SailingScreen';
+import { SailingsScreen } from '../../screens/sailings/SailingsScreen';
+import { StaffDeletionsScreen } from '../../screens/account/StaffDeletionsScreen';
+import { StaffQueueScreen } from '../../screens/desk/StaffQueueScreen';
+import { StaffUpdateScreen } from '../../screens/desk/StaffUpdateScreen';
 import { profileScreens } from './profile';
 
 // prettier-ignore

@@ -1,10 +1,10 @@
-import { FareCheckScreen } from '../../screens/FareCheckScreen';
-import { ForgotPasswordScreen } from '../../screens/ForgotPasswordScreen';
-import { PrivacyScreen } from '../../screens/PrivacyScreen';
-import { ResetPasswordScreen } from '../../screens/ResetPasswordScreen';
-import { SignInScreen } from '../../screens/SignInScreen';
-import { SignUpScreen } from '../../screens/SignUpScreen';
-import { WelcomeScreen } from '../../screens/WelcomeScreen';
+import { FareCheckScreen } from '../../screens/book/FareCheckScreen';
+import { ForgotPasswordScreen } from '../../screens/account/ForgotPasswordScreen';
+import { PrivacyScreen } from '../../screens/account/PrivacyScreen';
+import { ResetPasswordScreen } from '../../screens/account/ResetPasswordScreen';
+import { SignInScreen } from '../../screens/account/SignInScreen';
+import { SignUpScreen } from '../../screens/account/SignUpScreen';
+import { WelcomeScreen } from '../../screens/account/WelcomeScreen';
 
 const hasEmail = (params) => params?.email;
 

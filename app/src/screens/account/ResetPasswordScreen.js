@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { resetForm } from '@seberang/domain/account';
+import { useRequestCode, useResetPassword } from '../../api/auth';
+import { AuthFrame } from './AuthFrame';
+import { NewPasswordField } from '../../components/account/fields';
+import { TextButton } from '../../components/kit/Button';
+import { Banner, WriteError } from '../../components/kit/Banner';
+import { Hint } from '../../components/kit/Text';
+import { TextField } from '../../components/kit/TextField';
+import { useText } from '../../stores/language';
+import { useForm } from '../../hooks/useForm';
+import { showToast } from '../../stores/toast';
+import { layout } from '../../styles/layout';
+
+export function ResetPasswordScreen({ navigation, route }) {
+  const text = useText();
+  const words = text.reset;
+  const { email } = route.params;
+  const form = useForm(resetForm, { email });
+  const reset = useResetPassword(() => showToast(words.done));
+  const requestCode = useRequestCode();
+
+  const submit = form.sender(reset);
+  const resend = () =>
+    requestCode.send({ email }, { onSuccess: () => showToast(words.resent(email)) });
+  const signIn = () => navigation.popTo('SignIn', { email });
+
+  return (
+    <AuthFrame
+      title={words.title}
+      intro={words.body(email)}
+      label={text.password.save}
+      write={reset}
+      onSubmit={submit}
+    >
+      <TextField
+        {...form.field('code')}
+        icon="numeric"
+        label={words.code}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onNext={() => form.focus('password')}
+      />
+      <NewPasswordField {...form.field('password')} onDone={submit} />
+      {reset.error?.fields?.code && (
+        <Banner message={words.alreadySet} action={{ label: text.auth.signIn, onPress: signIn }} />
+      )}
+      <Hint>{words.limits}</Hint>
+      <WriteError error={requestCode.error} />
+      <View style={layout.centre}>
+        <TextButton label={words.resend} disabled={requestCode.button.disabled} onPress={resend} />
+      </View>
+    </AuthFrame>
+  );
+}

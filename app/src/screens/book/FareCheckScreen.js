@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { useSailings } from '../../api/sailings';
+import { useTariff } from '../../api/tariff';
+import { ExpectedSailing } from '../../components/booking/ExpectedSailing';
+import { Button, TextButton } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { Placeholder } from '../../components/kit/EmptyState';
+import { BackHeader } from '../../components/kit/Header';
+import { LastUpdated } from '../../components/kit/LastUpdated';
+import { Screen } from '../../components/kit/Screen';
+import { ScrollArea } from '../../components/kit/ScrollArea';
+import { Text } from '../../components/kit/Text';
+import { RouteCards } from './RouteCards';
+import { RoutePorts } from './RoutePorts';
+import { RunningFare } from './RunningFare';
+import { ClassAdvice } from '../../components/vehicle/ClassAdvice';
+import { MakeAndModel } from '../../components/vehicle/MakeAndModel';
+import { SizeField } from '../../components/vehicle/SizeField';
+import { VehicleTypeField } from './VehicleTypeField';
+import { useFareCheck } from './useFareCheck';
+import { useText } from '../../stores/language';
+import { layout } from '../../styles/layout';
+import { colours } from '../../styles/theme';
+
+/** A visitor's fare: first the route, and then the vehicle as a booking would ask for it. */
+export function FareCheckScreen({ navigation }) {
+  const text = useText();
+  const words = text.fareCheck;
+  const tariff = useTariff();
+  const sailings = useSailings().data;
+  const { form, price, book } = useFareCheck(tariff.data, navigation);
+  const { values: fields, change } = form;
+
+  return (
+    <Screen
+      ground="backdrop"
+      header={<BackHeader dark title={words.title} />}
+      footer={
+        price && (
+          <>
+            <RunningFare tariff={tariff.data} fields={fields} />
+            <Button label={words.book} onPress={book} />
+          </>
+        )
+      }
+    >
+      <ScrollArea>
+        {!tariff.data && <Placeholder resource={tariff} cards={3} />}
+        {tariff.data && !fields.route_id && (
+          <>
+            <Text variant="section" heading={2} colour={colours.onDark}>
+              {words.whereTo}
+            </Text>
+            <RouteCards tariff={tariff.data} onChoose={(route_id) => change({ route_id })} />
+          </>
+        )}
+        {fields.route_id && (
+          <>
+            <Card>
+              <View style={layout.row}>
+                <RoutePorts routeId={fields.route_id} />
+                <TextButton
+                  icon="pencil"
+                  spoken={text.review.editRoute}
+                  onPress={() => change({ route_id: null })}
+                  style={layout.centre}
+                />
+              </View>
+              <ExpectedSailing routeId={fields.route_id} sailings={sailings} />
+            </Card>
+            <Card>
+              <VehicleTypeField form={form} />
+              <MakeAndModel key={fields.vehicle_type} form={form} tariff={tariff.data} />
+              <ClassAdvice tariff={tariff.data} fields={fields} onChange={change} />
+              <SizeField form={form} tariff={tariff.data} />
+            </Card>
+          </>
+        )}
+        <LastUpdated resource={tariff} />
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { StyleSheet } from 'react-native';
+import { routeForm } from '@seberang/domain/booking';
+import { useActiveBookings } from '../../api/bookings';
+import { useSailings } from '../../api/sailings';
+import { useTariff } from '../../api/tariff';
+import { ExpectedSailing } from '../../components/booking/ExpectedSailing';
+import { Card } from '../../components/kit/Card';
+import { DateField } from '../../components/kit/DateField';
+import { Banner } from '../../components/kit/Banner';
+import { ScrollTarget } from '../../components/kit/ScrollArea';
+import { EarlierAttempt } from '../../components/draft/EarlierAttempt';
+import { RouteCards } from './RouteCards';
+import { StepFrame } from './StepFrame';
+import { useText } from '../../stores/language';
+import { useDropoffWindow } from '../../hooks/useDropoffWindow';
+import { useFields } from '../../hooks/useForm';
+import { useRefusal } from './useRefusal';
+import { bookableRoute } from './rules';
+import { takesBookings } from '@seberang/domain/tariff';
+import { editDraft, useDraftFields } from '../../stores/draft';
+import { space } from '../../styles/theme';
+
+const shownHere = ({ route_id, dropoff_date, size_class }) => ({
+  route_id,
+  dropoff_date,
+  size_class,
+});
+
+export function RouteScreen({ navigation }) {
+  const text = useText();
+  const fields = useDraftFields(shownHere);
+  const tariff = useTariff((latest) => fields.route_id && !takesBookings(latest, fields.route_id));
+  const sailings = useSailings().data;
+  const active = useActiveBookings();
+  const days = useDropoffWindow();
+  const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };
+  // What is wrong with a saved choice shows at once: time or the operator changed, not the customer.
+  const form = useFields(rules, fields, editDraft, {
+    refusal: useRefusal(),
+    eager: ['route_id', 'dropoff_date'],
+  });
+  const routeError = form.errorOf('route_id');
+  const next = () => form.submit(() => navigation.navigate('Vehicle'));
+
+  function choose(route_id) {
+    editDraft({ route_id });
+    form.focus('dropoff_date'); // On a short screen the date would otherwise pass unseen.
+  }
+
+  return (
+    <StepFrame
+      step="Route"
+      tariff={tariff}
+      fields={fields}
+      button={{ label: text.steps.next, onPress: next }}
+    >
+      <EarlierAttempt active={active.data} />
+      <ScrollTarget ref={form.anchor('route_id')}>
+        {routeError && <Banner tone="danger" message={routeError} />}
+        <RouteCards tariff={tariff.data} value={fields.route_id} onChoose={choose} />
+      </ScrollTarget>
+      <ScrollTarget ref={form.anchor('dropoff_date')}>
+        <Card style={styles.date}>
+          <DateField
+            label={text.routeStep.date}
+            hint={text.routeStep.dateHint}
+            value={fields.dropoff_date}
+            error={form.errorOf('dropoff_date')}
+            onChange={(dropoff_date) => editDraft({ dropoff_date })}
+            {...days}
+          />
+          <ExpectedSailing
+            routeId={fields.route_id}
+            dropoffDate={fields.dropoff_date}
+            sailings={sailings}
+          />
+        </Card>
+      </ScrollTarget>
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({ date: { padding: space.l } });

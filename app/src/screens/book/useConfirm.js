@@ -1,0 +1,69 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { isActive } from '@seberang/domain/status';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import * as Haptics from 'expo-haptics';
+import { useContext, useEffect } from 'react';
+import { create } from 'zustand';
+import { confirmDraft, settleDraft } from '../../api/confirm';
+import { correctFare } from '../../api/tariff';
+import { useWrite } from '../../api/useWrite';
+import { askAfterBooking } from '../../notifier/permission';
+import { STEPS } from '../../draft/steps';
+import { useDraft } from '../../stores/draft';
+import { currentText } from '../../stores/language';
+import { currentUserId } from '../../stores/session';
+import { showToast } from '../../stores/toast';
+
+/** Whether a Confirm is on its way. It outlasts Review, which the customer may leave meanwhile. */
+export const useConfirming = create(() => false);
+
+/** Tells the customer of their booking, and opens it if they are still in the steps of its draft. */
+function announce(navigation, { booking, asShown, draftKept }) {
+  if (booking.user_id !== currentUserId()) return;
+  const words = currentText().review;
+  const opening =
+    !draftKept && navigation.getRootState().routes.some(({ name }) => STEPS.includes(name));
+  if (opening) {
+    navigation.reset({
+      routes: [{ name: 'Tabs' }, { name: 'BookingDetail', params: { id: booking.id } }],
+    });
+  }
+  if (!isActive(booking.status)) return;
+  showToast(opening && asShown ? words.booked : words.bookedFor(booking));
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  askAfterBooking();
+}
+
+/** The write that books `{ fields, price }`. Its ending is announced even if Review has gone. */
+export function useConfirm() {
+  const navigation = useContext(NavigationContainerRefContext);
+  const cache = useQueryClient();
+  return useWrite(
+    async (shown) => {
+      useConfirming.setState(true);
+      try {
+        announce(navigation, await confirmDraft(cache, shown));
+      } catch (error) {
+        correctFare(cache, shown.fields, error);
+        throw error;
+      } finally {
+        useConfirming.setState(false);
+      }
+    },
+    { subject: ({ fields }, text) => text.review.subject(fields.plate) },
+  );
+}
+
+/** Finds out by itself how an unanswered Confirm ended, on any screen and after a restart. */
+export function useSettleDraft(navigation) {
+  const cache = useQueryClient();
+  const restoring = useIsRestoring();
+  const confirming = useConfirming();
+  const unsure = useDraft((draft) => draft.sentPrice && draft.requestId);
+  useEffect(() => {
+    if (!unsure || confirming || restoring) return undefined;
+    let wanted = true;
+    settleDraft(cache, () => wanted).then((ending) => ending && announce(navigation, ending));
+    return () => void (wanted = false);
+  }, [cache, navigation, unsure, confirming, restoring]);
+}

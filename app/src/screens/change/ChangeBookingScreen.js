@@ -1,0 +1,123 @@
+import { StyleSheet, View } from 'react-native';
+import { NOTE_LIMIT } from '@seberang/domain/booking';
+import { useBooking } from '../../api/bookings';
+import { useSailings } from '../../api/sailings';
+import { useTariff } from '../../api/tariff';
+import { BookingFrame } from '../../components/booking/BookingFrame';
+import { ChangedFare } from './ChangedFare';
+import { CollectorFields } from './CollectorFields';
+import { DropoffFields } from './DropoffFields';
+import { MeanwhileBanner } from './MeanwhileBanner';
+import { RepriceSheet } from '../../components/booking/RepriceSheet';
+import { Banner, WriteError } from '../../components/kit/Banner';
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { ConfirmSheet } from '../../components/kit/ConfirmSheet';
+import { Placeholder } from '../../components/kit/EmptyState';
+import { Hint, Text } from '../../components/kit/Text';
+import { TextField } from '../../components/kit/TextField';
+import { VehicleFields } from '../../components/vehicle/VehicleFields';
+import { useAmendment } from './useChangeForm';
+import { useText } from '../../stores/language';
+import { layout } from '../../styles/layout';
+import { colours, space } from '../../styles/theme';
+
+/** Each part of the form, by a field that it holds. */
+const PARTS = { date: 'dropoff_date', vehicle: 'plate', collector: 'collector_name' };
+
+function ChangeForm({ resource, part }) {
+  const text = useText();
+  const words = text.change;
+  const booking = resource.data;
+  const sailings = useSailings().data;
+  const tariff = useTariff();
+  const amendment = useAmendment(booking, tariff.data);
+  const { form, fields, write, meanwhile, offer, guard } = amendment;
+  const shows = (name) => fields.includes(PARTS[name]) && (!PARTS[part] || part === name);
+  const anything = Object.keys(PARTS).some(shows);
+  const ready = !write.button.disabled && amendment.unsaved && !meanwhile;
+
+  const footer = anything && (
+    <>
+      {!meanwhile && !offer && <WriteError error={write.error} />}
+      {shows('vehicle') && (
+        <ChangedFare quoted={booking.quoted_price_myr} newPrice={amendment.newPrice} />
+      )}
+      <Button
+        label={words.save}
+        busy={write.button.busy}
+        disabled={!ready}
+        onPress={amendment.submit}
+      />
+    </>
+  );
+
+  return (
+    <BookingFrame title={words.title} resource={resource} footer={footer}>
+      {() => (
+        <>
+          <View style={styles.intro}>
+            <Text variant="strong" colour={colours.onDark}>
+              {`${booking.plate} · ${booking.booking_code}`}
+            </Text>
+            <Hint colour={colours.onDark}>{text.route(booking.route_id)}</Hint>
+            {shows('vehicle') && <Hint colour={colours.onDarkMuted}>{words.intro}</Hint>}
+          </View>
+          {meanwhile && (
+            <MeanwhileBanner changes={meanwhile} onAcknowledge={amendment.acknowledge} />
+          )}
+          {!anything && <Banner tone="neutral" message={words.nothing(booking.status)} />}
+          <View style={[layout.stack, amendment.locked && styles.locked]}>
+            {shows('date') && <DropoffFields form={form} sailings={sailings} />}
+            {shows('vehicle') && !tariff.data && <Placeholder resource={tariff} cards={1} />}
+            {shows('vehicle') && tariff.data && (
+              <Card>
+                <VehicleFields form={form} tariff={amendment.tariff} />
+                {fields.includes('note') && (
+                  <TextField
+                    {...form.field('note')}
+                    multiline
+                    label={text.labels.optionalNote}
+                    limit={NOTE_LIMIT}
+                  />
+                )}
+                <Hint>{words.fixed}</Hint>
+              </Card>
+            )}
+            {shows('collector') && (
+              <CollectorFields form={form} onDone={ready ? amendment.submit : undefined} />
+            )}
+          </View>
+          {offer && (
+            <RepriceSheet
+              booking={booking}
+              sizeClass={form.values.size_class}
+              price={offer}
+              write={write}
+              onConfirm={amendment.acceptOffer}
+              onClose={amendment.declineOffer}
+            />
+          )}
+          {guard.asking && (
+            <ConfirmSheet {...words.leave} onConfirm={guard.leave} onClose={guard.stay} />
+          )}
+        </>
+      )}
+    </BookingFrame>
+  );
+}
+
+/** Offers a customer or a clerk all that they may change, or only the `part` that was asked for. */
+export function ChangeBookingScreen({ route }) {
+  const text = useText();
+  const { id, part } = route.params;
+  const resource = useBooking(id);
+  // A copy saved by 0.1.0 has no revision, so it cannot be changed until it has been refreshed.
+  if (resource.data?.revision) return <ChangeForm resource={resource} part={part} />;
+  return <BookingFrame title={text.change.title} resource={{ ...resource, data: undefined }} />;
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: space.xs },
+  locked: { pointerEvents: 'none' },
+});

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { changeableFields } from '@seberang/domain/booking-change';
+import { formatPrice } from '@seberang/domain/money';
+import { useText } from '../../stores/language';
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { Rows } from '../../components/kit/Rows';
+import { MoveShip } from './SailingChoice';
+
+/** The rest of a booking, with the ways to change it. */
+export function BookingParticulars({ booking, sailings }) {
+  const text = useText();
+  const navigation = useNavigation();
+  const { id, status, sailing } = booking;
+  return (
+    <Card>
+      <Rows
+        rows={[
+          [text.labels.dropoff, text.date(booking.dropoff_date)],
+          [text.update.sailing, sailing && text.update.sailingName(sailing)],
+          [text.labels.fare, formatPrice(booking.quoted_price_myr)],
+          [text.labels.note, booking.note],
+        ]}
+      />
+      {status === 'dispatched' && <MoveShip booking={booking} sailings={sailings} />}
+      {changeableFields('staff', status).includes('plate') && (
+        <Button
+          look="secondary"
+          icon="pencil"
+          label={text.update.change}
+          onPress={() => navigation.navigate('ChangeBooking', { id })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { destinationOf, originOf } from '@seberang/domain/routes';
+import { useCallback } from 'react';
+import { useTimetable } from '../../api/sailingDesk';
+import { DeskHeader } from '../../components/desk/DeskHeader';
+import { Button } from '../../components/kit/Button';
+import { List } from '../../components/kit/List';
+import { Screen } from '../../components/kit/Screen';
+import { SailingCard } from './SailingCard';
+import { useOffline } from '../../stores/connection';
+import { usePort } from '../../stores/desk';
+import { useText } from '../../stores/language';
+
+const callsAt = (port, { route_id }) =>
+  !port || port === originOf(route_id) || port === destinationOf(route_id);
+
+const arrivedLast = (one, other) => (one.state === 'arrived') - (other.state === 'arrived');
+
+export function SailingsScreen({ navigation }) {
+  const words = useText().timetable;
+  const port = usePort();
+  const offline = useOffline();
+  const timetable = useTimetable();
+  const data = timetable.data?.filter((sailing) => callsAt(port, sailing)).sort(arrivedLast);
+  const open = useCallback(({ id }) => navigation.navigate('Sailing', { id }), [navigation]);
+
+  return (
+    <Screen inTabs header={<DeskHeader title={words.title} resource={timetable} />}>
+      <List
+        resource={{ ...timetable, data }}
+        renderItem={({ item }) => <SailingCard sailing={item} onOpen={open} />}
+        empty={{ icon: 'ferry', title: words.empty, body: words.emptyBody }}
+        header={
+          <Button
+            look="secondary"
+            icon="plus"
+            label={words.add}
+            disabled={offline}
+            onPress={() => navigation.navigate('AddSailing')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
