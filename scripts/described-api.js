@@ -1,8 +1,8 @@
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import { failure } from '../server/http/responses.js';
-import { api } from '../server/http/api.js';
+import { failure } from '../server/api/shapes/responses.js';
+import { api } from '../server/api/endpoints/index.js';
 import { version } from '../server/version.js';
 
 /** Adds what every route shares, and what its `config.access` says. */

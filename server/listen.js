@@ -1,7 +1,7 @@
 import { sweepExpired } from './accounts/sweep.js';
 import { MINUTE } from './db/values.js';
-import { buildApp } from './http/app.js';
-import { gracefulCloser } from './http/closing.js';
+import { buildApp } from './api/app.js';
+import { gracefulCloser } from './api/closing.js';
 import { startMailSender } from './mail/sender.js';
 import { OperatorError } from './operator-error.js';
 

@@ -4,7 +4,7 @@ import { claim } from '../db/purpose.js';
 import { setSampleFares } from '../fares/samples.js';
 import { printMail } from '../mail/mailers.js';
 import { setSampleOperator } from '../operator/samples.js';
-import { topUpSampleSailings } from '../sailings/samples.js';
+import { topUpSampleSailings } from '../shipping/sample-sailings.js';
 import { trialSettings } from '../settings/read.js';
 import { openForServing, runServer } from './run-server.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { createBooking } from '../bookings/create.js';
+import { createBooking } from '../shipping/create-booking.js';
 import { DAY } from '../db/values.js';
 import { atOnce, expect, refusedFields } from './support/client.js';
 import { bookingDetails } from './support/people.js';

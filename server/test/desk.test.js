@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { bookingMatcher } from '../../domain/booking-search.js';
 import { daysFromToday } from '../../domain/dates.js';
-import { createBooking } from '../bookings/create.js';
+import { createBooking } from '../shipping/create-booking.js';
 import { expect, refusedFields } from './support/client.js';
 import { bookingDetails } from './support/people.js';
 import { stopClock } from './support/time.js';

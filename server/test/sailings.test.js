@@ -5,7 +5,7 @@ import { daysFromToday, dropoffWindow, today } from '../../domain/dates.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { expectedSailing } from '../../domain/sailing.js';
 import { DAY } from '../db/values.js';
-import { topUpSampleSailings } from '../sailings/samples.js';
+import { topUpSampleSailings } from '../shipping/sample-sailings.js';
 import { atOnce, expect, refusedFields } from './support/client.js';
 import { sailingDetails } from './support/people.js';
 import { stopClock } from './support/time.js';

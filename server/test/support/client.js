@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { failure } from '../../http/responses.js';
+import { failure } from '../../api/shapes/responses.js';
 import { routeOf } from './described-api.js';
 
 /** Holds every answer that any test receives to the shape that the API documents. */

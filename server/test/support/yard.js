@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { startSession } from '../../accounts/sessions.js';
 import { createUser } from '../../accounts/users.js';
-import { createBooking } from '../../bookings/create.js';
+import { createBooking } from '../../shipping/create-booking.js';
 import { readBooking } from '../../bookings/detail.js';
 import { moveBookings } from '../../bookings/timeline.js';
 import { query } from '../../db/query.js';

@@ -1,5 +1,5 @@
 import { Server as TlsServer } from 'node:tls';
-import { REQUEST_TIMEOUT_MS } from './limits.js';
+import { REQUEST_TIMEOUT_MS } from '../http/limits.js';
 
 /**
  * Returns a function that closes `app` as soon as the requests in flight are answered. Left to

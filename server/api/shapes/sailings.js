@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { ROUTE_IDS } from '../../domain/routes.js';
-import { SHIPLOAD_LIMIT } from '../../domain/sailing.js';
-import { choice, issue, text, uuid } from '../http/input.js';
-import { RECENT_DAYS } from './queries.js';
+import { ROUTE_IDS } from '../../../domain/routes.js';
+import { SHIPLOAD_LIMIT } from '../../../domain/sailing.js';
+import { choice, issue, text, uuid } from '../../http/input.js';
+import { RECENT_DAYS } from '../../sailings/queries.js';
 
 const date = text.meta({ format: 'date' });
 const note = text.nullish().describe('Shown to each customer whose booking this reaches');

@@ -5,7 +5,7 @@ import { addUpdate } from '../bookings/timeline.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { newId } from '../db/values.js';
 import { accepted } from '../http/input.js';
-import { bookingsOnSailing, lockSailingOrThrow, SAILING, wrongState } from './queries.js';
+import { bookingsOnSailing, lockSailingOrThrow, SAILING, wrongState } from '../sailings/queries.js';
 
 const insertSailing = queryOne((qb) =>
   qb

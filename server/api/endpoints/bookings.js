@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cancelForm, statusNoteForm } from '../../domain/booking.js';
+import { cancelForm, statusNoteForm } from '../../../domain/booking.js';
 import {
   response,
   booking,
@@ -7,16 +7,23 @@ import {
   deskCounts,
   listedBooking,
   money,
-} from '../http/responses.js';
-import { accepted, idParams, uuid } from '../http/input.js';
-import { logStaffAction } from '../http/logging.js';
-import { amendBooking } from './amend.js';
-import { createBooking, findRequested, refuseRepeat } from './create.js';
-import { readBooking } from './detail.js';
-import { listBookings } from './list.js';
-import { addNote } from './notes.js';
-import { amendBody, cancelBody, confirmBody, eventBody, listFilters, noteBody } from './shapes.js';
-import { changeStatus } from './status.js';
+} from '../shapes/responses.js';
+import { accepted, idParams, uuid } from '../../http/input.js';
+import { logStaffAction } from '../logging.js';
+import { amendBooking } from '../../shipping/change-booking.js';
+import { createBooking, findRequested, refuseRepeat } from '../../shipping/create-booking.js';
+import { readBooking } from '../../bookings/detail.js';
+import { listBookings } from '../../bookings/list.js';
+import { addNote } from '../../shipping/notes.js';
+import {
+  amendBody,
+  cancelBody,
+  confirmBody,
+  eventBody,
+  listFilters,
+  noteBody,
+} from '../shapes/bookings.js';
+import { changeStatus } from '../../shipping/change-status.js';
 
 const one = response({ booking });
 const page = response({

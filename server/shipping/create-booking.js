@@ -6,11 +6,11 @@ import { queryOne } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
 import { offeredFare } from '../fares/queries.js';
 import { conflict, invalid } from '../http/errors.js';
-import { newBookingCode } from './code.js';
-import { readBooking } from './detail.js';
+import { newBookingCode } from '../bookings/code.js';
+import { readBooking } from '../bookings/detail.js';
 import { requireFare, requireFreePlate } from './refusals.js';
-import { termsOfBooking } from './search-terms.js';
-import { withFirstEvent } from './timeline.js';
+import { termsOfBooking } from '../bookings/search-terms.js';
+import { withFirstEvent } from '../bookings/timeline.js';
 
 export const MAX_ACTIVE_BOOKINGS = 100;
 const ATTEMPTS = 5;

@@ -1,17 +1,17 @@
 import { z } from 'zod';
-import { authEndpoints } from '../accounts/auth-endpoints.js';
-import { profileEndpoints } from '../accounts/profile-endpoints.js';
-import { resetEndpoints } from '../accounts/reset-endpoints.js';
-import { bookingEndpoints } from '../bookings/endpoints.js';
-import { query } from '../db/query.js';
-import { deletionEndpoints } from '../deletion/endpoints.js';
-import { deskEndpoints } from '../desk/endpoints.js';
-import { fareEndpoints } from '../fares/endpoints.js';
-import { sailingEndpoints } from '../sailings/endpoints.js';
-import { operatorEndpoints } from '../operator/endpoints.js';
-import { requireSessions } from './access.js';
-import { response } from './responses.js';
-import { compileValidator } from './input.js';
+import { authEndpoints } from './auth.js';
+import { profileEndpoints } from './profile.js';
+import { resetEndpoints } from './reset.js';
+import { bookingEndpoints } from './bookings.js';
+import { query } from '../../db/query.js';
+import { deletionEndpoints } from './deletion.js';
+import { deskEndpoints } from './desk.js';
+import { fareEndpoints } from './fares.js';
+import { sailingEndpoints } from './sailings.js';
+import { operatorEndpoints } from './operator.js';
+import { requireSessions } from '../access.js';
+import { response } from '../shapes/responses.js';
+import { compileValidator } from '../../http/input.js';
 
 // All that a JSON answer needs. The web build gets helmet's longer set, which is rebuilt for each
 // request.

@@ -1,12 +1,17 @@
 import { z } from 'zod';
-import { deletionForm } from '../../domain/account.js';
-import { findProfile } from '../accounts/users.js';
-import { response, conflictResponse, deletionRequest, nothing } from '../http/responses.js';
-import { accountDeleted, notFound } from '../http/errors.js';
-import { accepted, idParams, text } from '../http/input.js';
-import { logStaffAction } from '../http/logging.js';
-import { completeRequest } from './complete.js';
-import { addRequest, findRequest, listPendingRequests, withdrawRequest } from './requests.js';
+import { deletionForm } from '../../../domain/account.js';
+import { findProfile } from '../../accounts/users.js';
+import { response, conflictResponse, deletionRequest, nothing } from '../shapes/responses.js';
+import { accountDeleted, notFound } from '../../http/errors.js';
+import { accepted, idParams, text } from '../../http/input.js';
+import { logStaffAction } from '../logging.js';
+import { completeRequest } from '../../deletion/complete.js';
+import {
+  addRequest,
+  findRequest,
+  listPendingRequests,
+  withdrawRequest,
+} from '../../deletion/requests.js';
 
 const one = response({ deletion_request: deletionRequest });
 

@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { passwordForm } from '../../domain/account.js';
-import { LANGUAGES } from '../../domain/language.js';
-import { requiredText } from '../../domain/text.js';
-import { findPendingRequest } from '../deletion/requests.js';
-import { response, deletionRequest, nothing, profile } from '../http/responses.js';
-import { accountDeleted, rateLimited } from '../http/errors.js';
-import { accepted, choice, flag, text } from '../http/input.js';
-import { codeMailer } from '../mail/codes.js';
-import { registerDevice } from './device-tokens.js';
-import { changePassword } from './passwords.js';
-import { changeProfile } from './profile.js';
-import { findProfile } from './users.js';
+import { passwordForm } from '../../../domain/account.js';
+import { LANGUAGES } from '../../../domain/language.js';
+import { requiredText } from '../../../domain/text.js';
+import { findPendingRequest } from '../../deletion/requests.js';
+import { response, deletionRequest, nothing, profile } from '../shapes/responses.js';
+import { accountDeleted, rateLimited } from '../../http/errors.js';
+import { accepted, choice, flag, text } from '../../http/input.js';
+import { codeMailer } from '../../mail/codes.js';
+import { registerDevice } from '../../accounts/device-tokens.js';
+import { changePassword } from '../../accounts/passwords.js';
+import { changeProfile } from '../../accounts/profile.js';
+import { findProfile } from '../../accounts/users.js';
 
 const me = response({ profile, deletion_request: deletionRequest.nullable() });
 const deviceForm = { token: requiredText('deviceTokenMissing', 512) };

@@ -1,9 +1,9 @@
 import { staffNoteForm } from '../../domain/booking.js';
 import { queryOne } from '../db/query.js';
 import { accepted } from '../http/input.js';
-import { readBooking } from './detail.js';
-import { lockBookings } from './locks.js';
-import { addUpdate } from './timeline.js';
+import { readBooking } from '../bookings/detail.js';
+import { lockBookings } from '../bookings/locks.js';
+import { addUpdate } from '../bookings/timeline.js';
 
 const findRepeat = queryOne((qb, $) =>
   qb

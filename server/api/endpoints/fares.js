@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { response, fare, route } from '../http/responses.js';
-import { listFares, listRoutes } from './queries.js';
+import { response, fare, route } from '../shapes/responses.js';
+import { listFares, listRoutes } from '../../fares/queries.js';
 
 export function fareEndpoints(app, { db }) {
   app.get('/routes', {

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { forgotForm, resetForm } from '../../domain/account.js';
-import { response, nothing, signedIn } from '../http/responses.js';
-import { accepted, flag, text } from '../http/input.js';
-import { addressOf } from '../http/limits.js';
-import { logStaffAction } from '../http/logging.js';
-import { codeMailer } from '../mail/codes.js';
-import { refuseIfBusy } from './hash-queue.js';
-import { resetPassword } from './passwords.js';
-import { findAccount } from './users.js';
+import { forgotForm, resetForm } from '../../../domain/account.js';
+import { response, nothing, signedIn } from '../shapes/responses.js';
+import { accepted, flag, text } from '../../http/input.js';
+import { addressOf } from '../../http/limits.js';
+import { logStaffAction } from '../logging.js';
+import { codeMailer } from '../../mail/codes.js';
+import { refuseIfBusy } from '../../accounts/hash-queue.js';
+import { resetPassword } from '../../accounts/passwords.js';
+import { findAccount } from '../../accounts/users.js';
 
 export function resetEndpoints(app, services) {
   const { db } = services;

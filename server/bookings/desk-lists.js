@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { today } from '../../domain/dates.js';
 import { destinationOf, originOf, PORT_IDS, ROUTE_IDS } from '../../domain/routes.js';
-import { literals } from '../bookings/columns.js';
+import { literals } from './columns.js';
 import { queryOne } from '../db/query.js';
 
 /** `dropoff` is how the drop-off date compares with today. */

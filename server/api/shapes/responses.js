@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { LANGUAGES } from '../../domain/language.js';
-import { ROUTE_IDS } from '../../domain/routes.js';
-import { SAILING_STATES } from '../../domain/sailing.js';
-import { STATUSES } from '../../domain/status.js';
-import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
-import { VEHICLE } from '../sailings/vehicles.js';
+import { LANGUAGES } from '../../../domain/language.js';
+import { ROUTE_IDS } from '../../../domain/routes.js';
+import { SAILING_STATES } from '../../../domain/sailing.js';
+import { STATUSES } from '../../../domain/status.js';
+import { SIZE_CLASSES, VEHICLE_TYPES } from '../../../domain/vehicles.js';
+import { VEHICLE } from '../../shipping/vehicles.js';
 
 // What the API answers with. These shapes make the OpenAPI document, and the tests hold every
 // answer to them; they are not applied while serving.

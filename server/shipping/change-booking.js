@@ -13,11 +13,11 @@ import { query, slotsFor } from '../db/query.js';
 import { ApiError, conflict, invalid } from '../http/errors.js';
 import { accepted } from '../http/input.js';
 import { lockSailing, requireBoardable } from '../sailings/queries.js';
-import { readBooking } from './detail.js';
-import { lockBookings } from './locks.js';
+import { readBooking } from '../bookings/detail.js';
+import { lockBookings } from '../bookings/locks.js';
 import { requireFare, requireFreePlate } from './refusals.js';
-import { termsOfBooking } from './search-terms.js';
-import { addUpdate } from './timeline.js';
+import { termsOfBooking } from '../bookings/search-terms.js';
+import { addUpdate } from '../bookings/timeline.js';
 
 const FIXED_FIELDS = ['route_id', 'vehicle_type'];
 

@@ -1,18 +1,24 @@
 import { z } from 'zod';
-import { statusNoteForm } from '../../domain/booking.js';
-import { catalogueOf } from '../../domain/language.js';
-import { SKIP_REASONS } from '../../domain/sailing.js';
-import { forbidden, unauthenticated } from '../http/errors.js';
-import { accepted, idParams } from '../http/input.js';
-import { languageOf } from '../http/language.js';
-import { logStaffAction } from '../http/logging.js';
-import { conflictResponse, nothing, response, sailing, vehicle } from '../http/responses.js';
-import { manifestCsv } from './manifest.js';
-import { listSailings, listWithRecent, readSailing } from './queries.js';
-import { addSailing, changeSchedule, removeSailing } from './schedule.js';
-import { arriveBody, departBody, sailingBody, sailingFilters, scheduleBody } from './shapes.js';
-import { listAboard, listYard } from './vehicles.js';
-import { arrive, depart } from './voyage.js';
+import { statusNoteForm } from '../../../domain/booking.js';
+import { catalogueOf } from '../../../domain/language.js';
+import { SKIP_REASONS } from '../../../domain/sailing.js';
+import { forbidden, unauthenticated } from '../../http/errors.js';
+import { accepted, idParams } from '../../http/input.js';
+import { languageOf } from '../../http/language.js';
+import { logStaffAction } from '../logging.js';
+import { conflictResponse, nothing, response, sailing, vehicle } from '../shapes/responses.js';
+import { manifestCsv } from '../../shipping/manifest.js';
+import { listSailings, listWithRecent, readSailing } from '../../sailings/queries.js';
+import { addSailing, changeSchedule, removeSailing } from '../../shipping/change-sailing.js';
+import {
+  arriveBody,
+  departBody,
+  sailingBody,
+  sailingFilters,
+  scheduleBody,
+} from '../shapes/sailings.js';
+import { listAboard, listYard } from '../../shipping/vehicles.js';
+import { arrive, depart } from '../../shipping/move-sailing.js';
 
 /** Room for the ids of a full ship. */
 const SHIPLOAD_BYTES = 128 * 1024;

@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { LANGUAGES } from '../../domain/language.js';
-import { message } from '../../domain/rule.js';
-import { signInForm, signUpForm } from '../../domain/account.js';
-import { nothing, signedIn } from '../http/responses.js';
-import { invalid } from '../http/errors.js';
-import { accepted, choice, text } from '../http/input.js';
-import { addressOf } from '../http/limits.js';
-import { logStaffAction } from '../http/logging.js';
-import { completeSignIn, logIn } from './login.js';
-import { hashSecret } from './secrets.js';
-import { endSession } from './sessions.js';
-import { createUser } from './users.js';
+import { LANGUAGES } from '../../../domain/language.js';
+import { message } from '../../../domain/rule.js';
+import { signInForm, signUpForm } from '../../../domain/account.js';
+import { nothing, signedIn } from '../shapes/responses.js';
+import { invalid } from '../../http/errors.js';
+import { accepted, choice, text } from '../../http/input.js';
+import { addressOf } from '../../http/limits.js';
+import { logStaffAction } from '../logging.js';
+import { completeSignIn, logIn } from '../../accounts/login.js';
+import { hashSecret } from '../../accounts/secrets.js';
+import { endSession } from '../../accounts/sessions.js';
+import { createUser } from '../../accounts/users.js';
 
 export function authEndpoints(app, { db }) {
   app.post('/auth/signup', {

@@ -2,8 +2,8 @@ import { STATUS_CODES } from 'node:http';
 import { catalogueOf, DEFAULT_LANGUAGE } from '../../domain/language.js';
 import { message } from '../../domain/rule.js';
 import { DatabaseUnavailable } from '../db/errors.js';
-import * as errors from './errors.js';
-import { languageOf } from './language.js';
+import * as errors from '../http/errors.js';
+import { languageOf } from '../http/language.js';
 
 function toApiError(error, request) {
   if (error instanceof errors.ApiError) return error;

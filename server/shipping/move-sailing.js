@@ -3,7 +3,7 @@ import { lockAboard, lockBookings } from '../bookings/locks.js';
 import { moveBookings } from '../bookings/timeline.js';
 import { queryOne } from '../db/query.js';
 import { instant } from '../db/values.js';
-import { lockSailingOrThrow, SAILING, wrongState } from './queries.js';
+import { lockSailingOrThrow, SAILING, wrongState } from '../sailings/queries.js';
 
 const updateState = queryOne((qb, $) =>
   qb

@@ -1,8 +1,8 @@
 import { daysFromToday, today } from '../../domain/dates.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { query } from '../db/query.js';
-import { bookingsOnSailing, listSailings } from './queries.js';
-import { addSailing } from './schedule.js';
+import { bookingsOnSailing, listSailings } from '../sailings/queries.js';
+import { addSailing } from './change-sailing.js';
 
 /** Made up for the trial. A `weekday` of 0 is Sunday. */
 const SAMPLES = {
