@@ -3,7 +3,7 @@ import { expectedSailing } from './sailing.js';
 
 const NONE = { kind: 'none' };
 
-function arrivalOn(sailing, kind) {
+function onSailing(sailing, kind) {
   const { arrives_on: date, previous_arrives_on: previous } = sailing;
   return { kind, sailing, date, earlier: previous && previous !== date ? previous : undefined };
 }
@@ -22,21 +22,21 @@ function arrivalOn(sailing, kind) {
  *
  * `earlier` is the arrival date that was given before the present one.
  */
-export function outlookOf(booking, sailings = [], day = today()) {
+export function arrivalOf(booking, sailings = [], day = today()) {
   const { status, sailing, dropoff_date } = booking;
   if (status === 'confirmed' && dropoff_date < day) return { kind: 'missed', date: dropoff_date };
   if (status === 'confirmed' || status === 'received_at_port') {
     const expected = expectedSailing(sailings, booking, day);
-    return expected ? arrivalOn(expected, 'expected') : NONE;
+    return expected ? onSailing(expected, 'expected') : NONE;
   }
   if (status === 'dispatched' && sailing) {
-    return arrivalOn(sailing, sailing.arrives_on < day ? 'late' : 'aboard');
+    return onSailing(sailing, sailing.arrives_on < day ? 'late' : 'aboard');
   }
   if (status !== 'arrived') return NONE;
-  const arrival = booking.events?.find((event) => event.status === 'arrived');
-  return { kind: 'ready', date: arrival && today(Date.parse(arrival.created_at)) };
+  const arrived = booking.events?.find((event) => event.status === 'arrived');
+  return { kind: 'ready', date: arrived && today(Date.parse(arrived.created_at)) };
 }
 
-/** An outlook as one sentence of the catalogue `text`, or undefined when there is nothing to say. */
-export const wordOutlook = (text, outlook) =>
-  outlook.date && text.outlook.sentences[outlook.kind](outlook);
+/** An arrival as one sentence of the catalogue `text`, or undefined when there is nothing to say. */
+export const wordArrival = (text, arrival) =>
+  arrival.date && text.arrival.sentences[arrival.kind](arrival);

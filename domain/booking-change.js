@@ -23,14 +23,14 @@ const WHO_MAY = {
   sailing_id: { staff: ['dispatched'] },
 };
 
-export const AMENDABLE_FIELDS = Object.keys(WHO_MAY);
+export const CHANGEABLE_FIELDS = Object.keys(WHO_MAY);
 
 export const mayEverChange = (role, field) => role in WHO_MAY[field];
 export const mayChange = (role, status, field) => WHO_MAY[field][role]?.includes(status) ?? false;
 
 /** The fields that `role` may change in a booking that is in `status`. */
 export const changeableFields = (role, status) =>
-  AMENDABLE_FIELDS.filter((field) => mayChange(role, status, field));
+  CHANGEABLE_FIELDS.filter((field) => mayChange(role, status, field));
 
 /** A collector has both a name and a number. With both blank, there is none. */
 const collectorRule =
@@ -64,7 +64,7 @@ const storedValue = (booking, field) =>
  * The form for changing `booking`. Its values are only what differs from the booking once tidied,
  * and a field that is left out or left alone is not checked, so a passed date blocks nothing else.
  */
-export function amendmentForm(booking) {
+export function changeForm(booking) {
   const ruleFor = (field) => (typed, input) => {
     const stored = storedValue(booking, field);
     const isLeft = typed === undefined || (typed || null) === stored;
@@ -75,7 +75,7 @@ export function amendmentForm(booking) {
     const checked = RULES[field](whole[field], whole);
     return checked.value === stored ? accept(undefined) : checked;
   };
-  return Object.fromEntries(AMENDABLE_FIELDS.map((field) => [field, ruleFor(field)]));
+  return Object.fromEntries(CHANGEABLE_FIELDS.map((field) => [field, ruleFor(field)]));
 }
 
 /** `{ field: { from, to } }` for each of `fields`, as the timeline shows a change. */

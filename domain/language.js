@@ -1,4 +1,12 @@
-import * as catalogues from './catalogue/index.js';
+import * as folders from './catalogue/index.js';
+
+/** Each file of a language's folder is the key of its name. Only `common` has its words at the top. */
+const catalogues = Object.fromEntries(
+  Object.entries(folders).map(([language, { common, ...keys }]) => [
+    language,
+    { ...common, ...keys },
+  ]),
+);
 
 export const LANGUAGES = Object.keys(catalogues);
 export const DEFAULT_LANGUAGE = 'en';

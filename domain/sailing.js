@@ -8,7 +8,7 @@ export const SAILING_STATES = ['planned', 'departed', 'arrived'];
 const VESSEL_LIMIT = 60;
 
 /** The most vehicles that one call departs or arrives. */
-export const SHIPLOAD_LIMIT = 2000;
+export const MOVE_LIMIT = 2000;
 
 /** Why a departure or an arrival left a vehicle as it was. */
 export const SKIP_REASONS = [
@@ -36,19 +36,19 @@ function checkArrival(date, { departs_on }) {
   return isEarly ? refuse('arrivalBeforeDeparture') : checkSailingDate(date);
 }
 
-const schedule = {
+const rules = {
   vessel: requiredText('vesselMissing', VESSEL_LIMIT),
   departs_on: checkSailingDate,
   arrives_on: checkArrival,
 };
 
 /** The fields of a sailing that can change, and that a customer is told about. */
-export const SCHEDULE_FIELDS = Object.keys(schedule);
+export const SAILING_FIELDS = Object.keys(rules);
 
-export const sailingForm = { route_id: oneOf(ROUTE_IDS, 'route'), ...schedule };
+export const sailingForm = { route_id: oneOf(ROUTE_IDS, 'route'), ...rules };
 
 /** Takes the whole sailing as it is to be, and a note for the customers aboard. */
-export const scheduleForm = { ...schedule, note: optionalText(NOTE_LIMIT) };
+export const sailingChangeForm = { ...rules, note: optionalText(NOTE_LIMIT) };
 
 /**
  * The ship that a vehicle not yet dispatched is expected on, or undefined: its route's first

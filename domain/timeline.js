@@ -37,7 +37,7 @@ const FORMATS = {
 
 /** A line for each field that differs in `changes`, which maps a field to `{ from, to }`. */
 export function wordChanges(text, changes) {
-  const { fields, changed, added, removed } = text.entries;
+  const { fields, changed, added, removed } = text.timeline;
   return Object.entries(FORMATS)
     .filter(([field]) => changes?.[field]?.from !== changes?.[field]?.to)
     .map(([field, format]) => {
@@ -54,7 +54,7 @@ function collectorTitle(titles, { collector_name: name }) {
 }
 
 function titleOf(text, { kind, status, changes }) {
-  const { titles } = text.entries;
+  const { titles } = text.timeline;
   if (kind === 'status') return text.statuses[status];
   if (kind === 'note') return titles.note;
   if (kind === 'schedule') {

@@ -10,7 +10,7 @@ import { LONG_NAME, LONGEST } from './support/tour.js';
 import { eventually } from './support/user.js';
 
 const LANGUAGES = Object.values(LANGUAGE_NAMES);
-const ANSWER = ['booking-code', 'current-status', 'outlook', 'progress', 'next-step'];
+const ANSWER = ['booking-code', 'current-status', 'arrival', 'progress', 'next-step'];
 const DATES = { departs_on: daysFromToday(3), arrives_on: daysFromToday(11) };
 // What a phone's status bar and home bar take from the 844 points.
 const SYSTEM_BARS = 47 + 34;
@@ -118,7 +118,7 @@ browserTest(
     const note = `${MARKUP}\n${'W\n'.repeat(80)}`;
     const booking = await world.book(customer, { ...LONGEST, note });
     const collector = { collector_name: LONG_NAME, collector_phone: '011-1234 5678' };
-    await world.amend(booking, collector, customer);
+    await world.change(booking, collector, customer);
     await world.addSailing({ route_id: LONGEST.route_id, vessel: filled(60), ...DATES });
 
     for (const [details, operator] of Object.entries(OPERATORS)) {

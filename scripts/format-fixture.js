@@ -35,7 +35,7 @@ async function fill(databaseUrl) {
   await expect(clerk.move(aboard, 'received_at_port'), 201);
   await expect(clerk.depart(sailing, [aboard]), 200);
   await expect(
-    clerk.reschedule(sailing, { arrives_on: aboard.dropoff_date, note: 'Rough seas' }),
+    clerk.changeSailing(sailing, { arrives_on: aboard.dropoff_date, note: 'Rough seas' }),
     200,
   );
   await expect(clerk.addNote(aboard, 'Deck 4'), 201);

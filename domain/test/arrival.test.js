@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { nextErrand, whatToBring } from '../port-visit.js';
+import { nextVisit, whatToBring } from '../port-visit.js';
 import { catalogueOf } from '../language.js';
-import { outlookOf, wordOutlook } from '../arrival.js';
+import { arrivalOf, wordArrival } from '../arrival.js';
 import { STATUSES } from '../status.js';
 
 const ship = (vessel, departs_on, arrives_on, more) => ({
@@ -25,7 +25,7 @@ const booking = (status, more) => ({
   status,
   ...more,
 });
-const said = (...args) => wordOutlook(catalogueOf('en'), outlookOf(...args));
+const said = (...args) => wordArrival(catalogueOf('en'), arrivalOf(...args));
 
 test('before dispatch, the ship is the first that leaves after the drop-off and has not left', () => {
   assert.equal(
@@ -36,7 +36,7 @@ test('before dispatch, the ship is the first that leaves after the drop-off and 
 });
 
 test('a drop-off is missed from the day after, and then no arrival is promised', () => {
-  assert.deepEqual(outlookOf(booking('confirmed'), TIMETABLE, '2027-01-11'), {
+  assert.deepEqual(arrivalOf(booking('confirmed'), TIMETABLE, '2027-01-11'), {
     kind: 'missed',
     date: '2027-01-10',
   });
@@ -44,7 +44,7 @@ test('a drop-off is missed from the day after, and then no arrival is promised',
 
 test('a ship is late from the day after it was due, and a changed date keeps the earlier one', () => {
   const sailing = { ...TIMETABLE[2], previous_arrives_on: '2027-01-18' };
-  const on = (day) => outlookOf(booking('dispatched', { sailing }), TIMETABLE, day);
+  const on = (day) => arrivalOf(booking('dispatched', { sailing }), TIMETABLE, day);
   assert.deepEqual(on('2027-01-20'), {
     kind: 'aboard',
     sailing,
@@ -64,8 +64,8 @@ test('the day of arrival is the Malaysian one', () => {
   assert.equal(said(booking('arrived', { events })), 'Arrived on Wed, 20 Jan 2027');
 });
 
-test('the next errand is the drop-off, then the collection, then none', () => {
-  assert.deepEqual(STATUSES.map(nextErrand), [
+test('the next visit is the drop-off, then the collection, then none', () => {
+  assert.deepEqual(STATUSES.map(nextVisit), [
     'dropoff',
     ...Array(3).fill('collection'),
     undefined,

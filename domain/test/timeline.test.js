@@ -97,13 +97,13 @@ test('an unknown kind is shown by its note, and an unknown field is passed over'
   assert.deepEqual(said({ kind: 'amended', changes }), ['Booking changed', 'Plate: A1 → A2']);
 });
 
-test('a move to a later voyage of the same ship names only what differs', () => {
+test('a move to a later sailing of the same ship names only what differs', () => {
   const changes = {
     vessel: change('Sample Ship', 'Sample Ship'),
     arrives_on: change('2027-01-20', '2027-01-27'),
   };
   assert.deepEqual(said({ kind: 'amended', changes }), [
-    catalogueOf('en').entries.titles.moved,
+    catalogueOf('en').timeline.titles.moved,
     'Arrival: 20 Jan → 27 Jan',
   ]);
 });

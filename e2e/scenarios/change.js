@@ -75,7 +75,7 @@ export default {
     await user.type('Colour', 'Silv');
     await user.type('Colour', 'Silver');
     await slowRefreshes(world);
-    await world.amend(booking, { plate: 'JAA3', colour: 'Grey' });
+    await world.change(booking, { plate: 'JAA3', colour: 'Grey' });
     await user.tap('Save changes');
     await user.see('Plate: WXY1234 → JAA3\nColour: Silver → Grey');
     await user.seeDisabled('Save changes');

@@ -8,8 +8,8 @@ const DAY_MS = 86_400_000;
 const { date, shortDate } = catalogueOf('en');
 const long = (days) => date(daysFromToday(days));
 const short = (days) => shortDate(daysFromToday(days));
-const seeOutlook = (user, ...lines) =>
-  user.seeParts('outlook', [new RegExp(`^${lines.join('\n')}$`)]);
+const seeArrival = (user, ...lines) =>
+  user.seeParts('arrival', [new RegExp(`^${lines.join('\n')}$`)]);
 
 export default {
   async 'a booking is dated by its ship, through a delay, until it can be collected'(scene) {
@@ -19,7 +19,7 @@ export default {
     const { booking } = await asCustomer(scene, {});
     await user.tap(new RegExp(`${booking.booking_code}, Drop-off ${long(1)}$`));
     const expected = `Expected on MV Contoh, leaving ${short(3)}, arriving about ${short(11)}`;
-    await seeOutlook(user, 'Arrives about', long(11), expected);
+    await seeArrival(user, 'Arrives about', long(11), expected);
 
     await world.move(booking, ['received_at_port']);
     await user.tap('Back');
@@ -29,7 +29,7 @@ export default {
     await world.depart(ship, [booking]);
     await world.changeSailing(ship, { arrives_on: daysFromToday(13), note: 'Monsoon' });
     await user.refresh();
-    await seeOutlook(user, 'Arrives about', `was ${short(11)}`, long(13), 'Aboard MV Contoh');
+    await seeArrival(user, 'Arrives about', `was ${short(11)}`, long(13), 'Aboard MV Contoh');
     await user.seeParts('timeline-entry', [
       new RegExp(`^Arrival delayed\n.*By the port\nArrival: ${short(11)} → ${short(13)}\nMonsoon$`),
       /^Dispatched\n.*By the port$/,
@@ -43,10 +43,10 @@ export default {
     await world.shiftClock(14 * DAY_MS);
     await user.refresh();
     await user.tap(new RegExp(`Running late due ${short(13)}$`));
-    await seeOutlook(user, 'Running late', `MV Contoh was due on ${short(13)}.*`);
+    await seeArrival(user, 'Running late', `MV Contoh was due on ${short(13)}.*`);
     await world.arrive(ship);
     await user.refresh();
-    await seeOutlook(user, 'Ready to collect', `Arrived on ${long(0)}`);
+    await seeArrival(user, 'Ready to collect', `Arrived on ${long(0)}`);
     await user.see('in person, or name someone to collect it');
   },
 
@@ -56,7 +56,7 @@ export default {
     await world.move(booking, ['received_at_port', 'dispatched']);
     await user.tap(card(booking));
     await seeStatus(user, 'Dispatched');
-    await user.seeParts('outlook', []);
+    await user.seeParts('arrival', []);
     await user.seeParts('port-card', []);
     await user.tap('Back');
     await user.seeEnabled(new RegExp(`Dispatched, Booking ID ${booking.booking_code}$`));

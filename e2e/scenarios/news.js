@@ -10,8 +10,8 @@ export default {
   ) {
     const { user, world } = scene;
     const { booking, customer } = await withNotifications(scene);
-    await world.amend(booking, { colour: 'Red' }, customer);
-    await world.amend(booking, { plate: 'WXY1243' });
+    await world.change(booking, { colour: 'Red' }, customer);
+    await world.change(booking, { plate: 'WXY1243' });
     await user.refresh();
     await seeNotifications(user, booking, ['Booking changed']);
     assert.match((await user.notifications())[0].body, /WXY1234 → WXY1243$/);

@@ -83,7 +83,7 @@ export default {
     await serve('Mark WXY1234 as Received at Port?', 'WXY1234 saved as Received at Port');
     await world.move(booking, ['dispatched', 'arrived']);
     const collector = { collector_name: 'Siti Contoh', collector_phone: '019-876 5432' };
-    await world.amend(booking, collector, customer);
+    await world.change(booking, collector, customer);
     await serve(
       /Mark WXY1234 as Collected\?.*only to.*Jelani anak Contoh.*Siti Contoh, 019-876 5432/s,
       'WXY1234 saved as Collected',

@@ -43,7 +43,7 @@ async function counter(user, world, stop) {
   await stop('staff-move-sheet');
   await user.tap('Go back');
   await world.move(alza, ['arrived']);
-  await world.amend(
+  await world.change(
     alza,
     { collector_name: 'Siti Contoh', collector_phone: '0198765432' },
     customer,

@@ -9,7 +9,7 @@ async function changing(user, world, stop, booking) {
   await user.tap('Save changes');
   await stop('reprice-sheet');
   await user.tap('Go back');
-  await world.amend(booking, { colour: 'Grey' });
+  await world.change(booking, { colour: 'Grey' });
   await user.refresh();
   await user.see('changed meanwhile');
   await stop('change-meanwhile');

@@ -30,7 +30,7 @@ export function shippingSteps(db, call, clerk) {
     addNote: async ({ id }, note) =>
       (await asClerk('POST', `/bookings/${id}/notes`, { request_id: randomUUID(), note })).booking,
     /** By the clerk, unless a customer is given. */
-    async amend(booking, changes, customer) {
+    async change(booking, changes, customer) {
       const { id, revision } = await read(booking);
       const { token } = customer ?? clerk;
       return (await call('PATCH', `/bookings/${id}`, token, { revision, ...changes })).booking;

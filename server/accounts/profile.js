@@ -2,7 +2,7 @@ import { mailCodeForm, profileForm } from '../../domain/account.js';
 import { message } from '../../domain/rule.js';
 import { invalid } from '../http/errors.js';
 import { accepted } from '../http/input.js';
-import { dropQueued, queueStandings } from '../mail/queue.js';
+import { dropQueued, queueSummaries } from '../mail/queue.js';
 import { endCodes, findCode } from './codes.js';
 import { findProfile, lockUser, updateProfile } from './users.js';
 
@@ -26,7 +26,7 @@ export async function changeProfile(db, id, body) {
     const before = await lockUser(tx, { id });
     if (mail_updates && !before?.mail_updates) {
       await endCodes(tx, id, 'mail_updates');
-      await queueStandings(tx, id);
+      await queueSummaries(tx, id);
     }
     if (mail_updates === false) await dropQueued(tx, { user_id: id });
     return updateProfile(tx, { id, full_name, phone, language, mail_updates });

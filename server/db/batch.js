@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as finishBooking } from 'node:timers/promises';
 
 /**
  * Turns `handle(items)` into `add(item)`. The items added in one turn of the event loop are
@@ -9,7 +9,7 @@ export function batch(handle) {
   return (item) => {
     if (!items) {
       const collected = (items = []);
-      result = nextTurn().then(() => {
+      result = finishBooking().then(() => {
         items = undefined;
         return handle(collected);
       });

@@ -30,7 +30,7 @@ const insertEntries = insertFor('entry', (bookings, $, { idIn }) =>
     .where('user_id', 'is distinct from', $.actor_id)
     .where(sql`(select mail_updates from users where users.id = bookings.user_id) = 1`),
 );
-const insertStandings = insertFor('standing', (bookings, $) =>
+const insertSummaries = insertFor('standing', (bookings, $) =>
   bookings.where('user_id', '=', $.user_id).where(IS_ACTIVE),
 );
 
@@ -38,7 +38,7 @@ const insertStandings = insertFor('standing', (bookings, $) =>
 export const queueEntries = (tx, { ids, actor_id }) =>
   insertEntries(tx, { ids, actor_id, now: instant() });
 
-export const queueStandings = (tx, user_id) => insertStandings(tx, { user_id, now: instant() });
+export const queueSummaries = (tx, user_id) => insertSummaries(tx, { user_id, now: instant() });
 
 export const dropQueued = query((qb, $) =>
   qb

@@ -1,4 +1,4 @@
-import { outlookOf, wordOutlook } from '../../domain/arrival.js';
+import { arrivalOf, wordArrival } from '../../domain/arrival.js';
 import { timelineOf, wordEntry } from '../../domain/timeline.js';
 import { fingerprint } from '../accounts/secrets.js';
 import { findProfile } from '../accounts/users.js';
@@ -27,7 +27,7 @@ function wordUpdate(text, booking, sailings, queued) {
     mail.detail(labels.vehicle, text.vehicleName(booking)),
     mail.detail(labels.route, text.route(booking.route_id)),
     mail.statusNow(text.statuses[booking.status]),
-    wordOutlook(text, outlookOf(booking, sailings)),
+    wordArrival(text, arrivalOf(booking, sailings)),
   );
   return {
     subject: mail.updateSubject({ ...booking, title }),

@@ -1,13 +1,13 @@
 import {
-  AMENDABLE_FIELDS,
-  amendmentForm,
+  CHANGEABLE_FIELDS,
+  changeForm,
   describeChanges,
   mayChange,
   mayEverChange,
 } from '../../domain/booking-change.js';
 import { expectedPriceForm } from '../../domain/booking.js';
 import { checkForm, message } from '../../domain/rule.js';
-import { SCHEDULE_FIELDS } from '../../domain/sailing.js';
+import { SAILING_FIELDS } from '../../domain/sailing.js';
 import { lockUser } from '../accounts/users.js';
 import { query, slotsFor } from '../db/query.js';
 import { ApiError, conflict, invalid } from '../http/errors.js';
@@ -24,7 +24,7 @@ const FIXED_FIELDS = ['route_id', 'vehicle_type'];
 const updateBooking = query((qb, $) =>
   qb
     .updateTable('bookings')
-    .set(slotsFor([...AMENDABLE_FIELDS, 'quoted_price_myr', 'search_terms']))
+    .set(slotsFor([...CHANGEABLE_FIELDS, 'quoted_price_myr', 'search_terms']))
     .where('id', '=', $.id),
 );
 
@@ -51,7 +51,7 @@ function requireAllowed({ role }, booking, fields) {
 function acceptedChanges(session, booking, input) {
   const fixed = FIXED_FIELDS.filter((field) => (input[field] ?? booking[field]) !== booking[field]);
   if (fixed.length > 0) throw invalid(eachWith(fixed, message('needsNewBooking')));
-  const { values, errors } = checkForm(amendmentForm(booking), input);
+  const { values, errors } = checkForm(changeForm(booking), input);
   const fields = Object.keys({ ...values, ...errors });
   requireAllowed(session, booking, fields);
   if (fields.length > 0 && input.revision !== booking.revision) {
@@ -62,7 +62,7 @@ function acceptedChanges(session, booking, input) {
 }
 
 /** Changes a booking and adds the update that says so. A repeat finds nothing left to change. */
-export const amendBooking = (db, session, id, input) =>
+export const changeBooking = (db, session, id, input) =>
   db.transaction(async (tx) => {
     const { expected_price_myr } = accepted(expectedPriceForm, input);
     // So that no other booking of theirs takes the plate meanwhile.
@@ -87,7 +87,7 @@ export const amendBooking = (db, session, id, input) =>
     const fields = [...Object.keys(details), ...(details.size_class ? ['quoted_price_myr'] : [])];
     const changes = {
       ...describeChanges(before, after, fields),
-      ...(sailing_id && describeChanges(before.sailing, sailing, SCHEDULE_FIELDS)),
+      ...(sailing_id && describeChanges(before.sailing, sailing, SAILING_FIELDS)),
     };
     await addUpdate(tx, [id], { kind: 'amended', changes, actor_id: session.user_id });
     return readBooking(tx, session, id);

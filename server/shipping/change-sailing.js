@@ -1,5 +1,5 @@
 import { describeChanges } from '../../domain/booking-change.js';
-import { SCHEDULE_FIELDS, sailingForm, scheduleForm } from '../../domain/sailing.js';
+import { SAILING_FIELDS, sailingForm, sailingChangeForm } from '../../domain/sailing.js';
 import { lockAboard } from '../bookings/locks.js';
 import { addUpdate } from '../bookings/timeline.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
@@ -10,7 +10,7 @@ import { bookingsOnSailing, lockSailingOrThrow, SAILING, wrongState } from '../s
 const insertSailing = queryOne((qb) =>
   qb
     .insertInto('sailings')
-    .values({ ...slotsFor(['id', 'request_id', 'route_id', ...SCHEDULE_FIELDS]), state: 'planned' })
+    .values({ ...slotsFor(['id', 'request_id', 'route_id', ...SAILING_FIELDS]), state: 'planned' })
     .onConflict((existing) => existing.column('request_id').doNothing())
     .returning(SAILING),
 );
@@ -34,7 +34,7 @@ const findLastNote = queryOne((qb, $) =>
 const updateSailing = queryOne((qb, $) =>
   qb
     .updateTable('sailings')
-    .set(slotsFor([...SCHEDULE_FIELDS, 'previous_departs_on', 'previous_arrives_on', 'last_note']))
+    .set(slotsFor([...SAILING_FIELDS, 'previous_departs_on', 'previous_arrives_on', 'last_note']))
     .where('id', '=', $.id)
     .returning(SAILING),
 );
@@ -43,11 +43,11 @@ const updateSailing = queryOne((qb, $) =>
  * Changes a sailing and tells each booking at sea on it. A note can go by itself. A repeat has
  * nothing left to change and the same note as last time, so it writes nothing.
  */
-export const changeSchedule = (db, session, id, input) =>
+export const changeSailing = (db, session, id, input) =>
   db.transaction(async (tx) => {
     const before = await lockSailingOrThrow(tx, id);
-    const { note, ...after } = accepted(scheduleForm, { ...before, ...input });
-    const fields = SCHEDULE_FIELDS.filter((field) => after[field] !== before[field]);
+    const { note, ...after } = accepted(sailingChangeForm, { ...before, ...input });
+    const fields = SAILING_FIELDS.filter((field) => after[field] !== before[field]);
     const { last_note } = await findLastNote(tx, { id });
     if (fields.length === 0 && (!note || note === last_note)) return before;
 

@@ -35,7 +35,7 @@ const ARRIVAL = {
 };
 
 /** Makes the call that takes a ship and its vehicles through `step`, all in one transaction. */
-const moveShip =
+const moveSailing =
   (step) =>
   (db, session, id, { booking_ids, note }) =>
     db.transaction(async (tx) => {
@@ -62,7 +62,7 @@ const moveShip =
       return { sailing: await updateState(tx, { id, state, arrived_at }), moved, skipped };
     });
 
-export const depart = moveShip(DEPARTURE);
+export const depart = moveSailing(DEPARTURE);
 
 /** Without `booking_ids`, everything aboard arrives. */
-export const arrive = moveShip(ARRIVAL);
+export const arrive = moveSailing(ARRIVAL);

@@ -13,7 +13,7 @@ after(world.close);
 
 const COLLECTOR = { collector_name: 'Wakil Contoh', collector_phone: '019-876 5432' };
 const amended = async (caller, booking, changes) =>
-  (await expect(caller.amend(booking, changes), 200)).booking;
+  (await expect(caller.change(booking, changes), 200)).booking;
 
 test('a new date and plate keep the ID and the quote; the plate is found and the old one is free', async (t) => {
   const { signUp, clerk, setFare } = await worldFor(t);
@@ -53,7 +53,7 @@ test('a new date and plate keep the ID and the quote; the plate is found and the
   }
   await expect(user.confirm({ plate: 'NEW 77' }), '409 duplicate_plate');
   const second = await user.book({ plate: 'OLD 1234' });
-  const { error } = await expect(user.amend(second, { plate: 'NEW 77' }), '409 duplicate_plate');
+  const { error } = await expect(user.change(second, { plate: 'NEW 77' }), '409 duplicate_plate');
   assert.deepEqual(Object.keys(error.fields), ['plate']);
 });
 
@@ -65,11 +65,11 @@ test("a new class takes today's fare, and never one that the caller has not seen
   await unsetFare('KLG-KCH', 'small_car');
 
   const bigger = (expected_price_myr) =>
-    clerk.amend(booking, { size_class: 'big_car', expected_price_myr });
+    clerk.change(booking, { size_class: 'big_car', expected_price_myr });
   assert.equal((await expect(bigger('2500.00'), '409 fare_changed')).price_myr, '2600.00');
-  await expect(user.amend(booking, { size_class: 'small_car' }), '422 no_fare');
+  await expect(user.change(booking, { size_class: 'small_car' }), '422 no_fare');
   assert.match(
-    (await refusedFields(user.amend(booking, { size_class: 'big_bike' }))).size_class,
+    (await refusedFields(user.change(booking, { size_class: 'big_bike' }))).size_class,
     /vehicle type/,
   );
   assert.deepEqual(await user.read(booking), booking);
@@ -109,7 +109,7 @@ test('each field can be changed by just the people, in just the statuses, that t
     for (const [row, [change]] of RULES.entries()) {
       for (const [column, caller] of [user, clerk].entries()) {
         const now = await user.read(booking);
-        found[row][column] += MARKS[outcome(await caller.amend(now, change((++n % 80) + 1, now)))];
+        found[row][column] += MARKS[outcome(await caller.change(now, change((++n % 80) + 1, now)))];
       }
     }
     if (next) await expect(clerk.move(booking, next), 201);
@@ -130,7 +130,8 @@ test('only what changes is checked, and a route or a type of vehicle cannot chan
     ['confirmed', ['colour']],
   );
 
-  const refused = async (changes) => Object.keys(await refusedFields(user.amend(changed, changes)));
+  const refused = async (changes) =>
+    Object.keys(await refusedFields(user.change(changed, changes)));
   assert.deepEqual(await refused({ dropoff_date: daysFromToday(-2), make: ' ' }), [
     'dropoff_date',
     'make',
@@ -148,17 +149,17 @@ test("a retry after a lost reply adds nothing, and someone else's change is neve
   for (const repeat of repeats) assert.deepEqual(repeat, first);
   assert.equal(first.revision, 2);
 
-  const { booking: current } = await expect(clerk.amend(booking, { colour: 'Blue' }), '409 stale');
+  const { booking: current } = await expect(clerk.change(booking, { colour: 'Blue' }), '409 stale');
   assert.deepEqual(current, await clerk.read(booking));
   await clerk.move(booking, 'received_at_port');
   assert.equal((await amended(user, booking, change)).updates.length, 1);
-  const late = await expect(user.amend(first, { colour: 'Blue' }), '409 invalid_transition');
+  const late = await expect(user.change(first, { colour: 'Blue' }), '409 invalid_transition');
   assert.equal(late.booking.status, 'received_at_port');
 });
 
 test('a collector has both a name and a number, is shown to staff, and can be removed', async () => {
   const booking = await user.book();
-  const refused = async (on, changes) => Object.keys(await refusedFields(user.amend(on, changes)));
+  const refused = async (on, changes) => Object.keys(await refusedFields(user.change(on, changes)));
   assert.deepEqual(await refused(booking, { collector_name: 'Wakil Contoh' }), ['collector_phone']);
   assert.deepEqual(await refused(booking, { collector_phone: '12345' }), [
     'collector_name',
@@ -189,7 +190,7 @@ test('a car that missed its ship moves to the next, and arrives only with that o
   const atSea = await clerk.read(car);
   const wrongWay = await clerk.addSailing({ route_id: 'KCH-KLG' });
   assert.match(
-    (await refusedFields(clerk.amend(atSea, { sailing_id: wrongWay.id }))).sailing_id,
+    (await refusedFields(clerk.change(atSea, { sailing_id: wrongWay.id }))).sailing_id,
     /another route/,
   );
 

@@ -78,7 +78,7 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
   for (let n = 0; n < 30; n++) {
     const booking = await user.book({ plate: `QULU${n}`, note: 'Their own note' });
     const collector = { collector_name: 'Their Collector', collector_phone: '0171234567' };
-    await expect(user.amend(booking, { plate: `ULOI${n}`, ...collector }), 200);
+    await expect(user.change(booking, { plate: `ULOI${n}`, ...collector }), 200);
     await expect(clerk.addNote(booking, 'A word for them'), 201);
     await (n % 2
       ? user.cancel(booking, 'Their own reason')

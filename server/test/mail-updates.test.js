@@ -111,7 +111,7 @@ test("an update is in the profile's language, and names the ship that a vehicle 
   await user.patch('/me', { language: 'ms' });
   await turnOnUpdates(mails, user);
   const { text } = await eventually(() => mailsTo(mails, user)[0]);
-  assert.ok(text.includes(catalogueOf('ms').outlook.sentences.expected({ sailing: ship })), text);
+  assert.ok(text.includes(catalogueOf('ms').arrival.sentences.expected({ sailing: ship })), text);
   assert.doesNotMatch(text, /booking|the |now/i);
 });
 

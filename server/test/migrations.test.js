@@ -113,7 +113,7 @@ for (const format of formats) {
       assert.equal(listed.revision, events.length + updates.length, listed.status);
     }
     const [received] = await user.list('status=received_at_port');
-    await expect(clerk.amend(received, { plate: 'MOVED 1' }), 200);
+    await expect(clerk.change(received, { plate: 'MOVED 1' }), 200);
     await expect(clerk.depart(await clerk.addSailing(), [received]), 200);
     assert.equal((await clerk.list('search=MOVED1'))[0].status, 'dispatched');
 

@@ -59,10 +59,10 @@ test('a program written to 0.1.0 works beside sailings, changes and notes', asyn
   const move = async (to) =>
     assert.equal((await call(staff, `${path}/events`, { status: to })).status, 201);
   const ship = await world.clerk.addSailing();
-  await world.clerk.amend(booking, { colour: 'Blue' });
+  await world.clerk.change(booking, { colour: 'Blue' });
   await move('received_at_port');
   await move('dispatched');
-  await world.clerk.amend(await world.clerk.read(booking), { sailing_id: ship.id });
+  await world.clerk.change(await world.clerk.read(booking), { sailing_id: ship.id });
   await move('arrived');
   await world.clerk.addNote(booking, 'Bay 4');
 

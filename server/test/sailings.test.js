@@ -59,7 +59,7 @@ test('a sailing is added once for a request id, and bad dates are refused by nam
   const early = { arrives_on: 'The arrival cannot be before the departure' };
   assert.deepEqual(await refusal({ arrives_on: daysFromToday(2) }), early);
   assert.deepEqual(
-    await refusedFields(clerk.reschedule(first, { departs_on: daysFromToday(12) })),
+    await refusedFields(clerk.changeSailing(first, { departs_on: daysFromToday(12) })),
     early,
   );
   assert.match((await refusal({ arrives_on: daysFromToday(400) })).arrives_on, /Check the year/);
@@ -159,10 +159,10 @@ test('a new date reaches each booking at sea once, however often it is sent', as
     arrives_on: delay.arrives_on,
     previous_arrives_on: sailing.arrives_on,
   };
-  for (const answer of await atOnce(3, () => expect(clerk.reschedule(sailing, delay), 200))) {
+  for (const answer of await atOnce(3, () => expect(clerk.changeSailing(sailing, delay), 200))) {
     assert.deepEqual(answer.sailing, late);
   }
-  await atOnce(2, () => expect(clerk.reschedule(sailing, { note: 'Now moving' }), 200));
+  await atOnce(2, () => expect(clerk.changeSailing(sailing, { note: 'Now moving' }), 200));
 
   for (const booking of [first, second]) {
     const { updates, revision, sailing: ship } = await clerk.read(booking);

@@ -57,7 +57,7 @@ test('arrivals, a delay and notes that race leave every timeline numbered withou
   await atOnce(2, (n) => {
     const desk = clerk.at(url(n));
     return Promise.all([
-      expect(desk.reschedule(ship, { arrives_on: daysFromToday(20) }), 200),
+      expect(desk.changeSailing(ship, { arrives_on: daysFromToday(20) }), 200),
       ...cars.map((car) => expect(desk.addNote(car, 'Bay 4', request_id), 201)),
       expect(desk.arrive(ship), 200),
     ]);
@@ -95,7 +95,7 @@ test('a change that races a staff update comes before it, or is refused', async 
     const booking = await user.book();
     const answers = await race(
       n,
-      (at) => user.at(at).amend(booking, { colour: 'Blue' }),
+      (at) => user.at(at).change(booking, { colour: 'Blue' }),
       (at) => clerk.at(at).move(booking, 'received_at_port'),
     );
     const { colour, events, updates } = await user.read(booking);
@@ -112,8 +112,8 @@ test('of two changes that race, one is made and the other is shown it', async ()
     const booking = await user.book();
     const answers = await race(
       n,
-      (at) => user.at(at).amend(booking, { colour: 'Blue' }),
-      (at) => clerk.at(at).amend(booking, { colour: 'Black' }),
+      (at) => user.at(at).change(booking, { colour: 'Blue' }),
+      (at) => clerk.at(at).change(booking, { colour: 'Black' }),
     );
     const { colour, revision } = await user.read(booking);
     assert.deepEqual(
@@ -130,8 +130,8 @@ test('a plate goes to one of the changes and the booking that race for it', asyn
     const user = await signUp(url(n));
     const [first, second] = await atOnce(2, () => user.book());
     const tries = [
-      (at) => user.at(at).amend(first, { plate: 'RACE 1' }),
-      (at) => clerk.at(at).amend(second, { plate: 'RACE 1' }),
+      (at) => user.at(at).change(first, { plate: 'RACE 1' }),
+      (at) => clerk.at(at).change(second, { plate: 'RACE 1' }),
       (at) => user.at(at).confirm({ plate: 'RACE 1' }),
     ];
     const answers = await atOnce(3, (each) => tries[(each + n) % 3](url(each)));

@@ -31,7 +31,7 @@ async function check({ action, twice }, send, outcome) {
 function change(step, caller, changes, { isSame, isOpen, refusal }) {
   const { car, stale } = step;
   const revision = car.timeline.length - Number(stale);
-  const send = () => caller.amend({ id: car.id, revision }, changes);
+  const send = () => caller.change({ id: car.id, revision }, changes);
   const outcome = isSame
     ? 200
     : !isOpen
@@ -77,7 +77,7 @@ const ACTIONS = {
   async delay(step, { cars }) {
     const { ship, days } = step;
     const arrives_on = daysFromToday(days);
-    await check(step, () => clerk.reschedule(ship, { arrives_on }), 200);
+    await check(step, () => clerk.changeSailing(ship, { arrives_on }), 200);
     if (arrives_on === ship.arrives_on) return;
     for (const car of cars.filter(isAtSeaOn(ship))) car.timeline.push('schedule');
     ship.arrives_on = arrives_on;

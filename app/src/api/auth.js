@@ -1,5 +1,5 @@
 import { currentLanguage } from '../stores/language';
-import { oweLogout } from '../stores/logouts';
+import { queueLogout } from '../stores/logouts';
 import { useSession } from '../stores/session';
 import { call } from './client';
 import { startSession } from './session';
@@ -54,7 +54,7 @@ export const useChangePassword = (onChanged) =>
     async check({ password }) {
       const session = await tryPassword(useSession.getState().profile.email, password);
       if (!session) return false;
-      oweLogout(session.token);
+      queueLogout(session.token);
       onChanged();
       return true;
     },

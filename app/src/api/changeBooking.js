@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { AMENDABLE_FIELDS, describeChanges } from '@seberang/domain/booking-change';
+import { CHANGEABLE_FIELDS, describeChanges } from '@seberang/domain/booking-change';
 import { useBookingCall } from './bookings';
 import { correctFare } from './tariff';
 import { useWrite } from './useWrite';
@@ -12,19 +12,19 @@ export const changesBetween = (before, after) =>
   describeChanges(
     before,
     after,
-    [...AMENDABLE_FIELDS, 'quoted_price_myr', 'status'].filter(
+    [...CHANGEABLE_FIELDS, 'quoted_price_myr', 'status'].filter(
       (field) => valueOf(before, field) !== valueOf(after, field),
     ),
   );
 
 const holds = (booking, body) =>
-  AMENDABLE_FIELDS.every((field) => !(field in body) || body[field] === valueOf(booking, field));
+  CHANGEABLE_FIELDS.every((field) => !(field in body) || body[field] === valueOf(booking, field));
 
 /**
  * Changes `booking`. Send it `{ revision, ...tidied fields, expected_price_myr? }`; it resolves
  * with the changed booking. A refusal's newer copy is on screen by the time that it is reported.
  */
-export function useAmendBooking(booking) {
+export function useChangeBooking(booking) {
   const cache = useQueryClient();
   const request = useBookingCall();
   const path = `/bookings/${booking?.id}`;

@@ -1,7 +1,7 @@
 // The two things that take effect here at once, and that the server is told when it can be.
 import { useConnection } from '../stores/connection';
 import { preferredLanguage, useLanguageChoice } from '../stores/language';
-import { owedLogouts, settleLogout, useLogouts } from '../stores/logouts';
+import { queuedLogouts, unqueueLogout, useLogouts } from '../stores/logouts';
 import { useSession } from '../stores/session';
 import { call } from './client';
 
@@ -9,7 +9,7 @@ async function logOut(token) {
   await call('post', '/auth/logout', { token, body: {} }).catch((error) => {
     if (error.code !== 'unauthenticated') throw error;
   });
-  settleLogout(token);
+  unqueueLogout(token);
 }
 
 async function saveLanguage(token, language) {
@@ -20,7 +20,7 @@ async function saveLanguage(token, language) {
 }
 
 function nextCall() {
-  const [ended] = owedLogouts();
+  const [ended] = queuedLogouts();
   if (ended) return () => logOut(ended);
   const { token, mailLanguage } = useSession.getState();
   const language = preferredLanguage();

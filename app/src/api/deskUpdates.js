@@ -35,7 +35,7 @@ export const useAddEvent = (booking) =>
     path: 'events',
     isDone: ({ events }, { status, note }) =>
       events.some((event) => event.status === status && isMine(event, note)),
-    subject: ({ status }, text) => text.update.subject(booking.plate, status),
+    subject: ({ status }, text) => text.staffUpdate.subject(booking.plate, status),
   });
 
 export const useAddNote = (booking) =>
@@ -43,5 +43,5 @@ export const useAddNote = (booking) =>
     path: 'notes',
     isDone: ({ updates }, { note }) =>
       updates.some((update) => update.sequence > booking.revision && isMine(update, note)),
-    subject: (_, text) => text.update.noteSubject(booking.plate),
+    subject: (_, text) => text.staffUpdate.noteSubject(booking.plate),
   });

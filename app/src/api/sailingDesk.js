@@ -7,16 +7,16 @@ import { sailingKeys } from './sailings';
 import { useWrite } from './useWrite';
 
 const pathOf = (id) => `/sailings/${encodeURIComponent(id)}`;
-const fetchTimetable = async () =>
+const fetchDeskSailings = async () =>
   (await call('get', '/sailings', { params: { arrived: 'recent' } })).sailings;
 const fetchVehicles = (id) => call('get', `${pathOf(id)}/vehicles`);
 
 export const fetchManifest = (id) => call('get', `${pathOf(id)}/manifest`, { type: 'text/csv' });
 
 /** The sailings that are planned, at sea or lately arrived. */
-export const useTimetable = () =>
+export const useDeskSailings = () =>
   useResource(
-    useQuery({ queryKey: sailingKeys.deskTimetable, queryFn: fetchTimetable, ...useLive() }),
+    useQuery({ queryKey: sailingKeys.deskList, queryFn: fetchDeskSailings, ...useLive() }),
   );
 
 /** `{ sailing, yard, aboard }`. No copy outlives its screen, so a tick list opens on today's yard. */
@@ -32,7 +32,7 @@ export const useSailingVehicles = (id) =>
 
 /** Puts `sailing` in the timetable under `id`. With none, that one is taken out. */
 function storeSailing(cache, id, sailing) {
-  cache.setQueryData(sailingKeys.deskTimetable, (sailings) =>
+  cache.setQueryData(sailingKeys.deskList, (sailings) =>
     sailings
       ?.filter((other) => other.id !== id)
       .concat(sailing ?? [])
@@ -68,27 +68,27 @@ const hasFields = (sailing, { note, request_id, ...fields }) =>
 
 export const useAddSailing = () =>
   useSailingWrite(async (body) => (await call('post', '/sailings', { body })).sailing, {
-    check: async (body) => (await fetchTimetable()).find((sailing) => hasFields(sailing, body)),
+    check: async (body) => (await fetchDeskSailings()).find((sailing) => hasFields(sailing, body)),
     store: (cache, sailing) => storeSailing(cache, sailing.id, sailing),
-    subject: ({ vessel }, text) => text.timetable.subject(vessel),
+    subject: ({ vessel }, text) => text.sailings.subject(vessel),
   });
 
 export const useChangeSailing = ({ id, vessel }) =>
   useSailingWrite(async (body) => (await call('patch', pathOf(id), { body })).sailing, {
     check: async (body) =>
-      (await fetchTimetable()).find((sailing) => sailing.id === id && hasFields(sailing, body)),
+      (await fetchDeskSailings()).find((sailing) => sailing.id === id && hasFields(sailing, body)),
     store(cache, sailing) {
       storeSailing(cache, id, sailing);
       cache.setQueryData(sailingKeys.vehicles(id), (shown) => shown && { ...shown, sailing });
     },
-    subject: (_, text) => text.timetable.subject(vessel),
+    subject: (_, text) => text.sailings.subject(vessel),
   });
 
 export const useRemoveSailing = ({ id, vessel }) =>
   useSailingWrite(() => call('delete', pathOf(id)).then(() => true), {
-    check: async () => (await fetchTimetable()).every((sailing) => sailing.id !== id),
+    check: async () => (await fetchDeskSailings()).every((sailing) => sailing.id !== id),
     store: (cache) => storeSailing(cache, id),
-    subject: (_, text) => text.timetable.removeSubject(vessel),
+    subject: (_, text) => text.sailings.removeSubject(vessel),
   });
 
 /** What a move did, read from where its vehicles are now. Undefined if it did not happen. */
@@ -112,6 +112,6 @@ export const useMoveVehicles = ({ id, vessel }) =>
     {
       check: async (move) => moveSeenIn(await fetchVehicles(id), move),
       store: (cache, { sailing }) => storeSailing(cache, id, sailing),
-      subject: ({ action }, text) => text.cargo.actions[action].subject(vessel),
+      subject: ({ action }, text) => text.sailingVehicles.actions[action].subject(vessel),
     },
   );

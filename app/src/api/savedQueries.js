@@ -12,7 +12,7 @@ export const SAVED_QUERIES = [
   [bookingKeys.details, 150],
   [accountKeys.me, 1],
   [tariffKey, 1],
-  [sailingKeys.timetable, 2],
+  [sailingKeys.list, 2],
   [operatorKey, 1],
 ];
 

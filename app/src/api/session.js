@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { forgetFiles } from '../documents/output';
 import { discardAllDrafts, discardDraft } from '../stores/draft';
-import { oweLogout } from '../stores/logouts';
+import { queueLogout } from '../stores/logouts';
 import { forgetSeen } from '../stores/notifications';
 import { SIGNED_OUT, useSession } from '../stores/session';
 import { hideToast } from '../stores/toast';
@@ -11,7 +11,7 @@ export const cacheKey = (userId) => `seberang.cache.${userId}`;
 
 /** A slow reply to an abandoned sign-in does not replace whoever has signed in since. */
 export function startSession({ token, profile }) {
-  if (useSession.getState().token) oweLogout(token);
+  if (useSession.getState().token) queueLogout(token);
   else useSession.setState({ ...SIGNED_OUT, token, profile, mailLanguage: profile.language });
 }
 
@@ -25,7 +25,7 @@ function endSession(reason) {
     expiredEmail: reason === 'expired' ? profile.email : null,
     deleted: reason === 'deleted',
   });
-  if (reason === 'signed_out') oweLogout(token);
+  if (reason === 'signed_out') queueLogout(token);
 }
 
 // Every tab does this for itself, since one may have saved its copies a moment before it heard.

@@ -18,7 +18,7 @@ export async function announceNews(booking) {
     const text = currentText();
     handlers.forEach((handler) => handler({ booking, event }));
     await raiseNotification({
-      ...text.notification(booking, wordEntry(text, event)),
+      ...text.notifications.about(booking, wordEntry(text, event)),
       id: event.id,
       bookingId: booking.id,
     });

@@ -7,8 +7,8 @@ const useDesk = savedStore('desk', { port: null });
 export const usePort = () => useDesk(({ port }) => port);
 export const choosePort = (port) => useDesk.setState({ port });
 
-const useTurn = create(() => ({ number: 0 }));
+const useFinished = create(() => ({ number: 0 }));
 
 /** Tells the queue that the clerk has finished with a booking. */
-export const nextTurn = () => useTurn.setState(({ number }) => ({ number: number + 1 }));
-export const onNextTurn = useTurn.subscribe;
+export const finishBooking = () => useFinished.setState(({ number }) => ({ number: number + 1 }));
+export const onBookingFinished = useFinished.subscribe;

@@ -17,8 +17,8 @@ export const updateLooks = {
   schedule: { icon: 'calendar-clock', tone: 'warning' },
 };
 
-/** The outlooks that stand out from a plain date. */
-export const outlookTones = { missed: 'warning', late: 'warning', ready: 'success' };
+/** The arrivals that stand out from a plain date. */
+export const arrivalTones = { missed: 'warning', late: 'warning', ready: 'success' };
 
 export const sailingLooks = {
   planned: { icon: 'calendar-month', tone: 'info' },

@@ -1,34 +1,39 @@
-import { account } from './account.js';
-import { change } from './change.js';
-import { common } from './common.js';
-import { desk } from './desk.js';
-import { errors } from './errors.js';
-import { mail } from './mail.js';
-import { news } from './news.js';
-import { port } from './port.js';
-import { privacy } from './privacy.js';
-import { rules } from './rules.js';
-import { sailingDesk } from './sailingDesk.js';
-import { shipment } from './shipment.js';
-import { staff } from './staff.js';
-import { timeline } from './timeline.js';
-import { tracking } from './tracking.js';
-import { vehicle } from './vehicle.js';
-
-export const en = {
-  ...common,
-  ...account,
-  ...shipment,
-  ...vehicle,
-  ...tracking,
-  ...timeline,
-  ...news,
-  ...port,
-  ...staff,
-  change,
-  ...desk,
-  ...sailingDesk,
-  privacy,
-  mail,
-  messages: { ...rules, ...errors },
-};
+export * from './arrival.js';
+export * from './auth.js';
+export * from './bring.js';
+export * from './cancel.js';
+export * from './change.js';
+export * from './common.js';
+export * from './confirmation.js';
+export * from './contact.js';
+export * from './deletion.js';
+export * from './deletions.js';
+export * from './detail.js';
+export * from './draft.js';
+export * from './fareCheck.js';
+export * from './forget.js';
+export * from './forgot.js';
+export * from './history.js';
+export * from './home.js';
+export * from './mail.js';
+export * from './mailUpdates.js';
+export * from './manifest.js';
+export * from './messages/index.js';
+export * from './notifications.js';
+export * from './password.js';
+export * from './privacy.js';
+export * from './profile.js';
+export * from './queue.js';
+export * from './reset.js';
+export * from './review.js';
+export * from './routeStep.js';
+export * from './sailingVehicles.js';
+export * from './sailings.js';
+export * from './shape.js';
+export * from './size.js';
+export * from './staffUpdate.js';
+export * from './steps.js';
+export * from './timeline.js';
+export * from './vehicleStep.js';
+export * from './visits.js';
+export * from './welcome.js';

@@ -10,13 +10,13 @@ import {
 } from '../shapes/responses.js';
 import { accepted, idParams, uuid } from '../../http/input.js';
 import { logStaffAction } from '../logging.js';
-import { amendBooking } from '../../shipping/change-booking.js';
+import { changeBooking } from '../../shipping/change-booking.js';
 import { createBooking, findRequested, refuseRepeat } from '../../shipping/create-booking.js';
 import { readBooking } from '../../bookings/detail.js';
 import { listBookings } from '../../bookings/list.js';
 import { addNote } from '../../shipping/notes.js';
 import {
-  amendBody,
+  changeBody,
   cancelBody,
   confirmBody,
   eventBody,
@@ -111,15 +111,15 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
     schema: {
       summary: 'Change a booking, keeping its ID',
       params: idParams,
-      body: amendBody,
+      body: changeBody,
       response: { 200: one, 409: notChanged },
     },
     async handler({ session, params, body, log }) {
-      const amended = await amendBooking(db, session, params.id, body);
+      const changed = await changeBooking(db, session, params.id, body);
       if (session.role === 'staff') {
-        logStaffAction(log, session.user_id, 'change_booking', { booking_id: amended.id });
+        logStaffAction(log, session.user_id, 'change_booking', { booking_id: changed.id });
       }
-      return { booking: amended };
+      return { booking: changed };
     },
   });
 

@@ -9,24 +9,24 @@ import { logStaffAction } from '../logging.js';
 import { conflictResponse, nothing, response, sailing, vehicle } from '../shapes/responses.js';
 import { manifestCsv } from '../../shipping/manifest.js';
 import { listSailings, listWithRecent, readSailing } from '../../sailings/queries.js';
-import { addSailing, changeSchedule, removeSailing } from '../../shipping/change-sailing.js';
+import { addSailing, changeSailing, removeSailing } from '../../shipping/change-sailing.js';
 import {
   arriveBody,
   departBody,
   sailingBody,
   sailingFilters,
-  scheduleBody,
+  sailingChangeBody,
 } from '../shapes/sailings.js';
 import { listAboard, listYard } from '../../shipping/vehicles.js';
 import { arrive, depart } from '../../shipping/move-sailing.js';
 
 /** Room for the ids of a full ship. */
-const SHIPLOAD_BYTES = 128 * 1024;
+const MOVE_BYTES = 128 * 1024;
 
 const config = { access: 'staff' };
 const one = response({ sailing });
 const wrongState = conflictResponse('invalid_transition, with the current sailing', { sailing });
-const shipload = response({
+const moveResult = response({
   sailing,
   moved: z.array(z.guid()),
   skipped: z.array(response({ id: z.guid(), reason: z.enum(SKIP_REASONS) })),
@@ -66,11 +66,11 @@ export function sailingEndpoints(app, { db }) {
     schema: {
       summary: 'Change a sailing, and tell each booking at sea on it',
       params: idParams,
-      body: scheduleBody,
+      body: sailingChangeBody,
       response: { 200: one },
     },
     async handler(request) {
-      const changed = await changeSchedule(db, request.session, request.params.id, request.body);
+      const changed = await changeSailing(db, request.session, request.params.id, request.body);
       logAction(request, 'change_sailing', changed.id);
       return { sailing: changed };
     },
@@ -90,17 +90,17 @@ export function sailingEndpoints(app, { db }) {
     },
   });
 
-  for (const [name, moveShip, body, summary] of [
+  for (const [name, moveSailing, body, summary] of [
     ['depart', depart, departBody, 'Dispatch received vehicles on a sailing'],
     ['arrive', arrive, arriveBody, 'Mark a sailing and its vehicles as arrived'],
   ]) {
     app.post(`/sailings/:id/${name}`, {
       config,
-      bodyLimit: SHIPLOAD_BYTES,
-      schema: { summary, params: idParams, body, response: { 200: shipload, 409: wrongState } },
+      bodyLimit: MOVE_BYTES,
+      schema: { summary, params: idParams, body, response: { 200: moveResult, 409: wrongState } },
       async handler(request) {
         const { session, params, body } = request;
-        const result = await moveShip(db, session, params.id, {
+        const result = await moveSailing(db, session, params.id, {
           ...body,
           ...accepted(statusNoteForm, body),
         });

@@ -24,7 +24,7 @@ export const confirmBody = z.object({
   expected_price_myr: expectedPrice,
 });
 
-export const amendBody = confirmBody
+export const changeBody = confirmBody
   .omit({ request_id: true })
   .partial()
   .extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROUTE_IDS } from '../../../domain/routes.js';
-import { SHIPLOAD_LIMIT } from '../../../domain/sailing.js';
+import { MOVE_LIMIT } from '../../../domain/sailing.js';
 import { choice, issue, text, uuid } from '../../http/input.js';
 import { RECENT_DAYS } from '../../sailings/queries.js';
 
@@ -8,7 +8,7 @@ const date = text.meta({ format: 'date' });
 const note = text.nullish().describe('Shown to each customer whose booking this reaches');
 const bookingIds = z
   .array(uuid, issue('notIdList'))
-  .max(SHIPLOAD_LIMIT, issue('tooManyIds', { most: SHIPLOAD_LIMIT }));
+  .max(MOVE_LIMIT, issue('tooManyIds', { most: MOVE_LIMIT }));
 
 export const sailingFilters = z.object({
   arrived: choice(['recent'])
@@ -26,7 +26,7 @@ export const sailingBody = z.object({
   arrives_on: date,
 });
 
-export const scheduleBody = z.object({
+export const sailingChangeBody = z.object({
   vessel: text.optional(),
   departs_on: date.optional(),
   arrives_on: date.optional(),

@@ -55,12 +55,12 @@ export function person(url, { token, profile }) {
     read: async ({ id }) => (await expect(api.get(`/bookings/${id}`), 200)).booking,
     list: async (query = '') => (await expect(api.get(`/bookings?${query}`), 200)).bookings,
     cancel: ({ id }, reason) => api.post(`/bookings/${id}/cancel`, { reason }),
-    amend: ({ id, revision }, changes) => api.patch(`/bookings/${id}`, { revision, ...changes }),
+    change: ({ id, revision }, changes) => api.patch(`/bookings/${id}`, { revision, ...changes }),
     addNote: ({ id }, note, request_id = randomUUID()) =>
       api.post(`/bookings/${id}/notes`, { request_id, note }),
     addSailing: async (changes) =>
       (await expect(api.post('/sailings', sailingDetails(changes)), 201)).sailing,
-    reschedule: ({ id }, changes) => api.patch(`/sailings/${id}`, changes),
+    changeSailing: ({ id }, changes) => api.patch(`/sailings/${id}`, changes),
     depart: ({ id }, bookings, note) =>
       api.post(`/sailings/${id}/depart`, { booking_ids: idsOf(bookings), note }),
     arrive: ({ id }, bookings, note) =>

@@ -22,7 +22,7 @@ export function ExpectedSailing({ routeId, dropoffDate, sailings = [] }) {
     <View testID="expected-sailing" aria-live="polite" style={styles.line}>
       <Icon name="ferry" colour={ink} />
       <Text variant="small" colour={ink} style={layout.fill}>
-        {text.outlook.sentences.expected({ sailing })}
+        {text.arrival.sentences.expected({ sailing })}
       </Text>
     </View>
   );

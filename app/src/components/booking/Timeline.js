@@ -61,7 +61,7 @@ function Entry({ entry, author, newest, last }) {
 /** What has happened, newest first: status events and updates, and who made each. */
 export function Timeline({ booking }) {
   const text = useText();
-  const { by } = text.entries;
+  const { by } = text.timeline;
   const own = useProfile()?.id === booking.user_id;
   const authors = { customer: own ? by.you : by.customer, port: by.port };
   const entries = timelineOf(booking).reverse();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ERRANDS, whatToBring } from '@seberang/domain/port-visit';
+import { VISITS, whatToBring } from '@seberang/domain/port-visit';
 import { useLanguage, useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
@@ -9,15 +9,15 @@ import { Icon } from '../kit/Icon';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 
-/** The operator's list for one errand, under its heading. Nothing when there is none. */
-export function BringList({ operator, errand }) {
+/** The operator's list for one visit, under its heading. Nothing when there is none. */
+export function BringList({ operator, visit }) {
   const text = useText();
-  const items = whatToBring(operator, errand, useLanguage());
+  const items = whatToBring(operator, visit, useLanguage());
   if (!items.length) return null;
   return (
     <View style={layout.tightStack}>
       <Text variant="strong" heading={3}>
-        {text.errands[errand].bring}
+        {text.visits[visit].bring}
       </Text>
       <View role="list" style={layout.tightStack}>
         {items.map((item, index) => (
@@ -37,7 +37,7 @@ export function BringList({ operator, errand }) {
 export function BringLink({ operator }) {
   const text = useText();
   const [open, setOpen] = useState(false);
-  if (!ERRANDS.some((errand) => whatToBring(operator, errand).length)) return null;
+  if (!VISITS.some((visit) => whatToBring(operator, visit).length)) return null;
   return (
     <>
       <TextButton
@@ -47,8 +47,8 @@ export function BringLink({ operator }) {
       />
       {open && (
         <Sheet {...text.bring} onClose={() => setOpen(false)}>
-          {ERRANDS.map((errand) => (
-            <BringList key={errand} operator={operator} errand={errand} />
+          {VISITS.map((visit) => (
+            <BringList key={visit} operator={operator} visit={visit} />
           ))}
         </Sheet>
       )}

@@ -17,7 +17,7 @@ import { Placeholder } from '../../components/kit/EmptyState';
 import { Hint, Text } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
 import { VehicleFields } from '../../components/vehicle/VehicleFields';
-import { useAmendment } from './useChangeForm';
+import { useChangeForm } from './useChangeForm';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
@@ -31,7 +31,7 @@ function ChangeForm({ resource, part }) {
   const booking = resource.data;
   const sailings = useSailings().data;
   const tariff = useTariff();
-  const amendment = useAmendment(booking, tariff.data);
+  const amendment = useChangeForm(booking, tariff.data);
   const { form, fields, write, meanwhile, offer, guard } = amendment;
   const shows = (name) => fields.includes(PARTS[name]) && (!PARTS[part] || part === name);
   const anything = Object.keys(PARTS).some(shows);

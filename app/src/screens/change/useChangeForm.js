@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { amendmentForm, changeableFields, mayChange } from '@seberang/domain/booking-change';
+import { changeForm, changeableFields, mayChange } from '@seberang/domain/booking-change';
 import { formatPhone } from '@seberang/domain/phone';
 import { checkForm, refuse } from '@seberang/domain/rule';
 import { recogniseVehicle } from '@seberang/domain/vehicle-search';
-import { changesBetween, useAmendBooking } from '../../api/changeBooking';
+import { changesBetween, useChangeBooking } from '../../api/changeBooking';
 import { fareOf, withFare } from '@seberang/domain/tariff';
 import { editEntry } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
@@ -27,7 +27,7 @@ function entryOf(booking) {
 
 /** The shared rules for `fields`, which also refuse what has become too late, or has no fare. */
 function rulesFor(fields, booking, role, tariff) {
-  const shared = amendmentForm(booking);
+  const shared = changeForm(booking);
   const ruleFor = (field) => (typed, input) => {
     const result = shared[field](typed, input);
     if (result.value === undefined) return result;
@@ -40,7 +40,7 @@ function rulesFor(fields, booking, role, tariff) {
 
 /** A field that was touched but put back must not undo what someone else then made of it. */
 function realEdits(booking, edits) {
-  const { values, errors } = checkForm(amendmentForm(booking), { ...entryOf(booking), ...edits });
+  const { values, errors } = checkForm(changeForm(booking), { ...entryOf(booking), ...edits });
   const changed = { ...values, ...errors };
   return Object.fromEntries(Object.entries(edits).filter(([field]) => field in changed));
 }
@@ -49,10 +49,10 @@ function realEdits(booking, edits) {
  * The form for changing `booking`. Fields that have not been touched follow the booking as it
  * refreshes. If it changes under an edit, `meanwhile` says how, and saving waits for `acknowledge`.
  */
-export function useAmendment(booking, tariff) {
+export function useChangeForm(booking, tariff) {
   const text = useText();
   const { role } = useProfile();
-  const write = useAmendBooking(booking);
+  const write = useChangeBooking(booking);
   const [{ seen = booking, edits }, setState] = useState({});
   const [offer, setOffer] = useState(null);
   useDropoffWindow(); // A date that was in range can lapse while the form is open.

@@ -5,7 +5,7 @@ import { useText } from '../../stores/language';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Rows } from '../../components/kit/Rows';
-import { MoveShip } from './SailingChoice';
+import { ChangeSailing } from './SailingChoice';
 
 /** The rest of a booking, with the ways to change it. */
 export function BookingParticulars({ booking, sailings }) {
@@ -17,17 +17,17 @@ export function BookingParticulars({ booking, sailings }) {
       <Rows
         rows={[
           [text.labels.dropoff, text.date(booking.dropoff_date)],
-          [text.update.sailing, sailing && text.update.sailingName(sailing)],
+          [text.staffUpdate.sailing, sailing && text.staffUpdate.sailingName(sailing)],
           [text.labels.fare, formatPrice(booking.quoted_price_myr)],
           [text.labels.note, booking.note],
         ]}
       />
-      {status === 'dispatched' && <MoveShip booking={booking} sailings={sailings} />}
+      {status === 'dispatched' && <ChangeSailing booking={booking} sailings={sailings} />}
       {changeableFields('staff', status).includes('plate') && (
         <Button
           look="secondary"
           icon="pencil"
-          label={text.update.change}
+          label={text.staffUpdate.change}
           onPress={() => navigation.navigate('ChangeBooking', { id })}
         />
       )}

@@ -42,11 +42,11 @@ export function MayCollect({ booking: { customer, collector_name, collector_phon
   const text = useText();
   return (
     <View style={layout.tightStack}>
-      <Text variant="label">{text.update.mayCollect}</Text>
+      <Text variant="label">{text.staffUpdate.mayCollect}</Text>
       <Rows
         rows={[
           [text.queue.customer, person(customer?.full_name, customer?.phone)],
-          [text.update.namedCollector, person(collector_name, collector_phone)],
+          [text.staffUpdate.namedCollector, person(collector_name, collector_phone)],
         ]}
       />
     </View>

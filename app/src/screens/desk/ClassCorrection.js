@@ -12,7 +12,7 @@ function CorrectionSheet({ booking, usual, onClose }) {
   const { tariff, price, write, correct } = useClassCorrection(booking, usual, onClose);
   if (!price) {
     return (
-      <Sheet title={text.update.correctClass(usual)} onClose={onClose}>
+      <Sheet title={text.staffUpdate.correctClass(usual)} onClose={onClose}>
         {tariff.data ? (
           <Banner tone="danger" message={text.messages.noFare} />
         ) : (
@@ -28,7 +28,7 @@ function CorrectionSheet({ booking, usual, onClose }) {
 
 /** Tells the clerk when the class looks wrong for the vehicle, and offers to correct it. */
 export function ClassCorrection({ booking }) {
-  const words = useText().update;
+  const words = useText().staffUpdate;
   const [asked, setAsked] = useState();
   const usual = usualClassOf(booking);
   const action = usual && {

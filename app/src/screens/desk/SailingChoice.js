@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useShipMove } from './useSailingChange';
+import { useSailingChange } from './useSailingChange';
 import { useText } from '../../stores/language';
 import { Button } from '../../components/kit/Button';
 import { Choices } from '../../components/kit/Choice';
@@ -8,34 +8,34 @@ import { Field } from '../../components/kit/Field';
 import { SelectField } from '../../components/kit/SelectField';
 
 const optionsOf = (text, sailings) =>
-  sailings.map((sailing) => [sailing.id, text.update.sailingName(sailing)]);
+  sailings.map((sailing) => [sailing.id, text.staffUpdate.sailingName(sailing)]);
 
 /** The sailing that a single dispatch may name. Nothing when there is none to name or to take back. */
-export function ShipField({ sailings, form }) {
+export function SailingField({ sailings, form }) {
   const text = useText();
   const { value, onChangeText } = form.field('sailing_id');
   if (!sailings.length && !value) return null;
   return (
     <SelectField
       placeholder={text.messages.sailing}
-      label={text.update.sailing}
-      options={[['', text.update.noSailing], ...optionsOf(text, sailings)]}
+      label={text.staffUpdate.sailing}
+      options={[['', text.staffUpdate.noSailing], ...optionsOf(text, sailings)]}
       value={value}
       onChange={onChangeText}
     />
   );
 }
 
-function MoveShipSheet({ booking, sailings, onClose }) {
+function ChangeSailingSheet({ booking, sailings, onClose }) {
   const text = useText();
-  const words = text.update;
-  const { form, write, move } = useShipMove(booking, sailings, onClose);
+  const words = text.staffUpdate;
+  const { form, write, move } = useSailingChange(booking, sailings, onClose);
   const { value, error, onChangeText } = form.field('sailing_id');
   return (
     <ConfirmSheet
       look="primary"
-      title={words.moveShip}
-      body={words.moveShipBody(booking.plate)}
+      title={words.changeSailing}
+      body={words.changeSailingBody(booking.plate)}
       confirm={words.confirmMove}
       keep={words.keep}
       write={write}
@@ -55,7 +55,7 @@ function MoveShipSheet({ booking, sailings, onClose }) {
 }
 
 /** For a dispatched vehicle that missed its ship. */
-export function MoveShip({ booking, sailings }) {
+export function ChangeSailing({ booking, sailings }) {
   const text = useText();
   const [open, setOpen] = useState(false);
   const others = sailings.filter(({ id }) => id !== booking.sailing?.id);
@@ -65,11 +65,13 @@ export function MoveShip({ booking, sailings }) {
         <Button
           look="secondary"
           icon="ferry"
-          label={text.update.moveShip}
+          label={text.staffUpdate.changeSailing}
           onPress={() => setOpen(true)}
         />
       )}
-      {open && <MoveShipSheet booking={booking} sailings={others} onClose={() => setOpen(false)} />}
+      {open && (
+        <ChangeSailingSheet booking={booking} sailings={others} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useWide } from '../../components/kit/measures';
 import { Screen } from '../../components/kit/Screen';
 import { SearchField } from '../../components/kit/SearchField';
 import { useListedBooking, useQueue } from './useQueue';
-import { nextTurn } from '../../stores/desk';
+import { finishBooking } from '../../stores/desk';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
@@ -34,7 +34,7 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
   );
   function close() {
     navigation.setParams({ open: undefined });
-    nextTurn();
+    finishBooking();
   }
 
   const { filter, search, box, list, counts } = useQueue(params, open);

@@ -5,7 +5,7 @@ import { Timeline } from '../../components/booking/Timeline';
 import { BookingParticulars } from './BookingParticulars';
 import { BookingSummary, MayCollect } from './BookingSummary';
 import { ClassCorrection } from './ClassCorrection';
-import { ShipField } from './SailingChoice';
+import { SailingField } from './SailingChoice';
 import { Overtaken, UpdateForm } from './UpdateForm';
 import { PageFrame } from './UpdateFrames';
 import { UpdateSheet } from './UpdateSheet';
@@ -13,7 +13,7 @@ import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Placeholder } from '../../components/kit/EmptyState';
 import { useStatusUpdate } from './useStatusUpdate';
-import { nextTurn } from '../../stores/desk';
+import { finishBooking } from '../../stores/desk';
 import { useText } from '../../stores/language';
 
 function Loaded({ resource, Frame, onClose }) {
@@ -26,7 +26,7 @@ function Loaded({ resource, Frame, onClose }) {
   const footer = update.choices.length > 0 && (
     <Button
       autoFocus
-      label={text.update.save}
+      label={text.staffUpdate.save}
       disabled={write.button.disabled}
       onPress={update.propose}
     />
@@ -43,7 +43,7 @@ function Loaded({ resource, Frame, onClose }) {
           {booking.status === 'arrived' && booking.collector_name && (
             <MayCollect booking={booking} />
           )}
-          {form.values.status === 'dispatched' && <ShipField sailings={sailings} form={form} />}
+          {form.values.status === 'dispatched' && <SailingField sailings={sailings} form={form} />}
         </UpdateForm>
       </Card>
       <BookingParticulars booking={booking} sailings={sailings} />
@@ -73,7 +73,7 @@ export function StaffUpdateScreen({ navigation, route }) {
   const resource = useBooking(route.params.id);
   function close() {
     navigation.goBack();
-    nextTurn();
+    finishBooking();
   }
   return <StaffUpdate resource={resource} Frame={PageFrame} onClose={close} />;
 }

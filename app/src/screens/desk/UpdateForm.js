@@ -13,7 +13,7 @@ import { TextField } from '../../components/kit/TextField';
 
 /** Says that someone else moved the booking first, and gives back the note that was not sent. */
 export function Overtaken({ status, overtaken: { wanted, note } }) {
-  const words = useText().update;
+  const words = useText().staffUpdate;
   const say = !wanted ? words.moved : wanted === status ? words.alreadyDone : words.overtaken;
   const lines = note
     ? { title: say(status), message: words.unsentNote(note) }
@@ -26,8 +26,8 @@ function NextStates({ choices, form }) {
   const { ref, value, error, onChangeText } = form.field('status');
   return (
     <ScrollTarget ref={ref}>
-      <Field label={text.update.nextState} error={error}>
-        <ChoiceGroup label={text.update.nextState}>
+      <Field label={text.staffUpdate.nextState} error={error}>
+        <ChoiceGroup label={text.staffUpdate.nextState}>
           <View style={layout.wrap}>
             {choices.map((status) => (
               <Chip
@@ -50,7 +50,7 @@ function NextStates({ choices, form }) {
 /** The allowed next states and a note, with `children` between. `update` is `useStatusUpdate`'s. */
 export function UpdateForm({ update: { choices, form, note }, children }) {
   const text = useText();
-  const words = text.update;
+  const words = text.staffUpdate;
   if (!choices.length) return <Banner tone="neutral" message={words.finished} />;
   return (
     <>

@@ -13,7 +13,7 @@ import { Text } from '../../components/kit/Text';
 
 /** Staff Update as a screen of its own. */
 export const PageFrame = ({ resource, footer, children }) => (
-  <BookingFrame title={useText().update.title} resource={resource} footer={footer}>
+  <BookingFrame title={useText().staffUpdate.title} resource={resource} footer={footer}>
     {() => children}
   </BookingFrame>
 );
@@ -22,10 +22,10 @@ export const PageFrame = ({ resource, footer, children }) => (
 export function PanelFrame({ resource, footer, onClose, children }) {
   const text = useText();
   return (
-    <View role="region" aria-label={text.update.title} style={styles.panel}>
+    <View role="region" aria-label={text.staffUpdate.title} style={styles.panel}>
       <View style={[layout.row, styles.bar]}>
         <Text variant="lead" heading={2} colour={colours.onDark} style={layout.fill}>
-          {text.update.title}
+          {text.staffUpdate.title}
         </Text>
         <IconButton icon="close" label={text.close} onPress={onClose} {...onDark} />
       </View>

@@ -8,7 +8,7 @@ import { MayCollect } from './BookingSummary';
 /** Asks before a state is saved. `sailing` is the one that a dispatch names. */
 export function UpdateSheet({ booking, sailing, update }) {
   const text = useText();
-  const words = text.update;
+  const words = text.staffUpdate;
   const { status, note } = update.proposal;
   const cancelling = status === 'cancelled';
   const usual = !cancelling && usualClassOf(booking);

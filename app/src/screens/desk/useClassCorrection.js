@@ -1,4 +1,4 @@
-import { useAmendBooking } from '../../api/changeBooking';
+import { useChangeBooking } from '../../api/changeBooking';
 import { useTariff } from '../../api/tariff';
 import { fareOf } from '@seberang/domain/tariff';
 import { useText } from '../../stores/language';
@@ -8,14 +8,14 @@ import { showToast } from '../../stores/toast';
 export function useClassCorrection(booking, size_class, onDone) {
   const text = useText();
   const tariff = useTariff();
-  const write = useAmendBooking(booking);
+  const write = useChangeBooking(booking);
   const price = tariff.data && fareOf(tariff.data, booking.route_id, size_class);
 
   function correct() {
     const change = { revision: booking.revision, size_class, expected_price_myr: price };
     write.send(change, {
       onSuccess() {
-        showToast(text.update.corrected(booking.plate, size_class));
+        showToast(text.staffUpdate.corrected(booking.plate, size_class));
         onDone();
       },
     });

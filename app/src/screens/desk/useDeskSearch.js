@@ -3,7 +3,7 @@ import { tidy } from '@seberang/domain/text';
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { SEARCH_PAUSE_MS } from '../../config/timing';
-import { onNextTurn } from '../../stores/desk';
+import { onBookingFinished } from '../../stores/desk';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useTypeAnywhere } from './useTypeAnywhere';
 
@@ -21,7 +21,7 @@ export function useDeskSearch(find, onOpen) {
   const latest = useRef('');
   const [typed, setTyped] = useState('');
   const [entered, setEntered] = useState();
-  const [turn, setTurn] = useState(0);
+  const [finished, setFinished] = useState(0);
   const paused = useDebouncedValue(typed, SEARCH_PAUSE_MS);
   useTypeAnywhere(input);
 
@@ -44,18 +44,18 @@ export function useDeskSearch(find, onOpen) {
 
   useEffect(
     () =>
-      onNextTurn(({ number }) => {
+      onBookingFinished(({ number }) => {
         onChangeText('');
-        setTurn(number);
+        setFinished(number);
       }),
     [],
   );
   useEffect(() => {
-    if (!turn) return undefined;
+    if (!finished) return undefined;
     // By the next frame the queue is in front again, and a closed sheet has given the focus back.
     const frame = requestAnimationFrame(() => input.current?.focus());
     return () => cancelAnimationFrame(frame);
-  }, [turn]);
+  }, [finished]);
 
   return {
     search: searchOf(!typed || typed === entered ? typed : paused),

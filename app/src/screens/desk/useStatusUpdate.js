@@ -19,7 +19,7 @@ function useLoneNote(booking, form) {
     setSent(body);
     write.send(body, {
       onSuccess() {
-        showToast(text.update.noteSent(booking.plate));
+        showToast(text.staffUpdate.noteSent(booking.plate));
         setSent(undefined);
         form.field('note').onChangeText('');
       },
@@ -63,7 +63,7 @@ export function useStatusUpdate(booking, onSaved) {
   function save() {
     write.send(proposal, {
       onSuccess() {
-        showToast(text.update.saved(booking.plate, proposal.status));
+        showToast(text.staffUpdate.saved(booking.plate, proposal.status));
         setProposal(null);
         onSaved();
       },

@@ -8,23 +8,23 @@ import { TextField } from '../../components/kit/TextField';
 
 const PLATES_NAMED = 12;
 
-/** Asks before a ship's vehicles move, and names those that will not. `move` is `useCargoMove`'s. */
+/** Asks before a ship's vehicles move, and names those that will not. `move` is `useMoveForm`'s. */
 export function MoveSheet({ sailing, move }) {
   const text = useText();
   const { action, going, staying } = move.proposal;
-  const words = text.cargo.actions[action];
+  const words = text.sailingVehicles.actions[action];
   const date =
     action === 'arrive'
-      ? [text.timetable.arrives, text.date(sailing.arrives_on)]
-      : [text.timetable.departs, text.date(sailing.departs_on)];
-  const added = [text.cargo.lists, action === 'add' && platesOf(text, going)];
+      ? [text.sailings.arrives, text.date(sailing.arrives_on)]
+      : [text.sailings.departs, text.date(sailing.departs_on)];
+  const added = [text.sailingVehicles.lists, action === 'add' && platesOf(text, going)];
   return (
     <ConfirmSheet
       look="primary"
       title={words.title(sailing.vessel, going.length)}
-      body={text.cargo.confirmBody}
+      body={text.sailingVehicles.confirmBody}
       confirm={words.confirm}
-      keep={text.timetable.keep}
+      keep={text.sailings.keep}
       write={move.write}
       onConfirm={move.confirm}
       onClose={move.withdraw}
@@ -49,12 +49,12 @@ export function MoveSheet({ sailing, move }) {
 
 function platesOf(text, vehicles) {
   const named = vehicles.slice(0, PLATES_NAMED).map(({ plate }) => plate);
-  return text.cargo.plates(named, vehicles.length - named.length);
+  return text.sailingVehicles.plates(named, vehicles.length - named.length);
 }
 
 /** The vehicles that a move left as they were, by reason. */
 export function SkippedVehicles({ skipped, onDismiss }) {
-  const words = useText().cargo;
+  const words = useText().sailingVehicles;
   if (!skipped.length) return null;
   const lines = Object.entries(words.reasons).flatMap(([reason, why]) => {
     const plates = skipped.filter((one) => one.reason === reason).map(({ plate }) => plate);

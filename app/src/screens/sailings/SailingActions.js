@@ -11,7 +11,7 @@ import { ConfirmSheet } from '../../components/kit/ConfirmSheet';
 /** What can be done with a sailing besides moving it. `removal` is the write that removes it. */
 export function SailingActions({ sailing, manifest, removal }) {
   const text = useText();
-  const words = text.timetable;
+  const words = text.sailings;
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const online = useOffline() && { disabled: true, colour: colours.ahead };

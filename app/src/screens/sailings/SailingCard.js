@@ -20,7 +20,7 @@ export function SailingTicket({ sailing }) {
         <Text variant="lead" colour={colours.onDark} style={layout.shrink}>
           {vessel}
         </Text>
-        <Pill label={text.timetable.states[state]} ground={colours.card} {...sailingLooks[state]} />
+        <Pill label={text.sailings.states[state]} ground={colours.card} {...sailingLooks[state]} />
       </Gradient>
       <View style={styles.body}>
         <RouteLine routeId={sailing.route_id} />
@@ -37,7 +37,7 @@ export const SailingCard = memo(function SailingCard({ sailing, onOpen }) {
   const text = useText();
   const spoken = [
     sailing.vessel,
-    text.timetable.states[sailing.state],
+    text.sailings.states[sailing.state],
     text.labels.from,
     text.origin(sailing.route_id),
     text.labels.to,

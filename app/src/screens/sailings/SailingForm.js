@@ -28,7 +28,7 @@ function SailingDate({ form, name, label }) {
 /** The screen for a new sailing, or for changing `sailing`, whose route is fixed. */
 export function SailingForm({ title, sailing, form, write }) {
   const text = useText();
-  const words = text.timetable;
+  const words = text.sailings;
   const { vessel, note } = form.values;
   const guard = useLeaveGuard(vessel !== (sailing?.vessel ?? '') || Boolean(note));
   const save = form.sender(write, (_, saved) => {

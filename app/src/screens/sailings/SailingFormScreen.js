@@ -8,11 +8,11 @@ import { useNewSailing, useSailingChange } from './useSailingForm';
 import { useText } from '../../stores/language';
 
 export const AddSailingScreen = () => (
-  <SailingForm title={useText().timetable.add} {...useNewSailing()} />
+  <SailingForm title={useText().sailings.add} {...useNewSailing()} />
 );
 
 function ChangeSailing({ sailing }) {
-  const words = useText().timetable;
+  const words = useText().sailings;
   const title = sailing.state === 'planned' ? words.edit : words.changeDate;
   return <SailingForm title={title} sailing={sailing} {...useSailingChange(sailing)} />;
 }
@@ -22,7 +22,7 @@ export function EditSailingScreen({ route }) {
   const resource = useSailingVehicles(route.params.id);
   if (resource.data) return <ChangeSailing sailing={resource.data.sailing} />;
   return (
-    <Screen header={<BackHeader title={text.timetable.edit} />}>
+    <Screen header={<BackHeader title={text.sailings.edit} />}>
       <ScrollArea>
         <Placeholder resource={resource} />
       </ScrollArea>

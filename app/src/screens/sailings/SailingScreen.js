@@ -10,7 +10,7 @@ import { MoveSheet, SkippedVehicles } from './MoveSheet';
 import { SailingActions } from './SailingActions';
 import { SailingTicket } from './SailingCard';
 import { TickFooter, TickList } from './TickList';
-import { useCargoMove } from './useMoveForm';
+import { useMoveForm } from './useMoveForm';
 import { useManifest } from './useManifest';
 import { useText } from '../../stores/language';
 
@@ -21,28 +21,30 @@ function actionFor({ state }, side) {
 }
 
 function Sailing({ resource, header }) {
-  const words = useText().cargo;
+  const words = useText().sailingVehicles;
   const { sailing, yard, aboard } = resource.data;
   const [side, setSide] = useState('aboard');
-  const move = useCargoMove(sailing);
+  const move = useMoveForm(sailing);
   const manifest = useManifest(resource.data);
   const removal = useRemoveSailing(sailing);
 
   const atSea = useMemo(() => aboard.filter(({ status }) => status === 'dispatched'), [aboard]);
   const action = actionFor(sailing, side);
   const listKey = `${sailing.id}/${action}`;
-  const cargo = { action, listKey, vehicles: action === 'arrive' ? atSea : yard };
+  const tickable = { action, listKey, vehicles: action === 'arrive' ? atSea : yard };
   const finished = sailing.state === 'arrived' && !atSea.length;
 
   return (
     <Screen
       header={header}
-      footer={!finished && <TickFooter sailing={sailing} cargo={cargo} onMove={move.propose} />}
+      footer={
+        !finished && <TickFooter sailing={sailing} tickable={tickable} onMove={move.propose} />
+      }
     >
       <TickList
         key={`${listKey}/${move.made}`}
         resource={resource}
-        cargo={cargo}
+        tickable={tickable}
         header={
           <>
             <SkippedVehicles skipped={move.skipped} onDismiss={move.dismissSkipped} />
@@ -69,7 +71,7 @@ export function SailingScreen({ route }) {
   const text = useText();
   const resource = useSailingVehicles(route.params.id);
   const header = (
-    <BackHeader title={text.timetable.one} action={<RefreshButton resource={resource} />} />
+    <BackHeader title={text.sailings.one} action={<RefreshButton resource={resource} />} />
   );
   if (resource.data) return <Sailing resource={resource} header={header} />;
   return (

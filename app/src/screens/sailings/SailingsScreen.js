@@ -1,6 +1,6 @@
 import { destinationOf, originOf } from '@seberang/domain/routes';
 import { useCallback } from 'react';
-import { useTimetable } from '../../api/sailingDesk';
+import { useDeskSailings } from '../../api/sailingDesk';
 import { DeskHeader } from '../../components/desk/DeskHeader';
 import { Button } from '../../components/kit/Button';
 import { List } from '../../components/kit/List';
@@ -16,17 +16,17 @@ const callsAt = (port, { route_id }) =>
 const arrivedLast = (one, other) => (one.state === 'arrived') - (other.state === 'arrived');
 
 export function SailingsScreen({ navigation }) {
-  const words = useText().timetable;
+  const words = useText().sailings;
   const port = usePort();
   const offline = useOffline();
-  const timetable = useTimetable();
-  const data = timetable.data?.filter((sailing) => callsAt(port, sailing)).sort(arrivedLast);
+  const sailings = useDeskSailings();
+  const data = sailings.data?.filter((sailing) => callsAt(port, sailing)).sort(arrivedLast);
   const open = useCallback(({ id }) => navigation.navigate('Sailing', { id }), [navigation]);
 
   return (
-    <Screen inTabs header={<DeskHeader title={words.title} resource={timetable} />}>
+    <Screen inTabs header={<DeskHeader title={words.title} resource={sailings} />}>
       <List
-        resource={{ ...timetable, data }}
+        resource={{ ...sailings, data }}
         renderItem={({ item }) => <SailingCard sailing={item} onOpen={open} />}
         empty={{ icon: 'ferry', title: words.empty, body: words.emptyBody }}
         header={

@@ -1,5 +1,5 @@
 import { bookingMatcher } from '@seberang/domain/booking-search';
-import { SHIPLOAD_LIMIT } from '@seberang/domain/sailing';
+import { MOVE_LIMIT } from '@seberang/domain/sailing';
 import { useDeferredValue, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useOffline } from '../../stores/connection';
@@ -16,9 +16,9 @@ import { TickRows } from './TickRows';
 
 const idsOf = (vehicles) => vehicles.map(({ id }) => id);
 
-/** `cargo` is `{ action, listKey, vehicles }`. The list is opened when it mounts. */
-export function TickList({ resource, cargo: { action, listKey, vehicles }, header }) {
-  const words = useText().cargo;
+/** `tickable` is `{ action, listKey, vehicles }`. The list is opened when it mounts. */
+export function TickList({ resource, tickable: { action, listKey, vehicles }, header }) {
+  const words = useText().sailingVehicles;
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
   const shown = useMemo(() => vehicles.filter(bookingMatcher(search)), [vehicles, search]);
@@ -55,21 +55,21 @@ export function TickList({ resource, cargo: { action, listKey, vehicles }, heade
 }
 
 /** The count, and the button that hands the ticked vehicles to `onMove`. */
-export function TickFooter({ sailing, cargo: { action, listKey, vehicles }, onMove }) {
-  const words = useText().cargo;
+export function TickFooter({ sailing, tickable: { action, listKey, vehicles }, onMove }) {
+  const words = useText().sailingVehicles;
   const offline = useOffline();
   const marks = useMarks(listKey);
   const going = vehicles.filter(({ id }) => marks?.[id]);
   const staying = vehicles.filter(({ id }) => !marks?.[id]);
   const newcomers = marks ? staying.filter(({ id }) => !(id in marks)).length : 0;
-  const tooMany = going.length > SHIPLOAD_LIMIT;
+  const tooMany = going.length > MOVE_LIMIT;
   // A ship sails and docks even when it carries nothing of ours.
-  const movesShip = action === 'depart' || (action === 'arrive' && sailing.state === 'departed');
+  const movesSailing = action === 'depart' || (action === 'arrive' && sailing.state === 'departed');
 
   return (
     <>
       {newcomers > 0 && <Banner tone="warning" message={words.newcomers(newcomers)} />}
-      {tooMany && <Banner tone="danger" message={words.tooMany(SHIPLOAD_LIMIT)} />}
+      {tooMany && <Banner tone="danger" message={words.tooMany(MOVE_LIMIT)} />}
       {vehicles.length > 0 && (
         <View style={layout.spread}>
           <Text variant="label">{words.ticked(going.length, vehicles.length)}</Text>
@@ -81,7 +81,7 @@ export function TickFooter({ sailing, cargo: { action, listKey, vehicles }, onMo
       )}
       <Button
         label={words.actions[action].button(going.length)}
-        disabled={offline || tooMany || !(going.length || movesShip)}
+        disabled={offline || tooMany || !(going.length || movesSailing)}
         onPress={() => onMove({ action, listKey, going, staying })}
       />
     </>

@@ -23,15 +23,15 @@ const row = (text) => (vehicle, index) =>
 
 /** The printable list of all that sailed on a ship, in order of plate. */
 export function manifestPage(text, { sailing, aboard }) {
-  const { labels, manifest, timetable } = text;
+  const { labels, manifest, sailings } = text;
   const { plate, bookingId, vehicle, sizeClass, phone } = labels;
   const titles = ['#', plate, bookingId, vehicle, sizeClass, text.queue.customer, phone];
   const byPlate = [...aboard].sort((one, other) => one.plate.localeCompare(other.plate));
   const title = `${manifest.title}: ${sailing.vessel}`;
   const body = html`<h1>${title}</h1>
     <p>${text.route(sailing.route_id)}</p>
-    <p>${timetable.departs}: ${text.date(sailing.departs_on)}</p>
-    <p>${timetable.arrives}: ${text.date(sailing.arrives_on)}</p>
+    <p>${sailings.departs}: ${text.date(sailing.departs_on)}</p>
+    <p>${sailings.arrives}: ${text.date(sailing.arrives_on)}</p>
     <table>
       <thead>
         <tr>

@@ -8,7 +8,7 @@ import { showToast } from '../../stores/toast';
 import { useForm } from '../../hooks/useForm';
 
 /** Moving the ticked vehicles of a sailing: be asked, send, and see which of them did not move. */
-export function useCargoMove(sailing) {
+export function useMoveForm(sailing) {
   const text = useText();
   const navigation = useNavigation();
   const write = useMoveVehicles(sailing);
@@ -22,7 +22,7 @@ export function useCargoMove(sailing) {
     const { action, listKey, going } = proposal;
     const plates = new Map(going.map(({ id, plate }) => [id, plate]));
     if (moved.length || !left.length) {
-      showToast(text.cargo.actions[action].done(sailing.vessel, moved.length));
+      showToast(text.sailingVehicles.actions[action].done(sailing.vessel, moved.length));
     }
     setSkipped(left.map(({ id, reason }) => ({ plate: plates.get(id), reason })));
     setProposal(null);

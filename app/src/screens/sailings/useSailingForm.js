@@ -1,7 +1,7 @@
 // Each hook gives SailingForm its `form` and `write`.
 import { daysFromToday } from '@seberang/domain/dates';
 import { originOf, ROUTE_IDS } from '@seberang/domain/routes';
-import { SCHEDULE_FIELDS, sailingForm, scheduleForm } from '@seberang/domain/sailing';
+import { SAILING_FIELDS, sailingForm, sailingChangeForm } from '@seberang/domain/sailing';
 import { useState } from 'react';
 import { useAddSailing, useChangeSailing } from '../../api/sailingDesk';
 import { usePort } from '../../stores/desk';
@@ -24,9 +24,9 @@ export function useNewSailing() {
 /** What was left alone is not sent, so that it cannot undo a colleague's change. */
 export function useSailingChange(sailing) {
   const write = useChangeSailing(sailing);
-  const form = useForm(scheduleForm, sailing);
+  const form = useForm(sailingChangeForm, sailing);
   function send(values, callbacks) {
-    const edited = SCHEDULE_FIELDS.filter((field) => values[field] !== sailing[field]);
+    const edited = SAILING_FIELDS.filter((field) => values[field] !== sailing[field]);
     const body = Object.fromEntries(edited.map((field) => [field, values[field]]));
     write.send({ ...body, note: values.note }, callbacks);
   }

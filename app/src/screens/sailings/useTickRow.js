@@ -7,7 +7,7 @@ export function useTickRow(listKey, vehicle) {
   const mark = useMark(listKey, vehicle.id);
   const { id, plate, booking_code, customer } = vehicle;
   const name = text.vehicleName(vehicle);
-  const isNew = mark === undefined && text.cargo.isNew;
+  const isNew = mark === undefined && text.sailingVehicles.isNew;
   return {
     ticked: Boolean(mark),
     icon: mark ? 'checkbox-marked' : 'checkbox-blank-outline',

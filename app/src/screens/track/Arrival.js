@@ -1,33 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { wordOutlook } from '@seberang/domain/arrival';
+import { wordArrival } from '@seberang/domain/arrival';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
-import { outlookTones } from '../../styles/symbols';
+import { arrivalTones } from '../../styles/symbols';
 import { colours, radius, space, tones } from '../../styles/theme';
 import { groundOf } from '../../styles/variants';
 import { Pill } from '../../components/kit/Pill';
 import { Text } from '../../components/kit/Text';
 
-/** The answer to "when can I collect it?", from `outlookOf`. Nothing when there is no honest one. */
-export function Outlook({ outlook }) {
+/** The answer to "when can I collect it?", from `arrivalOf`. Nothing when there is no honest one. */
+export function Arrival({ arrival }) {
   const text = useText();
-  const { kind, date, earlier } = outlook;
+  const { kind, date, earlier } = arrival;
   if (kind === 'none') return null;
-  const headline = text.outlook.headlines[kind];
+  const headline = text.arrival.headlines[kind];
   const sentence =
-    kind === 'aboard' ? text.outlook.aboard(outlook.sailing.vessel) : wordOutlook(text, outlook);
-  const { ink, ground } = tones[outlookTones[kind]] ?? {
+    kind === 'aboard' ? text.arrival.aboard(arrival.sailing.vessel) : wordArrival(text, arrival);
+  const { ink, ground } = tones[arrivalTones[kind]] ?? {
     ink: colours.heading,
     ground: colours.page,
   };
   return (
-    <View testID="outlook" accessible style={[styles.panel, groundOf(ground)]}>
+    <View testID="arrival" accessible style={[styles.panel, groundOf(ground)]}>
       {!headline && (
         <View style={layout.spread}>
           <Text variant="label" colour={colours.label}>
-            {text.outlook.arrives}
+            {text.arrival.arrives}
           </Text>
-          {earlier && <Pill tone="warning" icon="history" label={text.outlook.earlier(earlier)} />}
+          {earlier && <Pill tone="warning" icon="history" label={text.arrival.earlier(earlier)} />}
         </View>
       )}
       <Text variant="total" colour={ink}>

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { outlookOf } from '@seberang/domain/arrival';
+import { arrivalOf } from '@seberang/domain/arrival';
 import { isActive, STAGES } from '@seberang/domain/status';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
-import { outlookTones, vehicleIcons } from '../../styles/symbols';
+import { arrivalTones, vehicleIcons } from '../../styles/symbols';
 import { colours, radius, space, tones } from '../../styles/theme';
 import { groundOf } from '../../styles/variants';
 import { cardStyle } from '../../components/kit/Card';
@@ -15,7 +15,7 @@ import { StatusPill } from '../../components/booking/StatusPill';
 
 /** The one date that matters now, as `[label, value]`: first the drop-off, and then the arrival. */
 function keyDate(text, booking, { kind, date, earlier }) {
-  const words = text.outlook;
+  const words = text.arrival;
   if (kind === 'ready') return [words.headlines.ready, text.destination(booking.route_id)];
   if (kind === 'missed' || kind === 'late') return [words.headlines[kind], words.due(date)];
   if (booking.status === 'confirmed' || !isActive(booking.status)) {
@@ -42,9 +42,9 @@ export const BookingCard = memo(function BookingCard({ booking, sailings, day, o
   const { status, booking_code } = booking;
   const vehicle = `${text.vehicleName(booking)} · ${booking.plate}`;
   const route = text.route(booking.route_id);
-  const outlook = outlookOf(booking, sailings, day);
-  const when = keyDate(text, booking, outlook);
-  const tone = tones[outlookTones[outlook.kind]];
+  const arrival = arrivalOf(booking, sailings, day);
+  const when = keyDate(text, booking, arrival);
+  const tone = tones[arrivalTones[arrival.kind]];
   const id = `${text.labels.bookingId} ${booking_code}`;
   const spoken = [vehicle, route, text.statuses[status], id, when?.join(' ')];
   return (

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { mayChange } from '@seberang/domain/booking-change';
-import { outlookOf } from '@seberang/domain/arrival';
+import { arrivalOf } from '@seberang/domain/arrival';
 import { isActive } from '@seberang/domain/status';
 import { useBooking } from '../../api/bookings';
 import { useCancelBooking } from '../../api/cancel';
@@ -35,7 +35,7 @@ export function BookingDetailScreen({ route, navigation }) {
   const mailWrites = useMailWrites();
   const top = useRef(null);
   const day = useToday();
-  const outlook = resource.data && outlookOf(resource.data, sailings.data, day);
+  const arrival = resource.data && arrivalOf(resource.data, sailings.data, day);
   const change = (part) => () => navigation.navigate('ChangeBooking', { id, part });
   const { collector } = text.change;
   const title = resource.data ? text.detail.titleFor(resource.data) : text.detail.title;
@@ -45,7 +45,7 @@ export function BookingDetailScreen({ route, navigation }) {
       {(booking) => (
         <>
           <ScrollTarget ref={top}>
-            <StatusTicket booking={booking} outlook={outlook} onNewDate={change('date')} />
+            <StatusTicket booking={booking} arrival={arrival} onNewDate={change('date')} />
           </ScrollTarget>
           {booking.events ? (
             <Timeline booking={booking} />
@@ -80,7 +80,7 @@ export function BookingDetailScreen({ route, navigation }) {
                   onPress={change('collector')}
                 />
               )}
-              <ConfirmationRows booking={booking} outlook={outlook} operator={operator} />
+              <ConfirmationRows booking={booking} arrival={arrival} operator={operator} />
             </Card>
           )}
           <CancelBooking booking={booking} write={cancel} onDone={() => top.current?.focus()} />

@@ -7,7 +7,7 @@ import { showToast } from '../../stores/toast';
 import { MenuRow } from '../../components/kit/MenuRow';
 
 /** Prints or shares the confirmation. It is made on the device, so this works offline. */
-export function ConfirmationRows({ booking, outlook, operator }) {
+export function ConfirmationRows({ booking, arrival, operator }) {
   const words = useText().confirmation;
   const language = useLanguage();
   const customer = useProfile();
@@ -16,7 +16,7 @@ export function ConfirmationRows({ booking, outlook, operator }) {
   async function send(output) {
     if (busy.current) return;
     busy.current = true;
-    const page = confirmationPage({ booking, outlook, customer, operator, language });
+    const page = confirmationPage({ booking, arrival, customer, operator, language });
     await output(page, `${booking.booking_code}.pdf`).catch(() =>
       showToast(words.failed, 'danger'),
     );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { nextErrand, portOf, whatToBring } from '@seberang/domain/port-visit';
+import { nextVisit, portOf, whatToBring } from '@seberang/domain/port-visit';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
@@ -21,12 +21,12 @@ const Fact = ({ icon, children }) => (
 /** Where the customer must go next, and what to bring. Nothing when the operator says neither. */
 export function PortCard({ booking, operator }) {
   const text = useText();
-  const errand = nextErrand(booking.status);
-  if (!errand) return null;
-  const port = portOf(errand, booking.route_id);
+  const visit = nextVisit(booking.status);
+  if (!visit) return null;
+  const port = portOf(visit, booking.route_id);
   const { terminal, address, hours, phone } = operator?.ports?.[port] ?? {};
   const located = terminal || address || hours || phone;
-  if (!located && !whatToBring(operator, errand).length) return null;
+  if (!located && !whatToBring(operator, visit).length) return null;
 
   return (
     <Card testID="port-card">
@@ -36,7 +36,7 @@ export function PortCard({ booking, operator }) {
             <IconDisc tile name="anchor" size={44} />
             <View style={layout.fill}>
               <Text variant="lead" heading={2}>
-                {text.errands[errand].where}
+                {text.visits[visit].where}
               </Text>
               <Hint>{text.ports[port]}</Hint>
             </View>
@@ -51,7 +51,7 @@ export function PortCard({ booking, operator }) {
           )}
         </View>
       )}
-      <BringList operator={operator} errand={errand} />
+      <BringList operator={operator} visit={visit} />
     </Card>
   );
 }

@@ -4,21 +4,21 @@ import { colours, radius, space } from '../../styles/theme';
 import { Button } from '../../components/kit/Button';
 import { Text } from '../../components/kit/Text';
 import { CodeBand } from './CodeBand';
-import { Outlook } from './Arrival';
+import { Arrival } from './Arrival';
 import { ProgressStrip } from './ProgressStrip';
 import { RouteLine } from '../../components/booking/RouteLine';
 import { Ticket } from '../../components/booking/Ticket';
 
 /** The top of Booking Detail: where the vehicle is, when it arrives and what to do next. */
-export function StatusTicket({ booking, outlook, onNewDate }) {
+export function StatusTicket({ booking, arrival, onNewDate }) {
   const text = useText();
   return (
     <Ticket band={<CodeBand booking={booking} />}>
       <RouteLine routeId={booking.route_id} muted={booking.status === 'cancelled'} />
-      <Outlook outlook={outlook} />
+      <Arrival arrival={arrival} />
       <ProgressStrip status={booking.status} />
-      {outlook.kind === 'missed' ? (
-        <Button icon="calendar-month" label={text.outlook.newDate} onPress={onNewDate} />
+      {arrival.kind === 'missed' ? (
+        <Button icon="calendar-month" label={text.arrival.newDate} onPress={onNewDate} />
       ) : (
         <Text testID="next-step" variant="label" style={styles.next}>
           {text.detail.next[booking.status](booking)}

@@ -1,9 +1,9 @@
 import { codeGroups } from '@seberang/domain/booking';
 import { currentTime } from '@seberang/domain/clock';
-import { ERRANDS, portOf, whatToBring } from '@seberang/domain/port-visit';
+import { VISITS, portOf, whatToBring } from '@seberang/domain/port-visit';
 import { catalogueOf } from '@seberang/domain/language';
 import { formatPrice } from '@seberang/domain/money';
-import { wordOutlook } from '@seberang/domain/arrival';
+import { wordArrival } from '@seberang/domain/arrival';
 import { formatPhone } from '@seberang/domain/phone';
 import { colours } from '../../styles/theme';
 import { html, page } from '../../documents/html';
@@ -39,17 +39,20 @@ const person = (name, phone) => name && `${name}\n${formatPhone(phone)}`;
 const oneLine = (lines) => lines?.replaceAll('\n', ', ');
 
 /** The booking's column and the vehicle's, each a title over `[label, value]` rows. */
-function factColumns(text, { booking, outlook, customer }) {
+function factColumns(text, { booking, arrival, customer }) {
   const { labels, confirmation: words } = text;
   const column = (title, rows) => ({ title, rows: rows.filter(([, value]) => value) });
   return [
     column(words.booking, [
       [words.customer, person(customer.full_name, customer.phone)],
-      [text.entries.fields.collector_name, person(booking.collector_name, booking.collector_phone)],
+      [
+        text.timeline.fields.collector_name,
+        person(booking.collector_name, booking.collector_phone),
+      ],
       [words.status, text.statuses[booking.status]],
       [words.booked, text.instant(booking.created_at)],
       [labels.dropoff, text.date(booking.dropoff_date)],
-      [words.sailing, outlook.sailing && wordOutlook(text, outlook)],
+      [words.sailing, arrival.sailing && wordArrival(text, arrival)],
     ]),
     column(labels.vehicle, [
       [labels.plate, booking.plate],
@@ -62,14 +65,14 @@ function factColumns(text, { booking, outlook, customer }) {
 }
 
 const portColumns = (text, { booking, operator, language }) =>
-  ERRANDS.map((errand) => {
-    const port = portOf(errand, booking.route_id);
+  VISITS.map((visit) => {
+    const port = portOf(visit, booking.route_id);
     const { terminal, address, hours, phone } = operator?.ports?.[port] ?? {};
     return {
-      ...text.errands[errand],
+      ...text.visits[visit],
       name: text.ports[port],
       lines: [terminal, address, hours, phone].filter(Boolean).map(oneLine),
-      items: whatToBring(operator, errand, language),
+      items: whatToBring(operator, visit, language),
     };
   });
 
@@ -121,7 +124,7 @@ const portHtml = ({ where, name, lines, bring, items }) =>
 
 /**
  * A booking's confirmation, as one A4 page of HTML.
- * `details` is `{ booking, outlook, customer, operator, language }`.
+ * `details` is `{ booking, arrival, customer, operator, language }`.
  */
 export function confirmationPage(details) {
   const { booking, operator, language } = details;

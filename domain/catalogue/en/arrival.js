@@ -1,0 +1,25 @@
+import { unbroken } from '../../text.js';
+import { common } from './common.js';
+
+const { date, shortDate } = common;
+const wholeDate = (day) => unbroken(shortDate(day));
+
+export const arrival = {
+  sentences: {
+    missed: (arrival) => `Your vehicle was due at the port on ${date(arrival.date)}.`,
+    expected: ({ sailing }) =>
+      `Expected on ${sailing.vessel}, leaving ${wholeDate(sailing.departs_on)}, arriving about ${wholeDate(sailing.arrives_on)}`,
+    aboard: ({ sailing }) =>
+      `Aboard ${sailing.vessel}, arriving about ${shortDate(sailing.arrives_on)}`,
+    late: ({ sailing }) =>
+      `${sailing.vessel} was due on ${wholeDate(sailing.arrives_on)}. The port has not given a new date yet.`,
+    ready: (arrival) => `Arrived on ${date(arrival.date)}`,
+  },
+  headlines: { missed: 'Drop-off missed', late: 'Running late', ready: 'Ready to collect' },
+  aboard: (vessel) => `Aboard ${vessel}`,
+  arrives: 'Arrives about',
+  earlier: (day) => `was ${shortDate(day)}`,
+  changed: (day, earlier) => `${shortDate(day)} (was ${shortDate(earlier)})`,
+  due: (day) => `due ${shortDate(day)}`,
+  newDate: 'Choose a new date',
+};

@@ -1,0 +1,5 @@
+export const fareCheck = {
+  title: 'Check a fare',
+  whereTo: 'Where is it going?',
+  book: 'Book this',
+};

@@ -1,0 +1,43 @@
+import { formatPrice } from '../../../money.js';
+
+export const bookings = {
+  plateMissing: 'Enter the registration plate',
+  plateCharacters: 'A plate takes only the letters A–Z and digits',
+  plateLength: ({ least, most }) => `A plate takes ${least} to ${most} letters and digits`,
+  plateTooLong: ({ least, most }) =>
+    `A plate takes ${least} to ${most} letters and digits. Shorten it, and give the full plate in the note`,
+  makeMissing: 'Enter the make',
+  modelMissing: 'Enter the model',
+  colourMissing: 'Enter the colour',
+  vehicleType: 'Choose Car or Motorcycle',
+  sizeClass: 'Choose a size class',
+  sizeClassForType: 'Choose a size class that matches the vehicle type',
+  route: 'Choose a route',
+  routeUnavailable: 'That route is no longer available. Choose another.',
+  date: 'Choose a drop-off date',
+  dateTooEarly: 'The drop-off date must be tomorrow or later',
+  dateTooLate: ({ days }) => `The drop-off date must be within ${days} days`,
+  price: 'Enter a price in ringgit above zero, like 1850 or RM1,850.50',
+  noFare: 'This route is not available for this vehicle',
+  duplicatePlate: 'This vehicle already has an active shipment',
+  collectorName: "Enter the collector's full name",
+  collectorPhone: "Enter the collector's mobile number",
+  noteMissing: 'Enter a note',
+  nextState: 'Choose the next state',
+  bookingNotFound: 'That booking was not found',
+  duplicateRequest: 'This booking has already been made',
+  fareChanged: ({ price }) =>
+    `The fare has changed to ${formatPrice(price)}. Check it and confirm again`,
+  cannotCancel: 'This booking can no longer be cancelled',
+  wrongStep: "That step does not follow from this booking's current status",
+  tooManyBookings: ({ most }) =>
+    `You have reached the limit of active bookings (${most}). Book again once one is collected or cancelled`,
+  cannotChange: "This can't be changed at this stage of the shipment",
+  needsNewBooking: 'A different route or type of vehicle needs a new booking',
+  stale: 'This booking was changed meanwhile. Check it and save again',
+  revision: 'Send the revision of the booking, as a whole number',
+  oneSearch: 'Use only one of q, search and customer',
+  portWithList: 'Send port and list together',
+  pageSize: ({ most }) => `Use a whole number from 1 to ${most}`,
+  cursor: 'Use the next_cursor of the page before',
+};

@@ -1,0 +1,16 @@
+export const sailings = {
+  sailing: 'Choose a sailing',
+  vesselMissing: "Enter the ship's name",
+  sailingDate: 'Choose a date',
+  sailingDateTooFar: 'That date is too far from today. Check the year',
+  arrivalBeforeDeparture: 'The arrival cannot be before the departure',
+  sailingNotFound: 'That sailing was not found',
+  sailingOtherRoute: 'That sailing is on another route',
+  sailingWithDispatch: 'A sailing can be given only with Dispatched',
+  sailingNotDeparted: 'This ship has not departed yet',
+  sailingDeparted: 'This ship has already departed',
+  sailingArrived: 'This ship has already arrived',
+  sailingHasVehicles: 'This sailing has vehicles on it. Move them to another ship first',
+  notIdList: 'Send a list of booking ids',
+  tooManyIds: ({ most }) => `Send at most ${most} vehicles at a time`,
+};

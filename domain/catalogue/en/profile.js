@@ -1,0 +1,17 @@
+export const profile = {
+  title: 'Profile',
+  roles: { customer: 'Customer', staff: 'Port staff' },
+  details: 'Your details',
+  emailFixed: 'You sign in with this address. It cannot be changed.',
+  save: 'Save changes',
+  saved: 'Profile saved',
+  subject: 'the changes to your profile',
+  privacy: 'Privacy notice',
+  deletion: 'Request data deletion',
+  deletionPending: 'Request pending',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutBody: 'Your unfinished booking will be removed from this device.',
+  signOutConfirm: 'Yes, sign out',
+  signOutKeep: 'Stay signed in',
+};

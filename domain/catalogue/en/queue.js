@@ -1,0 +1,18 @@
+export const queue = {
+  title: 'Staff queue',
+  port: 'Your port',
+  choosePort: 'Choose your port to see its lists for today',
+  towns: { KLG: 'Klang', BKI: 'Kota Kinabalu', KCH: 'Kuching' },
+  lists: { due: 'Due today', overdue: 'Overdue', in_yard: 'In yard', to_collect: 'To collect' },
+  search: 'Search by ID, plate, name or mobile number',
+  searchExample: 'ID, plate, name or mobile',
+  searchingAll: 'Searching every booking, whatever the filters',
+  state: 'State',
+  allStates: 'All states',
+  allRoutes: 'All routes',
+  customer: 'Customer',
+  empty: 'No bookings found',
+  emptyBody: 'New bookings appear here by themselves. If you expected one, check the filters.',
+  noMatchBody: 'Check the ID or plate, or try part of the name or the whole mobile number.',
+  noneOpen: 'Scan or type a booking ID and press Enter, or pick a row.',
+};

@@ -1,0 +1,13 @@
+import { CODE_TRIES, CODES_A_DAY, LONG_CODE_HOURS, RESET_CODE_MINUTES } from '../../account.js';
+
+export const reset = {
+  title: 'Set a new password',
+  body: (email) =>
+    `If ${email} has an account, its code comes by e-mail and works for ${RESET_CODE_MINUTES} minutes.`,
+  code: 'Code from the e-mail',
+  limits: `A code allows ${CODE_TRIES} wrong tries. We send at most one code a minute and ${CODES_A_DAY} a day. Past those limits, enter the long code from an e-mail of the last ${LONG_CODE_HOURS} hours.`,
+  alreadySet: 'If you have already saved a new password, sign in with it.',
+  resend: 'Send a new code',
+  resent: (email) => `New code requested for ${email}`,
+  done: 'Password changed. You are signed in.',
+};

@@ -1,0 +1,4 @@
+export const visits = {
+  dropoff: { where: 'Where to drop off', bring: 'What to bring to drop-off' },
+  collection: { where: 'Where to collect', bring: 'What to bring to collection' },
+};

@@ -1,0 +1,43 @@
+import { formatPrice } from '../../../money.js';
+
+export const bookings = {
+  plateMissing: 'Masukkan nombor plat',
+  plateCharacters: 'Nombor plat hanya boleh mengandungi huruf A–Z dan angka',
+  plateLength: ({ least, most }) => `Nombor plat mesti ada ${least} hingga ${most} huruf dan angka`,
+  plateTooLong: ({ least, most }) =>
+    `Nombor plat mesti ada ${least} hingga ${most} huruf dan angka. Masukkan versi pendek, dan tulis nombor plat penuh dalam nota`,
+  makeMissing: 'Masukkan jenama',
+  modelMissing: 'Masukkan model',
+  colourMissing: 'Masukkan warna',
+  vehicleType: 'Pilih Kereta atau Motosikal',
+  sizeClass: 'Pilih kelas saiz',
+  sizeClassForType: 'Pilih kelas saiz yang sepadan dengan jenis kenderaan',
+  route: 'Pilih laluan',
+  routeUnavailable: 'Laluan itu tidak lagi tersedia. Pilih laluan lain.',
+  date: 'Pilih tarikh serahan',
+  dateTooEarly: 'Tarikh serahan mestilah esok atau selepasnya',
+  dateTooLate: ({ days }) => `Tarikh serahan mestilah dalam tempoh ${days} hari`,
+  price: 'Masukkan tambang dalam ringgit yang melebihi sifar, seperti 1850 atau RM1,850.50',
+  noFare: 'Laluan ini tidak tersedia untuk kenderaan ini',
+  duplicatePlate: 'Kenderaan ini sudah mempunyai penghantaran aktif',
+  collectorName: 'Masukkan nama penuh wakil pengambilan',
+  collectorPhone: 'Masukkan nombor telefon bimbit wakil pengambilan',
+  noteMissing: 'Masukkan nota',
+  nextState: 'Pilih status seterusnya',
+  bookingNotFound: 'Tempahan itu tidak ditemui',
+  duplicateRequest: 'Tempahan ini telah pun dibuat',
+  fareChanged: ({ price }) =>
+    `Tambang telah berubah kepada ${formatPrice(price)}. Semak dan sahkan semula`,
+  cannotCancel: 'Tempahan ini tidak boleh dibatalkan lagi',
+  wrongStep: 'Langkah itu tidak boleh dibuat daripada status semasa tempahan ini',
+  tooManyBookings: ({ most }) =>
+    `Anda telah mencapai had tempahan aktif (${most}). Tempah semula selepas salah satunya selesai atau dibatalkan`,
+  cannotChange: 'Butiran ini tidak boleh diubah pada peringkat penghantaran ini',
+  needsNewBooking: 'Laluan atau jenis kenderaan yang berbeza memerlukan tempahan baharu',
+  stale: 'Tempahan ini baru sahaja diubah. Semak dan simpan semula',
+  revision: 'Hantar revision tempahan ini, sebagai nombor bulat',
+  oneSearch: 'Gunakan salah satu sahaja: q, search atau customer',
+  portWithList: 'Hantar port dan list bersama-sama',
+  pageSize: ({ most }) => `Gunakan nombor bulat dari 1 hingga ${most}`,
+  cursor: 'Gunakan next_cursor daripada halaman sebelumnya',
+};

@@ -1,0 +1,16 @@
+export const sailings = {
+  sailing: 'Pilih pelayaran',
+  vesselMissing: 'Masukkan nama kapal',
+  sailingDate: 'Pilih tarikh',
+  sailingDateTooFar: 'Tarikh itu terlalu jauh dari hari ini. Semak tahunnya',
+  arrivalBeforeDeparture: 'Tarikh tiba tidak boleh sebelum tarikh berlepas',
+  sailingNotFound: 'Pelayaran itu tidak ditemui',
+  sailingOtherRoute: 'Pelayaran itu untuk laluan lain',
+  sailingWithDispatch: 'Pelayaran hanya boleh dipilih untuk status Telah Berlepas',
+  sailingNotDeparted: 'Kapal ini belum berlepas',
+  sailingDeparted: 'Kapal ini telah pun berlepas',
+  sailingArrived: 'Kapal ini telah pun tiba',
+  sailingHasVehicles: 'Masih ada kenderaan dalam pelayaran ini. Pindahkan ke kapal lain dahulu',
+  notIdList: 'Hantar senarai id tempahan',
+  tooManyIds: ({ most }) => `Hantar paling banyak ${most} kenderaan sekali gus`,
+};

@@ -1,0 +1,17 @@
+export const profile = {
+  title: 'Profil',
+  roles: { customer: 'Pelanggan', staff: 'Kakitangan pelabuhan' },
+  details: 'Butiran anda',
+  emailFixed: 'Alamat ini digunakan untuk log masuk dan tidak boleh ditukar.',
+  save: 'Simpan perubahan',
+  saved: 'Profil disimpan',
+  subject: 'perubahan pada profil anda',
+  privacy: 'Notis privasi',
+  deletion: 'Mohon pemadaman data',
+  deletionPending: 'Permohonan sedang diproses',
+  signOut: 'Log keluar',
+  signOutTitle: 'Log keluar?',
+  signOutBody: 'Tempahan anda yang belum selesai akan dibuang daripada peranti ini.',
+  signOutConfirm: 'Ya, log keluar',
+  signOutKeep: 'Kekal log masuk',
+};
