@@ -1,8 +1,5 @@
 import { dropoffWindow } from '@seberang/domain/dates';
-import { useToday } from './useToday';
+import { useDated } from './useToday';
 
 /** The allowed drop-off days, which follow the date. */
-export function useDropoffWindow() {
-  useToday();
-  return dropoffWindow();
-}
+export const useDropoffWindow = () => useDated(dropoffWindow);
