@@ -1,21 +1,35 @@
-const { readdirSync } = require('node:fs');
+// A test runs under both presets unless it is listed here. Sharing out the slow ones halves their time.
+const ONLY = {
+  ios: [
+    'flows/account',
+    'flows/confirm',
+    'flows/draft',
+    'flows/leaving',
+    'flows/news',
+    'flows/password',
+    'flows/size-and-fare',
+    'flows/stray-taps',
+    'flows/vehicle',
+  ],
+  android: [
+    'confirmSequences',
+    'flows/change',
+    'flows/connection',
+    'flows/following',
+    'flows/malay',
+    'flows/offline',
+    'flows/sailings',
+    'flows/staff',
+    'flows/tracking',
+  ],
+};
 
-const PLATFORMS = ['ios', 'android'];
-
-// The acceptance checks and the phone-only paths run under both presets. The other flows are
-// dealt out between the two, which halves their time.
-const DEALT = [
-  ...readdirSync(`${__dirname}/test/flows`)
-    .filter((file) => file !== 'acceptance.test.js')
-    .map((file) => `flows/${file}`),
-  'confirmSequences.test.js',
-];
-
-const project = (platform, place) => ({
+const project = (platform, other) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
-  testPathIgnorePatterns: DEALT.filter((_, index) => index % PLATFORMS.length !== place),
+  testPathIgnorePatterns: ONLY[other].map((name) => `<rootDir>/test/${name}.test.js`),
+  globals: { STRICT_CATALOGUE: true },
   setupFiles: ['<rootDir>/test/support/setup.js'],
   // Its Node build, so that tests call a real server on loopback.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
@@ -23,7 +37,7 @@ const project = (platform, place) => ({
 
 // Much of a scenario is waiting, so every core gets a worker.
 module.exports = {
-  projects: PLATFORMS.map(project),
+  projects: [project('ios', 'android'), project('android', 'ios')],
   testTimeout: 120_000,
   maxWorkers: '100%',
 };
