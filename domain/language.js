@@ -1,4 +1,5 @@
 import * as folders from './catalogue/index.js';
+import { isTestRun, refuseUnknownKeys } from './catalogue/strict.js';
 
 /** Each file of a language's folder is the key of its name. Only `common` has its words at the top. */
 const catalogues = Object.fromEntries(
@@ -7,6 +8,8 @@ const catalogues = Object.fromEntries(
     { ...common, ...keys },
   ]),
 );
+
+if (isTestRun) refuseUnknownKeys(catalogues, 'catalogue');
 
 export const LANGUAGES = Object.keys(catalogues);
 export const DEFAULT_LANGUAGE = 'en';
@@ -27,7 +30,6 @@ export const pickLanguage = (tags) =>
 
 /** Puts a `{ code, values }` into the words of the catalogue `text`. */
 export function wordMessage(text, { code, values }) {
-  const entry = text.messages[code];
-  if (!entry) throw new Error(`No message has the code "${code}"`);
+  const entry = text.messages[code] ?? code;
   return typeof entry === 'function' ? entry(values) : entry;
 }

@@ -17,6 +17,7 @@ function preparePage({ permission, clockShift, textSize, language }) {
   const now = Date.now;
   Date.now = () => now() + clockShift;
   delete Crypto.prototype.randomUUID; // As on a page served over plain HTTP.
+  window.STRICT_CATALOGUE = true;
   window.printed = [];
   addEventListener('beforeprint', () => top.printed.push(frameElement?.srcdoc));
   window.notifications = [];

@@ -15,7 +15,14 @@ export const arrival = {
       `${sailing.vessel} was due on ${wholeDate(sailing.arrives_on)}. The port has not given a new date yet.`,
     ready: (arrival) => `Arrived on ${date(arrival.date)}`,
   },
-  headlines: { missed: 'Drop-off missed', late: 'Running late', ready: 'Ready to collect' },
+  headlines: {
+    // These two are headed by their date.
+    expected: undefined,
+    aboard: undefined,
+    missed: 'Drop-off missed',
+    late: 'Running late',
+    ready: 'Ready to collect',
+  },
   aboard: (vessel) => `Aboard ${vessel}`,
   arrives: 'Arrives about',
   earlier: (day) => `was ${shortDate(day)}`,

@@ -15,7 +15,14 @@ export const arrival = {
       `${sailing.vessel} sepatutnya tiba pada ${wholeDate(sailing.arrives_on)}. Pelabuhan belum memberikan tarikh baharu.`,
     ready: (arrival) => `Tiba pada ${date(arrival.date)}`,
   },
-  headlines: { missed: 'Terlepas tarikh serahan', late: 'Kapal lewat', ready: 'Sedia diambil' },
+  headlines: {
+    // These two are headed by their date.
+    expected: undefined,
+    aboard: undefined,
+    missed: 'Terlepas tarikh serahan',
+    late: 'Kapal lewat',
+    ready: 'Sedia diambil',
+  },
   aboard: (vessel) => `Di atas kapal ${vessel}`,
   arrives: 'Tiba sekitar',
   earlier: (day) => `sebelumnya ${shortDate(day)}`,
