@@ -1,28 +1,11 @@
 import { sql } from 'kysely';
 import { today } from '../../domain/dates.js';
-import { destinationOf, originOf, PORT_IDS, ROUTE_IDS } from '../../domain/routes.js';
+import { DESK_LISTS, deskFilter } from '../../domain/desk-lists.js';
+import { PORT_IDS } from '../../domain/routes.js';
 import { literals } from './columns.js';
 import { queryOne } from '../db/query.js';
 
-/** `dropoff` is how the drop-off date compares with today. */
-const LISTS = {
-  due: { status: 'confirmed', portOf: originOf, dropoff: '=' },
-  overdue: { status: 'confirmed', portOf: originOf, dropoff: '<' },
-  in_yard: { status: 'received_at_port', portOf: originOf },
-  to_collect: { status: 'arrived', portOf: destinationOf },
-};
-
-export const DESK_LISTS = Object.keys(LISTS);
-
-/** Which bookings are in one of a port's lists. */
-export function deskFilter(port, list) {
-  const { status, portOf, dropoff } = LISTS[list];
-  return {
-    statuses: [status],
-    routes: ROUTE_IDS.filter((route) => portOf(route) === port),
-    dropoff,
-  };
-}
+export { DESK_LISTS, deskFilter };
 
 const countOf = (qb, $, { statuses: [status], routes, dropoff }) =>
   qb

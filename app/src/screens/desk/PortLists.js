@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { DESK_LISTS } from '@seberang/domain/desk-lists';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
@@ -12,7 +13,8 @@ export function PortLists({ counts, value, onChange }) {
   const column = useTextColumn(64);
   return (
     <View style={styles.lists}>
-      {Object.entries(text.queue.lists).map(([list, name]) => {
+      {DESK_LISTS.map((list) => {
+        const name = text.queue.lists[list];
         const chosen = list === value;
         const count = counts?.[list] ?? '–';
         return (

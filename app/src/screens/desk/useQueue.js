@@ -1,16 +1,16 @@
+import { DESK_LISTS } from '@seberang/domain/desk-lists';
 import { ROUTE_IDS } from '@seberang/domain/routes';
 import { STATUSES } from '@seberang/domain/status';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useBookingList, useFindBookings } from '../../api/bookingList';
 import { useBooking } from '../../api/bookings';
 import { usePort } from '../../stores/desk';
-import { useText } from '../../stores/language';
 import { useDeskSearch } from './useDeskSearch';
 
 /** An address can hold anything, and a list means nothing without a port. */
-function filterIn(params = {}, lists) {
+function filterIn(params = {}, port) {
   const known = (value, values) => (values.includes(value) ? value : undefined);
-  const list = known(params.list, lists);
+  const list = port ? known(params.list, DESK_LISTS) : undefined;
   const status = list ? undefined : known(params.status, STATUSES);
   return { list, status, route: known(params.route, ROUTE_IDS) };
 }
@@ -24,9 +24,8 @@ function useCounts(port, page) {
 
 /** The desk's list for the screen's `params`, or for its search. Enter on a sole match calls `open`. */
 export function useQueue(params, open) {
-  const { lists } = useText().queue;
   const port = usePort();
-  const filter = filterIn(params, port ? Object.keys(lists) : []);
+  const filter = filterIn(params, port);
   const find = useFindBookings();
   const { search, box } = useDeskSearch((typed) => find({ search: typed, counts: port }), open);
   const asked = search ? { search } : { ...filter, port: filter.list && port };
