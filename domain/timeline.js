@@ -48,23 +48,32 @@ export function wordChanges(text, changes) {
     });
 }
 
-function collectorTitle(titles, { collector_name: name }) {
+function changeTitle(titles, changes) {
+  if (changes.vessel) return titles.moved;
+  if (Object.keys(changes).some((field) => !field.startsWith('collector_'))) return titles.amended;
+  const name = changes.collector_name;
   if (!name || (name.from && name.to)) return titles.collector;
   return name.to ? titles.collectorNamed : titles.collectorRemoved;
 }
 
+function sailingTitle(titles, changes) {
+  const arrival = changes?.arrives_on;
+  return arrival?.to > arrival?.from ? titles.delayed : titles.schedule;
+}
+
+/** Each kind of update, and how its title is picked from the catalogue's. */
+const UPDATE_TITLES = {
+  amended: changeTitle,
+  note: (titles) => titles.note,
+  schedule: sailingTitle,
+};
+
+export const UPDATE_KINDS = Object.keys(UPDATE_TITLES);
+
 function titleOf(text, { kind, status, changes }) {
-  const { titles } = text.timeline;
   if (kind === 'status') return text.statuses[status];
-  if (kind === 'note') return titles.note;
-  if (kind === 'schedule') {
-    const arrival = changes?.arrives_on;
-    return arrival?.to > arrival?.from ? titles.delayed : titles.schedule;
-  }
-  if (kind !== 'amended') return titles.other;
-  if (changes.vessel) return titles.moved;
-  const onlyCollector = Object.keys(changes).every((field) => field.startsWith('collector_'));
-  return onlyCollector ? collectorTitle(titles, changes) : titles.amended;
+  const { titles } = text.timeline;
+  return UPDATE_KINDS.includes(kind) ? UPDATE_TITLES[kind](titles, changes) : titles.other;
 }
 
 /**
@@ -72,8 +81,7 @@ function titleOf(text, { kind, status, changes }) {
  * under the `title`: the `changes`, and then the note. A kind from a later release has only its note.
  */
 export function wordEntry(text, entry) {
-  const known = entry.kind === 'amended' || entry.kind === 'schedule';
-  const changes = known ? wordChanges(text, entry.changes) : [];
+  const changes = UPDATE_KINDS.includes(entry.kind) ? wordChanges(text, entry.changes) : [];
   const lines = entry.note ? [...changes, entry.note] : changes;
   return { title: titleOf(text, entry), changes, lines };
 }

@@ -2,6 +2,7 @@ import { formatPrice } from '../../domain/money.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { SIZE_CLASSES } from '../../domain/vehicles.js';
 import { listFares, listRoutes, setFare, setRouteOpen, unsetFare } from '../fares/queries.js';
+import { OperatorError } from '../operator-error.js';
 import * as parse from './arguments.js';
 import { printTable } from './table.js';
 import { withDatabase } from './with-database.js';
@@ -31,7 +32,9 @@ async function list(db) {
 }
 
 const switchRoute = (open) => async (db, route) => {
-  await setRouteOpen(db, route, open);
+  if (!(await setRouteOpen(db, route, open))) {
+    throw new OperatorError(`The database has no route ${route}, so nothing was changed.`);
+  }
   console.log(open ? `${route} is open.` : `${route} is closed. Its existing bookings go on.`);
 };
 

@@ -7,8 +7,8 @@ import { query, queryOne, slotsFor } from '../db/query.js';
 const FARE = ['route_id', 'size_class', 'price_myr'];
 
 const selectRoutes = query((qb) => qb.selectFrom('routes').select(['id', 'active']));
-const updateRoute = query((qb, $) =>
-  qb.updateTable('routes').set({ active: $.active }).where('id', '=', $.id),
+const updateRoute = queryOne((qb, $) =>
+  qb.updateTable('routes').set({ active: $.active }).where('id', '=', $.id).returning('id'),
 );
 const selectFares = query((qb) => qb.selectFrom('fares').select(FARE));
 
@@ -24,6 +24,7 @@ export async function listRoutes(db) {
   }));
 }
 
+/** Resolves to undefined if the database has no such route. */
 export const setRouteOpen = (db, id, open) => updateRoute(db, { id, active: Number(open) });
 
 const rank = ({ route_id, size_class }) =>
