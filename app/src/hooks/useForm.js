@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { checkForm } from '@seberang/domain/rule';
 import { useWording } from '../stores/language';
+import { useDated } from './useToday';
 
 function focusFirst(inputs, errors) {
   const first = [...inputs].find(([name, input]) => input && errors[name]);
@@ -19,7 +20,7 @@ export function useFields(form, values, change, { refusal, eager = [] } = {}) {
   const [ownRefusal, setOwnRefusal] = useState();
   const word = useWording();
   const refused = ownRefusal ?? refusal;
-  const { errors } = checkForm(form, values);
+  const { errors } = useDated(() => checkForm(form, values));
 
   useEffect(() => {
     if (refused) focusFirst(inputs, refused.fields);

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { dropoffWindow, today } from '@seberang/domain/dates';
 import { expectedSailing } from '@seberang/domain/sailing';
+import { useDropoffWindow } from '../../hooks/useDropoffWindow';
+import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { radius, space, tones } from '../../styles/theme';
@@ -15,8 +16,10 @@ const { ink, ground } = tones.info;
  */
 export function ExpectedSailing({ routeId, dropoffDate, sailings = [] }) {
   const text = useText();
-  const dropoff_date = dropoffDate ?? dropoffWindow().earliest;
-  const sailing = expectedSailing(sailings, { route_id: routeId, dropoff_date }, today());
+  const today = useToday();
+  const { earliest } = useDropoffWindow();
+  const dropoff_date = dropoffDate ?? earliest;
+  const sailing = expectedSailing(sailings, { route_id: routeId, dropoff_date }, today);
   if (!sailing) return null;
   return (
     <View testID="expected-sailing" aria-live="polite" style={styles.line}>

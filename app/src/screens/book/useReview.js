@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { bookingForm } from '@seberang/domain/booking';
 import { checkForm } from '@seberang/domain/rule';
 import { useState } from 'react';
@@ -8,7 +9,7 @@ import { fareOf, withFare } from '@seberang/domain/tariff';
 import { savedDraft, useDraft } from '../../stores/draft';
 import { useWording } from '../../stores/language';
 import { useConfirm, useConfirming } from './useConfirm';
-import { useDropoffWindow } from '../../hooks/useDropoffWindow';
+import { useDated } from '../../hooks/useToday';
 
 /** Once its draft is booked or discarded, Review keeps showing it while it slides away. */
 function useLastFields() {
@@ -38,12 +39,11 @@ export function useReview(navigation) {
   const fields = tidyFields(typed);
   const fareIn = (tariff) => tariff && fareOf(tariff, fields.route_id, fields.size_class);
   const tariff = useTariff((latest) => !fareIn(latest));
-  const [price, accept] = useHeldPrice(fareIn(tariff.data), fields, navigation.isFocused());
+  const [price, accept] = useHeldPrice(fareIn(tariff.data), fields, useIsFocused());
   const [fareChange, setFareChange] = useState(null);
   const attempt = useDraft(({ sentPrice, missed }) => ({ sentPrice, missed }));
   const busy = useConfirming();
   const write = useConfirm();
-  useDropoffWindow();
 
   function leadTo(refusedFields) {
     const step = stepHolding(refusedFields);
@@ -64,7 +64,7 @@ export function useReview(navigation) {
     else write.send({ fields, price }, { onError });
   }
 
-  const dateError = word(bookingForm.dropoff_date(fields.dropoff_date).error);
+  const dateError = word(useDated(() => bookingForm.dropoff_date(fields.dropoff_date)).error);
   const explained = isAboutFare(write.error) || stepHolding(write.error?.fields);
   return {
     tariff: { ...tariff, data: tariff.data && withFare(tariff.data, fields, price) },

@@ -9,7 +9,7 @@ import { editEntry } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
 import { useProfile } from '../../stores/session';
 import { showToast } from '../../stores/toast';
-import { useDropoffWindow } from '../../hooks/useDropoffWindow';
+import { useDated } from '../../hooks/useToday';
 import { useFields } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
@@ -55,13 +55,12 @@ export function useChangeForm(booking, tariff) {
   const write = useChangeBooking(booking);
   const [{ seen = booking, edits }, setState] = useState({});
   const [offer, setOffer] = useState(null);
-  useDropoffWindow(); // A date that was in range can lapse while the form is open.
 
   const locked = ['sending', 'unknown', 'done'].includes(write.outcome);
   const fields = changeableFields(role, seen.status).filter((field) => field !== 'sailing_id');
   const values = { ...entryOf(booking), ...edits };
   const rules = rulesFor(fields, booking, role, tariff);
-  const pending = checkForm(rules, values);
+  const pending = useDated(() => checkForm(rules, values));
   const unsaved = Boolean(pending.errors) || Object.keys(pending.values).length > 0;
   const guard = useLeaveGuard(unsaved && !locked);
   const meanwhile = changesBetween(seen, booking);

@@ -2,6 +2,7 @@ import { NOTE_LIMIT } from '@seberang/domain/booking';
 import { ROUTE_IDS } from '@seberang/domain/routes';
 import { sailingWindow } from '@seberang/domain/sailing';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useDated } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
 import { showToast } from '../../stores/toast';
 import { RouteLine } from '../../components/booking/RouteLine';
@@ -18,9 +19,10 @@ import { TextField } from '../../components/kit/TextField';
 
 function SailingDate({ form, name, label }) {
   const { ref, value, error, onChangeText } = form.field(name);
+  const days = useDated(sailingWindow);
   return (
     <ScrollTarget ref={ref}>
-      <DateField {...{ label, value, error }} {...sailingWindow()} onChange={onChangeText} />
+      <DateField {...{ label, value, error }} {...days} onChange={onChangeText} />
     </ScrollTarget>
   );
 }

@@ -7,6 +7,7 @@ import { useAddSailing, useChangeSailing } from '../../api/sailingDesk';
 import { usePort } from '../../stores/desk';
 import { newId } from '../../stores/newId';
 import { useForm } from '../../hooks/useForm';
+import { useDated } from '../../hooks/useToday';
 
 export function useNewSailing() {
   const port = usePort();
@@ -14,8 +15,8 @@ export function useNewSailing() {
   const write = useAddSailing();
   const form = useForm(sailingForm, {
     route_id: ROUTE_IDS.find((id) => originOf(id) === port) ?? ROUTE_IDS[0],
-    departs_on: daysFromToday(1),
-    arrives_on: daysFromToday(8),
+    departs_on: useDated(() => daysFromToday(1)),
+    arrives_on: useDated(() => daysFromToday(8)),
   });
   const send = (values, callbacks) => write.send({ ...values, request_id }, callbacks);
   return { form, write: { ...write, send } };
