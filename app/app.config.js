@@ -24,6 +24,7 @@ module.exports = {
     blockedPermissions: require('./plugins/unusedPermissions'),
   },
   web: { output: 'single', favicon: './assets/icon.png', lang: 'en-MY', themeColor: palette.navy },
+  experiments: { reactCompiler: true },
   plugins: [
     // First in the list is last to run, so ours can undo what the libraries' add.
     './plugins/withoutRemotePush',

@@ -17,6 +17,7 @@ const SOURCES = [
   'app/App.js',
   'app/index.js',
   'app/app.config.js',
+  'app/babel.config.js',
   'domain',
   'package-lock.json',
   'scripts/build-web.js',

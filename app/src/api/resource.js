@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { message } from '@seberang/domain/rule';
 import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { REFRESH_MS } from '../config/timing';
 import { onServerClock } from '../stores/clock';
 import { useOffline } from '../stores/connection';
@@ -55,6 +55,7 @@ function useRefreshOnFocus({ refetch, isEnabled }) {
  * `loadedAt()` gives that date where `data` came from another query.
  */
 export function useResource(query, data = query.data, loadedAt = () => query.dataUpdatedAt) {
+  'use no memo'; // Compiled, it would keep a `staleSince` that the clock or the cache has outdated.
   useRefreshOnFocus(query);
   const offline = useOffline();
   const failure = query.isPaused ? message('unreachable') : query.error?.reason;
@@ -71,7 +72,7 @@ export function useResource(query, data = query.data, loadedAt = () => query.dat
 export function useSlowResource(options) {
   const cache = useQueryClient();
   const query = useQuery(options);
-  const refetch = useCallback(() => cache.prefetchQuery(options), [cache, options]);
+  const refetch = () => cache.prefetchQuery(options);
   useRefreshOnFocus({ refetch, isEnabled: true });
   return { data: query.data, refresh: query.refetch };
 }

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useNewestActiveId } from '../api/bookings';
 import { useSettleDraft } from '../screens/book/useConfirm';
@@ -11,7 +11,7 @@ import { useText } from '../stores/language';
 import { useSession } from '../stores/session';
 import { layout } from '../styles/layout';
 import { linkingOf } from './addresses';
-import { renderAhead, steadied } from './ahead';
+import { renderAhead } from './ahead';
 import { routerOf } from './router';
 import { screensOf } from './screens';
 import { Tabs } from './Tabs';
@@ -30,12 +30,7 @@ function navigatorOf(role) {
   const screens = screensOf(role);
   const all = Object.values(screens);
   const tabs = all.filter(({ tab }) => tab);
-  const stacked = all
-    .filter(({ tab }) => !tab)
-    .map(({ name, component }) => ({
-      name,
-      component: all.some(({ ahead }) => ahead?.includes(name)) ? steadied(component) : component,
-    }));
+  const stacked = all.filter(({ tab }) => !tab);
   if (tabs.length) stacked.unshift({ name: 'Tabs', component: () => <Tabs tabs={tabs} /> });
   return { screens, stacked, linking: linkingOf(screens), router: routerOf(screens) };
 }
@@ -56,8 +51,9 @@ function CustomerWatch({ navigation }) {
 export function RootNavigator({ role = 'visitor' }) {
   const text = useText();
   const navigation = useNavigationContainerRef();
+  const [initialState] = useState(stateAfterExpiry);
   const [ready, setReady] = useState(false);
-  const { screens, stacked, linking, router } = useMemo(() => navigatorOf(role), [role]);
+  const { screens, stacked, linking, router } = navigatorOf(role);
   const id = useNewestActiveId();
   useEffect(
     () =>
@@ -70,7 +66,7 @@ export function RootNavigator({ role = 'visitor' }) {
     <NavigationContainer
       ref={navigation}
       linking={linking}
-      initialState={stateAfterExpiry()}
+      initialState={initialState}
       documentTitle={{ formatter: () => text.brand }}
       onReady={() => setReady(true)}
     >

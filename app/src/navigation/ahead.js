@@ -1,6 +1,4 @@
 // The screen that usually comes next is rendered out of sight, so that a tap only has to show it.
-import { CommonActions, NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useLayoutEffect, useMemo, useState } from 'react';
 
 /** Long enough for the screen in front to be painted and to start its requests. */
 const PAUSE_MS = 150;
@@ -12,18 +10,13 @@ const PAUSE_MS = 150;
 export function renderAhead(navigation, screens, likely) {
   let timer;
   function preload() {
-    const { key, preloadedRoutes } = navigation.getRootState();
+    const { preloadedRoutes } = navigation.getRootState();
     const { name, params } = navigation.getCurrentRoute();
     const { ahead = [], needs = () => true } = screens[name] ?? {};
     const isReady = (one) =>
       preloadedRoutes.some((route) => route.name === one && route.params?.id === likely[one]?.id);
     const next = needs(params) && ahead.find((one) => likely[one] !== null && !isReady(one));
-    if (!next) return;
-    navigation.dispatch({
-      ...CommonActions.preload(next, likely[next]),
-      target: key,
-      keeping: ahead.filter(isReady),
-    });
+    if (next) navigation.preload(next, likely[next]);
   }
   function schedule() {
     clearTimeout(timer);
@@ -36,47 +29,3 @@ export function renderAhead(navigation, screens, likely) {
     stop();
   };
 }
-
-/** A `navigation` that stays the same object, and passes all on to the one last given to `follow`. */
-function steadyNavigation(first) {
-  let current = first;
-  const subscriptions = new Set();
-  const forward = (name) => [name, (...args) => current[name](...args)];
-  return {
-    navigation: {
-      ...Object.fromEntries(Object.keys(first).map(forward)),
-      addListener(...args) {
-        const subscription = { args, stop: current.addListener(...args) };
-        subscriptions.add(subscription);
-        return () => subscriptions.delete(subscription) && subscription.stop();
-      },
-    },
-    follow(next) {
-      current = next;
-      for (const subscription of subscriptions) {
-        subscription.stop();
-        subscription.stop = next.addListener(...subscription.args);
-      }
-    },
-  };
-}
-
-/**
- * A preloaded screen gets a new `navigation` and `route` as it is opened, and would render all over
- * again. This gives it ones that stay the same.
- */
-export const steadied = (Component) =>
-  function Steadied({ navigation: given, route: { key, name, params } }) {
-    const [{ navigation, follow }] = useState(() => steadyNavigation(given));
-    useLayoutEffect(() => follow(given), [follow, given]);
-    return useMemo(() => {
-      const route = { key, name, params };
-      return (
-        <NavigationRouteContext value={route}>
-          <NavigationContext value={navigation}>
-            <Component navigation={navigation} route={route} />
-          </NavigationContext>
-        </NavigationRouteContext>
-      );
-    }, [navigation, key, name, params]);
-  };

@@ -10,15 +10,11 @@ function restored(screens, state, { routes: asked, ...rest }) {
   return { ...rest, routes, index: routes.length - 1, preloadedRoutes: [] };
 }
 
-/** The stack's router, which also drops the preloaded screens that a new one is not `keeping`. */
+/** The stack's router, with that guard on a restored stack. */
 export const routerOf = (screens) => (stack) => ({
   getStateForAction(state, action, options) {
-    const { type, payload, keeping } = action;
-    const kept = () => state.preloadedRoutes.filter(({ name }) => keeping.includes(name));
-    return stack.getStateForAction(
-      type === 'PRELOAD' ? { ...state, preloadedRoutes: kept() } : state,
-      type === 'RESET' ? { ...action, payload: restored(screens, state, payload) } : action,
-      options,
-    );
+    const payload =
+      action.type === 'RESET' ? restored(screens, state, action.payload) : action.payload;
+    return stack.getStateForAction(state, { ...action, payload }, options);
   },
 });

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colours } from '../../styles/theme';
@@ -19,17 +18,10 @@ export const Icon = ({ name, size = 20, colour = colours.brand }) => (
 );
 
 /** An icon on a disc of `size` and `ground`, or on a rounded square if `tile`. */
-export const IconDisc = memo(function IconDisc({
-  name,
-  size = 40,
-  colour,
-  ground = colours.tint,
-  tile,
-  style,
-}) {
+export function IconDisc({ name, size = 40, colour, ground = colours.tint, tile, style }) {
   return (
     <View style={[layout.centre, (tile ? tileOf : discOf)(size), groundOf(ground), style]}>
       <Icon name={name} size={Math.round(size * 0.55)} colour={colour} />
     </View>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { createContext, memo, useContext, useMemo } from 'react';
 import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
 import { useOffline } from '../../stores/connection';
@@ -14,73 +13,55 @@ import { usePullToRefresh } from './Refresh';
 // after a scroll until the next frame. The list then stops short.
 if (Platform.OS === 'web') InteractionManager.setDeadline(8);
 
-const Rows = createContext();
-
-// FlatList renders every cell again for each one that it adds. This cell draws its own row, and
-// only when that has changed. The space below a card is the cell's, so that the list measures it.
-const Cell = memo(
-  function Cell({ item, index, onLayout, onFocusCapture }) {
-    const { renderItem, dense } = useContext(Rows);
-    return (
-      <View style={!dense && styles.cell} {...{ onLayout, onFocusCapture }}>
-        {renderItem({ item, index })}
-      </View>
-    );
-  },
-  (before, now) => before.item === now.item && before.index === now.index,
-);
-
-const drawnByCell = () => null;
-
 /**
  * A list `resource` in each of its states: loading, failed, empty, stale and full. `header` scrolls
  * with it, and `empty` is an EmptyState's props. `dense` rows are low, and touch.
+ * The list calls `renderItem` often, so a row's component should be wrapped in `memo`.
  */
 export function List({ resource, renderItem, header, empty, dense }) {
   const text = useText();
   const offline = useOffline();
-  const rows = useMemo(() => ({ renderItem, dense }), [renderItem, dense]);
+  // The space below a card is inside its row, so that the list measures it.
+  const spaced = (row) => <View style={styles.spaced}>{renderItem(row)}</View>;
   return (
-    <Rows value={rows}>
-      <FlatList
-        data={resource.data}
-        renderItem={drawnByCell}
-        initialNumToRender={dense ? 16 : 5}
-        maxToRenderPerBatch={dense ? 4 : 1}
-        updateCellsBatchingPeriod={20}
-        windowSize={5}
-        onEndReached={resource.failure ? undefined : resource.loadMore}
-        onEndReachedThreshold={2}
-        // An empty list may have no control by which the keyboard could scroll it.
-        tabIndex={resource.data?.length === 0 ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh(resource)}
-        contentContainerStyle={[styles.content, useGutter()]}
-        ListHeaderComponentStyle={(header || resource.staleSince || !dense) && styles.header}
-        ListHeaderComponent={
-          <View style={styles.headerContent}>
-            {header}
-            <LastUpdated resource={resource} />
-          </View>
-        }
-        ListEmptyComponent={
-          resource.data ? <EmptyState {...empty} /> : <Placeholder resource={resource} />
-        }
-        CellRendererComponent={Cell}
-        ListFooterComponent={
-          resource.hasMore ? (
-            <Button
-              look="secondary"
-              label={text.loadMore}
-              disabled={offline}
-              busy={resource.loadingMore}
-              onPress={resource.loadMore}
-            />
-          ) : null
-        }
-        style={layout.fill}
-      />
-    </Rows>
+    <FlatList
+      data={resource.data}
+      renderItem={dense ? renderItem : spaced}
+      strictMode
+      initialNumToRender={dense ? 16 : 5}
+      maxToRenderPerBatch={dense ? 4 : 1}
+      updateCellsBatchingPeriod={20}
+      windowSize={5}
+      onEndReached={resource.failure ? undefined : resource.loadMore}
+      onEndReachedThreshold={2}
+      // An empty list may have no control by which the keyboard could scroll it.
+      tabIndex={resource.data?.length === 0 ? 0 : undefined}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(resource)}
+      contentContainerStyle={[styles.content, useGutter()]}
+      ListHeaderComponentStyle={(header || resource.staleSince || !dense) && styles.header}
+      ListHeaderComponent={
+        <View style={styles.headerContent}>
+          {header}
+          <LastUpdated resource={resource} />
+        </View>
+      }
+      ListEmptyComponent={
+        resource.data ? <EmptyState {...empty} /> : <Placeholder resource={resource} />
+      }
+      ListFooterComponent={
+        resource.hasMore ? (
+          <Button
+            look="secondary"
+            label={text.loadMore}
+            disabled={offline}
+            busy={resource.loadingMore}
+            onPress={resource.loadMore}
+          />
+        ) : null
+      }
+      style={layout.fill}
+    />
   );
 }
 
@@ -93,5 +74,5 @@ const styles = StyleSheet.create({
   },
   header: { paddingBottom: space.m },
   headerContent: { gap: space.m },
-  cell: { paddingBottom: space.m },
+  spaced: { paddingBottom: space.m },
 });

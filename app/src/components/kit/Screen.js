@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,8 +29,8 @@ export function Screen({
   const focused = useIsFocused();
   const ref = useScreenFocus(focused);
   const { key } = useRoute();
-  const { preloadedRoutes } = useNavigation().getState();
-  const behind = !focused && !preloadedRoutes?.some((route) => route.key === key);
+  const opened = useNavigationState(({ routes }) => routes.some((route) => route.key === key));
+  const behind = opened && !focused;
   const gutter = useGutter();
   const insets = useSafeAreaInsets();
   const bottom = inTabs ? 0 : insets.bottom;

@@ -1,8 +1,7 @@
-import { createContext, memo, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { BAR_TEXT_GROWTH, barType, colours, type } from '../../styles/theme';
 import { inkOf } from '../../styles/variants';
-import { BaseText } from './BaseText';
 
 const free = StyleSheet.create(type);
 const inBar = StyleSheet.create(barType);
@@ -13,23 +12,17 @@ const IsCapped = createContext(false);
 export const CappedText = ({ children }) => <IsCapped value>{children}</IsCapped>;
 
 /** `variant` names a size in the theme's type scale, and `heading` is a heading's level. */
-export const Text = memo(function Text({
-  variant = 'body',
-  colour = colours.heading,
-  heading,
-  style,
-  ...props
-}) {
+export function Text({ variant = 'body', colour = colours.heading, heading, style, ...props }) {
   const capped = useContext(IsCapped);
   return (
-    <BaseText
+    <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={capped ? BAR_TEXT_GROWTH : undefined}
       style={[(capped ? inBar : free)[variant], inkOf(colour), style]}
       {...props}
     />
   );
-});
+}
 
 /** A supporting line. On a tinted ground, give it `colours.label`. */
 export const Hint = (props) => <Text variant="small" colour={colours.secondary} {...props} />;

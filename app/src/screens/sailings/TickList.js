@@ -1,6 +1,6 @@
 import { bookingMatcher } from '@seberang/domain/booking-search';
 import { MOVE_LIMIT } from '@seberang/domain/sailing';
-import { useDeferredValue, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useOffline } from '../../stores/connection';
 import { useText } from '../../stores/language';
@@ -21,7 +21,7 @@ export function TickList({ resource, tickable: { action, listKey, vehicles }, he
   const words = useText().sailingVehicles;
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
-  const shown = useMemo(() => vehicles.filter(bookingMatcher(search)), [vehicles, search]);
+  const shown = vehicles.filter(bookingMatcher(search));
 
   // Once a ship has left, what is in the yard is mostly waiting for the next one.
   const open = useEffectEvent(() => openTicks(listKey, idsOf(vehicles), action !== 'add'));
