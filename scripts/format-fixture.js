@@ -31,7 +31,7 @@ async function fill(databaseUrl) {
   const sailing = await clerk.addSailing();
   const aboard = await user.book();
   const collector = { collector_name: 'Wakil Contoh', collector_phone: '019-876 5432' };
-  await expect(user.amend(aboard, { plate: 'CHANGED 1', ...collector }), 200);
+  await expect(user.change(aboard, { plate: 'CHANGED 1', ...collector }), 200);
   await expect(clerk.move(aboard, 'received_at_port'), 201);
   await expect(clerk.depart(sailing, [aboard]), 200);
   await expect(

@@ -26,21 +26,24 @@ export async function resetPassword(db, { email, code, password }, address) {
   });
 }
 
-/** Ends every session but the caller's. */
-export async function changePassword(db, session, { current_password, password }) {
+/** Resolves to the new password's hash, if the caller knows the current one. */
+export async function checkNewPassword(db, session, { current_password, password }) {
   const account = await findAccountById(db, { id: session.user_id });
   if (!account) throw accountDeleted();
   const attempt = { ...attemptOn(account.email, session.token_hash), trusted: true };
-  // A repeat after a lost reply finds the new password already in place.
+  // A repeat without a request_id finds the new password already in place.
   if (!(await tryPassword(db, attempt, account.password_hash, [current_password, password]))) {
     throw invalid({ current_password: message('wrongPassword') });
   }
-  const password_hash = await hashSecret(password);
-  await db.transaction(async (tx) => {
-    if (!(await lockUser(tx, account))) throw accountDeleted();
-    // A reset, or a change on another device, has ended this session meanwhile.
-    if (!(await sessionExists(tx, session))) throw unauthenticated();
-    await endCodes(tx, account.id, 'reset');
-    await replacePassword(tx, account, password_hash, session.token_hash);
-  });
+  return hashSecret(password);
+}
+
+/** Ends every session but the caller's. */
+export async function changePassword(tx, session, password_hash) {
+  const id = session.user_id;
+  if (!(await lockUser(tx, { id }))) throw accountDeleted();
+  // A reset, or a change on another device, has ended this session meanwhile.
+  if (!(await sessionExists(tx, session))) throw unauthenticated();
+  await endCodes(tx, id, 'reset');
+  await replacePassword(tx, await findProfile(tx, { id }), password_hash, session.token_hash);
 }

@@ -10,6 +10,7 @@ const STEPS = [
   deleteExpired('deleted_sessions'),
   deleteExpired('login_failures'),
   deleteExpired('known_addresses'),
+  deleteExpired('requests'),
   query((qb, $) => qb.deleteFrom('mailed_codes').where('created_at', '<=', $.dayAgo)),
   query((qb, $) =>
     qb
@@ -20,7 +21,7 @@ const STEPS = [
   ),
 ];
 
-/** Clears away what has expired. Nothing depends on when this runs: each lookup checks the time. */
+/** Clears away what has expired. A lookup that must not find an expired row checks the time too. */
 export async function sweepExpired(db) {
   const times = {
     now: instant(),

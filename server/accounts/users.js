@@ -43,7 +43,7 @@ const accountBy = (key) =>
 export const findAccount = accountBy('email');
 export const findAccountById = accountBy('id');
 
-const updateUser = queryUser((qb, $) =>
+const updateUser = query((qb, $) =>
   qb
     .updateTable('users')
     .set({
@@ -52,13 +52,18 @@ const updateUser = queryUser((qb, $) =>
       language: sql`coalesce(${$.language}, language)`,
       mail_updates: sql`coalesce(${$.mail_updates}, mail_updates)`,
     })
-    .where('id', '=', $.id)
-    .returning(PROFILE),
+    .where('id', '=', $.id),
 );
 
-/** A null leaves its field as it is. */
-export const updateProfile = (db, { mail_updates, ...changes }) =>
-  updateUser(db, { ...changes, mail_updates: mail_updates === null ? null : Number(mail_updates) });
+/** A field that is left out stays as it is. */
+export function updateProfile(
+  db,
+  id,
+  { full_name = null, phone = null, language = null, mail_updates },
+) {
+  const asStored = mail_updates === undefined ? null : Number(mail_updates);
+  return updateUser(db, { id, full_name, phone, language, mail_updates: asStored });
+}
 
 /** Holds the user's row until the transaction ends, and resolves to what may just have changed. */
 export const lockUser = queryUser((qb, $, { locked }) =>

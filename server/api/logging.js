@@ -14,6 +14,10 @@ export const loggingOptions = (stream, level = 'info') => ({
   logController: new LogController({ disableRequestLogging: true }),
 });
 
-/** Records what a member of staff did, by ids only. */
-export const logStaffAction = (log, staffId, action, ids) =>
-  log.info({ staff_id: staffId, action, ...ids }, 'staff action');
+/** Records what the caller did, by ids only, if they are staff. */
+export function logStaffAction({ log, session: { role, user_id } }, action, ids) {
+  if (role === 'staff') log.info({ staff_id: user_id, action, ...ids }, 'staff action');
+}
+
+export const logSignIn = ({ log }, { id, role }) =>
+  logStaffAction({ log, session: { role, user_id: id } }, 'sign_in');

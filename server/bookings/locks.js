@@ -1,7 +1,7 @@
 import { query } from '../db/query.js';
 
 // A write holds the rows that it decides by until its transaction ends. To rule out deadlocks they
-// are taken in one order: the customer (`lockUser`), the sailing (`lockSailing`), bookings by id.
+// are taken in one order: the caller, the customer (both `lockUser`), the sailing, bookings by id.
 
 const inOrder = (qb) =>
   qb.selectFrom('bookings').select(['id', 'route_id', 'status', 'sailing_id']).orderBy('id');

@@ -42,7 +42,7 @@ const insertEvents = query(
   entriesIn('status_events', { copied: ['status'], given: ['note', 'actor_id'] }),
 );
 const insertUpdates = query(
-  entriesIn('booking_updates', { given: ['kind', 'changes', 'note', 'actor_id', 'request_id'] }),
+  entriesIn('booking_updates', { given: ['kind', 'changes', 'note', 'actor_id'] }),
 );
 
 /** `entry.ids` is a JSON array of the bookings, whose revisions are the new entries' sequences. */
@@ -88,16 +88,11 @@ export const moveBookings = (tx, ids, { status, note, actor_id, sailing_id = nul
   });
 
 /** Adds the same update to each booking. `changes` maps a field to `{ from, to }`. */
-export const addUpdate = (
-  tx,
-  ids,
-  { kind, changes = {}, note = null, actor_id, request_id = null },
-) =>
+export const addUpdate = (tx, ids, { kind, changes = {}, note = null, actor_id }) =>
   record(tx, advanceRevision, insertUpdates, {
     ids: JSON.stringify(ids),
     kind,
     changes: JSON.stringify(changes),
     note,
     actor_id,
-    request_id,
   });

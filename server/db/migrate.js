@@ -3,9 +3,10 @@ import { OperatorError } from '../operator-error.js';
 import { kyselyOf } from './bare.js';
 import { format1 } from './migrations/format-1.js';
 import { format2 } from './migrations/format-2/index.js';
+import { format3 } from './migrations/format-3/index.js';
 
 /** A released migration never changes. Add the next one here, and a fixture for the tests. */
-const MIGRATIONS = { '0001': format1, '0002': format2 };
+const MIGRATIONS = { '0001': format1, '0002': format2, '0003': format3 };
 
 /** The storage formats that the database has been through; none when it is new. */
 async function appliedFormats(kysely) {

@@ -47,13 +47,12 @@ export async function deleteCustomer(tx, user_id) {
 }
 
 /** Resolves to the id of the deleted customer, or to undefined if no such request is pending. */
-export const completeRequest = (db, id) =>
-  db.transaction(async (tx) => {
-    const { user_id } = (await findPending(tx, { id })) ?? {};
-    if (!user_id) return;
-    await lockUser(tx, { id: user_id });
-    // It may have been withdrawn or completed while this waited.
-    if (!(await lockPending(tx, { id }))) return;
-    await deleteCustomer(tx, user_id);
-    return user_id;
-  });
+export async function completeRequest(tx, id) {
+  const { user_id } = (await findPending(tx, { id })) ?? {};
+  if (!user_id) return;
+  await lockUser(tx, { id: user_id });
+  // It may have been withdrawn or completed while this waited.
+  if (!(await lockPending(tx, { id }))) return;
+  await deleteCustomer(tx, user_id);
+  return user_id;
+}

@@ -52,13 +52,12 @@ export async function listPendingRequests(db) {
   }));
 }
 
-/** Resolves to `{ request, added }`. A request that is already pending is left as it is. */
-export const addRequest = (db, user_id, reason) =>
-  db.transaction(async (tx) => {
-    const id = newId();
-    const pending = await insertRequest(tx, { id, user_id, reason, created_at: instant() });
-    return { request: await findRequest(tx, pending.id), added: pending.id === id };
-  });
+/** Resolves to `{ id, added }`. A request that is already pending is left as it is. */
+export async function addRequest(tx, user_id, reason) {
+  const id = newId();
+  const pending = await insertRequest(tx, { id, user_id, reason, created_at: instant() });
+  return { id: pending.id, added: pending.id === id };
+}
 
 /** Resolves to undefined unless the request was the user's, and pending. */
 export const withdrawRequest = queryOne((qb, $) =>

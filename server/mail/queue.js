@@ -5,7 +5,7 @@ import { instant } from '../db/values.js';
 
 // E-mail updates that wait to be sent. A row only points at a booking's timeline, so it holds
 // nothing personal and goes when the booking does. Its `kind` is "entry", for the event or update
-// with its sequence, or "standing", for where the booking stands.
+// with its sequence, or "summary", for the booking as it is now.
 
 const insertFor = (kind, choose) =>
   query((qb, $, dialect) =>
@@ -30,7 +30,7 @@ const insertEntries = insertFor('entry', (bookings, $, { idIn }) =>
     .where('user_id', 'is distinct from', $.actor_id)
     .where(sql`(select mail_updates from users where users.id = bookings.user_id) = 1`),
 );
-const insertSummaries = insertFor('standing', (bookings, $) =>
+const insertSummaries = insertFor('summary', (bookings, $) =>
   bookings.where('user_id', '=', $.user_id).where(IS_ACTIVE),
 );
 

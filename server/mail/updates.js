@@ -10,8 +10,7 @@ import { composeMail } from './compose.js';
 const lines = (...parts) => parts.filter(Boolean).join('\n');
 
 function newsOf(text, booking, { kind, sequence }) {
-  if (kind === 'standing')
-    return { title: text.statuses[booking.status], news: text.mail.standing };
+  if (kind === 'summary') return { title: text.statuses[booking.status], news: text.mail.summary };
   const entry = timelineOf(booking).find((each) => each.sequence === sequence);
   const { title, lines: details } = wordEntry(text, entry);
   return { title, news: lines(title, text.instant(entry.created_at), ...details) };
@@ -21,7 +20,7 @@ function newsOf(text, booking, { kind, sequence }) {
 function wordUpdate(text, booking, sailings, queued) {
   const { title, news } = newsOf(text, booking, queued);
   const { labels, mail } = text;
-  const standing = lines(
+  const summary = lines(
     mail.detail(labels.bookingId, booking.booking_code),
     mail.detail(labels.plate, booking.plate),
     mail.detail(labels.vehicle, text.vehicleName(booking)),
@@ -31,7 +30,7 @@ function wordUpdate(text, booking, sailings, queued) {
   );
   return {
     subject: mail.updateSubject({ ...booking, title }),
-    body: [news, standing, mail.howToStop].join('\n\n'),
+    body: [news, summary, mail.howToStop].join('\n\n'),
   };
 }
 

@@ -61,34 +61,32 @@ function acceptedChanges(session, booking, input) {
   return values;
 }
 
-/** Changes a booking and adds the update that says so. A repeat finds nothing left to change. */
-export const changeBooking = (db, session, id, input) =>
-  db.transaction(async (tx) => {
-    const { expected_price_myr } = accepted(expectedPriceForm, input);
-    // So that no other booking of theirs takes the plate meanwhile.
-    await lockUser(tx, { id: (await readBooking(tx, session, id)).user_id });
-    const sailing = input.sailing_id && (await lockSailing(tx, input.sailing_id));
-    await lockBookings(tx, [id]);
-    const before = await readBooking(tx, session, id);
-    const { sailing_id, ...details } = acceptedChanges(session, before, input);
-    if (!sailing_id && Object.keys(details).length === 0) return before;
+/** Changes a booking and adds the update that says so. With nothing to change, it writes nothing. */
+export async function changeBooking(tx, session, id, input) {
+  const { expected_price_myr } = accepted(expectedPriceForm, input);
+  // So that no other booking of theirs takes the plate meanwhile.
+  await lockUser(tx, { id: (await readBooking(tx, session, id)).user_id });
+  const sailing = input.sailing_id && (await lockSailing(tx, input.sailing_id));
+  await lockBookings(tx, [id]);
+  const before = await readBooking(tx, session, id);
+  const { sailing_id, ...details } = acceptedChanges(session, before, input);
+  if (!sailing_id && Object.keys(details).length === 0) return;
 
-    const after = { ...before, ...details, sailing_id: sailing_id ?? before.sailing?.id ?? null };
-    if (sailing_id) requireBoardable(sailing, before);
-    if (details.plate) await requireFreePlate(tx, after);
-    if (details.size_class) {
-      after.quoted_price_myr = await requireFare(tx, { ...after, expected_price_myr });
-    }
-    await updateBooking(tx, {
-      ...after,
-      search_terms: termsOfBooking(after.booking_code, after.plate),
-    });
-
-    const fields = [...Object.keys(details), ...(details.size_class ? ['quoted_price_myr'] : [])];
-    const changes = {
-      ...describeChanges(before, after, fields),
-      ...(sailing_id && describeChanges(before.sailing, sailing, SAILING_FIELDS)),
-    };
-    await addUpdate(tx, [id], { kind: 'amended', changes, actor_id: session.user_id });
-    return readBooking(tx, session, id);
+  const after = { ...before, ...details, sailing_id: sailing_id ?? before.sailing?.id ?? null };
+  if (sailing_id) requireBoardable(sailing, before);
+  if (details.plate) await requireFreePlate(tx, after);
+  if (details.size_class) {
+    after.quoted_price_myr = await requireFare(tx, { ...after, expected_price_myr });
+  }
+  await updateBooking(tx, {
+    ...after,
+    search_terms: termsOfBooking(after.booking_code, after.plate),
   });
+
+  const fields = [...Object.keys(details), ...(details.size_class ? ['quoted_price_myr'] : [])];
+  const changes = {
+    ...describeChanges(before, after, fields),
+    ...(sailing_id && describeChanges(before.sailing, sailing, SAILING_FIELDS)),
+  };
+  await addUpdate(tx, [id], { kind: 'amended', changes, actor_id: session.user_id });
+}

@@ -12,19 +12,16 @@ const REFUSALS = {
 };
 
 /** Moves a booking on and writes the event, or refuses with the booking as it now stands. */
-export function changeStatus(db, session, id, { status, note, sailing_id }) {
+export async function changeStatus(tx, session, id, { status, note, sailing_id }) {
   if (sailing_id && status !== 'dispatched') {
     throw invalid({ sailing_id: message('sailingWithDispatch') });
   }
-  return db.transaction(async (tx) => {
-    const sailing = sailing_id && (await lockSailing(tx, sailing_id));
-    await lockBookings(tx, [id]);
-    const booking = await readBooking(tx, session, id);
-    if (booking.status !== previousStatus(status)) {
-      throw conflict('invalid_transition', REFUSALS[session.role], { extra: { booking } });
-    }
-    if (sailing_id) requireBoardable(sailing, booking);
-    await moveBookings(tx, [id], { status, note, sailing_id, actor_id: session.user_id });
-    return readBooking(tx, session, id);
-  });
+  const sailing = sailing_id && (await lockSailing(tx, sailing_id));
+  await lockBookings(tx, [id]);
+  const booking = await readBooking(tx, session, id);
+  if (booking.status !== previousStatus(status)) {
+    throw conflict('invalid_transition', REFUSALS[session.role], { extra: { booking } });
+  }
+  if (sailing_id) requireBoardable(sailing, booking);
+  await moveBookings(tx, [id], { status, note, sailing_id, actor_id: session.user_id });
 }

@@ -1,16 +1,15 @@
 import { sql } from 'kysely';
 import { lockAboard, lockBookings } from '../bookings/locks.js';
 import { moveBookings } from '../bookings/timeline.js';
-import { queryOne } from '../db/query.js';
+import { query } from '../db/query.js';
 import { instant } from '../db/values.js';
-import { lockSailingOrThrow, SAILING, wrongState } from '../sailings/queries.js';
+import { lockSailingOrThrow, wrongState } from '../sailings/queries.js';
 
-const updateState = queryOne((qb, $) =>
+const updateState = query((qb, $) =>
   qb
     .updateTable('sailings')
     .set({ state: $.state, arrived_at: sql`coalesce(arrived_at, ${$.arrived_at})` })
-    .where('id', '=', $.id)
-    .returning(SAILING),
+    .where('id', '=', $.id),
 );
 
 const DEPARTURE = {
@@ -34,33 +33,33 @@ const ARRIVAL = {
   },
 };
 
-/** Makes the call that takes a ship and its vehicles through `step`, all in one transaction. */
+/** Makes the call that takes a ship and its vehicles through `step`. */
 const moveSailing =
   (step) =>
-  (db, session, id, { booking_ids, note }) =>
-    db.transaction(async (tx) => {
-      const sailing = await lockSailingOrThrow(tx, id);
-      const refusal = step.refusals[sailing.state];
-      if (refusal) throw wrongState(refusal, sailing);
+  async (tx, session, id, { booking_ids, note }) => {
+    const sailing = await lockSailingOrThrow(tx, id);
+    const refusal = step.refusals[sailing.state];
+    if (refusal) throw wrongState(refusal, sailing);
 
-      const bookings = await (booking_ids ? lockBookings(tx, booking_ids) : lockAboard(tx, id));
-      const byId = new Map(bookings.map((booking) => [booking.id, booking]));
-      const [moved, skipped] = [[], []];
-      for (const each of new Set(booking_ids ?? byId.keys())) {
-        const reason = byId.has(each) ? step.reasonToSkip(byId.get(each), sailing) : 'not_found';
-        if (reason) skipped.push({ id: each, reason });
-        else moved.push(each);
-      }
-      // A list with none of this ship's vehicles was meant for another, and there is no way back.
-      const isAllWrong =
-        skipped.length > 0 && skipped.every(({ reason }) => reason !== 'already_moved');
-      if (moved.length === 0 && isAllWrong) return { sailing, moved, skipped };
+    const bookings = await (booking_ids ? lockBookings(tx, booking_ids) : lockAboard(tx, id));
+    const byId = new Map(bookings.map((booking) => [booking.id, booking]));
+    const [moved, skipped] = [[], []];
+    for (const each of new Set(booking_ids ?? byId.keys())) {
+      const reason = byId.has(each) ? step.reasonToSkip(byId.get(each), sailing) : 'not_found';
+      if (reason) skipped.push({ id: each, reason });
+      else moved.push(each);
+    }
+    // A list with none of this ship's vehicles was meant for another, and there is no way back.
+    const isAllWrong =
+      skipped.length > 0 && skipped.every(({ reason }) => reason !== 'already_moved');
+    if (moved.length === 0 && isAllWrong) return { moved, skipped };
 
-      const { state, status } = step;
-      await moveBookings(tx, moved, { status, note, sailing_id: id, actor_id: session.user_id });
-      const arrived_at = state === 'arrived' ? instant() : null;
-      return { sailing: await updateState(tx, { id, state, arrived_at }), moved, skipped };
-    });
+    const { state, status } = step;
+    await moveBookings(tx, moved, { status, note, sailing_id: id, actor_id: session.user_id });
+    const arrived_at = state === 'arrived' ? instant() : null;
+    await updateState(tx, { id, state, arrived_at });
+    return { moved, skipped };
+  };
 
 export const depart = moveSailing(DEPARTURE);
 

@@ -26,6 +26,7 @@ const ACCESS = {
   'GET /fares': [200, 200, 200, 200],
   'POST /bookings': [401, 201, 201, 403],
   'GET /booking-requests/:id': [401, 200, 200, 403],
+  'POST /requests/:id/settle': [401, 200, 200, 200],
   'GET /bookings': [401, 200, 200, 200],
   'GET /bookings/:id': [401, 404, 200, 200],
   'PATCH /bookings/:id': [401, 404, 200, 200],

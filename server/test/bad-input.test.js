@@ -71,8 +71,8 @@ test("a body over 16 KB, or 128 KB for a ship's vehicles, is refused", async () 
 
 test('an id that names nothing is not found', async () => {
   for (const call of calls.filter(({ pattern }) => pattern.includes(':id'))) {
-    // A request id that booked nothing is an answer, not a mistake.
-    const unused = call.pattern.startsWith('/booking-requests') ? [] : [randomUUID()];
+    // A request id that saved nothing is an answer, not a mistake.
+    const unused = /^\/(booking-)?requests/.test(call.pattern) ? [] : [randomUUID()];
     for (const id of [...unused, '1', 'null', '%00', '%ff', "'or'1", 'x'.repeat(300)]) {
       await expect(send(call, { path: call.pattern.replace(':id', id) }), '404 not_found');
     }

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
 import pg from 'pg';
 import { kyselyOf } from '../db/bare.js';
 import { openDatabase, sqlitePath } from '../db/open.js';
@@ -69,16 +71,27 @@ test('a file that is not a database is refused untouched', async () => {
   assert.equal(readFileSync(file, 'utf8'), 'Not a database');
 });
 
-async function restore(stored) {
-  const url = await newDatabase();
+/** Serves a stored format at the time when it was made, once the SQL `prepare` has run on it. */
+async function serveFixture(t, format, prepare = '') {
+  const file = (kind) =>
+    readFileSync(join(FIXTURES, format, `${onPostgres ? 'postgres' : 'sqlite'}.${kind}`));
+  const [stored, made] = [gunzipSync(file('gz')), JSON.parse(file('json'))];
+  const databaseUrl = await newDatabase();
   if (onPostgres) {
-    const connection = new pg.Client(url);
+    const connection = new pg.Client(databaseUrl);
     await connection.connect();
-    await connection.query(stored.toString()).finally(() => connection.end());
+    await connection
+      .query(`${stored}; reset search_path; ${prepare}`)
+      .finally(() => connection.end());
   } else {
-    writeFileSync(sqlitePath(url), stored);
+    writeFileSync(sqlitePath(databaseUrl), stored);
+    new Database(sqlitePath(databaseUrl)).exec(prepare).close();
   }
-  return url;
+  stopClock(t, made.made_at);
+  const db = await openDatabase(databaseUrl);
+  const server = await listen({ host: '127.0.0.1', port: 0, db });
+  t.after(server.close);
+  return { ...made, db, url: `http://127.0.0.1:${server.port}` };
 }
 
 /** `now` without the fields that have been added since `then`. A list keeps all its items. */
@@ -92,14 +105,7 @@ function withFieldsOf(then, now) {
 
 for (const format of formats) {
   test(`a ${format} database opens whole, and goes on working`, async (t) => {
-    const file = (kind) =>
-      readFileSync(join(FIXTURES, format, `${onPostgres ? 'postgres' : 'sqlite'}.${kind}`));
-    const { made_at, customer, staff, answers } = JSON.parse(file('json'));
-    stopClock(t, made_at);
-    const db = await openDatabase(await restore(gunzipSync(file('gz'))));
-    const server = await listen({ host: '127.0.0.1', port: 0, db });
-    t.after(server.close);
-    const url = `http://127.0.0.1:${server.port}`;
+    const { url, customer, staff, answers } = await serveFixture(t, format);
 
     for (const { token, path, body } of answers) {
       const answer = await expect(client(url, token).get(path), 200);
@@ -122,3 +128,23 @@ for (const format of formats) {
     assert.equal((await clerk.list())[0].id, booking.id);
   });
 }
+
+test("format 2's request ids still count as repeats, and its queued summaries stay summaries", async (t) => {
+  const request_id = randomUUID();
+  const { db, url, staff } = await serveFixture(
+    t,
+    'format-2',
+    `update booking_updates set request_id = '${request_id}' where kind = 'note';
+    update sailings set request_id = '${request_id}';
+    insert into mail_queue select id, revision, 'standing', created_at, '9999' from bookings
+      where status = 'arrived'`,
+  );
+  const clerk = await signIn(url, staff);
+  const noted = await clerk.read((await clerk.list('q=CHANGED1'))[0]);
+  assert.deepEqual((await expect(clerk.addNote(noted, 'Deck 4', request_id), 201)).booking, noted);
+  assert.deepEqual(await clerk.addSailing({ request_id }), noted.sailing);
+  assert.deepEqual(
+    (await rowsOf(db, 'mail_queue')).map(({ kind }) => kind),
+    ['summary'],
+  );
+});

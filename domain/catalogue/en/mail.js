@@ -21,7 +21,7 @@ If you did not ask for it, ignore this e-mail. No updates will be sent.`,
   }),
 
   updateSubject: ({ plate, title, booking_code }) => `${plate}: ${title} (${booking_code})`,
-  standing: 'E-mail updates are on. This is where your booking stands.',
+  summary: 'E-mail updates are on. This is where your booking stands.',
   detail: (label, value) => `${label}: ${value}`,
   statusNow: (status) => `Status now: ${status}`,
   howToStop:

@@ -21,7 +21,7 @@ Jika anda tidak memintanya, abaikan e-mel ini. Tiada kemas kini akan dihantar.`,
   }),
 
   updateSubject: ({ plate, title, booking_code }) => `${plate}: ${title} (${booking_code})`,
-  standing: 'Kemas kini melalui e-mel telah dihidupkan. Ini status terkini tempahan anda.',
+  summary: 'Kemas kini melalui e-mel telah dihidupkan. Ini status terkini tempahan anda.',
   detail: (label, value) => `${label}: ${value}`,
   statusNow: (status) => `Status sekarang: ${status}`,
   howToStop:

@@ -6,7 +6,7 @@ import { nothing, signedIn } from '../shapes/responses.js';
 import { invalid } from '../../http/errors.js';
 import { accepted, choice, text } from '../../http/input.js';
 import { addressOf } from '../../http/limits.js';
-import { logStaffAction } from '../logging.js';
+import { logSignIn } from '../logging.js';
 import { completeSignIn, logIn } from '../../accounts/login.js';
 import { hashSecret } from '../../accounts/secrets.js';
 import { endSession } from '../../accounts/sessions.js';
@@ -53,13 +53,13 @@ export function authEndpoints(app, { db }) {
     },
     async handler(request) {
       const session = await logIn(db, accepted(signInForm, request.body), addressOf(request));
-      const { id, role } = session.profile;
-      if (role === 'staff') logStaffAction(request.log, id, 'sign_in');
+      logSignIn(request, session.profile);
       return session;
     },
   });
 
   app.post('/auth/logout', {
+    config: { once: false },
     schema: { summary: 'End this session and drop its device token', response: { 204: nothing } },
     async handler(request, reply) {
       await endSession(db, request.session);

@@ -24,6 +24,7 @@ import {
   noteBody,
 } from '../shapes/bookings.js';
 import { changeStatus } from '../../shipping/change-status.js';
+import { writeRoute } from '../write-route.js';
 
 const one = response({ booking });
 const page = response({
@@ -42,18 +43,15 @@ const notChanged = conflictResponse(
   bookingOrFare,
 );
 
-export function bookingEndpoints(app, { db, maxActiveBookings }) {
-  async function move({ session, params, log }, change) {
-    const moved = await changeStatus(db, session, params.id, change);
-    if (session.role === 'staff') {
-      const ids = { booking_id: moved.id, status: moved.status };
-      logStaffAction(log, session.user_id, 'change_status', ids);
-    }
-    return { booking: moved };
-  }
+const answer = async (db, session, { id }) => ({ booking: await readBooking(db, session, id) });
 
+const logAction = (request, action, more) =>
+  logStaffAction(request, action, { booking_id: request.params.id, ...more });
+
+export function bookingEndpoints(app, { db, maxActiveBookings }) {
   app.post('/bookings', {
-    config: { access: 'customer' },
+    // It knows a repeat by a unique index instead, so that a confirm stays one statement.
+    config: { access: 'customer', once: false },
     schema: {
       summary: 'Confirm a booking',
       body: confirmBody,
@@ -102,66 +100,72 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
       params: idParams,
       response: { 200: one },
     },
-    handler: async ({ session, params }) => ({
-      booking: await readBooking(db, session, params.id),
+    handler: ({ session, params }) => answer(db, session, params),
+  });
+
+  app.patch(
+    '/bookings/:id',
+    writeRoute(db, {
+      schema: {
+        summary: 'Change a booking, keeping its ID',
+        params: idParams,
+        body: changeBody,
+        response: { 200: one, 409: notChanged },
+      },
+      write: (tx, { session, params, body }) => changeBooking(tx, session, params.id, body),
+      answer,
+      after: (request) => logAction(request, 'change_booking'),
     }),
-  });
+  );
 
-  app.patch('/bookings/:id', {
-    schema: {
-      summary: 'Change a booking, keeping its ID',
-      params: idParams,
-      body: changeBody,
-      response: { 200: one, 409: notChanged },
-    },
-    async handler({ session, params, body, log }) {
-      const changed = await changeBooking(db, session, params.id, body);
-      if (session.role === 'staff') {
-        logStaffAction(log, session.user_id, 'change_booking', { booking_id: changed.id });
-      }
-      return { booking: changed };
-    },
-  });
+  app.post(
+    '/bookings/:id/notes',
+    writeRoute(db, {
+      config: { access: 'staff' },
+      schema: {
+        summary: "Add a note to a booking's timeline",
+        params: idParams,
+        body: noteBody,
+        response: { 201: one },
+      },
+      write: (tx, { session, params, body }) => addNote(tx, session, params.id, body),
+      answer,
+      after: (request) => logAction(request, 'add_note'),
+    }),
+  );
 
-  app.post('/bookings/:id/notes', {
-    config: { access: 'staff' },
-    schema: {
-      summary: "Add a note to a booking's timeline; a repeat adds nothing",
-      params: idParams,
-      body: noteBody,
-      response: { 201: one },
-    },
-    async handler({ session, params, body, log }, reply) {
-      const noted = await addNote(db, session, params.id, body);
-      logStaffAction(log, session.user_id, 'add_note', { booking_id: noted.id });
-      reply.code(201);
-      return { booking: noted };
-    },
-  });
+  app.post(
+    '/bookings/:id/cancel',
+    writeRoute(db, {
+      schema: {
+        summary: 'Cancel a booking that is still confirmed',
+        params: idParams,
+        body: cancelBody,
+        response: { 200: one, 409: wrongStatus },
+      },
+      write(tx, { session, params, body }) {
+        const { reason } = accepted(cancelForm, body);
+        return changeStatus(tx, session, params.id, { status: 'cancelled', note: reason });
+      },
+      answer,
+      after: (request) => logAction(request, 'change_status', { status: 'cancelled' }),
+    }),
+  );
 
-  app.post('/bookings/:id/cancel', {
-    schema: {
-      summary: 'Cancel a booking that is still confirmed',
-      params: idParams,
-      body: cancelBody,
-      response: { 200: one, 409: wrongStatus },
-    },
-    handler: (request) =>
-      move(request, { status: 'cancelled', note: accepted(cancelForm, request.body).reason }),
-  });
-
-  app.post('/bookings/:id/events', {
-    config: { access: 'staff' },
-    schema: {
-      summary: 'Move a booking to its next status',
-      params: idParams,
-      body: eventBody,
-      response: { 201: one, 409: wrongStatus },
-    },
-    handler(request, reply) {
-      const { note } = accepted(statusNoteForm, request.body);
-      reply.code(201);
-      return move(request, { ...request.body, note });
-    },
-  });
+  app.post(
+    '/bookings/:id/events',
+    writeRoute(db, {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Move a booking to its next status',
+        params: idParams,
+        body: eventBody,
+        response: { 201: one, 409: wrongStatus },
+      },
+      write: (tx, { session, params, body }) =>
+        changeStatus(tx, session, params.id, { ...body, ...accepted(statusNoteForm, body) }),
+      answer,
+      after: (request) => logAction(request, 'change_status', { status: request.body.status }),
+    }),
+  );
 }

@@ -12,46 +12,49 @@ import {
   listPendingRequests,
   withdrawRequest,
 } from '../../deletion/requests.js';
+import { writeRoute } from '../write-route.js';
 
 const one = response({ deletion_request: deletionRequest });
 
+async function answer(db, session, { id }) {
+  const deletion_request = await findRequest(db, id);
+  if (!deletion_request) throw notFound('deletionNotFound');
+  return { deletion_request };
+}
+
 export function deletionEndpoints(app, { db }) {
-  async function describe(id) {
-    const deletion_request = await findRequest(db, id);
-    if (!deletion_request) throw notFound('deletionNotFound');
-    return { deletion_request };
-  }
+  app.post(
+    '/deletion-requests',
+    writeRoute(db, {
+      config: { access: 'customer' },
+      schema: {
+        summary: 'Ask for your data to be deleted; a repeat gets the pending request',
+        body: z.object({ reason: text.nullish() }),
+        response: { 200: one, 201: one },
+      },
+      write: (tx, { session, body }) =>
+        addRequest(tx, session.user_id, accepted(deletionForm, body).reason),
+      keep: ({ id, added }) => ({ id, httpStatus: added ? 201 : 200 }),
+      answer,
+    }),
+  );
 
-  app.post('/deletion-requests', {
-    config: { access: 'customer' },
-    schema: {
-      summary: 'Ask for your data to be deleted; a repeat gets the pending request',
-      body: z.object({ reason: text.nullish() }),
-      response: { 200: one, 201: one },
-    },
-    async handler({ session, body }, reply) {
-      const { reason } = accepted(deletionForm, body);
-      const { request, added } = await addRequest(db, session.user_id, reason);
-      reply.code(added ? 201 : 200);
-      return { deletion_request: request };
-    },
-  });
-
-  app.delete('/deletion-requests/:id', {
-    config: { access: 'customer' },
-    schema: {
-      summary: 'Withdraw your pending deletion request',
-      params: idParams,
-      response: { 204: nothing },
-    },
-    async handler({ session: { user_id }, params: { id } }, reply) {
-      if (!(await withdrawRequest(db, { id, user_id }))) {
-        const stillHere = await findProfile(db, { id: user_id });
+  app.delete(
+    '/deletion-requests/:id',
+    writeRoute(db, {
+      config: { access: 'customer' },
+      schema: {
+        summary: 'Withdraw your pending deletion request',
+        params: idParams,
+        response: { 204: nothing },
+      },
+      async write(tx, { session: { user_id }, params: { id } }) {
+        if (await withdrawRequest(tx, { id, user_id })) return;
+        const stillHere = await findProfile(tx, { id: user_id });
         throw stillHere ? notFound('deletionNotFound') : accountDeleted();
-      }
-      reply.code(204);
-    },
-  });
+      },
+    }),
+  );
 
   app.get('/deletion-requests', {
     config: { access: 'staff' },
@@ -69,27 +72,25 @@ export function deletionEndpoints(app, { db }) {
       params: idParams,
       response: { 200: one },
     },
-    handler: ({ params }) => describe(params.id),
+    handler: ({ session, params }) => answer(db, session, params),
   });
 
-  app.post('/deletion-requests/:id/complete', {
-    config: { access: 'staff' },
-    schema: {
-      summary: "Delete the customer's data; a repeat changes nothing",
-      params: idParams,
-      response: { 200: one, 409: conflictResponse('active_shipment') },
-    },
-    async handler({ session, params: { id }, log }) {
-      const user_id = await completeRequest(db, id);
-      if (user_id) {
-        logStaffAction(log, session.user_id, 'complete_deletion', {
-          deletion_request_id: id,
-          user_id,
-        });
-      }
-      const answer = await describe(id);
-      await db.eraseDeleted();
-      return answer;
-    },
-  });
+  app.post(
+    '/deletion-requests/:id/complete',
+    writeRoute(db, {
+      config: { access: 'staff' },
+      schema: {
+        summary: "Delete the customer's data; a repeat changes nothing",
+        params: idParams,
+        response: { 200: one, 409: conflictResponse('active_shipment') },
+      },
+      write: (tx, { params }) => completeRequest(tx, params.id),
+      answer,
+      async after(request, user_id) {
+        const ids = { deletion_request_id: request.params.id, user_id };
+        if (user_id) logStaffAction(request, 'complete_deletion', ids);
+        await db.eraseDeleted();
+      },
+    }),
+  );
 }

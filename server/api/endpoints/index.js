@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { authEndpoints } from './auth.js';
 import { profileEndpoints } from './profile.js';
+import { requestEndpoints } from './requests.js';
 import { resetEndpoints } from './reset.js';
 import { bookingEndpoints } from './bookings.js';
 import { query } from '../../db/query.js';
@@ -48,6 +49,7 @@ export async function api(app, services) {
   });
 
   const subjects = [
+    requestEndpoints,
     authEndpoints,
     resetEndpoints,
     profileEndpoints,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { passwordForm } from '../../../domain/account.js';
+import { passwordForm, profileForm } from '../../../domain/account.js';
 import { LANGUAGES } from '../../../domain/language.js';
 import { requiredText } from '../../../domain/text.js';
 import { findPendingRequest } from '../../deletion/requests.js';
@@ -8,62 +8,75 @@ import { accountDeleted, rateLimited } from '../../http/errors.js';
 import { accepted, choice, flag, text } from '../../http/input.js';
 import { codeMailer } from '../../mail/codes.js';
 import { registerDevice } from '../../accounts/device-tokens.js';
-import { changePassword } from '../../accounts/passwords.js';
-import { changeProfile } from '../../accounts/profile.js';
-import { findProfile } from '../../accounts/users.js';
+import { changePassword, checkNewPassword } from '../../accounts/passwords.js';
+import { requireMailCode, switchMail } from '../../mail/opt-in.js';
+import { findProfile, updateProfile } from '../../accounts/users.js';
+import { writeRoute } from '../write-route.js';
 
 const me = response({ profile, deletion_request: deletionRequest.nullable() });
 const deviceForm = { token: requiredText('deviceTokenMissing', 512) };
 
+async function answer(db, { user_id }) {
+  const user = await findProfile(db, { id: user_id });
+  if (!user) throw accountDeleted();
+  return { profile: user, deletion_request: await findPendingRequest(db, user_id) };
+}
+
 export function profileEndpoints(app, services) {
   const { db } = services;
   const mailCode = codeMailer(app, services);
-
-  async function describe(user) {
-    if (!user) throw accountDeleted();
-    return { profile: user, deletion_request: await findPendingRequest(db, user.id) };
-  }
 
   app.get('/me', {
     schema: {
       summary: 'Read your profile and any pending deletion request',
       response: { 200: me },
     },
-    handler: async ({ session }) => describe(await findProfile(db, { id: session.user_id })),
+    handler: ({ session }) => answer(db, session),
   });
 
-  app.patch('/me', {
-    schema: {
-      summary: 'Change your name, mobile number, language or e-mail updates',
-      body: z.object({
-        full_name: text.optional(),
-        phone: text.optional(),
-        language: choice(LANGUAGES).optional(),
-        mail_updates: flag.optional(),
-        code: text.optional().describe('From POST /me/mail-code, to turn mail_updates on'),
-      }),
-      response: { 200: me },
-    },
-    async handler({ session, body }) {
-      return describe(await changeProfile(db, session.user_id, body));
-    },
-  });
+  app.patch(
+    '/me',
+    writeRoute(db, {
+      schema: {
+        summary: 'Change your name, mobile number, language or e-mail updates',
+        body: z.object({
+          full_name: text.optional(),
+          phone: text.optional(),
+          language: choice(LANGUAGES).optional(),
+          mail_updates: flag.optional(),
+          code: text.optional().describe('From POST /me/mail-code, to turn mail_updates on'),
+        }),
+        response: { 200: me },
+      },
+      async check({ session, body }) {
+        const changes = { ...body, ...accepted(profileForm, body) };
+        if (body.mail_updates) await requireMailCode(db, session.user_id, body);
+        return changes;
+      },
+      async write(tx, { session }, changes) {
+        await switchMail(tx, session.user_id, changes.mail_updates);
+        await updateProfile(tx, session.user_id, changes);
+      },
+      answer,
+    }),
+  );
 
-  app.post('/me/password', {
-    config: { perMinute: 30 },
-    schema: {
-      summary: 'Change your password, ending your other sessions',
-      body: z.object({ current_password: text, password: text }),
-      response: { 204: nothing },
-    },
-    async handler({ session, body }, reply) {
-      await changePassword(db, session, accepted(passwordForm, body));
-      reply.code(204);
-    },
-  });
+  app.post(
+    '/me/password',
+    writeRoute(db, {
+      config: { perMinute: 30 },
+      schema: {
+        summary: 'Change your password, ending your other sessions',
+        body: z.object({ current_password: text, password: text }),
+        response: { 204: nothing },
+      },
+      check: ({ session, body }) => checkNewPassword(db, session, accepted(passwordForm, body)),
+      write: (tx, { session }, password_hash) => changePassword(tx, session, password_hash),
+    }),
+  );
 
   app.post('/me/mail-code', {
-    config: { access: 'customer' },
+    config: { access: 'customer', once: false },
     schema: {
       summary: 'Mail the code that turns e-mail updates on, unless one went in the last minute',
       response: { 202: response({}) },
@@ -79,6 +92,7 @@ export function profileEndpoints(app, services) {
   });
 
   app.put('/device-token', {
+    config: { once: false },
     schema: {
       summary: 'Register this device for notifications',
       body: z.object({ token: text, platform: choice(['ios', 'android', 'web']) }),

@@ -3,7 +3,7 @@ import { forgotForm, resetForm } from '../../../domain/account.js';
 import { response, nothing, signedIn } from '../shapes/responses.js';
 import { accepted, flag, text } from '../../http/input.js';
 import { addressOf } from '../../http/limits.js';
-import { logStaffAction } from '../logging.js';
+import { logSignIn } from '../logging.js';
 import { codeMailer } from '../../mail/codes.js';
 import { refuseIfBusy } from '../../accounts/hash-queue.js';
 import { resetPassword } from '../../accounts/passwords.js';
@@ -46,9 +46,7 @@ export function resetEndpoints(app, services) {
     async handler(request, reply) {
       const address = request.body.sign_in ? addressOf(request) : undefined;
       const session = await resetPassword(db, accepted(resetForm, request.body), address);
-      if (session?.profile.role === 'staff') {
-        logStaffAction(request.log, session.profile.id, 'sign_in');
-      }
+      if (session) logSignIn(request, session.profile);
       reply.code(session ? 200 : 204);
       return session;
     },

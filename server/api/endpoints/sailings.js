@@ -19,6 +19,7 @@ import {
 } from '../shapes/sailings.js';
 import { listAboard, listYard } from '../../shipping/vehicles.js';
 import { arrive, depart } from '../../shipping/move-sailing.js';
+import { writeRoute } from '../write-route.js';
 
 /** Room for the ids of a full ship. */
 const MOVE_BYTES = 128 * 1024;
@@ -32,8 +33,13 @@ const moveResult = response({
   skipped: z.array(response({ id: z.guid(), reason: z.enum(SKIP_REASONS) })),
 });
 
-const logAction = ({ log, session }, action, sailing_id, counts) =>
-  logStaffAction(log, session.user_id, action, { sailing_id, ...counts });
+const answer = async (db, session, { id, ...move }) => ({
+  sailing: await readSailing(db, id),
+  ...move,
+});
+
+const logAction = (request, action, more) =>
+  logStaffAction(request, action, { sailing_id: request.params.id, ...more });
 
 export function sailingEndpoints(app, { db }) {
   app.get('/sailings', {
@@ -50,64 +56,66 @@ export function sailingEndpoints(app, { db }) {
     },
   });
 
-  app.post('/sailings', {
-    config,
-    schema: { summary: 'Add a sailing', body: sailingBody, response: { 201: one } },
-    async handler(request, reply) {
-      const added = await addSailing(db, request.body);
-      logAction(request, 'add_sailing', added.id);
-      reply.code(201);
-      return { sailing: added };
-    },
-  });
+  app.post(
+    '/sailings',
+    writeRoute(db, {
+      config,
+      schema: { summary: 'Add a sailing', body: sailingBody, response: { 201: one } },
+      write: (tx, { body }) => addSailing(tx, body),
+      keep: ({ id }) => ({ id }),
+      answer,
+      after: (request, { id }) => logAction(request, 'add_sailing', { sailing_id: id }),
+    }),
+  );
 
-  app.patch('/sailings/:id', {
-    config,
-    schema: {
-      summary: 'Change a sailing, and tell each booking at sea on it',
-      params: idParams,
-      body: sailingChangeBody,
-      response: { 200: one },
-    },
-    async handler(request) {
-      const changed = await changeSailing(db, request.session, request.params.id, request.body);
-      logAction(request, 'change_sailing', changed.id);
-      return { sailing: changed };
-    },
-  });
+  app.patch(
+    '/sailings/:id',
+    writeRoute(db, {
+      config,
+      schema: {
+        summary: 'Change a sailing, and tell each booking at sea on it',
+        params: idParams,
+        body: sailingChangeBody,
+        response: { 200: one },
+      },
+      write: (tx, { session, params, body }) => changeSailing(tx, session, params.id, body),
+      answer,
+      after: (request) => logAction(request, 'change_sailing'),
+    }),
+  );
 
-  app.delete('/sailings/:id', {
-    config,
-    schema: {
-      summary: 'Remove a sailing that is still planned and has no vehicles',
-      params: idParams,
-      response: { 204: nothing, 409: wrongState },
-    },
-    async handler(request, reply) {
-      await removeSailing(db, request.params.id);
-      logAction(request, 'remove_sailing', request.params.id);
-      reply.code(204);
-    },
-  });
+  app.delete(
+    '/sailings/:id',
+    writeRoute(db, {
+      config,
+      schema: {
+        summary: 'Remove a sailing that is still planned and has no vehicles',
+        params: idParams,
+        response: { 204: nothing, 409: wrongState },
+      },
+      write: (tx, { params }) => removeSailing(tx, params.id),
+      after: (request) => logAction(request, 'remove_sailing'),
+    }),
+  );
 
   for (const [name, moveSailing, body, summary] of [
     ['depart', depart, departBody, 'Dispatch received vehicles on a sailing'],
     ['arrive', arrive, arriveBody, 'Mark a sailing and its vehicles as arrived'],
   ]) {
-    app.post(`/sailings/:id/${name}`, {
-      config,
-      bodyLimit: MOVE_BYTES,
-      schema: { summary, params: idParams, body, response: { 200: moveResult, 409: wrongState } },
-      async handler(request) {
-        const { session, params, body } = request;
-        const result = await moveSailing(db, session, params.id, {
-          ...body,
-          ...accepted(statusNoteForm, body),
-        });
-        logAction(request, `${name}_sailing`, params.id, { moved: result.moved.length });
-        return result;
-      },
-    });
+    app.post(
+      `/sailings/:id/${name}`,
+      writeRoute(db, {
+        config,
+        bodyLimit: MOVE_BYTES,
+        schema: { summary, params: idParams, body, response: { 200: moveResult, 409: wrongState } },
+        write: (tx, { session, params, body }) =>
+          moveSailing(tx, session, params.id, { ...body, ...accepted(statusNoteForm, body) }),
+        keep: ({ moved, skipped }) => ({ moved, skipped }),
+        answer,
+        after: (request, { moved }) =>
+          logAction(request, `${name}_sailing`, { moved: moved.length }),
+      }),
+    );
   }
 
   app.get('/sailings/:id/vehicles', {

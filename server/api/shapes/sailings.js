@@ -19,7 +19,6 @@ export const sailingFilters = z.object({
 });
 
 export const sailingBody = z.object({
-  request_id: uuid.optional().describe('Made by the client. A repeat gets the first sailing.'),
   route_id: text.meta({ enum: ROUTE_IDS }),
   vessel: text,
   departs_on: date,

@@ -22,6 +22,7 @@ function everyCall({ email, booking, request, sailing }) {
     'GET /fares': undefined,
     'POST /bookings': bookingDetails({ note: 'A note', expected_price_myr: '1850.00' }),
     'GET /booking-requests/:id': undefined,
+    'POST /requests/:id/settle': undefined,
     'GET /bookings': undefined,
     'GET /bookings/:id': undefined,
     'PATCH /bookings/:id': {

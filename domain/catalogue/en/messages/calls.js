@@ -7,6 +7,7 @@ export const calls = {
   unknown: "We didn't get an answer, and will check whether it was saved. You need not repeat it.",
   unsaved: 'Not saved. Please try again.',
   asWorded: ({ words }) => words,
+  abandoned: 'This request was given up, and nothing was saved. Please try again',
   notHttp: 'The request is not valid HTTP',
   tooSlow: 'The request took too long to send',
   headersTooLarge: 'The address or headers are too long',

@@ -6,6 +6,7 @@ export const calls = {
     'Tiada respons diterima. Kami akan menyemak sama ada tindakan anda telah disimpan. Anda tidak perlu mengulanginya.',
   unsaved: 'Tidak disimpan. Sila cuba lagi.',
   asWorded: ({ words }) => words,
+  abandoned: 'Permintaan ini telah dihentikan dan tiada apa-apa disimpan. Sila cuba lagi',
   notHttp: 'Permintaan ini bukan HTTP yang sah',
   tooSlow: 'Permintaan ini mengambil masa terlalu lama',
   headersTooLarge: 'Alamat atau pengepala terlalu panjang',

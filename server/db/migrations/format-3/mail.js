@@ -1,0 +1,1 @@
+export const mail = () => [`update mail_queue set kind = 'summary' where kind = 'standing'`];
