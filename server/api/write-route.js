@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { uuid } from '../http/input.js';
 import { findRepeat, once } from '../requests/once.js';
-import { conflictResponse } from './shapes/responses.js';
+import { abandoned } from './shapes/responses.js';
 
 const requestId = uuid.optional().describe('Made by the client, and the same for every retry');
 
@@ -28,7 +28,7 @@ export function writeRoute(db, { check, write, keep, answer, after, schema, conf
     schema: {
       ...schema,
       body: z.object({ request_id: requestId, ...schema.body?.shape }),
-      response: { 409: conflictResponse('abandoned'), ...schema.response },
+      response: { ...schema.response, 409: schema.response[409]?.or(abandoned) ?? abandoned },
     },
     async handler(request, reply) {
       const { session, params, body } = request;

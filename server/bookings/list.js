@@ -1,7 +1,8 @@
 import { today } from '../../domain/dates.js';
+import { deskFilter } from '../../domain/desk-lists.js';
 import { message } from '../../domain/rule.js';
 import { ACTIVE_STATUSES, PAST_STATUSES, STATUSES } from '../../domain/status.js';
-import { countDeskLists, deskFilter } from './desk-lists.js';
+import { countDeskLists } from './desk-lists.js';
 import { forbidden, invalid } from '../http/errors.js';
 import { cursorAfter, readCursor } from './cursor.js';
 import { pageJson } from './list-json.js';

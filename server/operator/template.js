@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../../domain/language.js';
+import { catalogueOf, LANGUAGES } from '../../domain/language.js';
 import { PORT_IDS } from '../../domain/routes.js';
 
 const templatePort = (id) => `  ${id}:
@@ -6,6 +6,7 @@ const templatePort = (id) => `  ${id}:
     address:
     hours:
     phone:`;
+const portNames = PORT_IDS.map((id) => `${id} is ${catalogueOf('en').ports[id]}`).join(', ');
 const templateLists = LANGUAGES.map((language) => `  ${language}:\n    -`).join('\n');
 
 export const TEMPLATE = `# Your details, as customers see them. Fill in what you want shown and leave the rest empty.
@@ -16,7 +17,7 @@ name:
 phone:
 email:
 
-# Where to go: KLG is Port Klang, BKI is Kota Kinabalu and KCH is Kuching.
+# Where to go: ${portNames}.
 ports:
 ${PORT_IDS.map(templatePort).join('\n')}
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { DESK_LISTS } from '../../../domain/desk-lists.js';
 import { PORT_IDS, ROUTE_IDS } from '../../../domain/routes.js';
 import { STATUSES } from '../../../domain/status.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../../domain/vehicles.js';
-import { DESK_LISTS } from '../../bookings/desk-lists.js';
 import { choice, issue, text, uuid } from '../../http/input.js';
 import { PAGE, STATUS_FILTERS } from '../../bookings/list.js';
 

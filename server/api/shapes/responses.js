@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { DESK_LISTS } from '../../../domain/desk-lists.js';
 import { LANGUAGES } from '../../../domain/language.js';
 import { ROUTE_IDS } from '../../../domain/routes.js';
 import { SAILING_STATES } from '../../../domain/sailing.js';
 import { STATUSES } from '../../../domain/status.js';
+import { UPDATE_KINDS } from '../../../domain/timeline.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../../domain/vehicles.js';
 import { VEHICLE } from '../../shipping/vehicles.js';
 
@@ -91,7 +93,7 @@ const event = record('StatusEvent', { ...entry, status });
 
 const update = record('Update', {
   ...entry,
-  kind: z.enum(['amended', 'note', 'schedule']),
+  kind: z.enum(UPDATE_KINDS),
   changes: z.record(text, response({ from: text.nullable(), to: text.nullable() })),
 });
 
@@ -106,13 +108,10 @@ export const vehicle = record(
   Object.fromEntries([...VEHICLE, 'customer'].map((name) => [name, listedBooking.shape[name]])),
 );
 
-const count = z.int().min(0);
-export const deskCounts = record('DeskCounts', {
-  due: count,
-  overdue: count,
-  in_yard: count,
-  to_collect: count,
-});
+export const deskCounts = record(
+  'DeskCounts',
+  Object.fromEntries(DESK_LISTS.map((list) => [list, z.int().min(0)])),
+);
 
 export const deletionRequest = record('DeletionRequest', {
   id,
@@ -133,3 +132,7 @@ export const failure = record('Failure', {
 /** A 409 that lists its codes and what they send beside `error`. */
 export const conflictResponse = (codes, extra = {}) =>
   response({ ...failure.shape, ...extra }).describe(codes);
+
+export const abandoned = record('Abandoned', {
+  error: response({ code: z.literal('abandoned'), message: text }),
+});
