@@ -6,6 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@tanstack/react-query', () => require('../mocks/reactQuery'));
 jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
 jest.mock('@react-native-async-storage/async-storage', () => require('../mocks/storage'));
 jest.mock('@react-native-community/netinfo', () => require('../mocks/netInfo'));
