@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { hydrate, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { STORAGE_VERSION } from '../stores/savedStore';
+import { formatOf } from '../stores/migrations';
 import { currentUserId, useSession } from '../stores/session';
 import { onSavedElsewhere } from '../stores/storageEvents';
 import { deserialize, isSaved, SAVED_QUERIES, serialize, trimSaved } from './savedQueries';
@@ -38,7 +38,7 @@ function openCache(userId) {
   const persistOptions = {
     persister,
     maxAge: Infinity,
-    buster: String(STORAGE_VERSION),
+    buster: String(formatOf('cache')),
     dehydrateOptions: { shouldDehydrateQuery: isSaved },
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   };

@@ -17,11 +17,7 @@ export const bookingKeys = {
   idIn: ([, , id]) => id,
 };
 
-/** Copies that release 0.1.0 saved have no revision. */
-export const isNewer = (one, other) =>
-  one.revision && other.revision
-    ? one.revision > other.revision
-    : one.updated_at > other.updated_at;
+export const isNewer = (one, other) => one.revision > other.revision;
 
 const asRow = ({ events, updates, ...row }) => row;
 

@@ -1,4 +1,5 @@
 import { partialMatchKey } from '@tanstack/react-query';
+import { formatOf, migrate } from '../stores/migrations';
 import { accountKeys } from './account';
 import { bookingKeys, LARGEST_PAGE } from './bookingCache';
 import { operatorKey } from './operator';
@@ -18,7 +19,7 @@ export const SAVED_QUERIES = [
 
 const CUSTOMER_DETAILS = new Set(['customer', 'collector_name', 'collector_phone']);
 
-// By default a query is dropped once a refresh fails, which is just when its copy is needed.
+// The persister's own rule drops a query whose refresh failed, which is when its copy is needed.
 export const isSaved = ({ queryKey, state }) =>
   state.data !== undefined && SAVED_QUERIES.some(([start]) => partialMatchKey(queryKey, start));
 
@@ -34,7 +35,7 @@ export function trimSaved(queries) {
   }
 }
 
-// Its first refresh brings a cursor that fits.
+// The cursor pointed past rows that are cut, so it goes too. The next refresh brings a new one.
 const cutList = (bookings) => ({ bookings: bookings.slice(0, LARGEST_PAGE), next_cursor: null });
 
 /** Lists are cut to one page, and a staff device holds customers' details in memory only. */
@@ -46,17 +47,10 @@ export const serialize = (saved, role) =>
       : value;
   });
 
+/** The persister discards a cache whose `buster` is not today's format, so this migrates it first. */
 export function deserialize(json) {
-  const saved = JSON.parse(json);
-  saved.clientState.queries = saved.clientState.queries.filter(isSaved).map(withoutPages);
-  return saved;
-}
-
-/** Release 0.1.0 saved a list as an infinite query. */
-function withoutPages(query) {
-  const pages = query.state.data?.pages;
-  if (!pages) return query;
-  const data = cutList(pages.flatMap((page) => page.bookings));
-  const { queryKey, queryHash, state } = query;
-  return { queryKey, queryHash, state: { ...state, data } };
+  const { buster, clientState, ...rest } = JSON.parse(json);
+  const queries = migrate('cache', clientState.queries.filter(isSaved), Number(buster));
+  const format = Math.max(Number(buster), formatOf('cache'));
+  return { ...rest, buster: String(format), clientState: { ...clientState, queries } };
 }

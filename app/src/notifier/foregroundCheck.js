@@ -17,7 +17,7 @@ export function startForegroundCheck(cache, userId) {
   function readActive(bookings) {
     const before = listed;
     listed = idsIn(bookings);
-    // History needs these offline, even if the background check has already announced their end.
+    // Load those that have left the list even if their end was announced, so History has them offline.
     const ended = before.filter((id) => !listed.includes(id));
     for (const id of [...bookingsWithNews(bookings), ...ended])
       cache.prefetchQuery(detailQuery(id));

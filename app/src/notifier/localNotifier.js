@@ -35,7 +35,7 @@ export const createLocalNotifier = (cache) => ({
 
     return () => {
       stopForegroundCheck();
-      // Closing the app unmounts it too, and that is when the background check is wanted.
+      // Still signed in means that the app is closing, which is when the background check is needed.
       if (currentUserId() === userId) return;
       stopBackgroundCheck();
       clearNotifications();

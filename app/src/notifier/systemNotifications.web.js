@@ -16,7 +16,7 @@ export const askNotificationPermission = () => Notification.requestPermission();
 /** A page cannot open the browser's settings. */
 export const openNotificationSettings = undefined;
 
-/** Tabs hear of each other's storage a little late, so the first to hold this lock is the one to tell. */
+/** Two tabs can find the same news at once. Only the one that gets this lock raises it. */
 const claim = (id) =>
   new Promise((resolve) => {
     navigator.locks.request(`seberang.notification.${id}`, { ifAvailable: true }, (lock) => {

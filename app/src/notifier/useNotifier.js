@@ -5,7 +5,7 @@ import { currentUserId } from '../stores/session';
 import { createLocalNotifier } from './localNotifier';
 import { onNotificationTapped } from './systemNotifications';
 
-/** Storing cancels other loads, so it is spared for news that came from the cache itself. */
+/** Shows what the background check loaded. `storeBooking` cancels other loads, so only if newer. */
 function showNews(cache, booking) {
   const held = cache.getQueryData(bookingKeys.detail(booking.id));
   if (!held || isNewer(booking, held)) storeBooking(cache, booking);

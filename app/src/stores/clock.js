@@ -2,7 +2,7 @@ import { correctClock } from '@seberang/domain/clock';
 import { REQUEST_LIMIT_MS } from '../config/timing';
 import { savedStore } from './savedStore';
 
-/** How far the server's clock is ahead of the phone's. Saved, so that it holds offline too. */
+/** How far the phone's clock is behind the server's. Saved, so that it holds offline too. */
 export const useClock = savedStore('clock', { behindMs: 0 });
 
 useClock.subscribe(({ behindMs }) => correctClock(behindMs));
@@ -15,5 +15,5 @@ export function followServerClock(date) {
   }
 }
 
-/** An instant that was read from the phone's clock, on the server's. */
+/** Converts an instant read from the phone's clock to the server's clock. */
 export const onServerClock = (instant) => instant + useClock.getState().behindMs;

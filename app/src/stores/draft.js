@@ -6,7 +6,7 @@ import { currentUserId, useProfile } from './session';
 
 /**
  * Drafts by user id, so that one left by an expired session returns to its owner only. Beside what
- * shipment/draft.js puts in one, Confirm keeps:
+ * draft/edit.js puts in one, Confirm keeps:
  * - `requestId`: sent with every attempt. It is saved with the first edit, long before it is needed.
  * - `sentPrice`: the price in an attempt whose outcome is not known yet
  * - `missed`: whether the last attempt turned out not to have reached the server

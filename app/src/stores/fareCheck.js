@@ -5,7 +5,7 @@ const useCheckedFare = savedStore('fareCheck', { fields: null });
 
 export const keepCheckedFare = (fields) => useCheckedFare.setState({ fields });
 
-/** Resolves with it, if there is one, and forgets it. */
+/** Resolves with the visitor's choice, or null, and forgets it. */
 export async function takeCheckedFare() {
   const { fields } = useCheckedFare.getState();
   if (fields) await keepCheckedFare(null);

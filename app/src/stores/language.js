@@ -17,7 +17,7 @@ export const chooseLanguage = (chosen) => useLanguageChoice.setState({ chosen })
 export const useLanguage = () => useLanguageChoice(inUse);
 export const currentLanguage = () => inUse(useLanguageChoice.getState());
 
-/** The language in use, or null if that is only the default, which says nothing about its reader. */
+/** The language in use, or null if nobody chose it and it is only the app's default. */
 export const preferredLanguage = () =>
   useLanguageChoice.getState().chosen ??
   (phoneLanguage === DEFAULT_LANGUAGE ? null : phoneLanguage);
@@ -28,7 +28,7 @@ export const useText = () => catalogueOf(useLanguage());
 /** The same for what is worded outside a render, such as a notification. */
 export const currentText = () => catalogueOf(currentLanguage());
 
-/** Returns a function that words a rule's or a call's message, and passes over a missing one. */
+/** Returns a function that words a rule's or a call's message, if there is one. */
 export function useWording() {
   const text = useText();
   return (message) => message && wordMessage(text, message);

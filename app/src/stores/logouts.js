@@ -8,4 +8,4 @@ export const queuedLogouts = () => useLogouts.getState().tokens;
 export const queueLogout = (token) => useLogouts.setState({ tokens: [...queuedLogouts(), token] });
 
 export const unqueueLogout = (token) =>
-  useLogouts.setState({ tokens: queuedLogouts().filter((owed) => owed !== token) });
+  useLogouts.setState({ tokens: queuedLogouts().filter((queued) => queued !== token) });

@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { formatOf, migrate } from './migrations';
 import { onSavedElsewhere } from './storageEvents';
-
-/** The format of everything saved on the phone. Raising it needs a `migrate` below. */
-export const STORAGE_VERSION = 1;
 
 const loaders = [];
 let started = false;
@@ -29,12 +27,13 @@ export function savedStore(name, initial) {
   const store = create(
     persist(() => initial, {
       name: key,
-      version: STORAGE_VERSION,
+      version: formatOf(name),
+      migrate: (saved, format) => migrate(name, saved, format),
       storage: createJSONStorage(() => ({
         getItem: AsyncStorage.getItem,
         setItem: async (_, value) => loaded && write(key, value),
       })),
-      // Not over the present state, which would keep what another tab has removed.
+      // By default it merges into the present state, which would keep what another tab removed.
       merge: (saved) => ({ ...initial, ...saved }),
       skipHydration: true,
       onRehydrateStorage: () => () => {
@@ -49,7 +48,7 @@ export function savedStore(name, initial) {
   return store;
 }
 
-/** Reads each store once, so a background task can ask whether or not the app is running. */
+/** Resolves once every store has been read. The app and the background task may both call it. */
 export function loadSavedStores() {
   started = true;
   return Promise.all(loaders.map((load) => load()));

@@ -3,9 +3,9 @@ import { savedStore } from './savedStore';
 export const SIGNED_OUT = {
   token: null,
   profile: null,
-  /** The language that this device last knew the account's mail to be in. */
+  /** The language of the account's mail, as this device last knew it. */
   mailLanguage: null,
-  /** Set when the server ended the session, to fill in the form. */
+  /** Set when the server ended the session, to fill in the sign-in form. */
   expiredEmail: null,
   /** Set when the account turned out to be deleted, until the user has been told. */
   deleted: false,
@@ -19,7 +19,7 @@ export const currentUserId = () => useSession.getState().profile?.id;
 
 export const dismissDeleted = () => useSession.setState({ deleted: false });
 
-/** Takes these fields of a profile, unless its owner has left or nothing in them is new. */
+/** Saves these fields of a profile, unless its owner has signed out or nothing in them is new. */
 export function rememberProfile(fields) {
   const { profile } = useSession.getState();
   const isNew = Object.entries(fields).some(([name, value]) => profile?.[name] !== value);

@@ -18,7 +18,7 @@ function keep(list) {
   }));
 }
 
-/** Starts a list with one mark for all, unless the clerk has already begun on it. */
+/** Starts a list all ticked or all unticked, unless the clerk has already changed a tick in it. */
 export function openTicks(key, ids, ticked) {
   if (!listIn(useTicks.getState(), key)?.begun) keep({ key, marks: marksOf(ids, ticked) });
 }
