@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useNewestActiveId } from '../api/bookings';
 import { useSettleDraft } from '../screens/book/useConfirm';
@@ -53,7 +53,8 @@ export function RootNavigator({ role = 'visitor' }) {
   const navigation = useNavigationContainerRef();
   const [initialState] = useState(stateAfterExpiry);
   const [ready, setReady] = useState(false);
-  const { screens, stacked, linking, router } = navigatorOf(role);
+  // Not left to the compiler: made again, its Tabs would be a new component, and lose their state.
+  const { screens, stacked, linking, router } = useMemo(() => navigatorOf(role), [role]);
   const id = useNewestActiveId();
   useEffect(
     () =>
