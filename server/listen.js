@@ -1,4 +1,4 @@
-import { sweepExpired } from './accounts/sweep.js';
+import { sweepExpired } from './sweep.js';
 import { MINUTE } from './db/values.js';
 import { buildApp } from './api/app.js';
 import { gracefulCloser } from './api/closing.js';

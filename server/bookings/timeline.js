@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { query, queryOne } from '../db/query.js';
 import { instant } from '../db/values.js';
-import { queueEntries } from '../mail/queue.js';
+import { queueEntries } from './mail-queue.js';
 
 // Every event and update is written here, for one booking or a whole ship at a time. An entry takes
 // its sequence from the booking's revision, so the caller must hold the bookings (see locks.js).

@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { isLoopback } from '../settings/addresses.js';
+import { isLoopback } from '../addresses.js';
 import { BARE } from './bare.js';
 import { postgres as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { isLoopback } from '../settings/addresses.js';
+import { isLoopback } from '../addresses.js';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 // A mail server may scan a mail before it confirms, and giving up sooner would send it twice.

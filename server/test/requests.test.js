@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { sweepExpired } from '../accounts/sweep.js';
+import { sweepExpired } from '../sweep.js';
 import { DAY, HOUR } from '../db/values.js';
 import { customerWithRecords } from './support/calls.js';
 import { atOnce, expect, outcome } from './support/client.js';

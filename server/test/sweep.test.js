@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { issueCode } from '../accounts/codes.js';
-import { sweepExpired } from '../accounts/sweep.js';
+import { sweepExpired } from '../sweep.js';
 import { DAY, MINUTE } from '../db/values.js';
 import { newDatabase, rowsOf } from './support/databases.js';
 import { eventually, stopClock } from './support/time.js';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { IS_ACTIVE } from '../bookings/columns.js';
+import { IS_ACTIVE } from './columns.js';
 import { query, queryOne } from '../db/query.js';
 import { instant } from '../db/values.js';
 
