@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
@@ -14,6 +15,54 @@ const forbid = (...rules) => ({
 const notServer = [['**/server/**', 'zod'], 'The app shares only domain/ with the server.'];
 const notApp = [['**/app/**'], 'The server shares only domain/ with the app.'];
 const notAxios = [['axios', '**/api/client'], 'Only src/api calls the network; use its hooks.'];
+
+/** What is in server/, lowest first. Each may import only those before it. */
+const SERVER_LAYERS = [
+  'version.js',
+  'operator-error.js',
+  'addresses.js',
+  'db',
+  'http',
+  'settings',
+  'operator',
+  'fares',
+  'accounts',
+  'requests',
+  'sailings',
+  'bookings',
+  'mail',
+  'deletion',
+  'shipping',
+  'backup',
+  'api',
+  'sweep.js',
+  'listen.js',
+  'commands',
+  'cli.js',
+];
+const serverZones = SERVER_LAYERS.map((layer, index) => ({
+  target: `server/${layer}`,
+  from: 'server',
+  except: SERVER_LAYERS.slice(0, index + 1),
+  message: 'The server imports one way: see SERVER_LAYERS in eslint.config.js.',
+}));
+
+const SCREENS = 'app/src/screens';
+const screenZones = [
+  ...readdirSync(`${import.meta.dirname}/${SCREENS}`).map((subject) => ({
+    target: `${SCREENS}/${subject}`,
+    except: [subject],
+  })),
+  { target: ['app/src/components', 'app/src/hooks'] },
+].map((zone) => ({
+  ...zone,
+  from: SCREENS,
+  message: 'What several subjects use belongs in components/ or hooks/.',
+}));
+
+const restrictPaths = (zones) => ({
+  'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+});
 
 const WORDS = '/[A-Za-z]{2}/';
 const TEXT_PROPS =
@@ -35,6 +84,16 @@ const LITERAL_TEXT = [
     `${place} > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
   ]),
 ];
+
+// React Compiler keeps what a render computed until its inputs change, and cannot see these change.
+const RENDERS = ':matches(FunctionDeclaration, FunctionExpression, VariableDeclarator)';
+const UNSEEN_CHANGE = [
+  '[callee.name=/^(today|daysFromToday|(dropoff|sailing)Window|checkForm|(blank|saved)Draft)$/]',
+  '[callee.name=/^(current(Time|Text|Language|UserId)|knownBookings)$/]',
+  '[callee.property.name=/^(getState|getQuery(Data|State)|isFocused)$/]',
+  '[callee.object.name="Date"][callee.property.name="now"]',
+];
+const READ_IN_RENDER = `${RENDERS}[id.name=/^(use)?[A-Z][a-z]/] CallExpression:matches(${UNSEEN_CHANGE}):not(:function :function *)`;
 
 export default [
   { ignores: ['web/', 'app/dist/', 'app/.expo/', 'bench/.work/', '**/node_modules/'] },
@@ -61,7 +120,16 @@ export default [
   },
   {
     files: ['server/**'],
-    rules: forbid(notApp),
+    plugins: { import: imports },
+    rules: {
+      ...forbid(notApp),
+      ...restrictPaths(serverZones),
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        { groups: ['builtin', 'external', 'parent', 'sibling'], alphabetize: { order: 'asc' } },
+      ],
+    },
   },
   {
     files: ['server/**'],
@@ -91,6 +159,7 @@ export default [
       'react/prop-types': 'off',
       // Metro makes a name that is not exported undefined, without a word.
       'import/named': 'error',
+      ...restrictPaths(screenZones),
     },
   },
   { files: ['app/App.js', 'app/src/**'], rules: forbid(notServer) },
@@ -108,6 +177,11 @@ export default [
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colour values live in src/styles/theme.js.',
+        },
+        {
+          selector: READ_IN_RENDER,
+          message:
+            'A render reads the clock, a store or the focus through a hook, such as useDated.',
         },
         ...LITERAL_TEXT.map((selector) => ({
           selector,

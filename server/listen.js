@@ -1,9 +1,9 @@
-import { sweepExpired } from './sweep.js';
-import { MINUTE } from './db/values.js';
 import { buildApp } from './api/app.js';
 import { gracefulCloser } from './api/closing.js';
+import { MINUTE } from './db/values.js';
 import { startMailSender } from './mail/sender.js';
 import { OperatorError } from './operator-error.js';
+import { sweepExpired } from './sweep.js';
 
 const SWEEP_INTERVAL_MS = 10 * MINUTE;
 

@@ -1,6 +1,6 @@
+import { LONG_LIFETIME, SHORT_LIFETIME } from './accounts/codes.js';
 import { query } from './db/query.js';
 import { instant } from './db/values.js';
-import { LONG_LIFETIME, SHORT_LIFETIME } from './accounts/codes.js';
 
 const deleteExpired = (table) =>
   query((qb, $) => qb.deleteFrom(table).where('expires_at', '<=', $.now));

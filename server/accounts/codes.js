@@ -8,9 +8,9 @@ import {
   RESET_CODE_MINUTES,
 } from '../../domain/account.js';
 import { query, slotsFor } from '../db/query.js';
-import { HOUR, instant, MINUTE, newId } from '../db/values.js';
+import { fingerprint, HOUR, instant, MINUTE, newId } from '../db/values.js';
 import { refuseIfBusy } from './hash-queue.js';
-import { fingerprint, hashSecret, newCode } from './secrets.js';
+import { hashSecret, newCode } from './secrets.js';
 import { lockUser } from './users.js';
 
 // Mailed codes, whose `purpose` is "reset" or "mail_updates". Asking for one never voids another.

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { query, queryOne, slotsFor } from '../db/query.js';
-import { DAY, instant, MINUTE } from '../db/values.js';
+import { DAY, fingerprint, instant, MINUTE } from '../db/values.js';
 import { rateLimited } from '../http/errors.js';
-import { fingerprint } from './secrets.js';
 
 // Wrong passwords are counted by e-mail, whether or not it has an account, so a lock-out reveals
 // none. Each source has a count of its own, so a stranger's guesses stop the stranger. Guesses from

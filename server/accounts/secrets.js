@@ -1,4 +1,4 @@
-import { hash as digest, randomBytes, randomInt } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { enqueue } from './hash-queue.js';
 
@@ -15,9 +15,6 @@ const DECOY = `$argon2id$v=19$m=${COST.memoryCost},t=${COST.timeCost},p=${COST.p
 /** Takes as long when there is no hash to compare with, so that timing reveals no account. */
 export const matchesSecret = (secretHash, secret) =>
   enqueue(() => verify(secretHash ?? DECOY, secret));
-
-/** For lookup keys that should not be stored as they are. */
-export const fingerprint = (text) => digest('sha256', text, 'base64url');
 
 export const newToken = () => randomBytes(32).toString('base64url');
 

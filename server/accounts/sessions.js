@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { batch } from '../db/batch.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
-import { DAY, HOUR, instant } from '../db/values.js';
-import { fingerprint, newToken } from './secrets.js';
+import { DAY, fingerprint, HOUR, instant } from '../db/values.js';
+import { newToken } from './secrets.js';
 
 const LIFETIME = { customer: 90 * DAY, staff: 12 * HOUR };
 

@@ -1,7 +1,7 @@
 import { sessionExists, sessionFinder, wasDeleted } from '../accounts/sessions.js';
 import { BrokenReference } from '../db/errors.js';
-import { handleError } from './error-handler.js';
 import { accountDeleted, forbidden, unauthenticated } from '../http/errors.js';
+import { handleError } from './error-handler.js';
 
 const BEARER = /^Bearer +([\w-]{43})$/i;
 

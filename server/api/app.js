@@ -1,9 +1,9 @@
 import Fastify from 'fastify';
-import { api } from './endpoints/index.js';
-import { handleConnectionError, handleError } from './error-handler.js';
 import { notFound } from '../http/errors.js';
 import { readJsonBodies } from '../http/input.js';
 import { BODY_LIMIT_KB, rateLimiter, REQUEST_TIMEOUT_MS } from '../http/limits.js';
+import { api } from './endpoints/index.js';
+import { handleConnectionError, handleError } from './error-handler.js';
 import { loggingOptions } from './logging.js';
 import { summariseRefusals } from './refusal-log.js';
 import { web } from './web.js';

@@ -1,7 +1,7 @@
-import { fingerprint } from '../accounts/secrets.js';
 import { removeUser } from '../accounts/users.js';
 import { query, slotsFor } from '../db/query.js';
 import { insertRemoval } from '../db/removals.js';
+import { fingerprint } from '../db/values.js';
 import { deleteCustomer } from '../deletion/complete.js';
 
 const listUsers = query((qb) => qb.selectFrom('users').select(['id', 'role']));

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { IS_ACTIVE } from './columns.js';
 import { query, queryOne } from '../db/query.js';
 import { instant } from '../db/values.js';
+import { IS_ACTIVE } from './columns.js';
 
 // E-mail updates that wait to be sent. A row only points at a booking's timeline, so it holds
 // nothing personal and goes when the booking does. Its `kind` is "entry", for the event or update

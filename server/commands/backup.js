@@ -1,7 +1,7 @@
 import { existsSync, renameSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { withTempFile } from '../backup/temp-file.js';
 import { snapshot } from '../backup/snapshot.js';
+import { withTempFile } from '../backup/temp-file.js';
 import { requireOwnLog } from '../db/sqlite-file.js';
 import { OperatorError } from '../operator-error.js';
 import { databaseFile } from './database-file.js';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { OperatorError } from '../operator-error.js';
 import { readOperatorFile, writeOperatorFile } from '../operator/file.js';
 import { findOperator, setOperator } from '../operator/queries.js';
 import { TEMPLATE } from '../operator/template.js';
+import { OperatorError } from '../operator-error.js';
 import { withDatabase } from './with-database.js';
 
 function readText(file) {

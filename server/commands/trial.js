@@ -4,8 +4,8 @@ import { claim } from '../db/purpose.js';
 import { setSampleFares } from '../fares/samples.js';
 import { printMail } from '../mail/mailers.js';
 import { setSampleOperator } from '../operator/samples.js';
-import { topUpSampleSailings } from '../shipping/sample-sailings.js';
 import { trialSettings } from '../settings/read.js';
+import { topUpSampleSailings } from '../shipping/sample-sailings.js';
 import { openForServing, runServer } from './run-server.js';
 
 const STAFF = { email: 'staff@example.com', full_name: 'Trial Staff', phone: '+60123456789' };

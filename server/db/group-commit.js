@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DatabaseUnavailable } from './errors.js';
 import { batch } from './batch.js';
+import { DatabaseUnavailable } from './errors.js';
 
 const LOCK_WAIT_MS = 5000;
 

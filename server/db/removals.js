@@ -1,6 +1,5 @@
-import { fingerprint } from '../accounts/secrets.js';
 import { query, queryOne, slotsFor } from './query.js';
-import { instant } from './values.js';
+import { fingerprint, instant } from './values.js';
 
 // A record of each account that was removed, which names nobody. By it a restore removes the
 // account again, and SQLite's file is cleared of what the account left.

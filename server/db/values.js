@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -12,3 +12,6 @@ export function newId(now = Date.now()) {
   const time = now.toString(16).padStart(12, '0');
   return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
+
+/** For lookup keys that should not be stored as they are. */
+export const fingerprint = (text) => hash('sha256', text, 'base64url');

@@ -2,9 +2,9 @@ import { mailCodeForm } from '../../domain/account.js';
 import { message } from '../../domain/rule.js';
 import { endCodes, findCode } from '../accounts/codes.js';
 import { findProfile, lockUser } from '../accounts/users.js';
+import { dropQueued, queueSummaries } from '../bookings/mail-queue.js';
 import { invalid } from '../http/errors.js';
 import { accepted } from '../http/input.js';
-import { dropQueued, queueSummaries } from '../bookings/mail-queue.js';
 
 /** Sign-up does not prove an address, so updates start only with a code that was mailed to it. */
 export async function requireMailCode(db, id, body) {

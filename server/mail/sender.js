@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { nextDue, postponeMail, removeMail } from '../bookings/mail-queue.js';
 import { DAY, MINUTE } from '../db/values.js';
 import { mailLease } from './lease.js';
-import { nextDue, postponeMail, removeMail } from '../bookings/mail-queue.js';
 import { composeUpdate } from './updates.js';
 
 const POLL_MS = 1000;

@@ -1,8 +1,8 @@
 import { arrivalOf, wordArrival } from '../../domain/arrival.js';
 import { timelineOf, wordEntry } from '../../domain/timeline.js';
-import { fingerprint } from '../accounts/secrets.js';
 import { findProfile } from '../accounts/users.js';
 import { readBooking } from '../bookings/detail.js';
+import { fingerprint } from '../db/values.js';
 import { findOperator } from '../operator/queries.js';
 import { listSailings } from '../sailings/queries.js';
 import { composeMail } from './compose.js';

@@ -1,7 +1,7 @@
 import { createSecureContext } from 'node:tls';
 import { checkForm } from '../../domain/rule.js';
-import { OperatorError } from '../operator-error.js';
 import { isLoopback } from '../addresses.js';
+import { OperatorError } from '../operator-error.js';
 import { RULES } from './rules.js';
 
 const LIVE_DATABASE = 'sqlite:data/seberang.db';

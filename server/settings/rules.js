@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { checkEmail } from '../../domain/account.js';
 import { accept } from '../../domain/rule.js';
+import { isAddressOrSubnet, withoutBrackets } from '../addresses.js';
 import { sqlitePath } from '../db/open.js';
 import { describePostgres } from '../db/postgres.js';
-import { isAddressOrSubnet, withoutBrackets } from '../addresses.js';
 
 // One rule per setting, in the manner of domain/rule.js. No message repeats a value: URLs hold
 // passwords.

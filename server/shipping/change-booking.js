@@ -9,15 +9,15 @@ import { expectedPriceForm } from '../../domain/booking.js';
 import { checkForm, message } from '../../domain/rule.js';
 import { SAILING_FIELDS } from '../../domain/sailing.js';
 import { lockUser } from '../accounts/users.js';
+import { readBooking } from '../bookings/detail.js';
+import { lockBookings } from '../bookings/locks.js';
+import { termsOfBooking } from '../bookings/search-terms.js';
+import { addUpdate } from '../bookings/timeline.js';
 import { query, slotsFor } from '../db/query.js';
 import { ApiError, conflict, invalid } from '../http/errors.js';
 import { accepted } from '../http/input.js';
 import { lockSailing, requireBoardable } from '../sailings/queries.js';
-import { readBooking } from '../bookings/detail.js';
-import { lockBookings } from '../bookings/locks.js';
 import { requireFare, requireFreePlate } from './refusals.js';
-import { termsOfBooking } from '../bookings/search-terms.js';
-import { addUpdate } from '../bookings/timeline.js';
 
 const FIXED_FIELDS = ['route_id', 'vehicle_type'];
 

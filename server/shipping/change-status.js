@@ -1,10 +1,10 @@
 import { message } from '../../domain/rule.js';
 import { previousStatus } from '../../domain/status.js';
-import { conflict, invalid } from '../http/errors.js';
-import { lockSailing, requireBoardable } from '../sailings/queries.js';
 import { readBooking } from '../bookings/detail.js';
 import { lockBookings } from '../bookings/locks.js';
 import { moveBookings } from '../bookings/timeline.js';
+import { conflict, invalid } from '../http/errors.js';
+import { lockSailing, requireBoardable } from '../sailings/queries.js';
 
 const REFUSALS = {
   customer: message('cannotCancel'),

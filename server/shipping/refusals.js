@@ -1,8 +1,8 @@
 import { message } from '../../domain/rule.js';
+import { IS_ACTIVE } from '../bookings/columns.js';
 import { queryOne } from '../db/query.js';
 import { findOfferedFare } from '../fares/queries.js';
 import { conflict, noFare } from '../http/errors.js';
-import { IS_ACTIVE } from '../bookings/columns.js';
 
 // What a new booking and a changed one are both held to.
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { createBooking } from '../shipping/create-booking.js';
 import { DAY } from '../db/values.js';
+import { createBooking } from '../shipping/create-booking.js';
 import { atOnce, expect, refusedFields } from './support/client.js';
 import { bookingDetails } from './support/people.js';
 import { stopClock } from './support/time.js';

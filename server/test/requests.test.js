@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { sweepExpired } from '../sweep.js';
 import { DAY, HOUR } from '../db/values.js';
+import { sweepExpired } from '../sweep.js';
 import { customerWithRecords } from './support/calls.js';
 import { atOnce, expect, outcome } from './support/client.js';
 import { dump, rowsOf } from './support/databases.js';

@@ -1,16 +1,16 @@
 import { z } from 'zod';
+import { signInForm, signUpForm } from '../../../domain/account.js';
 import { LANGUAGES } from '../../../domain/language.js';
 import { message } from '../../../domain/rule.js';
-import { signInForm, signUpForm } from '../../../domain/account.js';
-import { nothing, signedIn } from '../shapes/responses.js';
-import { invalid } from '../../http/errors.js';
-import { accepted, choice, text } from '../../http/input.js';
-import { addressOf } from '../../http/limits.js';
-import { logSignIn } from '../logging.js';
 import { completeSignIn, logIn } from '../../accounts/login.js';
 import { hashSecret } from '../../accounts/secrets.js';
 import { endSession } from '../../accounts/sessions.js';
 import { createUser } from '../../accounts/users.js';
+import { invalid } from '../../http/errors.js';
+import { accepted, choice, text } from '../../http/input.js';
+import { addressOf } from '../../http/limits.js';
+import { logSignIn } from '../logging.js';
+import { nothing, signedIn } from '../shapes/responses.js';
 
 export function authEndpoints(app, { db }) {
   app.post('/auth/signup', {

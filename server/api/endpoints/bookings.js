@@ -1,20 +1,13 @@
 import { z } from 'zod';
 import { cancelForm, statusNoteForm } from '../../../domain/booking.js';
-import {
-  response,
-  booking,
-  conflictResponse,
-  deskCounts,
-  listedBooking,
-  money,
-} from '../shapes/responses.js';
-import { accepted, idParams, uuid } from '../../http/input.js';
-import { logStaffAction } from '../logging.js';
-import { changeBooking } from '../../shipping/change-booking.js';
-import { createBooking, findRequested, refuseRepeat } from '../../shipping/create-booking.js';
 import { readBooking } from '../../bookings/detail.js';
 import { listBookings } from '../../bookings/list.js';
+import { accepted, idParams, uuid } from '../../http/input.js';
+import { changeBooking } from '../../shipping/change-booking.js';
+import { changeStatus } from '../../shipping/change-status.js';
+import { createBooking, findRequested, refuseRepeat } from '../../shipping/create-booking.js';
 import { addNote } from '../../shipping/notes.js';
+import { logStaffAction } from '../logging.js';
 import {
   changeBody,
   cancelBody,
@@ -23,7 +16,14 @@ import {
   listFilters,
   noteBody,
 } from '../shapes/bookings.js';
-import { changeStatus } from '../../shipping/change-status.js';
+import {
+  response,
+  booking,
+  conflictResponse,
+  deskCounts,
+  listedBooking,
+  money,
+} from '../shapes/responses.js';
 import { writeRoute } from '../write-route.js';
 
 const one = response({ booking });

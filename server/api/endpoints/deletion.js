@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import { deletionForm } from '../../../domain/account.js';
 import { findProfile } from '../../accounts/users.js';
-import { response, conflictResponse, deletionRequest, nothing } from '../shapes/responses.js';
-import { accountDeleted, notFound } from '../../http/errors.js';
-import { accepted, idParams, text } from '../../http/input.js';
-import { logStaffAction } from '../logging.js';
 import { completeRequest } from '../../deletion/complete.js';
 import {
   addRequest,
@@ -12,6 +8,10 @@ import {
   listPendingRequests,
   withdrawRequest,
 } from '../../deletion/requests.js';
+import { accountDeleted, notFound } from '../../http/errors.js';
+import { accepted, idParams, text } from '../../http/input.js';
+import { logStaffAction } from '../logging.js';
+import { response, conflictResponse, deletionRequest, nothing } from '../shapes/responses.js';
 import { writeRoute } from '../write-route.js';
 
 const one = response({ deletion_request: deletionRequest });

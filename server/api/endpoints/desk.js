@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { PORT_IDS } from '../../../domain/routes.js';
+import { countDeskLists } from '../../bookings/desk-lists.js';
 import { choice } from '../../http/input.js';
 import { deskCounts, response } from '../shapes/responses.js';
-import { countDeskLists } from '../../bookings/desk-lists.js';
 
 export function deskEndpoints(app, { db }) {
   app.get('/desk', {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { response, fare, route } from '../shapes/responses.js';
 import { listFares, listRoutes } from '../../fares/queries.js';
+import { response, fare, route } from '../shapes/responses.js';
 
 export function fareEndpoints(app, { db }) {
   app.get('/routes', {

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import { authEndpoints } from './auth.js';
-import { profileEndpoints } from './profile.js';
-import { requestEndpoints } from './requests.js';
-import { resetEndpoints } from './reset.js';
-import { bookingEndpoints } from './bookings.js';
 import { query } from '../../db/query.js';
+import { compileValidator } from '../../http/input.js';
+import { requireSessions } from '../access.js';
+import { response } from '../shapes/responses.js';
+import { authEndpoints } from './auth.js';
+import { bookingEndpoints } from './bookings.js';
 import { deletionEndpoints } from './deletion.js';
 import { deskEndpoints } from './desk.js';
 import { fareEndpoints } from './fares.js';
-import { sailingEndpoints } from './sailings.js';
 import { operatorEndpoints } from './operator.js';
-import { requireSessions } from '../access.js';
-import { response } from '../shapes/responses.js';
-import { compileValidator } from '../../http/input.js';
+import { profileEndpoints } from './profile.js';
+import { requestEndpoints } from './requests.js';
+import { resetEndpoints } from './reset.js';
+import { sailingEndpoints } from './sailings.js';
 
 // All that a JSON answer needs. The web build gets helmet's longer set, which is rebuilt for each
 // request.

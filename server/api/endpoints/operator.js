@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../../../domain/language.js';
 import { PORT_IDS } from '../../../domain/routes.js';
-import { response } from '../shapes/responses.js';
 import { findOperator } from '../../operator/queries.js';
+import { response } from '../shapes/responses.js';
 
 const text = z.string();
 const someOf = (fields) => response(fields).partial();

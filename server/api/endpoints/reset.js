@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { forgotForm, resetForm } from '../../../domain/account.js';
-import { response, nothing, signedIn } from '../shapes/responses.js';
-import { accepted, flag, text } from '../../http/input.js';
-import { addressOf } from '../../http/limits.js';
-import { logSignIn } from '../logging.js';
-import { codeMailer } from '../../mail/codes.js';
 import { refuseIfBusy } from '../../accounts/hash-queue.js';
 import { resetPassword } from '../../accounts/passwords.js';
 import { findAccount } from '../../accounts/users.js';
+import { accepted, flag, text } from '../../http/input.js';
+import { addressOf } from '../../http/limits.js';
+import { codeMailer } from '../../mail/codes.js';
+import { logSignIn } from '../logging.js';
+import { response, nothing, signedIn } from '../shapes/responses.js';
 
 export function resetEndpoints(app, services) {
   const { db } = services;

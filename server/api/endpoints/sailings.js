@@ -5,11 +5,13 @@ import { SKIP_REASONS } from '../../../domain/sailing.js';
 import { forbidden, unauthenticated } from '../../http/errors.js';
 import { accepted, idParams } from '../../http/input.js';
 import { languageOf } from '../../http/language.js';
-import { logStaffAction } from '../logging.js';
-import { conflictResponse, nothing, response, sailing, vehicle } from '../shapes/responses.js';
-import { manifestCsv } from '../../shipping/manifest.js';
 import { listSailings, listWithRecent, readSailing } from '../../sailings/queries.js';
 import { addSailing, changeSailing, removeSailing } from '../../shipping/change-sailing.js';
+import { manifestCsv } from '../../shipping/manifest.js';
+import { arrive, depart } from '../../shipping/move-sailing.js';
+import { listAboard, listYard } from '../../shipping/vehicles.js';
+import { logStaffAction } from '../logging.js';
+import { conflictResponse, nothing, response, sailing, vehicle } from '../shapes/responses.js';
 import {
   arriveBody,
   departBody,
@@ -17,8 +19,6 @@ import {
   sailingFilters,
   sailingChangeBody,
 } from '../shapes/sailings.js';
-import { listAboard, listYard } from '../../shipping/vehicles.js';
-import { arrive, depart } from '../../shipping/move-sailing.js';
 import { writeRoute } from '../write-route.js';
 
 /** Room for the ids of a full ship. */

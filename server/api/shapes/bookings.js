@@ -3,8 +3,8 @@ import { DESK_LISTS } from '../../../domain/desk-lists.js';
 import { PORT_IDS, ROUTE_IDS } from '../../../domain/routes.js';
 import { STATUSES } from '../../../domain/status.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../../domain/vehicles.js';
-import { choice, issue, text, uuid } from '../../http/input.js';
 import { PAGE, STATUS_FILTERS } from '../../bookings/list.js';
+import { choice, issue, text, uuid } from '../../http/input.js';
 
 const LIMIT_MESSAGE = issue('pageSize', { most: PAGE.most });
 const expectedPrice = text.nullish().describe('The fare that the caller saw, like "1850.00"');

@@ -3,8 +3,8 @@ import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'n
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { issueCode } from '../../accounts/codes.js';
-import { fingerprint } from '../../accounts/secrets.js';
 import { openDatabase } from '../../db/open.js';
+import { fingerprint } from '../../db/values.js';
 import { expect } from '../support/client.js';
 import { newFolder, rowsOf, sqliteOnly } from '../support/databases.js';
 import { holds, installation } from '../support/files.js';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { startSession } from '../../accounts/sessions.js';
 import { createUser } from '../../accounts/users.js';
-import { createBooking } from '../../shipping/create-booking.js';
 import { readBooking } from '../../bookings/detail.js';
 import { moveBookings } from '../../bookings/timeline.js';
 import { query } from '../../db/query.js';
+import { createBooking } from '../../shipping/create-booking.js';
 import { bookingDetails } from './people.js';
 
 let cars = 0;
