@@ -5,6 +5,7 @@ import { IS_ACTIVE } from '../bookings/columns.js';
 import { BrokenReference } from '../db/errors.js';
 import { query, queryOne } from '../db/query.js';
 import { conflict } from '../http/errors.js';
+import { forgetIds } from '../requests/forget.js';
 
 const pending = (qb, $) =>
   qb
@@ -25,7 +26,8 @@ const deletePastBookings = query((qb, $) =>
   qb
     .deleteFrom('bookings')
     .where('user_id', '=', $.user_id)
-    .where(sql`not (${IS_ACTIVE})`),
+    .where(sql`not (${IS_ACTIVE})`)
+    .returning('id'),
 );
 
 /**
@@ -38,8 +40,12 @@ export async function deleteCustomer(tx, user_id) {
   await lockUser(tx, { id: user_id });
   try {
     await markDone(tx, { user_id });
-    await deletePastBookings(tx, { user_id });
+    const bookings = await deletePastBookings(tx, { user_id });
     await removeUser(tx, user_id);
+    await forgetIds(
+      tx,
+      bookings.map(({ id }) => id),
+    );
   } catch (error) {
     if (!(error instanceof BrokenReference)) throw error;
     throw conflict('active_shipment', message('activeShipment'));

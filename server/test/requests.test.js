@@ -21,7 +21,7 @@ const writes = routes.filter(
   ({ method, config }) => method !== 'GET' && config?.access !== 'public',
 );
 
-test('every signed-in write is declared with writeRoute, or says `once: false`', () => {
+test('every signed-in write is declared with app.write, or says `once: false`', () => {
   assert.deepEqual(writes.filter(({ config }) => config?.once === undefined).map(nameOf), []);
 });
 
@@ -150,4 +150,18 @@ test('ids are kept for a week, closed ones for an hour, and none outlives its us
     counts.push((await rowsOf(db, 'requests')).length);
   }
   assert.deepEqual(counts, [2, 1, 1, 0]);
+});
+
+test("a deleted customer's bookings leave staff's requests, which stay settled as done", async () => {
+  const [user, ship] = [await world.signUp(), await clerk.addSailing()];
+  const [booking, noted, departed] = [await user.book(), randomUUID(), randomUUID()];
+  await expect(clerk.addNote(booking, 'Bay 4', noted), 201);
+  const body = { booking_ids: [booking.id], request_id: departed };
+  await expect(clerk.post(`/sailings/${ship.id}/depart`, body), 200);
+  await user.cancel(booking);
+  await expect(clerk.complete(await user.askForDeletion()), 200);
+
+  assert.ok(!(await dump(db)).includes(booking.id));
+  assert.deepEqual(await settle(clerk, noted), { done: true, answer: null });
+  assert.equal((await settle(clerk, departed)).answer.skipped.length, 1);
 });
