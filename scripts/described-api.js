@@ -19,6 +19,11 @@ function transformObject(document) {
   const described = jsonSchemaTransformObject(document);
   const { schemas } = described.components;
   for (const name in schemas) if (name.endsWith('Input')) delete schemas[name];
+  // The server takes a missing body as one with no fields.
+  for (const { requestBody } of Object.values(described.paths).flatMap(Object.values)) {
+    if (requestBody)
+      requestBody.required = 'required' in requestBody.content['application/json'].schema;
+  }
   return described;
 }
 

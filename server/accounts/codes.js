@@ -15,9 +15,9 @@ import { lockUser } from './users.js';
 
 // Mailed codes, whose `purpose` is "reset" or "mail_updates". Asking for one never voids another.
 //
-// Anyone can use up an account's tries and its codes for the day. So each reset mail also holds a
-// long code, which is past guessing and needs no limit on tries. It lasts as long as its mail
-// counts against the day's share: whoever can get no more mail has codes that work.
+// An account gets only a few codes a day, and a few tries at each, and a stranger can use them up.
+// So each reset mail also holds a code that is too long to guess and has no limit on tries. It
+// lasts a day, so whoever can get no more mail today already has codes that work.
 
 export const SHORT_LIFETIME = RESET_CODE_MINUTES * MINUTE;
 export const LONG_LIFETIME = LONG_CODE_HOURS * HOUR;
@@ -41,7 +41,7 @@ const countTry = query((qb, $) =>
     .set({ tries: sql`tries + 1` })
     .where(issuedSince($.oldestShort, $))
     .where('tries', '<', CODE_TRIES)
-    // Undelivered codes are outside the day's share, and must not add to the day's tries.
+    // An undelivered code is not counted among the day's codes, so it must not bring more tries.
     .where(
       qb
         .selectFrom('mailed_codes')
@@ -60,7 +60,7 @@ const deleteCodes = query((qb, $) =>
     .returning('id'),
 );
 
-/** The code stays good, since its mail may yet arrive, but it leaves the day's share. */
+/** The code stays good, since its mail may yet arrive, but no longer counts towards the day's limit. */
 export const markUndelivered = query((qb, $) =>
   qb.updateTable('mailed_codes').set({ undelivered: 1 }).where('id', '=', $.id),
 );
@@ -72,7 +72,7 @@ const codesOf = (user_id, purpose) => ({
   oldestShort: instant(-SHORT_LIFETIME),
 });
 
-/** `{}` within a minute of the last code, `{ waitMs }` once the day's share is used, or undefined. */
+/** `{}` within a minute of the last code, `{ waitMs }` at the day's limit, or else undefined. */
 async function reasonToWait(db, user_id, purpose) {
   const today = await selectIssued(db, codesOf(user_id, purpose));
   if (today.some(({ created_at }) => created_at > instant(-MINUTE))) return {};
@@ -90,8 +90,8 @@ export async function issueCode(db, user_id, purpose) {
   const code = newCode(RESET_CODE_LENGTH);
   const isReset = purpose === 'reset';
   const longCode = isReset ? newCode(LONG_CODE_LENGTH) : null;
-  // A user's codes share a salt, so that one slow hash checks a guess against them all. Whoever
-  // asked for a reset has already been told to expect it.
+  // A user's codes share a salt, so that one slow hash checks a guess against them all. A reset's
+  // hash must run even when the server is busy, since its caller has been told that mail is coming.
   const code_hash = await hashSecret(code, { salt: user_id, mustRun: isReset });
   const long_code_hash = longCode && fingerprint(longCode);
 

@@ -14,7 +14,7 @@ export function refuseIfBusy() {
 
 /**
  * Runs a hash in its turn, or refuses with a 503. `mustRun` waives both limits, for a caller that
- * asked `refuseIfBusy` earlier and has since made a promise or counted a try.
+ * asked `refuseIfBusy` earlier and has since promised a mail or used up one of a code's tries.
  */
 export async function enqueue(work, { mustRun } = {}) {
   if (!mustRun) refuseIfBusy();

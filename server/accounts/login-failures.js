@@ -61,7 +61,7 @@ export const recordFailure = (db, attempt) =>
 export const clearFailures = (db, email) => deleteFailures(db, { email_hash: fingerprint(email) });
 
 /**
- * A `trusted` attempt answers only for its own source's failures. `recorded` is how many of the
+ * A `trusted` attempt is locked out only by its own source's failures. `recorded` is how many of the
  * failures are this attempt's own.
  */
 export async function refuseIfLockedOut(db, attempt, recorded = 0) {

@@ -5,11 +5,9 @@ import { abandoned } from './shapes/responses.js';
 
 const requestId = uuid.optional().describe('Made by the client, and the same for every retry');
 
-export const callName = ({ method, url }) => `${method} ${url}`;
-
 /**
- * Fastify's options for a signed-in write, which then takes a `request_id` and can be settled.
- * Beside Fastify's own, it takes these steps, of which only `write` is needed:
+ * Adds `app.write('POST /path', options)`, which declares a signed-in write that takes a
+ * `request_id` and can be settled. Beside Fastify's options it takes these steps; only `write` is needed:
  *
  * - `check(request)` does what is too slow for a transaction, such as hashing.
  * - `write(tx, request, checked)` makes the change, and resolves to a `result`.
@@ -18,13 +16,24 @@ export const callName = ({ method, url }) => `${method} ${url}`;
  * - `answer(db, session, { id, ...kept })` reads the body. `id` is the one in the address.
  * - `after(request, result)` follows the commit, to log it for example.
  *
- * A repeat runs only `answer`.
+ * A repeat runs only `answer`, which `app.answers` holds by the name of the call.
  */
-export function writeRoute(db, { check, write, keep, answer, after, schema, config, ...options }) {
+export function allowWrites(app, { db }) {
+  app.decorate('answers', new Map());
+  app.decorate('write', (call, options) => {
+    app.answers.set(call, options.answer);
+    app.route(writeRoute(db, call, options));
+  });
+}
+
+function writeRoute(db, call, { check, write, keep, answer, after, schema, config, ...options }) {
+  const [method, url] = call.split(' ');
   const [usualStatus] = Object.keys(schema.response);
   return {
     ...options,
-    config: { ...config, once: { answer } },
+    method,
+    url,
+    config: { ...config, once: true },
     schema: {
       ...schema,
       body: z.object({ request_id: requestId, ...schema.body?.shape }),
@@ -32,12 +41,8 @@ export function writeRoute(db, { check, write, keep, answer, after, schema, conf
     },
     async handler(request, reply) {
       const { session, params, body } = request;
-      const key = {
-        user_id: session.user_id,
-        request_id: body.request_id,
-        call: callName(request.routeOptions),
-        target: params.id ?? '',
-      };
+      const { request_id } = body;
+      const key = { user_id: session.user_id, request_id, call, target: params.id ?? '' };
       const checked = check && !(await findRepeat(db, key)) && (await check(request));
       let afterCommit;
       const { httpStatus, sent } = await db.transaction(async (tx) => {

@@ -8,7 +8,7 @@ import { OperatorError } from '../operator-error.js';
 
 function readRemovals(connection) {
   try {
-    // A file that "init" has just made knows nothing of the one that was lost.
+    // A file that "init" has just made has no record of the removals in the one that was lost.
     const known = 'select 1 from users union all select 1 from removed_users';
     if (!connection.prepare(known).get()) return undefined;
     const rowsOf = (table) => connection.prepare(`select * from ${table}`).all();

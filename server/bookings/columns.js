@@ -28,7 +28,7 @@ export const BOOKING = [
 
 export const literals = (values) => sql`(${sql.join(values.map((value) => sql.lit(value)))})`;
 
-/** Worded like the index on active plates, which is used only by a query that repeats it. */
+/** The index on active plates is used only by a query with this exact condition, so keep it so. */
 export const IS_ACTIVE = sql`status not in ${literals(PAST_STATUSES)}`;
 
 /** A `customer` column of JSON, for a query on `bookings`. */

@@ -26,7 +26,7 @@ function fromFew(rows, narrow, shape) {
   return newestFirst(filtered, shape);
 }
 
-/** Takes a page from each status and route, in index order, and merges them: size is no matter. */
+/** Merges a page from each status and route, read in index order, so a large table costs no more. */
 function fromQueue(qb, rows, shape) {
   const byRoute = shape.routes?.map((route) => rows.where('route_id', '=', sql.lit(route))) ?? [
     rows,

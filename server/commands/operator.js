@@ -21,7 +21,7 @@ async function show(db) {
 
 async function load(db, file) {
   const source = readText(file);
-  // A failed "operator show > FILE" leaves one, and loading it would remove everything.
+  // A failed "operator show > FILE" leaves an empty file, and loading it would remove everything.
   if (!source.trim()) throw new OperatorError(`${file} is empty, so nothing was loaded.`);
   const { details, mistakes } = readOperatorFile(source);
   if (mistakes.length > 0) {

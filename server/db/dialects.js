@@ -41,7 +41,7 @@ export const postgres = {
     sql`${sql.ref(column)} = any (array(select json_array_elements_text(${jsonArray})::uuid))`,
   randomId: sql`gen_random_uuid()`,
   locked: (rows) => rows.forNoKeyUpdate(),
-  // Locks the customer and then counts afresh. A subquery would count as the statement began.
+  // Locks the customer and then counts afresh. A subquery would miss what was booked meanwhile.
   activeBookings: (userId) => sql`active_bookings(${userId})`,
   insertsInWith: true,
   likeAnyCase: (column, pattern) => sql`lower(${sql.ref(column)} collate "C") like ${pattern}`,

@@ -7,12 +7,12 @@ import { BrokenReference, DatabaseUnavailable } from './errors.js';
 import { MINUTE } from './values.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
-// A frozen process would otherwise keep its rows locked. Those who wait for them wait longer.
+// A frozen process would otherwise keep its rows locked until the calls that wait for them fail.
 const IDLE_TRANSACTION_MS = 5000;
 const FOREIGN_KEY_VIOLATION = '23503';
 const DISK_FULL = '53100';
-// Connection, read-only standby, idle transaction, sign-in, missing database, deadlock, resources,
-// lock, shutdown, I/O.
+// The error codes that mean "try later": connection, read-only standby, idle transaction, sign-in,
+// missing database, deadlock, resources, lock, shutdown, I/O.
 const OUTAGE = /^(08|25006|25P03|28|3D|40|53|55|57|58)/;
 
 // pg would turn a date into local midnight, which is the day before in UTC.
@@ -47,8 +47,8 @@ function createPool(url, options) {
     onConnect: (client) => client.query('set datestyle = ISO'),
     ...options,
   });
-  // A lost connection fails the query that uses it and is then replaced. Unheard, these events
-  // would also end the process.
+  // A lost connection fails the query that uses it and is then replaced. With no listener, these
+  // events would also end the process.
   const ignore = () => {};
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }

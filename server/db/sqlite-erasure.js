@@ -39,7 +39,7 @@ export function eraser(db, path, emptyLog) {
   }
 
   return {
-    /** For after a removal. That is done whatever happens here, so a failure is left to `retry`. */
+    /** Call this after a removal. It never fails the call: what it cannot do is left to `retry`. */
     attempt: () => enqueue(false).catch(() => {}),
     retry: () => enqueue(true).catch((error) => stopping.signal.aborted || Promise.reject(error)),
     stop() {

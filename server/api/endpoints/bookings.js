@@ -24,7 +24,6 @@ import {
   listedBooking,
   money,
 } from '../shapes/responses.js';
-import { writeRoute } from '../write-route.js';
 
 const one = response({ booking });
 const page = response({
@@ -103,69 +102,57 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
     handler: ({ session, params }) => answer(db, session, params),
   });
 
-  app.patch(
-    '/bookings/:id',
-    writeRoute(db, {
-      schema: {
-        summary: 'Change a booking, keeping its ID',
-        params: idParams,
-        body: changeBody,
-        response: { 200: one, 409: notChanged },
-      },
-      write: (tx, { session, params, body }) => changeBooking(tx, session, params.id, body),
-      answer,
-      after: (request) => logAction(request, 'change_booking'),
-    }),
-  );
+  app.write('PATCH /bookings/:id', {
+    schema: {
+      summary: 'Change a booking, keeping its ID',
+      params: idParams,
+      body: changeBody,
+      response: { 200: one, 409: notChanged },
+    },
+    write: (tx, { session, params, body }) => changeBooking(tx, session, params.id, body),
+    answer,
+    after: (request) => logAction(request, 'change_booking'),
+  });
 
-  app.post(
-    '/bookings/:id/notes',
-    writeRoute(db, {
-      config: { access: 'staff' },
-      schema: {
-        summary: "Add a note to a booking's timeline",
-        params: idParams,
-        body: noteBody,
-        response: { 201: one },
-      },
-      write: (tx, { session, params, body }) => addNote(tx, session, params.id, body),
-      answer,
-      after: (request) => logAction(request, 'add_note'),
-    }),
-  );
+  app.write('POST /bookings/:id/notes', {
+    config: { access: 'staff' },
+    schema: {
+      summary: "Add a note to a booking's timeline",
+      params: idParams,
+      body: noteBody,
+      response: { 201: one },
+    },
+    write: (tx, { session, params, body }) => addNote(tx, session, params.id, body),
+    answer,
+    after: (request) => logAction(request, 'add_note'),
+  });
 
-  app.post(
-    '/bookings/:id/cancel',
-    writeRoute(db, {
-      schema: {
-        summary: 'Cancel a booking that is still confirmed',
-        params: idParams,
-        body: cancelBody,
-        response: { 200: one, 409: wrongStatus },
-      },
-      write(tx, { session, params, body }) {
-        const { reason } = accepted(cancelForm, body);
-        return changeStatus(tx, session, params.id, { status: 'cancelled', note: reason });
-      },
-      answer,
-      after: (request) => logAction(request, 'change_status', { status: 'cancelled' }),
-    }),
-  );
+  app.write('POST /bookings/:id/cancel', {
+    schema: {
+      summary: 'Cancel a booking that is still confirmed',
+      params: idParams,
+      body: cancelBody,
+      response: { 200: one, 409: wrongStatus },
+    },
+    write(tx, { session, params, body }) {
+      const { reason } = accepted(cancelForm, body);
+      return changeStatus(tx, session, params.id, { status: 'cancelled', note: reason });
+    },
+    answer,
+    after: (request) => logAction(request, 'change_status', { status: 'cancelled' }),
+  });
 
-  app.post(
-    '/bookings/:id/events',
-    writeRoute(db, {
-      config: { access: 'staff' },
-      schema: {
-        summary: 'Move a booking to its next status',
-        params: idParams,
-        body: eventBody,
-        response: { 201: one, 409: wrongStatus },
-      },
-      write: (tx, { session, params, body }) =>
-        changeStatus(tx, session, params.id, { ...body, ...accepted(statusNoteForm, body) }),
-      answer,
-      after: (request) => logAction(request, 'change_status', { status: request.body.status }),
-    }),
-  );
+  app.write('POST /bookings/:id/events', {
+    config: { access: 'staff' },
+    schema: {
+      summary: 'Move a booking to its next status',
+      params: idParams,
+      body: eventBody,
+      response: { 201: one, 409: wrongStatus },
+    },
+    write: (tx, { session, params, body }) =>
+      changeStatus(tx, session, params.id, { ...body, ...accepted(statusNoteForm, body) }),
+    answer,
+    after: (request) => logAction(request, 'change_status', { status: request.body.status }),
+  });
 }

@@ -12,7 +12,6 @@ import { accountDeleted, notFound } from '../../http/errors.js';
 import { accepted, idParams, text } from '../../http/input.js';
 import { logStaffAction } from '../logging.js';
 import { response, conflictResponse, deletionRequest, nothing } from '../shapes/responses.js';
-import { writeRoute } from '../write-route.js';
 
 const one = response({ deletion_request: deletionRequest });
 
@@ -23,38 +22,32 @@ async function answer(db, session, { id }) {
 }
 
 export function deletionEndpoints(app, { db }) {
-  app.post(
-    '/deletion-requests',
-    writeRoute(db, {
-      config: { access: 'customer' },
-      schema: {
-        summary: 'Ask for your data to be deleted; a repeat gets the pending request',
-        body: z.object({ reason: text.nullish() }),
-        response: { 200: one, 201: one },
-      },
-      write: (tx, { session, body }) =>
-        addRequest(tx, session.user_id, accepted(deletionForm, body).reason),
-      keep: ({ id, added }) => ({ id, httpStatus: added ? 201 : 200 }),
-      answer,
-    }),
-  );
+  app.write('POST /deletion-requests', {
+    config: { access: 'customer' },
+    schema: {
+      summary: 'Ask for your data to be deleted; a repeat gets the pending request',
+      body: z.object({ reason: text.nullish() }),
+      response: { 200: one, 201: one },
+    },
+    write: (tx, { session, body }) =>
+      addRequest(tx, session.user_id, accepted(deletionForm, body).reason),
+    keep: ({ id, added }) => ({ id, httpStatus: added ? 201 : 200 }),
+    answer,
+  });
 
-  app.delete(
-    '/deletion-requests/:id',
-    writeRoute(db, {
-      config: { access: 'customer' },
-      schema: {
-        summary: 'Withdraw your pending deletion request',
-        params: idParams,
-        response: { 204: nothing },
-      },
-      async write(tx, { session: { user_id }, params: { id } }) {
-        if (await withdrawRequest(tx, { id, user_id })) return;
-        const stillHere = await findProfile(tx, { id: user_id });
-        throw stillHere ? notFound('deletionNotFound') : accountDeleted();
-      },
-    }),
-  );
+  app.write('DELETE /deletion-requests/:id', {
+    config: { access: 'customer' },
+    schema: {
+      summary: 'Withdraw your pending deletion request',
+      params: idParams,
+      response: { 204: nothing },
+    },
+    async write(tx, { session: { user_id }, params: { id } }) {
+      if (await withdrawRequest(tx, { id, user_id })) return;
+      const stillHere = await findProfile(tx, { id: user_id });
+      throw stillHere ? notFound('deletionNotFound') : accountDeleted();
+    },
+  });
 
   app.get('/deletion-requests', {
     config: { access: 'staff' },
@@ -75,22 +68,19 @@ export function deletionEndpoints(app, { db }) {
     handler: ({ session, params }) => answer(db, session, params),
   });
 
-  app.post(
-    '/deletion-requests/:id/complete',
-    writeRoute(db, {
-      config: { access: 'staff' },
-      schema: {
-        summary: "Delete the customer's data; a repeat changes nothing",
-        params: idParams,
-        response: { 200: one, 409: conflictResponse('active_shipment') },
-      },
-      write: (tx, { params }) => completeRequest(tx, params.id),
-      answer,
-      async after(request, user_id) {
-        const ids = { deletion_request_id: request.params.id, user_id };
-        if (user_id) logStaffAction(request, 'complete_deletion', ids);
-        await db.eraseDeleted();
-      },
-    }),
-  );
+  app.write('POST /deletion-requests/:id/complete', {
+    config: { access: 'staff' },
+    schema: {
+      summary: "Delete the customer's data; a repeat changes nothing",
+      params: idParams,
+      response: { 200: one, 409: conflictResponse('active_shipment') },
+    },
+    write: (tx, { params }) => completeRequest(tx, params.id),
+    answer,
+    async after(request, user_id) {
+      const ids = { deletion_request_id: request.params.id, user_id };
+      if (user_id) logStaffAction(request, 'complete_deletion', ids);
+      await db.eraseDeleted();
+    },
+  });
 }

@@ -3,6 +3,7 @@ import { query } from '../../db/query.js';
 import { compileValidator } from '../../http/input.js';
 import { requireSessions } from '../access.js';
 import { response } from '../shapes/responses.js';
+import { allowWrites } from '../write-route.js';
 import { authEndpoints } from './auth.js';
 import { bookingEndpoints } from './bookings.js';
 import { deletionEndpoints } from './deletion.js';
@@ -33,6 +34,7 @@ export async function api(app, services) {
     next();
   });
   requireSessions(app, services);
+  allowWrites(app, services);
 
   app.get('/health', {
     // A load balancer's check must not fail because of other traffic from its address.

@@ -11,7 +11,6 @@ import { accepted, choice, flag, text } from '../../http/input.js';
 import { codeMailer } from '../../mail/codes.js';
 import { requireMailCode, switchMail } from '../../mail/opt-in.js';
 import { response, deletionRequest, nothing, profile } from '../shapes/responses.js';
-import { writeRoute } from '../write-route.js';
 
 const me = response({ profile, deletion_request: deletionRequest.nullable() });
 const deviceForm = { token: requiredText('deviceTokenMissing', 512) };
@@ -34,46 +33,40 @@ export function profileEndpoints(app, services) {
     handler: ({ session }) => answer(db, session),
   });
 
-  app.patch(
-    '/me',
-    writeRoute(db, {
-      schema: {
-        summary: 'Change your name, mobile number, language or e-mail updates',
-        body: z.object({
-          full_name: text.optional(),
-          phone: text.optional(),
-          language: choice(LANGUAGES).optional(),
-          mail_updates: flag.optional(),
-          code: text.optional().describe('From POST /me/mail-code, to turn mail_updates on'),
-        }),
-        response: { 200: me },
-      },
-      async check({ session, body }) {
-        const changes = { ...body, ...accepted(profileForm, body) };
-        if (body.mail_updates) await requireMailCode(db, session.user_id, body);
-        return changes;
-      },
-      async write(tx, { session }, changes) {
-        await switchMail(tx, session.user_id, changes.mail_updates);
-        await updateProfile(tx, session.user_id, changes);
-      },
-      answer,
-    }),
-  );
+  app.write('PATCH /me', {
+    schema: {
+      summary: 'Change your name, mobile number, language or e-mail updates',
+      body: z.object({
+        full_name: text.optional(),
+        phone: text.optional(),
+        language: choice(LANGUAGES).optional(),
+        mail_updates: flag.optional(),
+        code: text.optional().describe('From POST /me/mail-code, to turn mail_updates on'),
+      }),
+      response: { 200: me },
+    },
+    async check({ session, body }) {
+      const changes = { ...body, ...accepted(profileForm, body) };
+      if (body.mail_updates) await requireMailCode(db, session.user_id, body);
+      return changes;
+    },
+    async write(tx, { session }, changes) {
+      await switchMail(tx, session.user_id, changes.mail_updates);
+      await updateProfile(tx, session.user_id, changes);
+    },
+    answer,
+  });
 
-  app.post(
-    '/me/password',
-    writeRoute(db, {
-      config: { perMinute: 30 },
-      schema: {
-        summary: 'Change your password, ending your other sessions',
-        body: z.object({ current_password: text, password: text }),
-        response: { 204: nothing },
-      },
-      check: ({ session, body }) => checkNewPassword(db, session, accepted(passwordForm, body)),
-      write: (tx, { session }, password_hash) => changePassword(tx, session, password_hash),
-    }),
-  );
+  app.write('POST /me/password', {
+    config: { perMinute: 30 },
+    schema: {
+      summary: 'Change your password, ending your other sessions',
+      body: z.object({ current_password: text, password: text }),
+      response: { 204: nothing },
+    },
+    check: ({ session, body }) => checkNewPassword(db, session, accepted(passwordForm, body)),
+    write: (tx, { session }, password_hash) => changePassword(tx, session, password_hash),
+  });
 
   app.post('/me/mail-code', {
     config: { access: 'customer', once: false },

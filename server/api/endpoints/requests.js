@@ -2,16 +2,11 @@ import { z } from 'zod';
 import { idParams } from '../../http/input.js';
 import { settle } from '../../requests/once.js';
 import { response } from '../shapes/responses.js';
-import { callName } from '../write-route.js';
 
-/** Add these first: they know only the writes that are declared after them. */
 export function requestEndpoints(app, { db }) {
-  const answers = new Map();
-  app.addHook('onRoute', (route) => answers.set(callName(route), route.config?.once?.answer));
-
   async function answerNow(session, { call, target, ids }) {
     try {
-      return await answers.get(call)?.(db, session, { id: target, ...ids });
+      return await app.answers.get(call)?.(db, session, { id: target, ...ids });
     } catch (error) {
       if (error.code !== 'not_found') throw error;
     }

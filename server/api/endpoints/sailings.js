@@ -19,7 +19,6 @@ import {
   sailingFilters,
   sailingChangeBody,
 } from '../shapes/sailings.js';
-import { writeRoute } from '../write-route.js';
 
 /** Room for the ids of a full ship. */
 const MOVE_BYTES = 128 * 1024;
@@ -56,66 +55,53 @@ export function sailingEndpoints(app, { db }) {
     },
   });
 
-  app.post(
-    '/sailings',
-    writeRoute(db, {
-      config,
-      schema: { summary: 'Add a sailing', body: sailingBody, response: { 201: one } },
-      write: (tx, { body }) => addSailing(tx, body),
-      keep: ({ id }) => ({ id }),
-      answer,
-      after: (request, { id }) => logAction(request, 'add_sailing', { sailing_id: id }),
-    }),
-  );
+  app.write('POST /sailings', {
+    config,
+    schema: { summary: 'Add a sailing', body: sailingBody, response: { 201: one } },
+    write: (tx, { body }) => addSailing(tx, body),
+    keep: ({ id }) => ({ id }),
+    answer,
+    after: (request, { id }) => logAction(request, 'add_sailing', { sailing_id: id }),
+  });
 
-  app.patch(
-    '/sailings/:id',
-    writeRoute(db, {
-      config,
-      schema: {
-        summary: 'Change a sailing, and tell each booking at sea on it',
-        params: idParams,
-        body: sailingChangeBody,
-        response: { 200: one },
-      },
-      write: (tx, { session, params, body }) => changeSailing(tx, session, params.id, body),
-      answer,
-      after: (request) => logAction(request, 'change_sailing'),
-    }),
-  );
+  app.write('PATCH /sailings/:id', {
+    config,
+    schema: {
+      summary: 'Change a sailing, and tell each booking at sea on it',
+      params: idParams,
+      body: sailingChangeBody,
+      response: { 200: one },
+    },
+    write: (tx, { session, params, body }) => changeSailing(tx, session, params.id, body),
+    answer,
+    after: (request) => logAction(request, 'change_sailing'),
+  });
 
-  app.delete(
-    '/sailings/:id',
-    writeRoute(db, {
-      config,
-      schema: {
-        summary: 'Remove a sailing that is still planned and has no vehicles',
-        params: idParams,
-        response: { 204: nothing, 409: wrongState },
-      },
-      write: (tx, { params }) => removeSailing(tx, params.id),
-      after: (request) => logAction(request, 'remove_sailing'),
-    }),
-  );
+  app.write('DELETE /sailings/:id', {
+    config,
+    schema: {
+      summary: 'Remove a sailing that is still planned and has no vehicles',
+      params: idParams,
+      response: { 204: nothing, 409: wrongState },
+    },
+    write: (tx, { params }) => removeSailing(tx, params.id),
+    after: (request) => logAction(request, 'remove_sailing'),
+  });
 
   for (const [name, moveSailing, body, summary] of [
     ['depart', depart, departBody, 'Dispatch received vehicles on a sailing'],
     ['arrive', arrive, arriveBody, 'Mark a sailing and its vehicles as arrived'],
   ]) {
-    app.post(
-      `/sailings/:id/${name}`,
-      writeRoute(db, {
-        config,
-        bodyLimit: MOVE_BYTES,
-        schema: { summary, params: idParams, body, response: { 200: moveResult, 409: wrongState } },
-        write: (tx, { session, params, body }) =>
-          moveSailing(tx, session, params.id, { ...body, ...accepted(statusNoteForm, body) }),
-        keep: ({ moved, skipped }) => ({ moved, skipped }),
-        answer,
-        after: (request, { moved }) =>
-          logAction(request, `${name}_sailing`, { moved: moved.length }),
-      }),
-    );
+    app.write(`POST /sailings/:id/${name}`, {
+      config,
+      bodyLimit: MOVE_BYTES,
+      schema: { summary, params: idParams, body, response: { 200: moveResult, 409: wrongState } },
+      write: (tx, { session, params, body }) =>
+        moveSailing(tx, session, params.id, { ...body, ...accepted(statusNoteForm, body) }),
+      keep: ({ moved, skipped }) => ({ moved, skipped }),
+      answer,
+      after: (request, { moved }) => logAction(request, `${name}_sailing`, { moved: moved.length }),
+    });
   }
 
   app.get('/sailings/:id/vehicles', {
