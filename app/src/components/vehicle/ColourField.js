@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOURS, namedColour } from '@seberang/domain/colours';
 import { useText } from '../../stores/language';
@@ -7,8 +7,7 @@ import { colours, paints } from '../../styles/theme';
 import { Chip } from '../kit/Chip';
 import { TextField } from '../kit/TextField';
 
-// Memoised, since the whole form renders at each keystroke in any of its fields.
-const ColourChips = memo(function ColourChips({ chosen, onPick }) {
+function ColourChips({ chosen, onPick }) {
   const text = useText();
   return (
     <View role="radiogroup" aria-label={text.vehicleStep.commonColours} style={layout.wrap}>
@@ -26,7 +25,7 @@ const ColourChips = memo(function ColourChips({ chosen, onPick }) {
       ))}
     </View>
   );
-});
+}
 
 export function ColourField({ form }) {
   const text = useText();
@@ -41,13 +40,10 @@ export function ColourField({ form }) {
   }
 
   const { change } = form;
-  const pick = useCallback(
-    (colour) => {
-      setTyped(null);
-      change({ colour });
-    },
-    [change],
-  );
+  const pick = (colour) => {
+    setTyped(null);
+    change({ colour });
+  };
 
   return (
     <View style={layout.tightStack}>

@@ -1,4 +1,4 @@
-import { classOfBody } from '@seberang/domain/vehicles';
+import { CLASSES_BY_TYPE, classOfBody } from '@seberang/domain/vehicles';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
@@ -11,7 +11,7 @@ const SHAPES = ['hatchback', 'long_hatchback', 'saloon', 'suv', 'mpv', 'pickup']
 /** The answers for each type, as `[shape, class]`. A motorcycle's are its two ranges of capacity. */
 const ANSWERS = {
   car: SHAPES.map((body) => [body, classOfBody(body)]),
-  motorcycle: ['small_bike', 'big_bike'].map((sizeClass) => [sizeClass, sizeClass]),
+  motorcycle: CLASSES_BY_TYPE.motorcycle.map((sizeClass) => [sizeClass, sizeClass]),
 };
 
 /** Asks what an unlisted vehicle is, which gives its class. Once answered it shows the answer alone. */

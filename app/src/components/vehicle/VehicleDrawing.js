@@ -1,6 +1,5 @@
-import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { colours } from '../../styles/theme';
-import { Path, Svg } from '../kit/Svg';
 import { BIKE_SHAPES, CAR_SHAPES, LONGEST, ROAD } from './shapes';
 
 const USUAL_BODY = { small_car: 'hatchback', sedan: 'saloon', big_car: 'suv' };
@@ -51,7 +50,7 @@ function Bike({ sizeClass, paint = colours.brand }) {
 }
 
 /** A class of vehicle, or one `body` of it, to the same scale as the others of its type. */
-export const VehicleDrawing = memo(function VehicleDrawing({ width, ...vehicle }) {
+export function VehicleDrawing({ width, ...vehicle }) {
   const isBike = vehicle.sizeClass in BIKE_SHAPES;
   const road = isBike ? `M-58 ${ROAD} h336 v5 h-336Z` : `M0 ${ROAD} h${LONGEST} v7 H0Z`;
   return (
@@ -65,4 +64,4 @@ export const VehicleDrawing = memo(function VehicleDrawing({ width, ...vehicle }
       {isBike ? <Bike {...vehicle} /> : <Car {...vehicle} />}
     </Svg>
   );
-});
+}
