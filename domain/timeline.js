@@ -6,11 +6,7 @@ import { formatPhone } from './phone.js';
  * `by` is 'customer' or 'port'.
  */
 export function timelineOf({ user_id, events = [], updates = [] }) {
-  return [
-    // A copy saved by 0.1.0 has no sequences, and no updates either.
-    ...events.map((event, index) => ({ sequence: index + 1, ...event, kind: 'status' })),
-    ...updates,
-  ]
+  return [...events.map((event) => ({ ...event, kind: 'status' })), ...updates]
     .map((entry) => ({ ...entry, by: entry.actor_id === user_id ? 'customer' : 'port' }))
     .sort((one, other) => one.sequence - other.sequence);
 }

@@ -27,14 +27,6 @@ test('events and updates are merged by sequence, each saying who made it', () =>
   );
 });
 
-test('a booking saved without sequences or updates keeps its order', () => {
-  const events = [{ status: 'confirmed' }, { status: 'cancelled' }];
-  assert.deepEqual(
-    timelineOf({ events }).map(({ sequence, status }) => `${sequence} ${status}`),
-    ['1 confirmed', '2 cancelled'],
-  );
-});
-
 test('a change of class gives both classes and both fares, in either language', () => {
   const changes = {
     quoted_price_myr: change('1850.00', '2500.00'),

@@ -5,8 +5,6 @@ import { PORT_IDS } from '../../domain/routes.js';
 import { literals } from './columns.js';
 import { queryOne } from '../db/query.js';
 
-export { DESK_LISTS, deskFilter };
-
 const countOf = (qb, $, { statuses: [status], routes, dropoff }) =>
   qb
     .selectFrom('bookings')
