@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { today } from '../../domain/dates.js';
 import { DESK_LISTS, deskFilter } from '../../domain/desk-lists.js';
 import { PORT_IDS } from '../../domain/routes.js';
-import { literals } from './columns.js';
 import { queryOne } from '../db/query.js';
+import { literals } from './columns.js';
 
 const countOf = (qb, $, { statuses: [status], routes, dropoff }) =>
   qb
