@@ -17,12 +17,8 @@ function onTimePassing(listener) {
 /** The date in Malaysia. A screen left open overnight renders again with the new one. */
 export const useToday = () => useSyncExternalStore(onTimePassing, today);
 
-/**
- * What `read()` gives, where that goes by the date, as a rule for a drop-off day does. React
- * Compiler would keep the first answer of such a call, since it cannot see the clock change.
- */
-export function useDated(read) {
-  'use no memo';
-  useToday();
-  return read();
-}
+// React Compiler repeats a call only when an argument has changed, so the day is made one.
+const readOn = (day, read) => read();
+
+/** What `read()` gives, where that goes by the date, as a rule for a drop-off day does. */
+export const useDated = (read) => readOn(useToday(), read);
