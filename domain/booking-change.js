@@ -83,3 +83,13 @@ export const describeChanges = (before, after, fields) =>
   Object.fromEntries(
     fields.map((field) => [field, { from: before?.[field] ?? null, to: after[field] }]),
   );
+
+/** What someone about to change a booking should know has changed in it, in the same form. */
+export const changesBetween = (before, after) =>
+  describeChanges(
+    before,
+    after,
+    [...CHANGEABLE_FIELDS, 'quoted_price_myr', 'status'].filter(
+      (field) => storedValue(before, field) !== storedValue(after, field),
+    ),
+  );

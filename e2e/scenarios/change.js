@@ -3,7 +3,11 @@ import { daysFromToday } from '../../domain/dates.js';
 import { asCustomer, card, chooseClass, slowRefreshes } from '../support/steps.js';
 
 const PLATE = 'Registration plate';
-const sent = async (world) => (await world.calls('^PATCH /bookings')).map(({ body }) => body);
+const sent = async (world) =>
+  (await world.calls('^PATCH /bookings')).map(({ body: { request_id, ...rest } }) => {
+    assert.match(request_id, /^[\da-f-]{36}$/);
+    return rest;
+  });
 
 async function openChange(scene, ...bookingFields) {
   const signedIn = await asCustomer(scene, {}, ...bookingFields);

@@ -43,6 +43,51 @@ export default {
     await user.see(/No sailings yet.*MV Lain removed/s);
   },
 
+  async 'a note to those aboard that never reached the server is not called saved'(scene) {
+    const { user, world } = scene;
+    const sailing = await world.addSailing();
+    const [car] = await world.fillYard(1);
+    await world.depart(sailing, [car]);
+    const notes = async () => (await world.read(car)).updates.map(({ note }) => note);
+    await signIn(user, await world.staff());
+    await openSailing(user, sailing);
+    await user.tap('Change date');
+    await user.type(NOTE, 'Rough seas');
+    await world.spoil({ call: '^PATCH /sailings', times: 1, reply: 'refused' });
+    await user.tap('Save sailing');
+    await user.see('Not saved. Please try again.');
+    await user.seeValue(NOTE, 'Rough seas');
+    assert.deepEqual(await notes(), []);
+
+    await user.tap('Save sailing');
+    await user.see('Sample Ship saved');
+    assert.deepEqual(await notes(), ['Rough seas']);
+  },
+
+  async 'Save waits while an attempt is in doubt, so a sailing retyped meanwhile is not doubled'(
+    scene,
+  ) {
+    const { user, world } = scene;
+    await signIn(user, await world.staff());
+    await user.tap('Sailings');
+    await user.tap('Add sailing');
+    await user.type('Vessel', 'MV Contoh');
+    await world.spoil({ call: '^POST /sailings', times: 1, reply: 'lost' });
+    await world.spoil({ call: '/settle', reply: { status: 429, body: '{"error":{"code":"x"}}' } });
+    await user.tap('Save sailing');
+    await eventually(async () => assert.ok((await world.calls('/settle')).length > 0));
+    await user.see('will check whether it was saved');
+    await user.type('Vessel', 'MV Lain');
+    await user.seeDisabled('Save sailing');
+
+    await world.mend();
+    await user.see('MV Contoh saved');
+    assert.deepEqual(
+      (await world.sailings()).map(({ vessel }) => vessel),
+      ['MV Contoh'],
+    );
+  },
+
   async 'ticks outlast a refresh and a restart, and no car sails unseen or stays unexplained'(
     scene,
   ) {

@@ -9,7 +9,7 @@ const asWorded = (words) => message('asWorded', { words });
  * - `unreachable`: no answer came, so a write may or may not have happened
  * - `broken`: the server failed, with the same doubt
  *
- * A write (see write.js) adds `unknown`, while it is finding out, and `unsaved`.
+ * A write (see useWrite.js) adds `unknown`, while it is finding out, and `unsaved`.
  * `reason` and each of `fields` is a message to show.
  */
 export class ApiError extends Error {

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { rememberProfile } from '../stores/session';
 import { call } from './client';
 import { useLive, useResource } from './resource';
@@ -34,24 +34,19 @@ export async function storeMe(cache, part) {
   cache.invalidateQueries({ queryKey: accountKeys.me });
 }
 
-/** Saves the given fields of the profile. Only they are taken from the reply, which may be late. */
-export function useSaveProfile(subject = (_, text) => text.profile.subject) {
-  const cache = useQueryClient();
-  const sentIn = (profile, body) => Object.keys(body).filter((name) => name in profile);
-
-  async function store({ profile }, body) {
-    const saved = sentIn(profile, body).map((name) => [name, profile[name]]);
-    await storeMe(cache, { profile: { id: profile.id, ...Object.fromEntries(saved) } });
-    return true;
-  }
-  return useWrite(async (body) => store(await call('patch', '/me', { body }), body), {
-    async check(body) {
-      const me = await fetchMe();
-      const happened = sentIn(me.profile, body).every((name) => me.profile[name] === body[name]);
-      return happened && store(me, body);
+/** Saves the fields that it is sent, and any `fixed` ones. */
+export const useProfileWrite = (subject, fixed) =>
+  useWrite({
+    request: (body) => call('patch', '/me', { body: { ...body, ...fixed } }),
+    // Only those are taken from the answer, which may be late.
+    store(cache, { profile }, body) {
+      const sent = { id: profile.id, ...body, ...fixed };
+      const saved = Object.entries(profile).filter(([name]) => name in sent);
+      return storeMe(cache, { profile: Object.fromEntries(saved) });
     },
     subject,
   });
-}
+
+export const useSaveProfile = () => useProfileWrite((_, text) => text.profile.subject);
 
 export const saveDeviceToken = (body) => call('put', '/device-token', { body });

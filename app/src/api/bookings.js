@@ -8,7 +8,6 @@ import {
   LARGEST_PAGE,
   newestRows,
   reconcile,
-  storeBooking,
 } from './bookingCache';
 import { call } from './client';
 import { useLive, useResource } from './resource';
@@ -82,19 +81,6 @@ export function useBooking(id, { live = true } = {}) {
   );
   const listedAt = () => knownBookings(cache).get(id)?.updatedAt;
   return useResource(query, booking, detail ? undefined : listedAt);
-}
-
-/** Returns a function that makes a call and stores the booking in its answer, refusal or not. */
-export function useBookingCall() {
-  const cache = useQueryClient();
-  return async (path, body, method = 'post') => {
-    const answer = await call(method, path, { body }).catch((error) => {
-      if (!error.body?.booking) throw error;
-      return { booking: error.body.booking, refusal: error };
-    });
-    if (answer.booking) await storeBooking(cache, answer.booking);
-    return answer;
-  };
 }
 
 /** The id on Home's first card, once that list has been loaded. */

@@ -3,9 +3,9 @@ import { holdsFields } from '../draft/edit';
 import { discardDraft, savedDraft, saveDraft } from '../stores/draft';
 import { newId } from '../stores/newId';
 import { currentUserId } from '../stores/session';
+import { askUntilAnswered } from './askUntilAnswered';
 import { storeBooking } from './bookingCache';
 import { call } from './client';
-import { settle } from './write';
 
 // Confirming a draft, and finding out how an unanswered Confirm ended. Each resolves with
 // `{ booking, asShown, draftKept }`. `asShown` means that the booking is under way and is exactly
@@ -64,10 +64,10 @@ export async function settleDraft(cache, wanted) {
   const userId = currentUserId();
   const { requestId, fields, sentPrice: price } = savedDraft(userId);
   const check = async () => (await call('get', `/booking-requests/${requestId}`)).booking;
-  const ending = await settle(check, wanted);
-  if (!ending || !wanted()) return undefined;
+  const asked = await askUntilAnswered(check, wanted);
+  if (!asked || !wanted()) return undefined;
 
-  if (ending.result) return finish(cache, ending.result, { requestId, fields, price });
-  if (ending.error.kind === 'unsaved') record(userId, requestId, { ...SETTLED, missed: true });
+  if (asked.reply) return finish(cache, asked.reply, { requestId, fields, price });
+  record(userId, requestId, { ...SETTLED, missed: true });
   return undefined;
 }

@@ -1,78 +1,57 @@
-import { partialMatchKey, useQuery, useQueryClient } from '@tanstack/react-query';
-import { fetchMe, storeMe } from './account';
+import { partialMatchKey, useQuery } from '@tanstack/react-query';
+import { accountKeys, fetchMe, storeMe } from './account';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 import { useWrite } from './useWrite';
 
-const deletionKeys = { pending: ['deletion-requests'] };
+const pendingKey = ['deletion-requests'];
 
 const unlessGone = (error) => {
   if (error.code !== 'not_found') throw error;
 };
 
-/** Stores where the customer's request stands. Resolves with whether one is pending. */
-async function storeRequest(cache, { deletion_request }) {
-  await storeMe(cache, { deletion_request });
-  return Boolean(deletion_request);
-}
+const storeRequest = (cache, answer) =>
+  storeMe(cache, { deletion_request: answer?.deletion_request ?? null });
 
-export function useRequestDeletion() {
-  const cache = useQueryClient();
-  return useWrite(
-    async (body) => storeRequest(cache, await call('post', '/deletion-requests', { body })),
-    {
-      check: async () => storeRequest(cache, await fetchMe()),
-      subject: (_, text) => text.deletion.subject,
-    },
-  );
-}
+export const useRequestDeletion = () =>
+  useWrite({
+    request: (body) => call('post', '/deletion-requests', { body }),
+    store: storeRequest,
+    subject: (_, text) => text.deletion.subject,
+  });
 
-export function useWithdrawDeletion() {
-  const cache = useQueryClient();
-  const check = async () => !(await storeRequest(cache, await fetchMe()));
-  return useWrite(
-    (id) =>
-      call('delete', `/deletion-requests/${id}`).then(
-        () => storeRequest(cache, { deletion_request: null }),
-        async (error) => {
-          // Another device has withdrawn it, and may have sent a new one.
-          if (error.code !== 'not_found' || !(await check())) throw error;
-        },
-      ),
-    { check, subject: (_, text) => text.deletion.withdrawalSubject },
-  );
-}
+/** Takes `{ id }`. It succeeds if another device was quicker, unless that has sent a new request. */
+export const useWithdrawDeletion = () =>
+  useWrite({
+    request: ({ id, ...body }) =>
+      call('delete', `/deletion-requests/${id}`, { body }).catch(async (error) => {
+        if (error.code !== 'not_found' || (await fetchMe()).deletion_request) throw error;
+      }),
+    store: storeRequest,
+    storeFailure: (cache) => void cache.invalidateQueries({ queryKey: accountKeys.me }),
+    subject: (_, text) => text.deletion.withdrawalSubject,
+  });
 
 export const useDeletionRequests = () =>
   useResource(
     useQuery({
-      queryKey: deletionKeys.pending,
+      queryKey: pendingKey,
       queryFn: async () => (await call('get', '/deletion-requests')).deletion_requests,
       ...useLive(),
     }),
   );
 
-/** Takes a pending request. Its result is 'deleted', or 'withdrawn' if the customer was quicker. */
-export function useCompleteDeletion() {
-  const cache = useQueryClient();
-
-  async function store(id, answer) {
-    if (answer?.deletion_request.state === 'pending') return undefined;
-    await cache.cancelQueries({ queryKey: deletionKeys.pending });
-    cache.setQueryData(deletionKeys.pending, (requests) =>
-      requests?.filter((one) => one.id !== id),
-    );
-    if (!answer) return 'withdrawn';
-    // Any other copy on this device may hold the customer's bookings, name or number.
-    cache.resetQueries({
-      predicate: ({ queryKey }) => !partialMatchKey(queryKey, deletionKeys.pending),
-    });
-    return 'deleted';
-  }
-  const ask = async (id, ...request) => store(id, await call(...request).catch(unlessGone));
-
-  return useWrite(({ id }) => ask(id, 'post', `/deletion-requests/${id}/complete`, { body: {} }), {
-    check: ({ id }) => ask(id, 'get', `/deletion-requests/${id}`),
+/** Takes a pending request. It has no answer if the customer withdrew that first. */
+export const useCompleteDeletion = () =>
+  useWrite({
+    request: ({ id, request_id }) =>
+      call('post', `/deletion-requests/${id}/complete`, { body: { request_id } }).catch(unlessGone),
+    async store(cache, answer, { id }) {
+      await cache.cancelQueries({ queryKey: pendingKey });
+      cache.setQueryData(pendingKey, (requests) => requests?.filter((one) => one.id !== id));
+      if (!answer) return;
+      // Any other copy on this device may hold the customer's bookings, name or number.
+      cache.resetQueries({ predicate: ({ queryKey }) => !partialMatchKey(queryKey, pendingKey) });
+    },
     subject: ({ customer }, text) => text.deletions.subject(customer.full_name),
   });
-}

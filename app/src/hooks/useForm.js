@@ -58,14 +58,22 @@ export function useFields(form, values, change, { refusal, eager = [] } = {}) {
       onChangeText: (typed) => change({ [name]: typed }),
       onBlur: () => values[name] && setChecked((before) => ({ ...before, [name]: true })),
     }),
-    /** A press handler that submits to a write, and shows its refusals at their fields. */
-    sender: (write, onSent) => () =>
-      submit((tidied) =>
-        write.send(tidied, {
-          onSuccess: (result) => onSent?.(tidied, result),
-          onError: ({ fields }) => fields && setOwnRefusal({ fields, values }),
-        }),
-      ),
+    /**
+     * A press handler that sends the tidied values, or `toBody` of them, to a write, and shows its
+     * refusals at their fields.
+     */
+    sender:
+      (write, onSent, { toBody = (tidied) => tidied, onError } = {}) =>
+      () =>
+        submit((tidied) =>
+          write.send(toBody(tidied), {
+            onSuccess: (answer) => onSent?.(tidied, answer),
+            onError(error) {
+              if (error.fields) setOwnRefusal({ fields: error.fields, values });
+              onError?.(error);
+            },
+          }),
+        ),
   };
 }
 
@@ -80,4 +88,37 @@ export function useForm(form, initial) {
     fields.hideErrors();
   }
   return { ...fields, clear };
+}
+
+const only = (fields, test) =>
+  Object.fromEntries(Object.entries(fields).filter(([name, value]) => test(name, value)));
+
+/**
+ * A form for changing what is `saved`. A field that has not been edited follows it and is not sent,
+ * so it cannot undo someone else's change. `saving` is the write's `pending`. `widen(values, edit)`
+ * gives an edit with all that follows from it. The other options are those of `useFields`.
+ */
+export function useEditForm(rules, saved, { saving, widen = (_, edit) => edit, ...options }) {
+  const [edits, setEdits] = useState({});
+  const keepEdits = (test) => setEdits((before) => only(before, test));
+
+  function change(edit) {
+    setEdits((before) => ({ ...before, ...widen({ ...saved, ...before }, edit) }));
+    // A field typed back to what is saved is still an edit while a save may be changing that.
+    if (!saving) keepEdits((name, typed) => typed !== saved[name]);
+  }
+  const form = useFields(rules, { ...saved, ...edits }, change, options);
+
+  const sender = (write, onSent, { toBody = (body) => body, onError } = {}) =>
+    form.sender(
+      write,
+      (tidied, answer) => {
+        // What was typed while the save was under way is still an edit.
+        keepEdits((name, typed) => typed !== edits[name]);
+        onSent(tidied, answer);
+      },
+      { toBody: (tidied) => toBody(only(tidied, (name) => name in edits)), onError },
+    );
+
+  return { ...form, sender, keepEdits, edited: Object.keys(edits).length > 0 };
 }

@@ -18,12 +18,11 @@ export function StaffDeletionsScreen() {
     write.reset();
     setChosen(request);
   }
-  function onSuccess(ending) {
+  function onSuccess(completed) {
+    const name = chosen.customer.full_name;
     setChosen(null);
-    showToast(
-      words[ending](chosen.customer.full_name),
-      ending === 'deleted' ? 'success' : 'danger',
-    );
+    if (completed) showToast(words.deleted(name));
+    else showToast(words.withdrawn(name), 'danger');
   }
 
   return (

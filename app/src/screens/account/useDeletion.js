@@ -32,7 +32,7 @@ export function useDeletion() {
     withdraw() {
       stopAsking();
       write.reset();
-      withdrawal.send(request.id, { onSuccess: () => showToast(words.withdrawn) });
+      withdrawal.send({ id: request.id }, { onSuccess: () => showToast(words.withdrawn) });
     },
   };
 }

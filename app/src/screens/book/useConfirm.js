@@ -6,7 +6,7 @@ import { useContext, useEffect } from 'react';
 import { create } from 'zustand';
 import { confirmDraft, settleDraft } from '../../api/confirm';
 import { correctFare } from '../../api/tariff';
-import { useWrite } from '../../api/useWrite';
+import { useWriteWithoutId } from '../../api/useWrite';
 import { askAfterBooking } from '../../notifier/permission';
 import { STEPS } from '../../draft/steps';
 import { useDraft } from '../../stores/draft';
@@ -34,24 +34,26 @@ function announce(navigation, { booking, asShown, draftKept }) {
   askAfterBooking();
 }
 
-/** The write that books `{ fields, price }`. Its ending is announced even if Review has gone. */
+/**
+ * The write that books `{ fields, price }`. Its ending is announced even if Review has gone.
+ * Its request id is kept in the draft, so that it can be settled after a restart too.
+ */
 export function useConfirm() {
   const navigation = useContext(NavigationContainerRefContext);
   const cache = useQueryClient();
-  return useWrite(
-    async (shown) => {
+  return useWriteWithoutId({
+    request(shown) {
       useConfirming.setState(true);
-      try {
-        announce(navigation, await confirmDraft(cache, shown));
-      } catch (error) {
-        correctFare(cache, shown.fields, error);
-        throw error;
-      } finally {
-        useConfirming.setState(false);
-      }
+      return confirmDraft(cache, shown)
+        .then((ending) => announce(navigation, ending))
+        .catch((error) => {
+          correctFare(cache, shown.fields, error);
+          throw error;
+        })
+        .finally(() => useConfirming.setState(false));
     },
-    { subject: ({ fields }, text) => text.review.subject(fields.plate) },
-  );
+    subject: ({ fields }, text) => text.review.subject(fields.plate),
+  });
 }
 
 /** Finds out by itself how an unanswered Confirm ended, on any screen and after a restart. */

@@ -31,23 +31,23 @@ function ChangeForm({ resource, part }) {
   const booking = resource.data;
   const sailings = useSailings().data;
   const tariff = useTariff();
-  const amendment = useChangeForm(booking, tariff.data);
-  const { form, fields, write, meanwhile, offer, guard } = amendment;
+  const change = useChangeForm(booking, tariff.data);
+  const { form, fields, write, meanwhile, offer, guard } = change;
   const shows = (name) => fields.includes(PARTS[name]) && (!PARTS[part] || part === name);
   const anything = Object.keys(PARTS).some(shows);
-  const ready = !write.button.disabled && amendment.unsaved && !meanwhile;
+  const ready = !write.button.disabled && change.unsaved && !meanwhile;
 
   const footer = anything && (
     <>
       {!meanwhile && !offer && <WriteError error={write.error} />}
       {shows('vehicle') && (
-        <ChangedFare quoted={booking.quoted_price_myr} newPrice={amendment.newPrice} />
+        <ChangedFare quoted={booking.quoted_price_myr} newPrice={change.newPrice} />
       )}
       <Button
         label={words.save}
         busy={write.button.busy}
         disabled={!ready}
-        onPress={amendment.submit}
+        onPress={change.submit}
       />
     </>
   );
@@ -63,16 +63,14 @@ function ChangeForm({ resource, part }) {
             <Hint colour={colours.onDark}>{text.route(booking.route_id)}</Hint>
             {shows('vehicle') && <Hint colour={colours.onDarkMuted}>{words.intro}</Hint>}
           </View>
-          {meanwhile && (
-            <MeanwhileBanner changes={meanwhile} onAcknowledge={amendment.acknowledge} />
-          )}
+          {meanwhile && <MeanwhileBanner changes={meanwhile} onAcknowledge={change.acknowledge} />}
           {!anything && <Banner tone="neutral" message={words.nothing(booking.status)} />}
-          <View style={[layout.stack, amendment.locked && styles.locked]}>
+          <View style={[layout.stack, change.locked && styles.locked]}>
             {shows('date') && <DropoffFields form={form} sailings={sailings} />}
             {shows('vehicle') && !tariff.data && <Placeholder resource={tariff} cards={1} />}
             {shows('vehicle') && tariff.data && (
               <Card>
-                <VehicleFields form={form} tariff={amendment.tariff} />
+                <VehicleFields form={form} tariff={change.tariff} />
                 {fields.includes('note') && (
                   <TextField
                     {...form.field('note')}
@@ -85,7 +83,7 @@ function ChangeForm({ resource, part }) {
               </Card>
             )}
             {shows('collector') && (
-              <CollectorFields form={form} onDone={ready ? amendment.submit : undefined} />
+              <CollectorFields form={form} onDone={ready ? change.submit : undefined} />
             )}
           </View>
           {offer && (
@@ -94,8 +92,8 @@ function ChangeForm({ resource, part }) {
               sizeClass={form.values.size_class}
               price={offer}
               write={write}
-              onConfirm={amendment.acceptOffer}
-              onClose={amendment.declineOffer}
+              onConfirm={change.acceptOffer}
+              onClose={change.declineOffer}
             />
           )}
           {guard.asking && (

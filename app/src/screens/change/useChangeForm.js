@@ -1,17 +1,22 @@
 import { useState } from 'react';
-import { changeForm, changeableFields, mayChange } from '@seberang/domain/booking-change';
+import {
+  changeableFields,
+  changeForm,
+  changesBetween,
+  mayChange,
+} from '@seberang/domain/booking-change';
 import { formatPhone } from '@seberang/domain/phone';
 import { checkForm, refuse } from '@seberang/domain/rule';
 import { recogniseVehicle } from '@seberang/domain/vehicle-search';
-import { changesBetween, useChangeBooking } from '../../api/changeBooking';
+import { useChangeBooking } from '../../api/bookingWrites';
 import { fareOf, withFare } from '@seberang/domain/tariff';
 import { editEntry } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
 import { useProfile } from '../../stores/session';
 import { showToast } from '../../stores/toast';
-import { useDated } from '../../hooks/useToday';
-import { useFields } from '../../hooks/useForm';
+import { useEditForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useDated } from '../../hooks/useToday';
 
 /** The booking as the fields of a new one. A class that the name did not give was someone's choice. */
 function entryOf(booking) {
@@ -38,12 +43,14 @@ function rulesFor(fields, booking, role, tariff) {
   return Object.fromEntries(fields.map((field) => [field, ruleFor(field)]));
 }
 
-/** A field that was touched but put back must not undo what someone else then made of it. */
-function realEdits(booking, edits) {
-  const { values, errors } = checkForm(changeForm(booking), { ...entryOf(booking), ...edits });
-  const changed = { ...values, ...errors };
-  return Object.fromEntries(Object.entries(edits).filter(([field]) => field in changed));
+/** A new make or model can bring a new class with it. */
+function withClass(entry, edit) {
+  const { size_class, classChosen } = editEntry(entry, edit);
+  return { ...edit, size_class, classChosen };
 }
+
+/** The fields of a checked `changeForm` that differ by more than tidying, valid or not. */
+const differencesIn = ({ values, errors }) => ({ ...values, ...errors });
 
 /**
  * The form for changing `booking`. Fields that have not been touched follow the booking as it
@@ -53,51 +60,40 @@ export function useChangeForm(booking, tariff) {
   const text = useText();
   const { role } = useProfile();
   const write = useChangeBooking(booking);
-  const [{ seen = booking, edits }, setState] = useState({});
+  // The booking as it stood before the edits, or when its later changes were acknowledged.
+  const [seen, setSeen] = useState(booking);
   const [offer, setOffer] = useState(null);
 
-  const locked = ['sending', 'unknown', 'done'].includes(write.outcome);
+  const locked = write.pending || write.outcome === 'done';
   const fields = changeableFields(role, seen.status).filter((field) => field !== 'sailing_id');
-  const values = { ...entryOf(booking), ...edits };
   const rules = rulesFor(fields, booking, role, tariff);
-  const pending = useDated(() => checkForm(rules, values));
-  const unsaved = Boolean(pending.errors) || Object.keys(pending.values).length > 0;
+  const form = useEditForm(rules, entryOf(booking), {
+    saving: write.pending,
+    widen: (entry, edit) => (locked ? {} : withClass(entry, edit)),
+    eager: ['size_class', 'note'],
+  });
+  if (!form.edited && seen !== booking) setSeen(booking);
+
+  const { values } = form;
+  const checked = useDated(() => checkForm(rules, values));
+  const unsaved = Object.keys(differencesIn(checked)).length > 0;
   const guard = useLeaveGuard(unsaved && !locked);
   const meanwhile = changesBetween(seen, booking);
+  const overtaken = !locked && Object.keys(meanwhile).length > 0;
+  const newClass = checked.values.size_class;
+  const newPrice = newClass && fareOf(tariff, booking.route_id, newClass);
 
-  function edit(change) {
-    if (locked) return;
-    setState((before) => {
-      const entry = { ...entryOf(booking), ...before.edits };
-      const { size_class, classChosen } = editEntry(entry, change);
-      const reclassed = size_class !== entry.size_class && { size_class };
-      return {
-        seen: before.seen ?? booking,
-        edits: { ...before.edits, ...change, ...reclassed, classChosen },
-      };
-    });
+  function onSaved(changes) {
+    guard.finish();
+    showToast(text.change.saved({ ...booking, ...changes }));
   }
-
-  const form = useFields(rules, values, edit, { eager: ['size_class', 'note'] });
-
-  function send(changes, { onSuccess, onError }) {
-    const priced = changes.size_class && { expected_price_myr: offer };
-    function refused(error) {
+  const save = form.sender(write, onSaved, {
+    toBody: (changes) => (newClass ? { ...changes, expected_price_myr: offer } : changes),
+    onError(error) {
       if (error.code === 'fare_changed') setOffer(error.body.price_myr);
       else if (error.kind === 'refused') setOffer(null);
-      onError(error);
-    }
-    write.send(
-      { ...changes, ...priced, revision: booking.revision },
-      { onSuccess, onError: refused },
-    );
-  }
-  const save = form.sender({ send }, (_, saved) => {
-    guard.finish();
-    showToast(text.change.saved(saved));
+    },
   });
-  const newPrice = pending.values.size_class && fareOf(tariff, booking.route_id, values.size_class);
-  const overtaken = !locked && Object.keys(meanwhile).length > 0;
 
   return {
     form,
@@ -111,7 +107,10 @@ export function useChangeForm(booking, tariff) {
     guard,
     meanwhile: overtaken ? meanwhile : undefined,
     acknowledge() {
-      setState({ seen: booking, edits: realEdits(seen, edits) });
+      // An edit that tidies to the old value must not undo what someone else made of that field.
+      const real = differencesIn(checkForm(changeForm(seen), values));
+      form.keepEdits((field) => field in real);
+      setSeen(booking);
       setOffer(null);
       write.reset();
     },

@@ -1,6 +1,9 @@
+import { oneOf } from '@seberang/domain/rule';
 import { useState } from 'react';
-import { useSailingChange } from './useSailingChange';
+import { useChangeBooking } from '../../api/bookingWrites';
+import { useForm } from '../../hooks/useForm';
 import { useText } from '../../stores/language';
+import { showToast } from '../../stores/toast';
 import { Button } from '../../components/kit/Button';
 import { Choices } from '../../components/kit/Choice';
 import { ConfirmSheet } from '../../components/kit/ConfirmSheet';
@@ -29,7 +32,14 @@ export function SailingField({ sailings, form }) {
 function ChangeSailingSheet({ booking, sailings, onClose }) {
   const text = useText();
   const words = text.staffUpdate;
-  const { form, write, move } = useSailingChange(booking, sailings, onClose);
+  const write = useChangeBooking(booking);
+  const ids = sailings.map(({ id }) => id);
+  const form = useForm({ sailing_id: oneOf(ids, 'sailing') });
+  const save = form.sender(write, ({ sailing_id }) => {
+    const { vessel } = sailings.find(({ id }) => id === sailing_id);
+    showToast(words.sailingChanged(booking.plate, vessel));
+    onClose();
+  });
   const { value, error, onChangeText } = form.field('sailing_id');
   return (
     <ConfirmSheet
@@ -39,7 +49,7 @@ function ChangeSailingSheet({ booking, sailings, onClose }) {
       confirm={words.confirmMove}
       keep={words.keep}
       write={write}
-      onConfirm={move}
+      onConfirm={save}
       onClose={onClose}
     >
       <Field label={words.sailing} error={error}>
@@ -54,7 +64,7 @@ function ChangeSailingSheet({ booking, sailings, onClose }) {
   );
 }
 
-/** For a dispatched vehicle that missed its ship. */
+/** For a dispatched vehicle that missed its sailing. */
 export function ChangeSailing({ booking, sailings }) {
   const text = useText();
   const [open, setOpen] = useState(false);

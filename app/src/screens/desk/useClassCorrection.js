@@ -1,4 +1,4 @@
-import { useChangeBooking } from '../../api/changeBooking';
+import { useChangeBooking } from '../../api/bookingWrites';
 import { useTariff } from '../../api/tariff';
 import { fareOf } from '@seberang/domain/tariff';
 import { useText } from '../../stores/language';
@@ -12,7 +12,7 @@ export function useClassCorrection(booking, size_class, onDone) {
   const price = tariff.data && fareOf(tariff.data, booking.route_id, size_class);
 
   function correct() {
-    const change = { revision: booking.revision, size_class, expected_price_myr: price };
+    const change = { size_class, expected_price_myr: price };
     write.send(change, {
       onSuccess() {
         showToast(text.staffUpdate.corrected(booking.plate, size_class));

@@ -2,31 +2,21 @@ import { staffNoteForm, statusNoteForm } from '@seberang/domain/booking';
 import { accept, oneOf } from '@seberang/domain/rule';
 import { nextStatuses } from '@seberang/domain/status';
 import { useState } from 'react';
-import { useAddEvent, useAddNote } from '../../api/deskUpdates';
+import { useAddEvent, useAddNote } from '../../api/bookingWrites';
 import { useText } from '../../stores/language';
-import { newId } from '../../stores/newId';
 import { showToast } from '../../stores/toast';
 import { useForm } from '../../hooks/useForm';
 
-/** Sends the form's note by itself. It keeps one request id until it is saved or reworded. */
-function useLoneNote(booking, form) {
+/** Sends the form's note by itself, with no change of status. */
+function useNoteOnly(booking, form) {
   const text = useText();
   const write = useAddNote(booking);
-  const [sent, setSent] = useState();
-  function send() {
-    const { value: note } = staffNoteForm.note(form.values.note);
-    const body = sent?.note === note ? sent : { note, request_id: newId() };
-    setSent(body);
-    write.send(body, {
-      onSuccess() {
-        showToast(text.staffUpdate.noteSent(booking.plate));
-        setSent(undefined);
-        form.field('note').onChangeText('');
-      },
-    });
+  const { value: note, error } = staffNoteForm.note(form.values.note);
+  function onSuccess() {
+    showToast(text.staffUpdate.noteSent(booking.plate));
+    form.change({ note: '' });
   }
-  const { error } = staffNoteForm.note(form.values.note);
-  return { write, ready: !error, send };
+  return { write, ready: !error, send: () => write.send({ note }, { onSuccess }) };
 }
 
 /** A clerk's update of one booking: choose, be asked, save. */
@@ -48,7 +38,7 @@ export function useStatusUpdate(booking, onSaved) {
     !overtaken && { status: choices[0] },
   );
 
-  const mayBeOwnMove = ['sending', 'unknown', 'done'].includes(write.outcome);
+  const mayBeOwnMove = write.pending || write.outcome === 'done';
   if (booking.status !== from && !mayBeOwnMove) {
     setFrom(booking.status);
     setOvertaken({ wanted: proposal?.status, note: form.values.note.trim() });
@@ -76,7 +66,7 @@ export function useStatusUpdate(booking, onSaved) {
     write,
     proposal,
     overtaken,
-    note: useLoneNote(booking, form),
+    note: useNoteOnly(booking, form),
     propose,
     save,
     withdraw: () => setProposal(null),

@@ -14,7 +14,7 @@ export function SailingActions({ sailing, manifest, removal }) {
   const words = text.sailings;
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
-  const online = useOffline() && { disabled: true, colour: colours.ahead };
+  const whileOffline = useOffline() && { disabled: true, colour: colours.ahead };
   const planned = sailing.state === 'planned';
 
   function ask() {
@@ -34,11 +34,11 @@ export function SailingActions({ sailing, manifest, removal }) {
           icon="calendar-edit"
           label={planned ? words.edit : words.changeDate}
           onPress={() => navigation.navigate('EditSailing', { id: sailing.id })}
-          {...online}
+          {...whileOffline}
         />
       )}
       {planned ? (
-        <TextButton icon="delete-outline" label={words.remove} onPress={ask} {...online} />
+        <TextButton icon="delete-outline" label={words.remove} onPress={ask} {...whileOffline} />
       ) : (
         <>
           <TextButton icon="printer" label={text.manifest.print} onPress={manifest.print} />
@@ -46,7 +46,7 @@ export function SailingActions({ sailing, manifest, removal }) {
             icon="download"
             label={text.manifest.download}
             onPress={manifest.download}
-            {...online}
+            {...whileOffline}
           />
         </>
       )}
@@ -57,7 +57,7 @@ export function SailingActions({ sailing, manifest, removal }) {
           confirm={words.confirmRemove}
           keep={words.keep}
           write={removal}
-          onConfirm={() => removal.send(undefined, { onSuccess })}
+          onConfirm={() => removal.send({}, { onSuccess })}
           onClose={() => setAsking(false)}
         />
       )}

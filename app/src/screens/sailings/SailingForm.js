@@ -33,7 +33,7 @@ export function SailingForm({ title, sailing, form, write }) {
   const words = text.sailings;
   const { vessel, note } = form.values;
   const guard = useLeaveGuard(vessel !== (sailing?.vessel ?? '') || Boolean(note));
-  const save = form.sender(write, (_, saved) => {
+  const save = form.sender(write, (saved) => {
     showToast(words.saved(saved.vessel));
     guard.finish();
   });

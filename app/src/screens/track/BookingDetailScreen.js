@@ -3,7 +3,7 @@ import { mayChange } from '@seberang/domain/booking-change';
 import { arrivalOf } from '@seberang/domain/arrival';
 import { isActive } from '@seberang/domain/status';
 import { useBooking } from '../../api/bookings';
-import { useCancelBooking } from '../../api/cancel';
+import { useCancelBooking } from '../../api/bookingWrites';
 import { useMailWrites } from '../../api/mailUpdates';
 import { useOperator } from '../../api/operator';
 import { alsoRefreshing } from '../../api/resource';
