@@ -27,7 +27,7 @@ function joined(first, second) {
   return { ...first, bookings: [...first.bookings, ...more], next_cursor: second.next_cursor };
 }
 
-/** A refresh is one request, however far the list was scrolled. Rows beyond its reach stay. */
+/** A refresh is one request, however far the list was scrolled. Rows past that page are kept. */
 async function refreshList(cache, filter) {
   const held = () => cache.getQueryData(bookingKeys.list(filter)) ?? { bookings: [] };
   const limit = Math.min(Math.max(held().bookings.length, FIRST_PAGE), LARGEST_PAGE);

@@ -49,7 +49,7 @@ export const detailQuery = (id) => ({
 
 export const useActiveBookings = () => useResource(useQuery({ ...activeQuery, ...useLive() }));
 
-/** The booking's row in any list, while that is all there is or is ahead of its `detail`. */
+/** The booking's row from any list, if `detail` has not loaded or is older than that row. */
 function useNewerRow(id, detail) {
   const cache = useQueryClient();
   const subscribe = useCallback(

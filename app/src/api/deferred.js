@@ -37,13 +37,13 @@ export async function sendDeferred() {
   try {
     for (let send = nextCall(); send; send = nextCall()) await send();
   } catch {
-    // It stays owed until the next reconnect, return to the app or start.
+    // It is tried again at the next reconnect, return to the app or start.
   } finally {
     sending = false;
   }
 }
 
-/** Sends what is owed now, and whenever there is more or a new chance. Returns a stop function. */
+/** Sends what is waiting now, and again whenever there may be more. Returns a stop function. */
 export function watchDeferred() {
   const stops = [
     useLogouts.subscribe(sendDeferred),

@@ -1,4 +1,4 @@
-// An account's arrival on this device, and its one way of leaving.
+// Starting and ending a session on this device.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { forgetFiles } from '../documents/output';
 import { discardAllDrafts, discardDraft } from '../stores/draft';
@@ -28,7 +28,7 @@ function endSession(reason) {
   if (reason === 'signed_out') queueLogout(token);
 }
 
-// Every tab does this for itself, since one may have saved its copies a moment before it heard.
+// Every tab clears for itself, as it may have saved its copies just before it heard of the sign-out.
 useSession.subscribe(({ profile }, before) => {
   if (profile?.id === before.profile?.id) return;
   hideToast();

@@ -29,7 +29,7 @@ export function useTariff(blocked) {
 
 export const isAboutFare = (error) => ['fare_changed', 'no_fare'].includes(error?.code);
 
-/** Takes a refusal's word on the fare for `fields` at once. Any other error changes nothing. */
+/** Stores the fare that a refusal gives for `fields`. Any other error changes nothing. */
 export function correctFare(cache, fields, error) {
   if (!isAboutFare(error)) return;
   cache.setQueryData(

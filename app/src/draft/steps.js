@@ -17,3 +17,7 @@ export function stepsToResume(draft) {
   const last = draft.sentPrice || !unfinished ? 'Review' : unfinished;
   return STEPS.slice(0, STEPS.indexOf(last) + 1);
 }
+
+/** Whether any of the steps is open, on top or beneath another screen. */
+export const isInSteps = (navigation) =>
+  navigation.getRootState().routes.some(({ name }) => STEPS.includes(name));

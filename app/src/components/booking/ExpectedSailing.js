@@ -11,7 +11,7 @@ import { Text } from '../kit/Text';
 const { ink, ground } = tones.info;
 
 /**
- * The ship that a vehicle dropped off on `dropoffDate` should go on; with no date, the next one
+ * The sailing that a vehicle dropped off on `dropoffDate` should go on; with no date, the next one
  * that can still be booked for. Nothing when none is known.
  */
 export function ExpectedSailing({ routeId, dropoffDate, sailings = [] }) {

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { MenuRow } from '../kit/MenuRow';
 import { MailSheet } from './MailSheet';
 
-/** `open()` shows the `sheet` that switches them. A late outcome is reported after it has closed too. */
+/** `open()` shows the `sheet` for e-mail updates. A slow write's toast shows even once that has closed. */
 function useMailSwitch(writes) {
   const words = useText().mailUpdates;
   const { email, mail_updates: isOn } = useProfile();
@@ -55,7 +55,7 @@ export function MailUpdatesRow({ writes }) {
   );
 }
 
-/** Shows only while they are off. */
+/** Offers e-mail updates, while they are off. */
 export function MailUpdatesOffer({ writes }) {
   const words = useText().mailUpdates;
   const { isOn, open, sheet } = useMailSwitch(writes);

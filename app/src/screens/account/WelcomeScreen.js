@@ -24,7 +24,7 @@ export function WelcomeScreen({ navigation }) {
   const paddingTop = useSafeAreaInsets().top + space.l;
   const half = useTextColumn(150);
   useTariff(); // Loaded ahead, so that Check a fare opens at once.
-  // Whoever comes back here has given up the fare that they meant to book.
+  // A visitor who comes back here has given up signing up, so their checked fare is dropped.
   useFocusEffect(useCallback(() => void takeCheckedFare(), []));
   return (
     <Screen

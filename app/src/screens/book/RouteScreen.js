@@ -34,7 +34,7 @@ export function RouteScreen({ navigation }) {
   const active = useActiveBookings();
   const days = useDropoffWindow();
   const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };
-  // What is wrong with a saved choice shows at once: time or the operator changed, not the customer.
+  // A saved date can lapse and a saved route can close, so their errors show at once.
   const form = useFields(rules, fields, editDraft, {
     refusal: useRefusal(),
     eager: ['route_id', 'dropoff_date'],

@@ -5,7 +5,7 @@ import { Segmented } from '../../components/kit/Segmented';
 
 export function VehicleTypeField({ form }) {
   const text = useText();
-  // Each type has its own entries, and the other's may not have been started.
+  // A car and a motorcycle each have their own fields, and the other type's may be blank.
   function choose(vehicle_type) {
     if (vehicle_type !== form.values.vehicle_type) form.hideErrors();
     form.change({ vehicle_type });

@@ -8,7 +8,7 @@ import { confirmDraft, settleDraft } from '../../api/confirm';
 import { correctFare } from '../../api/tariff';
 import { useWriteWithoutId } from '../../api/useWrite';
 import { askAfterBooking } from '../../notifier/permission';
-import { STEPS } from '../../draft/steps';
+import { isInSteps } from '../../draft/steps';
 import { useDraft } from '../../stores/draft';
 import { currentText } from '../../stores/language';
 import { currentUserId } from '../../stores/session';
@@ -21,8 +21,7 @@ export const useConfirming = create(() => false);
 function announce(navigation, { booking, asShown, draftKept }) {
   if (booking.user_id !== currentUserId()) return;
   const words = currentText().review;
-  const opening =
-    !draftKept && navigation.getRootState().routes.some(({ name }) => STEPS.includes(name));
+  const opening = !draftKept && isInSteps(navigation);
   if (opening) {
     navigation.reset({
       routes: [{ name: 'Tabs' }, { name: 'BookingDetail', params: { id: booking.id } }],

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { STEPS } from '../../draft/steps';
+import { isInSteps } from '../../draft/steps';
 import { onDraftsChangedElsewhere, savedDraft } from '../../stores/draft';
 import { useConfirming } from './useConfirm';
 
@@ -8,8 +8,7 @@ export function useLeaveGoneDraft(navigation) {
   useEffect(
     () =>
       onDraftsChangedElsewhere(() => {
-        const inSteps = navigation.getRootState().routes.some(({ name }) => STEPS.includes(name));
-        if (inSteps && !savedDraft() && !useConfirming.getState()) {
+        if (isInSteps(navigation) && !savedDraft() && !useConfirming.getState()) {
           navigation.navigate('Tabs', undefined, { pop: true });
         }
       }),

@@ -6,7 +6,7 @@ import { Card } from '../../components/kit/Card';
 import { DateField } from '../../components/kit/DateField';
 import { ScrollTarget } from '../../components/kit/ScrollArea';
 
-/** The drop-off date, and the ship that it would mean. */
+/** The drop-off date, and the sailing that it would mean. */
 export function DropoffFields({ form, sailings }) {
   const text = useText();
   const days = useDropoffWindow();

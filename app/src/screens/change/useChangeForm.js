@@ -18,7 +18,7 @@ import { useEditForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDated } from '../../hooks/useToday';
 
-/** The booking as the fields of a new one. A class that the name did not give was someone's choice. */
+/** The booking as a form's values. A class that is not the model's usual one counts as chosen. */
 function entryOf(booking) {
   const usual = recogniseVehicle(booking)?.size_class;
   return {

@@ -7,13 +7,13 @@ import { onBookingFinished } from '../../stores/desk';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useTypeAnywhere } from './useTypeAnywhere';
 
-// A pasted page of text finds nothing, as does its start, which is short enough for an address.
+// A pasted page of text would make too long a URL, so only its start is searched for.
 const LONGEST_NAME = 80;
 const searchOf = (typed) => Array.from(tidy(typed)).slice(0, LONGEST_NAME).join('');
 
 /**
- * The desk's one box. `search` is its text once typing has paused. Enter does not wait for that, as
- * a scanner wouldn't: it asks `find(search)` afresh, and a sole match goes to `onOpen`.
+ * The desk's search box. `search` is its text once typing has paused. A scanner ends with Enter,
+ * which does not wait: it asks `find(search)` afresh, and a sole match goes to `onOpen`.
  */
 export function useDeskSearch(find, onOpen) {
   const navigation = useNavigation();

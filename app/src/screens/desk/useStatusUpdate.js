@@ -34,7 +34,7 @@ export function useStatusUpdate(booking, onSaved) {
       sailing_id: (id, { status }) => accept((status === 'dispatched' && id) || undefined),
       ...statusNoteForm,
     },
-    // The step forward is chosen already, but never one that came up while the clerk was at work.
+    // The next state starts out chosen, unless a colleague has moved the booking meanwhile.
     !overtaken && { status: choices[0] },
   );
 

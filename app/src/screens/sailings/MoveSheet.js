@@ -8,7 +8,7 @@ import { TextField } from '../../components/kit/TextField';
 
 const PLATES_NAMED = 12;
 
-/** Asks before a ship's vehicles move, and names those that will not. `move` is `useMoveForm`'s. */
+/** Asks before a sailing's vehicles move, and names those that will not. `move` is `useMoveForm`'s. */
 export function MoveSheet({ sailing, move }) {
   const text = useText();
   const { action, going, staying } = move.proposal;

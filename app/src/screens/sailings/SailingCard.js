@@ -10,7 +10,7 @@ import { Pill } from '../../components/kit/Pill';
 import { Text } from '../../components/kit/Text';
 import { Touchable } from '../../components/kit/Touchable';
 
-/** A timetable's ticket: the ship on an orange band, over its ports and their dates. */
+/** A sailing's ticket: its vessel on an orange band, over its ports and their dates. */
 export function SailingTicket({ sailing }) {
   const text = useText();
   const { vessel, state } = sailing;

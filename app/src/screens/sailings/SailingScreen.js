@@ -14,7 +14,7 @@ import { useMoveForm } from './useMoveForm';
 import { useManifest } from './useManifest';
 import { useText } from '../../stores/language';
 
-/** What the ticks do: 'depart', or once the ship has left, 'arrive' or 'add' a missed vehicle. */
+/** What the ticks do: 'depart', or once the sailing has left, 'arrive' or 'add' a missed vehicle. */
 function actionFor({ state }, side) {
   if (state === 'planned') return 'depart';
   return state === 'departed' && side === 'yard' ? 'add' : 'arrive';

@@ -21,7 +21,7 @@ const row = (text) => (vehicle, index) =>
     <td class="whole">${formatPhone(vehicle.customer.phone)}</td>
   </tr>`;
 
-/** The printable list of all that sailed on a ship, in order of plate. */
+/** The printable list of the vehicles on a sailing, in order of plate. */
 export function manifestPage(text, { sailing, aboard }) {
   const { labels, manifest, sailings } = text;
   const { plate, bookingId, vehicle, sizeClass, phone } = labels;

@@ -18,19 +18,19 @@ export function useMoveForm(sailing) {
   const [skipped, setSkipped] = useState([]);
   const [made, setMade] = useState(0);
 
-  function finish({ moved, skipped: left }) {
+  function finish({ moved, skipped: notMoved }) {
     const { action, listKey, going } = proposal;
     const plates = new Map(going.map(({ id, plate }) => [id, plate]));
-    if (moved.length || !left.length) {
+    if (moved.length || !notMoved.length) {
       showToast(text.sailingVehicles.actions[action].done(sailing.vessel, moved.length));
     }
-    setSkipped(left.map(({ id, reason }) => ({ plate: plates.get(id), reason })));
+    setSkipped(notMoved.map(({ id, reason }) => ({ plate: plates.get(id), reason })));
     setProposal(null);
     form.clear();
     forgetTicks(listKey);
     setMade(made + 1);
     // Leaving keeps Arrive from coming up under the finger that pressed Depart.
-    if (!left.length && navigation.isFocused()) navigation.goBack();
+    if (!notMoved.length && navigation.isFocused()) navigation.goBack();
   }
 
   function send({ note }) {

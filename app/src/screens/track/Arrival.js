@@ -8,7 +8,7 @@ import { groundOf } from '../../styles/variants';
 import { Pill } from '../../components/kit/Pill';
 import { Text } from '../../components/kit/Text';
 
-/** The answer to "when can I collect it?", from `arrivalOf`. Nothing when there is no honest one. */
+/** The answer to "when can I collect it?", from `arrivalOf`. Nothing when it is not known. */
 export function Arrival({ arrival }) {
   const text = useText();
   const { kind, date, earlier } = arrival;

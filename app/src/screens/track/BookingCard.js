@@ -36,7 +36,7 @@ function ProgressBar({ status }) {
   );
 }
 
-/** `sailings`, the timetable, dates a vehicle that is waiting in the yard. */
+/** `sailings` gives an arrival date to a vehicle that is waiting in the yard. */
 export const BookingCard = memo(function BookingCard({ booking, sailings, day, onOpen }) {
   const text = useText();
   const { status, booking_code } = booking;

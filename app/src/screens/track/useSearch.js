@@ -4,7 +4,7 @@ import { tidyPlate } from '@seberang/domain/plate';
 import { SEARCH_PAUSE_MS } from '../../config/timing';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
-// A pasted page of text would make too long a URL. Its start finds nothing either.
+// A pasted page of text would make too long a URL, so only its start is searched for.
 const LONGER_THAN_ANY_MATCH = 20;
 
 /** `box` is the props of a search field, and `search` its tidied text once typing has paused. */
