@@ -1,5 +1,5 @@
 import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import {
   bookingKeys,
   dropBooking,
@@ -52,13 +52,10 @@ export const useActiveBookings = () => useResource(useQuery({ ...activeQuery, ..
 /** The booking's row from any list, if `detail` has not loaded or is older than that row. */
 function useNewerRow(id, detail) {
   const cache = useQueryClient();
-  const subscribe = useCallback(
-    (listener) => {
-      const changed = notifyManager.batchCalls(listener);
-      return cache.getQueryCache().subscribe(({ type }) => type === 'updated' && changed());
-    },
-    [cache],
-  );
+  const subscribe = (listener) => {
+    const changed = notifyManager.batchCalls(listener);
+    return cache.getQueryCache().subscribe(({ type }) => type === 'updated' && changed());
+  };
   return useSyncExternalStore(subscribe, () => {
     const row = knownBookings(cache).get(id)?.booking;
     return row && (detail === undefined || (detail && isNewer(row, detail))) ? row : undefined;
@@ -75,10 +72,7 @@ export function useBooking(id, { live = true } = {}) {
   const query = useQuery({ ...detailQuery(id), ...(live && polling) });
   const detail = query.data;
   const newer = useNewerRow(id, detail);
-  const booking = useMemo(
-    () => (newer ? { ...detail, ...newer } : (detail ?? undefined)),
-    [detail, newer],
-  );
+  const booking = newer ? { ...detail, ...newer } : (detail ?? undefined);
   const listedAt = () => knownBookings(cache).get(id)?.updatedAt;
   return useResource(query, booking, detail ? undefined : listedAt);
 }

@@ -1,6 +1,5 @@
 import { formatPrice } from '@seberang/domain/money';
 import { ROUTE_IDS } from '@seberang/domain/routes';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOpen, lowestFares } from '@seberang/domain/tariff';
 import { useText } from '../../stores/language';
@@ -12,7 +11,7 @@ import { Icon } from '../../components/kit/Icon';
 import { Hint, Text } from '../../components/kit/Text';
 import { RoutePorts } from './RoutePorts';
 
-const RouteCard = memo(function RouteCard({ tariff, routeId, chosen, onChoose }) {
+function RouteCard({ tariff, routeId, chosen, onChoose }) {
   const text = useText();
   const words = text.routeStep;
   const fares = lowestFares(tariff, routeId);
@@ -45,7 +44,7 @@ const RouteCard = memo(function RouteCard({ tariff, routeId, chosen, onChoose })
       </View>
     </Choice>
   );
-});
+}
 
 /** The four routes, each with its lowest fares or why it takes no bookings. */
 export function RouteCards({ tariff, value, onChoose }) {

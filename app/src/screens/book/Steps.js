@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
 import { STEPS } from '../../draft/steps';
@@ -11,7 +10,7 @@ const groundOf = (offset) =>
   offset < 0 ? colours.success : offset ? colours.ahead : colours.accent;
 
 /** Numbered circles: a green tick behind, orange now, slate ahead. */
-export const Steps = memo(function Steps({ step }) {
+export function Steps({ step }) {
   const text = useText();
   const now = STEPS.indexOf(step);
   const spoken = text.steps.position(now + 1, STEPS.length, text.steps.names[step]);
@@ -43,7 +42,7 @@ export const Steps = memo(function Steps({ step }) {
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', gap: 6, paddingVertical: space.xs },

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DeskHeader } from '../../components/desk/DeskHeader';
 import { QueueControls } from './QueueControls';
@@ -27,11 +26,8 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const openId = params?.open;
 
-  const open = useCallback(
-    ({ id }) =>
-      wide ? navigation.setParams({ open: id }) : navigation.navigate('StaffUpdate', { id }),
-    [navigation, wide],
-  );
+  const open = ({ id }) =>
+    wide ? navigation.setParams({ open: id }) : navigation.navigate('StaffUpdate', { id });
   function close() {
     navigation.setParams({ open: undefined });
     finishBooking();
@@ -39,15 +35,12 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
 
   const { filter, search, box, list, counts } = useQueue(params, open);
 
-  const renderItem = useCallback(
-    ({ item }) =>
-      wide ? (
-        <TableRow booking={item} roomy={roomy} open={item.id === openId} onOpen={open} />
-      ) : (
-        <QueueRow booking={item} onOpen={open} />
-      ),
-    [wide, roomy, openId, open],
-  );
+  const renderItem = ({ item }) =>
+    wide ? (
+      <TableRow booking={item} roomy={roomy} open={item.id === openId} onOpen={open} />
+    ) : (
+      <QueueRow booking={item} onOpen={open} />
+    );
   const controls = (
     <QueueControls
       filter={filter}

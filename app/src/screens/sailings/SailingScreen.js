@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useRemoveSailing, useSailingVehicles } from '../../api/sailingDesk';
 import { Placeholder } from '../../components/kit/EmptyState';
 import { BackHeader } from '../../components/kit/Header';
@@ -28,7 +28,7 @@ function Sailing({ resource, header }) {
   const manifest = useManifest(resource.data);
   const removal = useRemoveSailing(sailing);
 
-  const atSea = useMemo(() => aboard.filter(({ status }) => status === 'dispatched'), [aboard]);
+  const atSea = aboard.filter(({ status }) => status === 'dispatched');
   const action = actionFor(sailing, side);
   const listKey = `${sailing.id}/${action}`;
   const tickable = { action, listKey, vehicles: action === 'arrive' ? atSea : yard };

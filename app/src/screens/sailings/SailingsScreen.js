@@ -1,5 +1,4 @@
 import { destinationOf, originOf } from '@seberang/domain/routes';
-import { useCallback } from 'react';
 import { useDeskSailings } from '../../api/sailingDesk';
 import { DeskHeader } from '../../components/desk/DeskHeader';
 import { Button } from '../../components/kit/Button';
@@ -21,7 +20,7 @@ export function SailingsScreen({ navigation }) {
   const offline = useOffline();
   const sailings = useDeskSailings();
   const data = sailings.data?.filter((sailing) => callsAt(port, sailing)).sort(arrivedLast);
-  const open = useCallback(({ id }) => navigation.navigate('Sailing', { id }), [navigation]);
+  const open = ({ id }) => navigation.navigate('Sailing', { id });
 
   return (
     <Screen inTabs header={<DeskHeader title={words.title} resource={sailings} />}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { List } from '../../components/kit/List';
 import { BookingCard } from './BookingCard';
@@ -8,10 +7,9 @@ import { BookingCard } from './BookingCard';
 export function BookingList({ sailings, ...list }) {
   const navigation = useNavigation();
   const day = useToday();
-  const open = useCallback(({ id }) => navigation.navigate('BookingDetail', { id }), [navigation]);
-  const renderItem = useCallback(
-    ({ item }) => <BookingCard booking={item} sailings={sailings} day={day} onOpen={open} />,
-    [open, sailings, day],
+  const open = ({ id }) => navigation.navigate('BookingDetail', { id });
+  const renderItem = ({ item }) => (
+    <BookingCard booking={item} sailings={sailings} day={day} onOpen={open} />
   );
   return <List renderItem={renderItem} {...list} />;
 }
