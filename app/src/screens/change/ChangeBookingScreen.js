@@ -110,9 +110,8 @@ export function ChangeBookingScreen({ route }) {
   const text = useText();
   const { id, part } = route.params;
   const resource = useBooking(id);
-  // A copy saved by 0.1.0 has no revision, so it cannot be changed until it has been refreshed.
-  if (resource.data?.revision) return <ChangeForm resource={resource} part={part} />;
-  return <BookingFrame title={text.change.title} resource={{ ...resource, data: undefined }} />;
+  if (resource.data) return <ChangeForm resource={resource} part={part} />;
+  return <BookingFrame title={text.change.title} resource={resource} />;
 }
 
 const styles = StyleSheet.create({
