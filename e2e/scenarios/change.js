@@ -113,7 +113,8 @@ export default {
     const { user, world } = scene;
     const { booking } = await asCustomer(scene, {});
     await world.move(booking, ['received_at_port', 'dispatched', 'arrived']);
-    await user.tap(card(booking));
+    await user.refresh();
+    await user.tap(card(booking, 'Arrived'));
     await user.seeNo('Change booking');
     await user.tap(/^Who collects/);
     await user.type("Collector's full name", 'Ali bin Contoh');

@@ -54,7 +54,8 @@ export default {
     const { user, world } = scene;
     const { booking } = await asCustomer(scene, {});
     await world.move(booking, ['received_at_port', 'dispatched']);
-    await user.tap(card(booking));
+    await user.refresh();
+    await user.tap(card(booking, 'Dispatched'));
     await seeStatus(user, 'Dispatched');
     await user.seeParts('arrival', []);
     await user.seeParts('port-card', []);
