@@ -43,6 +43,7 @@ browserTest('a phone shows 6 rows, and a desk 15 beside the open booking', async
   await user.tap('Back');
 
   await page.setViewportSize(DESK.viewport);
+  await seeAtLeast(15, rows);
   await user.tap(card(booking));
   for (const width of [1440, 900]) {
     await page.setViewportSize({ width, height: 900 });
@@ -173,6 +174,10 @@ browserTest(
     const departing = await tapsOf(async () => {
       await openSailing(user, sailing);
       await user.tap(tickRow(behind[0]));
+      await eventually(async () => {
+        await user.scrollToEnd();
+        assert.ok(await page.getByRole('checkbox', { name: tickRow(behind[1]) }).isVisible());
+      });
       await user.tap(tickRow(behind[1]));
       await user.tap('Depart with 118 vehicles');
       await user.tap('Yes, depart');
