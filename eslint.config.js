@@ -33,6 +33,8 @@ const SERVER_LAYERS = [
   'mail',
   'deletion',
   'shipping',
+  'repairs',
+  'timetable',
   'backup',
   'api',
   'sweep.js',

@@ -1,5 +1,7 @@
 import { bySubject } from '../by-subject.js';
 import { mail } from './mail.js';
 import { requests } from './requests.js';
+import { sailings } from './sailings.js';
+import { timeline } from './timeline.js';
 
-export const format3 = bySubject(3, { requests, mail });
+export const format3 = bySubject(3, { requests, timeline, sailings, mail });
