@@ -1,42 +1,51 @@
 import { today } from './dates.js';
-import { expectedSailing } from './sailing.js';
 
 const NONE = { kind: 'none' };
 
-function onSailing(sailing, kind) {
-  const { arrives_on: date, previous_arrives_on: previous } = sailing;
+function onSailing({ previous_arrives_on: previous }, sailing, kind) {
+  const date = sailing.arrives_on;
   return { kind, sailing, date, earlier: previous && previous !== date ? previous : undefined };
 }
 
+function whileWaiting(booking, day) {
+  const { expected_sailing: sailing, previous_arrives_on: earlier } = booking;
+  if (!sailing) return earlier ? { kind: 'no_ship', earlier } : NONE;
+  return onSailing(booking, sailing, sailing.departs_on < day ? 'late_leaving' : 'expected');
+}
+
+/** The Malaysian day on which a booking reached its status, if its `events` are loaded. */
+export function dayOfStatus({ status, events }) {
+  const event = events?.find((each) => each.status === status);
+  return event && today(Date.parse(event.created_at));
+}
+
 /**
- * What can honestly be said about when a vehicle arrives, given the timetable `sailings`.
+ * What can honestly be said on `day` about when a vehicle arrives. The ship and its dates are the
+ * booking's own, as the server gave them.
  *
- * | `kind`     | The vehicle                             | `date`            |
- * | ---------- | --------------------------------------- | ----------------- |
- * | `missed`   | was not dropped off on its day          | that day          |
- * | `expected` | should go on the planned `sailing`      | its arrival       |
- * | `aboard`   | is on `sailing`                         | its arrival       |
- * | `late`     | is on `sailing`, whose arrival is past  | that arrival      |
- * | `ready`    | can be collected                        | when it arrived, if `events` are loaded |
- * | `none`     | has no known sailing, or needs none now |                   |
+ * | `kind`         | The vehicle                              | `date`          |
+ * | -------------- | ---------------------------------------- | --------------- |
+ * | `missed`       | was not dropped off on its day           | that day        |
+ * | `expected`     | waits for `sailing`                      | its arrival     |
+ * | `late_leaving` | waits for `sailing`, which is overdue    | its arrival     |
+ * | `no_ship`      | had a ship, and waits for another        |                 |
+ * | `aboard`       | is on `sailing`                          | its arrival     |
+ * | `late`         | is on `sailing`, whose arrival is past   | that arrival    |
+ * | `ready`        | can be collected                         | when it arrived |
+ * | `none`         | has never had a ship, or needs none now  |                 |
  *
- * `earlier` is the arrival date that was given before the present one.
+ * `earlier` is the arrival date that this customer was given before.
  */
-export function arrivalOf(booking, sailings = [], day = today()) {
+export function arrivalOf(booking, day = today()) {
   const { status, sailing, dropoff_date } = booking;
   if (status === 'confirmed' && dropoff_date < day) return { kind: 'missed', date: dropoff_date };
-  if (status === 'confirmed' || status === 'received_at_port') {
-    const expected = expectedSailing(sailings, booking, day);
-    return expected ? onSailing(expected, 'expected') : NONE;
-  }
+  if (status === 'confirmed' || status === 'received_at_port') return whileWaiting(booking, day);
   if (status === 'dispatched' && sailing) {
-    return onSailing(sailing, sailing.arrives_on < day ? 'late' : 'aboard');
+    return onSailing(booking, sailing, sailing.arrives_on < day ? 'late' : 'aboard');
   }
-  if (status !== 'arrived') return NONE;
-  const arrived = booking.events?.find((event) => event.status === 'arrived');
-  return { kind: 'ready', date: arrived && today(Date.parse(arrived.created_at)) };
+  return status === 'arrived' ? { kind: 'ready', date: dayOfStatus(booking) } : NONE;
 }
 
 /** An arrival as one sentence of the catalogue `text`, or undefined when there is nothing to say. */
 export const wordArrival = (text, arrival) =>
-  arrival.date && text.arrival.sentences[arrival.kind](arrival);
+  (arrival.date ?? arrival.earlier) && text.arrival.sentences[arrival.kind](arrival);

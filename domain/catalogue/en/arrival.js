@@ -9,8 +9,11 @@ export const arrival = {
     missed: (arrival) => `Your vehicle was due at the port on ${date(arrival.date)}.`,
     expected: ({ sailing }) =>
       `Expected on ${sailing.vessel}, leaving ${wholeDate(sailing.departs_on)}, arriving about ${wholeDate(sailing.arrives_on)}`,
+    late_leaving: ({ sailing }) =>
+      `${sailing.vessel} was due to leave on ${wholeDate(sailing.departs_on)}. Your vehicle is still expected on it.`,
+    no_ship: () => 'There is no arrival date for now. We will tell you when there is a ship.',
     aboard: ({ sailing }) =>
-      `Aboard ${sailing.vessel}, arriving about ${shortDate(sailing.arrives_on)}`,
+      `Aboard ${sailing.vessel}, expected on ${wholeDate(sailing.arrives_on)}`,
     late: ({ sailing }) =>
       `${sailing.vessel} was due on ${wholeDate(sailing.arrives_on)}. The port has not given a new date yet.`,
     ready: (arrival) => `Arrived on ${date(arrival.date)}`,
@@ -20,6 +23,8 @@ export const arrival = {
     expected: undefined,
     aboard: undefined,
     missed: 'Drop-off missed',
+    late_leaving: 'Late leaving',
+    no_ship: 'Waiting for a ship',
     late: 'Running late',
     ready: 'Ready to collect',
   },

@@ -8,9 +8,12 @@ export const arrival = {
   sentences: {
     missed: (arrival) => `Kenderaan anda sepatutnya diserahkan pada ${date(arrival.date)}.`,
     expected: ({ sailing }) =>
-      `Dijangka dihantar dengan kapal ${sailing.vessel}, berlepas ${wholeDate(sailing.departs_on)}, tiba sekitar ${wholeDate(sailing.arrives_on)}`,
+      `Dijangka berlepas ${wholeDate(sailing.departs_on)} dengan kapal ${sailing.vessel}, dan tiba ${wholeDate(sailing.arrives_on)}`,
+    late_leaving: ({ sailing }) =>
+      `${sailing.vessel} sepatutnya berlepas pada ${wholeDate(sailing.departs_on)}. Kenderaan anda masih dijangka menaikinya.`,
+    no_ship: () => 'Tiada tarikh tiba buat masa ini. Kami akan memaklumkan anda apabila ada kapal.',
     aboard: ({ sailing }) =>
-      `Di atas kapal ${sailing.vessel}, tiba sekitar ${shortDate(sailing.arrives_on)}`,
+      `Di atas kapal ${sailing.vessel}, dijangka tiba ${wholeDate(sailing.arrives_on)}`,
     late: ({ sailing }) =>
       `${sailing.vessel} sepatutnya tiba pada ${wholeDate(sailing.arrives_on)}. Pelabuhan belum memberikan tarikh baharu.`,
     ready: (arrival) => `Tiba pada ${date(arrival.date)}`,
@@ -20,11 +23,13 @@ export const arrival = {
     expected: undefined,
     aboard: undefined,
     missed: 'Terlepas tarikh serahan',
-    late: 'Kapal lewat',
+    late_leaving: 'Lewat berlepas',
+    no_ship: 'Menunggu kapal',
+    late: 'Lewat tiba',
     ready: 'Sedia diambil',
   },
   aboard: (vessel) => `Di atas kapal ${vessel}`,
-  arrives: 'Tiba sekitar',
+  arrives: 'Dijangka tiba',
   earlier: (day) => `sebelumnya ${shortDate(day)}`,
   changed: (day, earlier) => `${shortDate(day)} (sebelumnya ${shortDate(earlier)})`,
   due: (day) => `sepatutnya ${shortDate(day)}`,

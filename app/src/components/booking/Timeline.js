@@ -29,13 +29,14 @@ const Dashes = () => (
   </View>
 );
 
-function Entry({ entry, author, newest, last }) {
+function Entry({ entry, author, newest, last, noteAction }) {
   const text = useText();
   const { title, changes } = wordEntry(text, entry);
   const { icon, tone } = statusLooks[entry.status] ?? updateLooks[entry.kind] ?? updateLooks.note;
   const { ink, ground } = tones[newest ? tone : 'neutral'];
+  const action = entry.note && entry.by === 'port' && noteAction?.(entry);
   return (
-    <View role="listitem" testID="timeline-entry" accessible style={styles.entry}>
+    <View role="listitem" testID="timeline-entry" accessible={!action} style={styles.entry}>
       <View>
         <IconDisc name={icon} size={DISC} colour={ink} ground={ground} />
         {!last && <Dashes />}
@@ -53,13 +54,17 @@ function Entry({ entry, author, newest, last }) {
             {entry.note}
           </Text>
         )}
+        {action}
       </View>
     </View>
   );
 }
 
-/** What has happened, newest first: status events and updates, and who made each. */
-export function Timeline({ booking }) {
+/**
+ * What has happened, newest first: status events and updates, and who made each.
+ * `noteAction(entry)` gives a control to put under each note that the port wrote.
+ */
+export function Timeline({ booking, noteAction }) {
   const text = useText();
   const { by } = text.timeline;
   const own = useProfile()?.id === booking.user_id;
@@ -79,6 +84,7 @@ export function Timeline({ booking }) {
             key={entry.id}
             entry={entry}
             author={authors[entry.by]}
+            noteAction={noteAction}
             newest={index === 0}
             last={index === entries.length - 1}
           />

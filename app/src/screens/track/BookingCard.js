@@ -14,10 +14,12 @@ import { Touchable } from '../../components/kit/Touchable';
 import { StatusPill } from '../../components/booking/StatusPill';
 
 /** The one date that matters now, as `[label, value]`: first the drop-off, and then the arrival. */
-function keyDate(text, booking, { kind, date, earlier }) {
+function keyDate(text, booking, { kind, date, earlier, sailing }) {
   const words = text.arrival;
   if (kind === 'ready') return [words.headlines.ready, text.destination(booking.route_id)];
   if (kind === 'missed' || kind === 'late') return [words.headlines[kind], words.due(date)];
+  if (kind === 'late_leaving') return [words.headlines[kind], sailing.vessel];
+  if (kind === 'no_ship') return [words.headlines[kind], words.earlier(earlier)];
   if (booking.status === 'confirmed' || !isActive(booking.status)) {
     return [text.labels.dropoff, text.date(booking.dropoff_date)];
   }
@@ -36,13 +38,12 @@ function ProgressBar({ status }) {
   );
 }
 
-/** `sailings` gives an arrival date to a vehicle that is waiting in the yard. */
-export const BookingCard = memo(function BookingCard({ booking, sailings, day, onOpen }) {
+export const BookingCard = memo(function BookingCard({ booking, day, onOpen }) {
   const text = useText();
   const { status, booking_code } = booking;
   const vehicle = `${text.vehicleName(booking)} · ${booking.plate}`;
   const route = text.route(booking.route_id);
-  const arrival = arrivalOf(booking, sailings, day);
+  const arrival = arrivalOf(booking, day);
   const when = keyDate(text, booking, arrival);
   const tone = tones[arrivalTones[arrival.kind]];
   const id = `${text.labels.bookingId} ${booking_code}`;

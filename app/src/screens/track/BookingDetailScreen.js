@@ -6,8 +6,6 @@ import { useBooking } from '../../api/bookings';
 import { useCancelBooking } from '../../api/bookingWrites';
 import { useMailWrites } from '../../api/mailUpdates';
 import { useOperator } from '../../api/operator';
-import { alsoRefreshing } from '../../api/resource';
-import { useSailings } from '../../api/sailings';
 import { BookingFrame } from '../../components/booking/BookingFrame';
 import { VehicleAndFare } from './VehicleAndFare';
 import { CancelBooking } from './CancelBooking';
@@ -29,19 +27,18 @@ export function BookingDetailScreen({ route, navigation }) {
   const text = useText();
   const { id } = route.params;
   const resource = useBooking(id);
-  const sailings = useSailings();
   const operator = useOperator().data;
   const cancel = useCancelBooking(resource.data);
   const mailWrites = useMailWrites();
   const top = useRef(null);
   const day = useToday();
-  const arrival = resource.data && arrivalOf(resource.data, sailings.data, day);
+  const arrival = resource.data && arrivalOf(resource.data, day);
   const change = (part) => () => navigation.navigate('ChangeBooking', { id, part });
   const { collector } = text.change;
   const title = resource.data ? text.detail.titleFor(resource.data) : text.detail.title;
 
   return (
-    <BookingFrame title={title} resource={alsoRefreshing(resource, sailings)}>
+    <BookingFrame title={title} resource={resource}>
       {(booking) => (
         <>
           <ScrollTarget ref={top}>

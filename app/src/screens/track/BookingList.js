@@ -4,12 +4,10 @@ import { List } from '../../components/kit/List';
 import { BookingCard } from './BookingCard';
 
 /** A customer's bookings as cards. Other props go to its List. */
-export function BookingList({ sailings, ...list }) {
+export function BookingList(list) {
   const navigation = useNavigation();
   const day = useToday();
   const open = ({ id }) => navigation.navigate('BookingDetail', { id });
-  const renderItem = ({ item }) => (
-    <BookingCard booking={item} sailings={sailings} day={day} onOpen={open} />
-  );
+  const renderItem = ({ item }) => <BookingCard booking={item} day={day} onOpen={open} />;
   return <List renderItem={renderItem} {...list} />;
 }

@@ -1,6 +1,4 @@
 import { useBookingList } from '../../api/bookingList';
-import { alsoRefreshing } from '../../api/resource';
-import { useSailings } from '../../api/sailings';
 import { BookingList } from './BookingList';
 import { ListScreen } from '../../components/kit/ListScreen';
 import { SearchField } from '../../components/kit/SearchField';
@@ -14,8 +12,7 @@ export function HistoryScreen({ navigation, route }) {
   const text = useText();
   const status = route.params?.status === 'past' ? 'past' : 'active';
   const { box, search } = useSearch();
-  const sailings = useSailings();
-  const list = alsoRefreshing(useBookingList({ status, q: search }), sailings);
+  const list = useBookingList({ status, q: search });
   const words = text.history;
   const empty = search
     ? { icon: 'magnify', title: words.noMatch, body: words.noMatchBody }
@@ -25,7 +22,6 @@ export function HistoryScreen({ navigation, route }) {
     <ListScreen title={words.title} resource={list}>
       <BookingList
         resource={list}
-        sailings={sailings.data}
         empty={empty}
         header={
           <>

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useActiveBookings } from '../../api/bookings';
 import { useOperator } from '../../api/operator';
-import { alsoRefreshing } from '../../api/resource';
-import { useSailings } from '../../api/sailings';
 import { useTariff } from '../../api/tariff';
 import { BookingList } from './BookingList';
 import { Button } from '../../components/kit/Button';
@@ -20,8 +18,7 @@ import { colours, space } from '../../styles/theme';
 export function HomeScreen() {
   const text = useText();
   const profile = useProfile();
-  const sailings = useSailings();
-  const active = alsoRefreshing(useActiveBookings(), sailings);
+  const active = useActiveBookings();
   useOperator(); // Loaded ahead, so that any booking has its port and papers offline.
   const shipment = useNewShipment();
   useTariff(); // Loaded ahead, so that a draft can be started at once, and offline.
@@ -46,7 +43,6 @@ export function HomeScreen() {
     >
       <BookingList
         resource={active}
-        sailings={sailings.data}
         empty={{ icon: 'ferry', title: text.home.empty, body: text.home.emptyBody }}
         header={
           <View style={[layout.stack, styles.top]}>
