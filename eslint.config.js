@@ -21,6 +21,7 @@ const SERVER_LAYERS = [
   'version.js',
   'operator-error.js',
   'addresses.js',
+  'spreadsheet.js',
   'db',
   'http',
   'settings',

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { backup } from './commands/backup.js';
+import { addBookingCommands } from './commands/bookings.js';
 import { addCustomerCommands } from './commands/customers.js';
 import { addFareCommands } from './commands/fares.js';
 import { init } from './commands/init.js';
@@ -33,6 +34,7 @@ program
 addStaffCommands(program);
 addCustomerCommands(program);
 addFareCommands(program);
+addBookingCommands(program);
 addSailingCommands(program);
 addOperatorCommands(program);
 program

@@ -6,6 +6,7 @@ import { checkPhone } from '../../domain/phone.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { accept, refuse } from '../../domain/rule.js';
 import { tidy } from '../../domain/text.js';
+import { readTypedDate } from '../../domain/typed-date.js';
 import { SIZE_CLASSES } from '../../domain/vehicles.js';
 
 /** Turns a rule into one of commander's argument parsers. */
@@ -43,4 +44,12 @@ const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 export function emailOrId(typed) {
   const id = tidy(typed).toLowerCase().replace(/[",]/g, '');
   return UUID.test(id) ? { id } : { email: email(typed) };
+}
+
+export function date(typed) {
+  const read = readTypedDate(typed);
+  if (read) return read;
+  throw new InvalidArgumentError(
+    'Give a real date, such as 2027-01-31, 31/1/2027 (day first) or "31 Jan 2027".',
+  );
 }
