@@ -29,6 +29,17 @@ export function readCodeOrPlate(typed) {
 }
 
 /**
+ * A name as it is searched: in lower case, without accents or apostrophes. The server stores this
+ * form, so changing it needs a migration.
+ */
+export const foldName = (name) =>
+  name
+    .replace(/['‘’`´ʼ]/g, '')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/**
  * What to look for in customers: a whole mobile number as `phone`, or the `words` of a name, to be
  * found in that order. In a word, `_` stands for any one character: it replaces apostrophes and
  * accented letters, which come in several forms.

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { foldName } from '../../domain/booking-search.js';
 import { DEFAULT_LANGUAGE } from '../../domain/language.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { recordRemoval } from '../db/removals.js';
@@ -21,14 +22,20 @@ function queryUser(build) {
 const insertUser = queryUser((qb) =>
   qb
     .insertInto('users')
-    .values(slotsFor([...AT_SIGN_UP, 'password_hash']))
+    .values(slotsFor([...AT_SIGN_UP, 'password_hash', 'search_name']))
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning(PROFILE),
 );
 
 /** Resolves to the new profile, or to undefined when the e-mail is taken. */
 export const createUser = (db, { language = DEFAULT_LANGUAGE, ...user }) =>
-  insertUser(db, { ...user, language, id: newId(), created_at: instant() });
+  insertUser(db, {
+    ...user,
+    search_name: foldName(user.full_name),
+    language,
+    id: newId(),
+    created_at: instant(),
+  });
 
 export const findProfile = queryUser((qb, $) =>
   qb.selectFrom('users').select(PROFILE).where('id', '=', $.id),
@@ -48,6 +55,7 @@ const updateUser = query((qb, $) =>
     .updateTable('users')
     .set({
       full_name: sql`coalesce(${$.full_name}, full_name)`,
+      search_name: sql`coalesce(${$.search_name}, search_name)`,
       phone: sql`coalesce(${$.phone}, phone)`,
       language: sql`coalesce(${$.language}, language)`,
       mail_updates: sql`coalesce(${$.mail_updates}, mail_updates)`,
@@ -62,7 +70,8 @@ export function updateProfile(
   { full_name = null, phone = null, language = null, mail_updates },
 ) {
   const asStored = mail_updates === undefined ? null : Number(mail_updates);
-  return updateUser(db, { id, full_name, phone, language, mail_updates: asStored });
+  const search_name = full_name && foldName(full_name);
+  return updateUser(db, { id, full_name, search_name, phone, language, mail_updates: asStored });
 }
 
 /** Holds the user's row until the transaction ends, and resolves to what may just have changed. */
