@@ -1,11 +1,12 @@
 import { NOTE_LIMIT } from './booking.js';
-import { daysFromToday, isCalendarDate } from './dates.js';
+import { daysFromToday, isCalendarDate, today } from './dates.js';
 import { ROUTE_IDS } from './routes.js';
-import { accept, oneOf, refuse } from './rule.js';
+import { accept, ifGiven, oneOf, refuse } from './rule.js';
 import { optionalText, requiredText } from './text.js';
 
 export const SAILING_STATES = ['planned', 'departed', 'arrived'];
 const VESSEL_LIMIT = 60;
+const CUTOFF_DAYS_BEFORE = 60;
 
 /** The most vehicles that one call departs or arrives. */
 export const MOVE_LIMIT = 2000;
@@ -36,19 +37,42 @@ function checkArrival(date, { departs_on }) {
   return isEarly ? refuse('arrivalBeforeDeparture') : checkSailingDate(date);
 }
 
+const addDays = (date, days) => daysFromToday(days, Date.parse(date));
+
+/** A sailing's cut-off once its departure has moved to `date`: as many days before it as now. */
+export const movedCutoff = ({ departs_on, cutoff_on }, date) =>
+  isCalendarDate(date)
+    ? today(Date.parse(cutoff_on) + Date.parse(date) - Date.parse(departs_on))
+    : cutoff_on;
+
+/** Left blank, it is the day before the departure. */
+function checkCutoff(date, { departs_on }) {
+  if (date && !isCalendarDate(date)) return refuse('sailingDate');
+  if (!isCalendarDate(departs_on)) return accept(date);
+  if (!date) return accept(addDays(departs_on, -1));
+  if (date > departs_on) return refuse('cutoffAfterDeparture');
+  const isEarly = date < addDays(departs_on, -CUTOFF_DAYS_BEFORE);
+  return isEarly ? refuse('cutoffTooEarly', { days: CUTOFF_DAYS_BEFORE }) : accept(date);
+}
+
 const rules = {
   vessel: requiredText('vesselMissing', VESSEL_LIMIT),
   departs_on: checkSailingDate,
   arrives_on: checkArrival,
+  cutoff_on: checkCutoff,
 };
 
-/** The fields of a sailing that can change, and that a customer is told about. */
-export const SAILING_FIELDS = Object.keys(rules);
+/** The fields of a sailing whose changes a customer is told about. */
+export const SAILING_FIELDS = ['vessel', 'departs_on', 'arrives_on'];
 
 export const sailingForm = { route_id: oneOf(ROUTE_IDS, 'route'), ...rules };
 
-/** Takes the whole sailing as it is to be, and a note for the customers aboard. */
-export const sailingChangeForm = { ...rules, note: optionalText(NOTE_LIMIT) };
+/** Takes the whole sailing as it is to be, and a note for the customers whom it reaches. */
+export const sailingChangeForm = {
+  ...rules,
+  full: ifGiven(accept),
+  note: optionalText(NOTE_LIMIT),
+};
 
 /**
  * The ship that a vehicle not yet dispatched is expected on, or undefined: its route's first

@@ -76,7 +76,7 @@ test('only a later arrival is called a delay', () => {
     'Arrival: 20 Jan → 22 Jan',
     'Monsoon',
   ]);
-  assert.equal(said(moved('2027-01-19'))[0], 'Sailing changed');
+  assert.equal(said(moved('2027-01-19'))[0], 'Arriving sooner');
   assert.deepEqual(said({ kind: 'schedule', changes: null, note: 'Calm seas' }), [
     'Sailing changed',
     'Calm seas',

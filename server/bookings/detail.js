@@ -1,11 +1,28 @@
+import { sql } from 'kysely';
 import { queryOne } from '../db/query.js';
 import { notFound } from '../http/errors.js';
 import { BOOKING, parseJsonColumns, relatedColumns } from './columns.js';
 
-const entries = (qb, table, columns) =>
+/** An entry from before format 3 stores no name while its clerk still has an account. */
+const actorName = sql`coalesce(actor_name,
+  (select full_name from users where users.id = actor_id and role = 'staff'))`.as('actor_name');
+
+const EVENTS = {
+  table: 'status_events',
+  columns: ['status', 'collected_by', 'collector_name'],
+  forStaff: [actorName],
+};
+const UPDATES = {
+  table: 'booking_updates',
+  columns: ['kind', 'changes', 'cause'],
+  forStaff: [actorName, 'entered_by'],
+};
+
+const entries = (qb, role, { table, columns, forStaff }) =>
   qb
     .selectFrom(table)
     .select(['id', 'sequence', ...columns, 'note', 'actor_id', 'created_at'])
+    .$if(role === 'staff', (rows) => rows.select(forStaff))
     .whereRef('booking_id', '=', 'bookings.id')
     .orderBy('sequence');
 
@@ -16,8 +33,8 @@ const selectAs = (role) =>
       .select([
         ...BOOKING,
         ...relatedColumns(qb, dialect, role),
-        dialect.jsonRows(entries(qb, 'status_events', ['status'])).as('events'),
-        dialect.jsonRows(entries(qb, 'booking_updates', ['kind', 'changes'])).as('updates'),
+        dialect.jsonRows(entries(qb, role, EVENTS)).as('events'),
+        dialect.jsonRows(entries(qb, role, UPDATES)).as('updates'),
       ])
       .where('id', '=', $.id)
       .$if(role !== 'staff', (own) => own.where('user_id', '=', $.user_id)),

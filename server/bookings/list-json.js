@@ -15,8 +15,10 @@ export const jsonColumns = (qb, dialect, role) => [
   ...relatedColumns(qb, dialect, role),
 ];
 
-const bookingJson = ({ booking, sailing, customer }) =>
-  `${booking.slice(0, -1)},"sailing":${sailing}${customer ? `,"customer":${customer}` : ''}}`;
+const bookingJson = ({ booking, sailing, expected_sailing, customer }) =>
+  `${booking.slice(0, -1)},"sailing":${sailing},"expected_sailing":${expected_sailing}${
+    customer ? `,"customer":${customer}` : ''
+  }}`;
 
 /** `{ bookings, ...rest }` as JSON text. */
 export const pageJson = (rows, rest) =>

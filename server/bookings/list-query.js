@@ -49,7 +49,7 @@ function fromCustomers(qb, $, narrow, shape) {
 
 function selectPage(qb, $, dialect, shape) {
   const strategy = STRATEGIES[shape.strategy];
-  const rows = select(qb, $, shape, [...BOOKING, 'sailing_id', 'serial']);
+  const rows = select(qb, $, shape, [...BOOKING, 'sailing_id', 'given_sailing_id', 'serial']);
   if (shape.isIndexed) {
     const narrow = strategy.isMatchAmong($, dialect);
     return strategy.isByCustomer

@@ -32,9 +32,9 @@ async function findRows(db, { role, user_id }, before, filters) {
   const pageSize = filters.limit <= PAGE.usual ? PAGE.usual : PAGE.most;
   const shape = { role, pageSize, statuses, routes, dropoff: desk?.dropoff };
   const found = new Map();
-  for (const { strategy, pattern, candidates } of await planSearches(db, role, filters)) {
-    const select = listQuery({ ...shape, strategy, isIndexed: Boolean(candidates) });
-    const values = { user_id, before, today: desk && today(), pattern, candidates };
+  for (const { strategy, ...sought } of await planSearches(db, role, filters)) {
+    const select = listQuery({ ...shape, strategy, isIndexed: Boolean(sought.candidates) });
+    const values = { user_id, before, today: desk && today(), ...sought };
     for (const row of await select(db, values)) found.set(row.id, row);
   }
   return [...found.values()].sort((one, other) => other.serial - one.serial);

@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { today } from '../../domain/dates.js';
+import { FOLLOWING_CAUSES } from '../../domain/ship-change.js';
 import { query, queryOne } from '../db/query.js';
 import { instant } from '../db/values.js';
 import { queueEntries } from './mail-queue.js';
@@ -18,38 +20,70 @@ const advanceStatus = query((qb, $, dialect) =>
     status: $.status,
     cancelled_reason: $.cancelled_reason,
     sailing_id: sql`coalesce(${$.sailing_id}, sailing_id)`,
+    received_on: sql`coalesce(${$.received_on}, received_on)`,
+  }),
+);
+const advanceShip = query((qb, $, dialect) =>
+  advance(qb, $, dialect).set({
+    given_sailing_id: $.given_sailing_id,
+    given_arrives_on: $.arrives_on,
+    // The last date that was given, other than the one that is given now.
+    previous_arrives_on: sql`coalesce(
+      nullif(given_arrives_on, ${$.arrives_on}), nullif(previous_arrives_on, ${$.arrives_on}))`,
   }),
 );
 
+const clerkName = ($) =>
+  sql`(select full_name from users where id = ${$.actor_id} and role = 'staff')`;
+
 /** Gives each booking an entry at its revision, with columns `copied` from it and others `given`. */
 const entriesIn =
-  (table, { copied = [], given }) =>
+  (table, { copied = [], given, isNamed = true }) =>
   (qb, $, { idIn, randomId }) =>
     qb
       .insertInto(table)
-      .columns(['booking_id', 'sequence', 'created_at', ...copied, 'id', ...given])
+      .columns([
+        'booking_id',
+        'sequence',
+        'created_at',
+        ...copied,
+        'id',
+        ...given,
+        ...(isNamed ? ['actor_name'] : []),
+      ])
       .expression((rows) =>
         rows
           .selectFrom('bookings')
           .select(['id', 'revision', 'updated_at', ...copied, randomId.as('entry_id')])
           .select(given.map((name) => $[name].as(`entry_${name}`)))
+          .$if(isNamed, (named) => named.select(clerkName($).as('actor_name')))
           .where(idIn('id', $.ids)),
       );
 
-const firstEvent = entriesIn('status_events', { copied: ['status'], given: ['actor_id'] });
+const firstEvent = entriesIn('status_events', {
+  copied: ['status'],
+  given: ['actor_id'],
+  isNamed: false,
+});
 const insertFirstEvent = query(firstEvent);
 const insertEvents = query(
-  entriesIn('status_events', { copied: ['status'], given: ['note', 'actor_id'] }),
+  entriesIn('status_events', {
+    copied: ['status'],
+    given: ['note', 'actor_id', 'collected_by', 'collector_name'],
+  }),
 );
 const insertUpdates = query(
-  entriesIn('booking_updates', { given: ['kind', 'changes', 'note', 'actor_id'] }),
+  entriesIn('booking_updates', {
+    given: ['kind', 'changes', 'cause', 'note', 'actor_id', 'entered_by'],
+  }),
 );
 
 /** `entry.ids` is a JSON array of the bookings, whose revisions are the new entries' sequences. */
 async function record(tx, advanceBookings, insertEntries, entry) {
   await advanceBookings(tx, { ...entry, now: instant() });
   await insertEntries(tx, entry);
-  await queueEntries(tx, entry);
+  // The mail about the entry before it tells of this one too.
+  if (!FOLLOWING_CAUSES.includes(entry.cause)) await queueEntries(tx, entry);
 }
 
 /**
@@ -77,22 +111,35 @@ export function withFirstEvent(build) {
 }
 
 /** Moves bookings to `status`, with an event each. A `sailing_id` puts them on that ship. */
-export const moveBookings = (tx, ids, { status, note, actor_id, sailing_id = null }) =>
-  record(tx, advanceStatus, insertEvents, {
+export function moveBookings(tx, ids, { status, note, actor_id, ...event }) {
+  const { sailing_id = null, collected_by = null, collector_name = null } = event;
+  return record(tx, advanceStatus, insertEvents, {
     ids: JSON.stringify(ids),
     status,
     cancelled_reason: status === 'cancelled' ? note : null,
+    received_on: status === 'received_at_port' ? today() : null,
     sailing_id,
+    collected_by,
+    collector_name,
     note,
     actor_id,
   });
+}
 
-/** Adds the same update to each booking. `changes` maps a field to `{ from, to }`. */
-export const addUpdate = (tx, ids, { kind, changes = {}, note = null, actor_id }) =>
-  record(tx, advanceRevision, insertUpdates, {
-    ids: JSON.stringify(ids),
-    kind,
-    changes: JSON.stringify(changes),
-    note,
-    actor_id,
+function updateOf(ids, { changes = {}, cause = null, note = null, entered_by = null, ...rest }) {
+  const { kind, actor_id } = rest;
+  const stored = { ids: JSON.stringify(ids), changes: JSON.stringify(changes) };
+  return { ...stored, kind, cause, note, entered_by, actor_id };
+}
+
+/** Adds the same update to each booking. Its `changes` map a field to `{ from, to }`. */
+export const addUpdate = (tx, ids, update) =>
+  record(tx, advanceRevision, insertUpdates, updateOf(ids, update));
+
+/** The same, and notes that `sailing`, or none, is what their customers have now been given. */
+export const giveShip = (tx, ids, sailing, update) =>
+  record(tx, advanceShip, insertUpdates, {
+    ...updateOf(ids, update),
+    given_sailing_id: sailing?.id ?? null,
+    arrives_on: sailing?.arrives_on ?? null,
   });

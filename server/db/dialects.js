@@ -5,6 +5,7 @@ import {
 } from 'kysely/helpers/postgres';
 import {
   jsonArrayFrom as sqliteJsonRows,
+  jsonBuildObject as sqliteJsonOf,
   jsonObjectFrom as sqliteJsonObject,
 } from 'kysely/helpers/sqlite';
 
@@ -15,6 +16,13 @@ export const sqlite = {
   builder: new Kysely({ dialect: new SqliteDialect({}) }),
   jsonRows: sqliteJsonRows,
   jsonObject: sqliteJsonObject,
+  jsonWithFlag: (rows, columns, flag) =>
+    sql`${rows.select(
+      sqliteJsonOf({
+        ...Object.fromEntries(columns.map((name) => [name, sql.ref(name)])),
+        [flag]: sql`json(iif(${sql.ref(flag)}, 'true', 'false'))`,
+      }).as('json'),
+    )}`,
   anyOf: (jsonArray) => sql`in (select value from json_each(${jsonArray}))`,
   idIn: (column, jsonArray) =>
     sql`${sql.ref(column)} in (select value from json_each(${jsonArray}))`,
@@ -24,6 +32,8 @@ export const sqlite = {
   locked: (rows) => rows,
   activeBookings: (userId) => sql`(select count(*) from bookings
     where user_id = ${userId} and status not in ('collected', 'cancelled'))`,
+  holdTimetable: () => sql`null`,
+  shareTimetable: (routeId) => sql`(select timetable_revision from routes where id = ${routeId})`,
   insertsInWith: false,
   likeAnyCase: (column, pattern) => sql`${sql.ref(column)} like ${pattern}`,
   // In upper case, AND, OR and NOT would be operators.
@@ -36,6 +46,13 @@ export const postgres = {
   builder: new Kysely({ dialect: new PostgresDialect({}) }),
   jsonRows: (rows) => sql`${postgresJsonRows(rows)}::text`,
   jsonObject: (row) => sql`${postgresJsonObject(row)}::text`,
+  // A flag is stored as 0 or 1, and shown as false or true.
+  jsonWithFlag: (rows, columns, flag) =>
+    postgres.jsonObject(
+      rows.select(
+        columns.map((name) => (name === flag ? sql`${sql.ref(name)} = 1`.as(name) : name)),
+      ),
+    ),
   anyOf: (jsonArray) => sql`= any (array(select json_array_elements_text(${jsonArray})))`,
   idIn: (column, jsonArray) =>
     sql`${sql.ref(column)} = any (array(select json_array_elements_text(${jsonArray})::uuid))`,
@@ -43,6 +60,9 @@ export const postgres = {
   locked: (rows) => rows.forNoKeyUpdate(),
   // Locks the customer and then counts afresh. A subquery would miss what was booked meanwhile.
   activeBookings: (userId) => sql`active_bookings(${userId})`,
+  holdTimetable: (routeId) => sql`hold_timetable(${routeId})`,
+  // Waits for whoever holds the timetable, and then gives its revision afresh.
+  shareTimetable: (routeId) => sql`share_timetable(${routeId})`,
   insertsInWith: true,
   likeAnyCase: (column, pattern) => sql`lower(${sql.ref(column)} collate "C") like ${pattern}`,
   hasSearchTerms: (terms) =>

@@ -5,26 +5,28 @@ import {
   mayChange,
   mayEverChange,
 } from '../../domain/booking-change.js';
+import { foldName } from '../../domain/booking-search.js';
 import { expectedPriceForm } from '../../domain/booking.js';
 import { checkForm, message } from '../../domain/rule.js';
-import { SAILING_FIELDS } from '../../domain/sailing.js';
 import { lockUser } from '../accounts/users.js';
 import { readBooking } from '../bookings/detail.js';
-import { lockBookings } from '../bookings/locks.js';
+import { lockBooking } from '../bookings/locks.js';
 import { termsOfBooking } from '../bookings/search-terms.js';
-import { addUpdate } from '../bookings/timeline.js';
 import { query, slotsFor } from '../db/query.js';
 import { ApiError, conflict, invalid } from '../http/errors.js';
 import { accepted } from '../http/input.js';
-import { lockSailing, requireBoardable } from '../sailings/queries.js';
-import { requireFare, requireFreePlate } from './refusals.js';
+import { requireBoardable } from '../sailings/queries.js';
+import { assignShips } from './assign-ships.js';
+import { requireFare, requireFreePlate, staleBooking } from './refusals.js';
 
 const FIXED_FIELDS = ['route_id', 'vehicle_type'];
 
 const updateBooking = query((qb, $) =>
   qb
     .updateTable('bookings')
-    .set(slotsFor([...CHANGEABLE_FIELDS, 'quoted_price_myr', 'search_terms']))
+    .set(
+      slotsFor([...CHANGEABLE_FIELDS, 'quoted_price_myr', 'search_terms', 'collector_search_name']),
+    )
     .where('id', '=', $.id),
 );
 
@@ -54,9 +56,7 @@ function acceptedChanges(session, booking, input) {
   const { values, errors } = checkForm(changeForm(booking), input);
   const fields = Object.keys({ ...values, ...errors });
   requireAllowed(session, booking, fields);
-  if (fields.length > 0 && input.revision !== booking.revision) {
-    throw conflict('stale', message('stale'), { extra: { booking } });
-  }
+  if (fields.length > 0 && input.revision !== booking.revision) throw staleBooking(booking);
   if (errors) throw invalid(errors);
   return values;
 }
@@ -66,14 +66,13 @@ export async function changeBooking(tx, session, id, input) {
   const { expected_price_myr } = accepted(expectedPriceForm, input);
   // So that no other booking of theirs takes the plate meanwhile.
   await lockUser(tx, { id: (await readBooking(tx, session, id)).user_id });
-  const sailing = input.sailing_id && (await lockSailing(tx, input.sailing_id));
-  await lockBookings(tx, [id]);
+  await lockBooking(tx, id);
   const before = await readBooking(tx, session, id);
   const { sailing_id, ...details } = acceptedChanges(session, before, input);
   if (!sailing_id && Object.keys(details).length === 0) return;
 
   const after = { ...before, ...details, sailing_id: sailing_id ?? before.sailing?.id ?? null };
-  if (sailing_id) requireBoardable(sailing, before);
+  if (sailing_id) await requireBoardable(tx, sailing_id, before);
   if (details.plate) await requireFreePlate(tx, after);
   if (details.size_class) {
     after.quoted_price_myr = await requireFare(tx, { ...after, expected_price_myr });
@@ -81,12 +80,10 @@ export async function changeBooking(tx, session, id, input) {
   await updateBooking(tx, {
     ...after,
     search_terms: termsOfBooking(after.booking_code, after.plate),
+    collector_search_name: after.collector_name && foldName(after.collector_name),
   });
 
   const fields = [...Object.keys(details), ...(details.size_class ? ['quoted_price_myr'] : [])];
-  const changes = {
-    ...describeChanges(before, after, fields),
-    ...(sailing_id && describeChanges(before.sailing, sailing, SAILING_FIELDS)),
-  };
-  await addUpdate(tx, [id], { kind: 'amended', changes, actor_id: session.user_id });
+  const changes = describeChanges(before, after, fields);
+  await assignShips(tx, { ids: [id], step: 'change', changes, actor_id: session.user_id });
 }

@@ -1,66 +1,65 @@
-import { describeChanges } from '../../domain/booking-change.js';
-import { SAILING_FIELDS, sailingForm, sailingChangeForm } from '../../domain/sailing.js';
-import { lockAboard } from '../bookings/locks.js';
-import { addUpdate } from '../bookings/timeline.js';
-import { query, queryOne, slotsFor } from '../db/query.js';
-import { newId } from '../db/values.js';
+import { statusNoteForm } from '../../domain/booking.js';
+import { query, queryOne } from '../db/query.js';
 import { accepted } from '../http/input.js';
-import { bookingsOnSailing, lockSailingOrThrow, wrongState } from '../sailings/queries.js';
-
-const insertSailing = queryOne((qb) =>
-  qb
-    .insertInto('sailings')
-    .values({ ...slotsFor(['id', 'route_id', ...SAILING_FIELDS]), state: 'planned' })
-    .returning('id'),
-);
+import { lockSailingOrThrow, lockTimetables } from '../sailings/locks.js';
+import { readSailing, requireRevision, wrongState } from '../sailings/queries.js';
+import { reachOf } from './assign-ships.js';
+import { addition, changeOf, changesSomething, saveEdits } from './sailing-edits.js';
 
 /** Resolves to `{ id }`. */
-export const addSailing = (db, input) =>
-  insertSailing(db, { id: newId(), ...accepted(sailingForm, input) });
+export async function addSailing(tx, session, input) {
+  const { note, ...edit } = addition(input);
+  await lockTimetables(tx, [edit.after.route_id]);
+  await saveEdits(tx, [edit], { note, actor_id: session.user_id });
+  return { id: edit.after.id };
+}
 
 const findLastNote = queryOne((qb, $) =>
   qb.selectFrom('sailings').select('last_note').where('id', '=', $.id),
 );
-const updateSailing = query((qb, $) =>
-  qb
-    .updateTable('sailings')
-    .set(slotsFor([...SAILING_FIELDS, 'previous_departs_on', 'previous_arrives_on', 'last_note']))
-    .where('id', '=', $.id),
+const setLastNote = query((qb, $) =>
+  qb.updateTable('sailings').set({ last_note: $.note }).where('id', '=', $.id),
 );
 
-/** Changes a sailing and tells each booking at sea on it. A note can go by itself. */
+/** Changes a sailing and tells each booking that this bears on. A note can go by itself. */
 export async function changeSailing(tx, session, id, input) {
-  const before = await lockSailingOrThrow(tx, id);
-  const { note, ...after } = accepted(sailingChangeForm, { ...before, ...input });
-  const fields = SAILING_FIELDS.filter((field) => after[field] !== before[field]);
+  const { note, ...edit } = changeOf(await lockSailingOrThrow(tx, id), input);
   // Without a request_id, the same note as last time is all that shows a repeat.
   const isNewNote =
     note && (input.request_id || note !== (await findLastNote(tx, { id })).last_note);
-  if (fields.length === 0 && !isNewNote) return;
-
-  const changes = describeChanges(before, after, fields);
-  const ids = (await lockAboard(tx, id)).map((booking) => booking.id);
-  await addUpdate(tx, ids, { kind: 'schedule', changes, note, actor_id: session.user_id });
-  await updateSailing(tx, {
-    ...after,
-    id,
-    previous_departs_on: changes.departs_on?.from ?? before.previous_departs_on,
-    previous_arrives_on: changes.arrives_on?.from ?? before.previous_arrives_on,
-    last_note: note,
-  });
+  if (!changesSomething(edit) && !isNewNote) return;
+  requireRevision(edit.before, input);
+  await saveEdits(tx, [edit], { note, actor_id: session.user_id });
+  await setLastNote(tx, { id, note });
 }
 
-const deleteIfEmpty = query((qb, $) =>
-  qb
-    .deleteFrom('sailings')
-    .where('id', '=', $.id)
-    .where(({ not, exists }) => not(exists(bookingsOnSailing(qb))))
-    .returning('id'),
+const findVehicle = queryOne((qb, $) =>
+  qb.selectFrom('bookings').select('id').where('sailing_id', '=', $.id).limit(1),
 );
 
-export async function removeSailing(tx, id) {
-  const sailing = await lockSailingOrThrow(tx, id);
-  if (sailing.state !== 'planned') throw wrongState('sailingDeparted', sailing);
-  const deleted = await deleteIfEmpty(tx, { id });
-  if (deleted.length === 0) throw wrongState('sailingHasVehicles', sailing);
+export const hasVehicles = async (db, sailing) => Boolean(await findVehicle(db, sailing));
+
+async function removal(db, before, input) {
+  if (before.state !== 'planned') throw wrongState('sailingDeparted', before);
+  if (await hasVehicles(db, before)) throw wrongState('sailingHasVehicles', before);
+  return { before, ...accepted(statusNoteForm, input) };
+}
+
+/** Removes a planned sailing. Those waiting for it get their next ship. */
+export async function removeSailing(tx, session, id, input) {
+  const { note, ...edit } = await removal(tx, await lockSailingOrThrow(tx, id), input);
+  requireRevision(edit.before, input);
+  await saveEdits(tx, [edit], { note, actor_id: session.user_id });
+}
+
+async function editAskedAbout(db, { id, remove, ...input }) {
+  if (!id) return addition(input);
+  const before = await readSailing(db, id);
+  return remove ? removal(db, before, input) : changeOf(before, input);
+}
+
+/** How many `{ customers, bookings }` an addition, a change or a removal would tell. */
+export async function sailingReach(db, input) {
+  const { note, ...edit } = await editAskedAbout(db, input);
+  return reachOf(db, { edits: [edit], note });
 }

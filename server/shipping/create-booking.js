@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { bookingForm, expectedPriceForm } from '../../domain/booking.js';
+import { today } from '../../domain/dates.js';
+import { expectedSailing } from '../../domain/expected-sailing.js';
 import { checkForm, message } from '../../domain/rule.js';
 import { STAGES } from '../../domain/status.js';
 import { newBookingCode } from '../bookings/code.js';
@@ -10,6 +12,7 @@ import { queryOne } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
 import { offeredFare } from '../fares/queries.js';
 import { conflict, invalid } from '../http/errors.js';
+import { readTimetable } from '../sailings/queries.js';
 import { requireFare, requireFreePlate } from './refusals.js';
 
 export const MAX_ACTIVE_BOOKINGS = 100;
@@ -20,7 +23,7 @@ const confirmForm = { ...bookingForm, ...expectedPriceForm };
 const GIVEN = [
   ...Object.keys(bookingForm),
   ...['id', 'booking_code', 'user_id', 'request_id', 'status', 'revision'],
-  ...['created_at', 'updated_at', 'search_terms'],
+  ...['created_at', 'updated_at', 'search_terms', 'given_sailing_id', 'given_arrives_on'],
 ];
 
 const countActive = queryOne((qb, $, { activeBookings }) =>
@@ -28,7 +31,7 @@ const countActive = queryOne((qb, $, { activeBookings }) =>
 );
 
 // One statement applies every rule. Why it inserted nothing is worked out only when it did.
-const insertBooking = withFirstEvent((qb, $, { activeBookings }) =>
+const insertBooking = withFirstEvent((qb, $, { activeBookings, shareTimetable }) =>
   qb
     .insertInto('bookings')
     .columns([...GIVEN, 'quoted_price_myr'])
@@ -36,7 +39,12 @@ const insertBooking = withFirstEvent((qb, $, { activeBookings }) =>
       offeredFare(qb, $)
         .select([...GIVEN.map((name) => $[name].as(name)), 'price_myr'])
         .where('price_myr', '=', sql`coalesce(${$.expected_price_myr}, price_myr)`)
-        .where(activeBookings($.user_id), '<', $.most),
+        // The ship was chosen from this revision of the timetable. CASE takes the locks in order.
+        .where(
+          sql`case when ${activeBookings($.user_id)} < ${$.most} then ${shareTimetable($.route_id)} end`,
+          '=',
+          $.timetable_revision,
+        ),
     )
     .onConflict((existing) => existing.doNothing()),
 );
@@ -62,7 +70,7 @@ export async function refuseRepeat(db, session, request_id) {
   throw conflict('duplicate_request', message('duplicateRequest'), { extra: { booking } });
 }
 
-/** Throws the reason why nothing was inserted, unless that has passed or was only the code. */
+/** Throws the reason why nothing was inserted, unless that has passed or a new try mends it. */
 async function explainRefusal(db, session, entry) {
   await refuseRepeat(db, session, entry.request_id);
   await requireFreePlate(db, entry);
@@ -73,8 +81,9 @@ async function explainRefusal(db, session, entry) {
   await requireFare(db, entry);
 }
 
-function newEntry(details, booking_code) {
+function newEntry(details, booking_code, timetable) {
   const now = instant();
+  const ship = expectedSailing(timetable.sailings, details, today());
   return {
     ...details,
     id: newId(),
@@ -84,6 +93,9 @@ function newEntry(details, booking_code) {
     created_at: now,
     updated_at: now,
     search_terms: termsOfBooking(booking_code, details.plate),
+    given_sailing_id: ship?.id ?? null,
+    given_arrives_on: ship?.arrives_on ?? null,
+    timetable_revision: timetable.revision,
   };
 }
 
@@ -102,10 +114,13 @@ export async function createBooking(
     throw invalid(errors);
   }
 
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-    const entry = newEntry({ ...values, user_id, request_id, most }, newCode());
+  let timetable = await readTimetable(db, values.route_id);
+  for (let attempt = 0; attempt < ATTEMPTS;) {
+    const entry = newEntry({ ...values, user_id, request_id, most }, newCode(), timetable);
     if (await insertBooking(db, entry)) return readBooking(db, session, entry.id);
     await explainRefusal(db, session, entry);
+    timetable = await readTimetable(db, values.route_id);
+    if (timetable.revision === entry.timetable_revision) attempt++;
   }
   throw new Error('No booking code was free');
 }

@@ -4,7 +4,10 @@ import { queryOne } from '../db/query.js';
 import { findOfferedFare } from '../fares/queries.js';
 import { conflict, noFare } from '../http/errors.js';
 
-// What a new booking and a changed one are both held to.
+// What several writes to a booking are held to.
+
+export const staleBooking = (booking) =>
+  conflict('stale', message('stale'), { extra: { booking } });
 
 const findActive = queryOne((qb, $) =>
   qb

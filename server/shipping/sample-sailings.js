@@ -1,8 +1,9 @@
 import { daysFromToday, today } from '../../domain/dates.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
-import { query } from '../db/query.js';
-import { bookingsOnSailing, listSailings } from '../sailings/queries.js';
-import { addSailing } from './change-sailing.js';
+import { lockTimetables } from '../sailings/locks.js';
+import { listSailings } from '../sailings/queries.js';
+import { hasVehicles } from './change-sailing.js';
+import { addition, saveEdits } from './sailing-edits.js';
 
 /** Made up for the trial. A `weekday` of 0 is Sunday. */
 const SAMPLES = {
@@ -15,32 +16,28 @@ const SAMPLES = {
 /** Far enough for a ship to follow the latest drop-off date. */
 const DAYS_AHEAD = 98;
 
-const deleteMissed = query((qb, $) =>
-  qb
-    .deleteFrom('sailings')
-    .where('vessel', '=', $.vessel)
-    .where('state', '=', 'planned')
-    .where('departs_on', '<', $.today)
-    .where(({ not, exists }) => not(exists(bookingsOnSailing(qb)))),
-);
+function* additionsAfter(last, route_id) {
+  const { vessel, weekday, days } = SAMPLES[route_id];
+  for (let ahead = 1; ahead <= DAYS_AHEAD; ahead++) {
+    const departs_on = daysFromToday(ahead);
+    if (new Date(departs_on).getUTCDay() !== weekday || departs_on <= last?.departs_on) continue;
+    yield addition({ route_id, vessel, departs_on, arrives_on: daysFromToday(ahead + days) });
+  }
+}
 
 /** Carries each route's weekly samples on from the last one, and drops those that never left. */
 export const topUpSampleSailings = (db) =>
   db.transaction(async (tx) => {
+    await lockTimetables(tx, ROUTE_IDS);
+    const sailings = await listSailings(tx);
+    const edits = [];
     for (const route_id of ROUTE_IDS) {
-      const { vessel, weekday, days } = SAMPLES[route_id];
-      await deleteMissed(tx, { vessel, today: today() });
-      const last = (await listSailings(tx)).findLast((sailing) => sailing.vessel === vessel);
-      for (let ahead = 1; ahead <= DAYS_AHEAD; ahead++) {
-        const departs_on = daysFromToday(ahead);
-        if (new Date(departs_on).getUTCDay() !== weekday || departs_on <= last?.departs_on)
-          continue;
-        await addSailing(tx, {
-          route_id,
-          vessel,
-          departs_on,
-          arrives_on: daysFromToday(ahead + days),
-        });
+      const samples = sailings.filter(({ vessel }) => vessel === SAMPLES[route_id].vessel);
+      for (const before of samples) {
+        const isMissed = before.state === 'planned' && before.departs_on < today();
+        if (isMissed && !(await hasVehicles(tx, before))) edits.push({ before });
       }
+      edits.push(...additionsAfter(samples.at(-1), route_id));
     }
+    await saveEdits(tx, edits, { actor_id: null });
   });

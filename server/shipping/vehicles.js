@@ -1,4 +1,4 @@
-import { customerColumn, parseJsonColumns } from '../bookings/columns.js';
+import { customerColumn, EXPECTED_SAILING_ID, parseJsonColumns } from '../bookings/columns.js';
 import { query } from '../db/query.js';
 
 /** What a ship's lists show of a booking, beside its customer. */
@@ -17,16 +17,26 @@ export const VEHICLE = [
 const vehicles = (qb, dialect) =>
   qb
     .selectFrom('bookings')
-    .select([...VEHICLE, customerColumn(qb, dialect)])
+    .select([
+      ...VEHICLE,
+      EXPECTED_SAILING_ID.as('expected_sailing_id'),
+      customerColumn(qb, dialect),
+    ])
     .orderBy('plate')
     .orderBy('booking_code');
 
 const selectYard = query((qb, $, dialect) =>
   vehicles(qb, dialect).where('route_id', '=', $.route_id).where('status', '=', 'received_at_port'),
 );
+const selectDue = query((qb, $, dialect) =>
+  vehicles(qb, dialect).where('given_sailing_id', '=', $.id).where('status', '=', 'confirmed'),
+);
 const selectAboard = query((qb, $, dialect) =>
   vehicles(qb, dialect).where('sailing_id', '=', $.id),
 );
+
+/** The vehicles that are expected on a sailing and have yet to be dropped off, by plate. */
+export const listDue = async (db, sailing) => (await selectDue(db, sailing)).map(parseJsonColumns);
 
 /** The vehicles that are waiting on a sailing's route, by plate. */
 export const listYard = async (db, sailing) =>

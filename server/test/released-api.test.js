@@ -73,7 +73,7 @@ test('a program written to 0.1.0 works beside sailings, changes and notes', asyn
   );
   assert.deepEqual(
     [now.revision, now.customer],
-    [7, { full_name: 'Old Program', phone: '+60123456789' }],
+    [8, { full_name: 'Old Program', phone: '+60123456789' }],
   );
   assert.deepEqual([...missing(FIELDS, now), ...missing(EVENT_FIELDS, now.events[0])], []);
   const late = await call(token, `${path}/cancel`, {});

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { daysFromToday, dropoffWindow, today } from '../../domain/dates.js';
+import { expectedSailing } from '../../domain/expected-sailing.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
-import { expectedSailing } from '../../domain/sailing.js';
 import { DAY } from '../db/values.js';
 import { topUpSampleSailings } from '../shipping/sample-sailings.js';
 import { atOnce, expect, refusedFields } from './support/client.js';
@@ -32,7 +32,7 @@ test('anyone sees what is planned or at sea, by date; staff also what arrived la
   await clerk.arrive(emptied);
   await clerk.arrive(unloading, [cars[0]]);
 
-  assert.deepEqual(await listed(stranger), [{ ...atSea, state: 'departed' }, planned]);
+  assert.deepEqual(await listed(stranger), [{ ...atSea, state: 'departed', revision: 2 }, planned]);
   assert.deepEqual(
     ids(await listed(clerk, '?arrived=recent')),
     ids([unloading, emptied, atSea, planned]),
@@ -78,7 +78,7 @@ test('a departure moves just the received cars that it names, and says why not t
 
   const named = [first, elsewhere, second, unreceived, first, unknown];
   assert.deepEqual(await expect(clerk.depart(sailing, named, 'Deck 4'), 200), {
-    sailing: { ...sailing, state: 'departed' },
+    sailing: { ...sailing, state: 'departed', revision: 2 },
     moved: ids([first, second]),
     skipped: [
       { id: elsewhere.id, reason: 'other_route' },

@@ -94,7 +94,9 @@ test('the timeline has a line for every field that can change', () => {
     fields,
     inEachLanguage('timeline.fields', (text) => text.timeline.fields),
   );
-  const hasLine = (field) => wordChanges(catalogueOf('en'), { [field]: { from: 'x' } }).length;
+  const samples = { size_class: 'sedan', collector_phone: '+60123456789' };
+  const hasLine = (field) =>
+    wordChanges(catalogueOf('en'), { [field]: { to: samples[field] ?? '2027' } }).length;
   assertKnown(fields, { 'FORMATS in timeline.js': fields.filter(hasLine) });
 });
 
@@ -110,8 +112,8 @@ test('every kind of update has a title, a look and a place in the answers', () =
 
 test('the kinds of update that the server writes are those that the timeline knows', () => {
   const written = readdirSync(new URL('..', import.meta.url), { recursive: true })
-    .filter((file) => file.endsWith('.js') && !file.startsWith('test'))
-    .flatMap((file) => [...read(`../${file}`).matchAll(/addUpdate\([^;]*?kind: '(\w+)'/g)])
+    .filter((file) => /^(shipping|repairs)\W.*\.js$/.test(file))
+    .flatMap((file) => [...read(`../${file}`).matchAll(/kind: '(\w+)'/g)])
     .map(([, kind]) => kind);
   assert.deepEqual(new Set(written), new Set(UPDATE_KINDS));
 });

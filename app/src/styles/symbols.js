@@ -15,10 +15,18 @@ export const updateLooks = {
   amended: { icon: 'pencil', tone: 'info' },
   note: { icon: 'message-text', tone: 'info' },
   schedule: { icon: 'calendar-clock', tone: 'warning' },
+  withdrawn: { icon: 'message-off', tone: 'neutral' },
+  undone: { icon: 'undo', tone: 'warning' },
 };
 
 /** The arrivals that stand out from a plain date. */
-export const arrivalTones = { missed: 'warning', late: 'warning', ready: 'success' };
+export const arrivalTones = {
+  missed: 'warning',
+  late: 'warning',
+  late_leaving: 'warning',
+  no_ship: 'warning',
+  ready: 'success',
+};
 
 export const sailingLooks = {
   planned: { icon: 'calendar-month', tone: 'info' },

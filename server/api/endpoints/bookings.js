@@ -31,7 +31,9 @@ const page = response({
   next_cursor: z.string().nullable(),
   counts: deskCounts.optional(),
 });
-const wrongStatus = conflictResponse('invalid_transition, with the current booking', { booking });
+const wrongStatus = conflictResponse('invalid_transition or stale, with the current booking', {
+  booking,
+});
 const bookingOrFare = { booking: booking.optional(), price_myr: money.optional() };
 const notCreated = conflictResponse(
   'duplicate_request, with the original booking; duplicate_plate; too_many_bookings; or fare_changed, with price_myr',
@@ -136,7 +138,11 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
     },
     write(tx, { session, params, body }) {
       const { reason } = accepted(cancelForm, body);
-      return changeStatus(tx, session, params.id, { status: 'cancelled', note: reason });
+      return changeStatus(tx, session, params.id, {
+        status: 'cancelled',
+        note: reason,
+        revision: body.revision,
+      });
     },
     answer,
     after: (request) => logAction(request, 'change_status', { status: 'cancelled' }),

@@ -6,15 +6,29 @@ import { forbidden, unauthenticated } from '../../http/errors.js';
 import { accepted, idParams } from '../../http/input.js';
 import { languageOf } from '../../http/language.js';
 import { listSailings, listWithRecent, readSailing } from '../../sailings/queries.js';
-import { addSailing, changeSailing, removeSailing } from '../../shipping/change-sailing.js';
+import {
+  addSailing,
+  changeSailing,
+  removeSailing,
+  sailingReach,
+} from '../../shipping/change-sailing.js';
 import { manifestCsv } from '../../shipping/manifest.js';
 import { arrive, depart } from '../../shipping/move-sailing.js';
-import { listAboard, listYard } from '../../shipping/vehicles.js';
+import { listAboard, listDue, listYard } from '../../shipping/vehicles.js';
 import { logStaffAction } from '../logging.js';
-import { conflictResponse, nothing, response, sailing, vehicle } from '../shapes/responses.js';
+import {
+  conflictResponse,
+  listedSailing,
+  nothing,
+  response,
+  sailing,
+  vehicle,
+} from '../shapes/responses.js';
 import {
   arriveBody,
   departBody,
+  reachBody,
+  removalBody,
   sailingBody,
   sailingFilters,
   sailingChangeBody,
@@ -25,7 +39,11 @@ const MOVE_BYTES = 128 * 1024;
 
 const config = { access: 'staff' };
 const one = response({ sailing });
-const wrongState = conflictResponse('invalid_transition, with the current sailing', { sailing });
+const wrongState = conflictResponse('invalid_transition or stale, with the current sailing', {
+  sailing,
+});
+const stale = conflictResponse('stale, with the current sailing', { sailing });
+const vehicles = z.array(vehicle);
 const moveResult = response({
   sailing,
   moved: z.array(z.guid()),
@@ -46,7 +64,7 @@ export function sailingEndpoints(app, { db }) {
     schema: {
       summary: 'List the sailings that are planned or at sea, by departure date',
       querystring: sailingFilters,
-      response: { 200: response({ sailings: z.array(sailing) }) },
+      response: { 200: response({ sailings: z.array(listedSailing) }) },
     },
     async handler({ session, query }) {
       if (!query.arrived) return { sailings: await listSailings(db) };
@@ -58,19 +76,29 @@ export function sailingEndpoints(app, { db }) {
   app.write('POST /sailings', {
     config,
     schema: { summary: 'Add a sailing', body: sailingBody, response: { 201: one } },
-    write: (tx, { body }) => addSailing(tx, body),
+    write: (tx, { session, body }) => addSailing(tx, session, body),
     keep: ({ id }) => ({ id }),
     answer,
     after: (request, { id }) => logAction(request, 'add_sailing', { sailing_id: id }),
   });
 
+  app.post('/sailings/reach', {
+    config: { ...config, once: false },
+    schema: {
+      summary: 'Count who would be told if a sailing were added, changed or removed',
+      body: reachBody,
+      response: { 200: response({ customers: z.int(), bookings: z.int() }), 409: wrongState },
+    },
+    handler: ({ body }) => sailingReach(db, body),
+  });
+
   app.write('PATCH /sailings/:id', {
     config,
     schema: {
-      summary: 'Change a sailing, and tell each booking at sea on it',
+      summary: 'Change a sailing, and tell each booking that this bears on',
       params: idParams,
       body: sailingChangeBody,
-      response: { 200: one },
+      response: { 200: one, 409: stale },
     },
     write: (tx, { session, params, body }) => changeSailing(tx, session, params.id, body),
     answer,
@@ -80,11 +108,12 @@ export function sailingEndpoints(app, { db }) {
   app.write('DELETE /sailings/:id', {
     config,
     schema: {
-      summary: 'Remove a sailing that is still planned and has no vehicles',
+      summary: 'Remove a sailing that is still planned and has no vehicles aboard',
       params: idParams,
+      body: removalBody,
       response: { 204: nothing, 409: wrongState },
     },
-    write: (tx, { params }) => removeSailing(tx, params.id),
+    write: (tx, { session, params, body }) => removeSailing(tx, session, params.id, body),
     after: (request) => logAction(request, 'remove_sailing'),
   });
 
@@ -107,16 +136,25 @@ export function sailingEndpoints(app, { db }) {
   app.get('/sailings/:id/vehicles', {
     config,
     schema: {
-      summary: "List the vehicles waiting on a sailing's route, and those that sailed on it",
+      summary: "List the vehicles due for a sailing, those in its route's yard, and those aboard",
       params: idParams,
-      response: { 200: response({ sailing, yard: z.array(vehicle), aboard: z.array(vehicle) }) },
+      response: { 200: response({ sailing, due: vehicles, yard: vehicles, aboard: vehicles }) },
     },
     async handler({ params }) {
       const found = await readSailing(db, params.id);
-      // A vehicle that leaves between the two reads is in both.
+      const due = await listDue(db, found);
       const [yard, aboard] = [await listYard(db, found), await listAboard(db, found)];
-      const left = new Set(aboard.map(({ id }) => id));
-      return { sailing: found, yard: yard.filter(({ id }) => !left.has(id)), aboard };
+      // A vehicle that moves on between the reads is in two of them.
+      const without = (list, later) => {
+        const ids = new Set(later.map(({ id }) => id));
+        return list.filter(({ id }) => !ids.has(id));
+      };
+      return {
+        sailing: found,
+        due: without(due, [...yard, ...aboard]),
+        yard: without(yard, aboard),
+        aboard,
+      };
     },
   });
 

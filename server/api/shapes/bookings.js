@@ -2,11 +2,15 @@ import { z } from 'zod';
 import { DESK_LISTS } from '../../../domain/desk-lists.js';
 import { PORT_IDS, ROUTE_IDS } from '../../../domain/routes.js';
 import { STATUSES } from '../../../domain/status.js';
+import { TAKERS } from '../../../domain/timeline.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../../domain/vehicles.js';
 import { PAGE, STATUS_FILTERS } from '../../bookings/list.js';
 import { choice, issue, text, uuid } from '../../http/input.js';
 
 const LIMIT_MESSAGE = issue('pageSize', { most: PAGE.most });
+const revision = z
+  .int(issue('revision'))
+  .describe('The revision of the booking that the caller saw');
 const expectedPrice = text.nullish().describe('The fare that the caller saw, like "1850.00"');
 
 // The choices are only documented here: a repeated request is answered whatever it now holds.
@@ -28,7 +32,7 @@ export const changeBody = confirmBody
   .omit({ request_id: true })
   .partial()
   .extend({
-    revision: z.int(issue('revision')).describe('The revision of the booking that the caller saw'),
+    revision,
     collector_name: text.nullish().describe('Null, with collector_phone, removes the collector'),
     collector_phone: text.nullish(),
     sailing_id: uuid.optional(),
@@ -59,10 +63,12 @@ export const listFilters = z.object({
   cursor: text.optional().describe('The next_cursor of the page before'),
 });
 
-export const cancelBody = z.object({ reason: text.nullish() });
+export const cancelBody = z.object({ reason: text.nullish(), revision: revision.optional() });
 export const eventBody = z.object({
   status: choice(STATUSES),
   note: text.nullish(),
   sailing_id: uuid.nullish().describe('With dispatched: the ship that it leaves on'),
+  collected_by: choice(TAKERS).nullish().describe('With collected: who takes the vehicle'),
+  revision: revision.optional(),
 });
 export const noteBody = z.object({ request_id: uuid, note: text });

@@ -3,8 +3,9 @@ import { DESK_LISTS } from '../../../domain/desk-lists.js';
 import { LANGUAGES } from '../../../domain/language.js';
 import { ROUTE_IDS } from '../../../domain/routes.js';
 import { SAILING_STATES } from '../../../domain/sailing.js';
+import { CAUSES } from '../../../domain/ship-change.js';
 import { STATUSES } from '../../../domain/status.js';
-import { UPDATE_KINDS } from '../../../domain/timeline.js';
+import { TAKERS, UPDATE_KINDS } from '../../../domain/timeline.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../../domain/vehicles.js';
 import { VEHICLE } from '../../shipping/vehicles.js';
 
@@ -51,9 +52,18 @@ export const sailing = record('Sailing', {
   vessel: text,
   departs_on: z.iso.date(),
   arrives_on: z.iso.date(),
+  cutoff_on: z.iso.date().describe('The last drop-off day'),
+  full: z.boolean().describe('It keeps the bookings that it has, and takes no others'),
   state: z.enum(SAILING_STATES),
+  revision: z.int().min(1).describe('Rises with each change'),
   previous_departs_on: z.iso.date().nullable().describe('What it was before its last change'),
   previous_arrives_on: z.iso.date().nullable().describe('What it was before its last change'),
+});
+
+export const listedSailing = record('ListedSailing', {
+  ...sailing.shape,
+  waiting: z.int().min(0).optional().describe('With arrived=recent: how many bookings expect it'),
+  aboard: z.int().min(0).optional().describe('With arrived=recent: how many are Dispatched on it'),
 });
 
 export const listedBooking = record('ListedBooking', {
@@ -78,6 +88,11 @@ export const listedBooking = record('ListedBooking', {
   created_at: instant,
   updated_at: instant,
   sailing: sailing.nullable(),
+  expected_sailing: sailing.nullable().describe('What a Confirmed or Received booking waits for'),
+  previous_arrives_on: z.iso
+    .date()
+    .nullable()
+    .describe('The arrival date that this booking was given before its present one'),
   customer: response({ full_name: text, phone: text }).optional().describe('For staff only'),
 });
 
@@ -86,15 +101,26 @@ const entry = {
   sequence: z.int().min(1).describe('Events and updates share one count'),
   note: text.nullable(),
   actor_id: id.nullable(),
+  actor_name: text.nullable().optional().describe("For staff only: the clerk's name"),
   created_at: instant,
 };
 
-const event = record('StatusEvent', { ...entry, status });
+const event = record('StatusEvent', {
+  ...entry,
+  status,
+  collected_by: z.enum(TAKERS).nullable().describe('With collected: who took the vehicle'),
+  collector_name: text.nullable().describe('With a collector: their name at that moment'),
+});
 
 const update = record('Update', {
   ...entry,
   kind: z.enum(UPDATE_KINDS),
   changes: z.record(text, response({ from: text.nullable(), to: text.nullable() })),
+  cause: z.enum(CAUSES).nullable().describe('Why the ship or its dates changed'),
+  entered_by: text
+    .nullable()
+    .optional()
+    .describe('For staff only, with undone: the clerk who had entered the status'),
 });
 
 export const booking = record('Booking', {
@@ -103,10 +129,10 @@ export const booking = record('Booking', {
   updates: z.array(update).describe('Oldest first'),
 });
 
-export const vehicle = record(
-  'Vehicle',
-  Object.fromEntries([...VEHICLE, 'customer'].map((name) => [name, listedBooking.shape[name]])),
-);
+export const vehicle = record('Vehicle', {
+  ...Object.fromEntries([...VEHICLE, 'customer'].map((name) => [name, listedBooking.shape[name]])),
+  expected_sailing_id: id.nullable(),
+});
 
 export const deskCounts = record(
   'DeskCounts',

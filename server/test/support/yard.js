@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { ROUTE_IDS } from '../../../domain/routes.js';
 import { startSession } from '../../accounts/sessions.js';
 import { createUser } from '../../accounts/users.js';
 import { readBooking } from '../../bookings/detail.js';
 import { moveBookings } from '../../bookings/timeline.js';
 import { query } from '../../db/query.js';
+import { lockTimetables } from '../../sailings/locks.js';
+import { assignShips } from '../../shipping/assign-ships.js';
 import { createBooking } from '../../shipping/create-booking.js';
 import { bookingDetails } from './people.js';
 
@@ -30,7 +33,11 @@ export async function fillYard(db, staffId, count, changes) {
   const booked = await Promise.all(Array.from({ length: count }, book));
   const ids = booked.map(({ id }) => id);
   const receipt = { status: 'received_at_port', note: null, actor_id: staffId };
-  await db.transaction((tx) => moveBookings(tx, ids, receipt));
+  await db.transaction(async (tx) => {
+    await lockTimetables(tx, ROUTE_IDS);
+    await moveBookings(tx, ids, receipt);
+    await assignShips(tx, { ids, step: 'event', actor_id: staffId });
+  });
   return Promise.all(
     booked.map(async ({ id, token }) => ({
       ...(await readBooking(db, { role: 'staff' }, id)),
