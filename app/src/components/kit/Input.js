@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colours, space, type } from '../../styles/theme';
 import { fieldBox } from './Field';
 import { IconDisc } from './Icon';
+import { typingHandlers } from './typing';
 
 const SELECTION_COLOURS = Platform.select({
   // Android paints a selection in its colour at full strength, behind the text.
@@ -34,6 +35,7 @@ export function Input({ as: Control = TextInput, icon, after, error, onFocus, on
         }}
         {...SELECTION_COLOURS}
         {...props}
+        {...typingHandlers(props)}
       />
       {after}
     </View>
