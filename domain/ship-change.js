@@ -53,10 +53,14 @@ function causeWithEvent({ booking, from, to }) {
   return from.cutoff_on < dayAtPort(booking) ? 'received_late' : 'received_early';
 }
 
+const causeWithChange = (situation) =>
+  ({ confirmed: 'new_dropoff', dispatched: 'moved' })[situation.booking.status] ??
+  causeInTimetable(situation);
+
 const CAUSE_BY_STEP = {
   timetable: causeInTimetable,
   event: causeWithEvent,
-  change: ({ booking }) => (booking.status === 'dispatched' ? 'moved' : 'new_dropoff'),
+  change: causeWithChange,
   undo: () => 'undone',
 };
 

@@ -126,20 +126,21 @@ export function moveBookings(tx, ids, { status, note, actor_id, ...event }) {
   });
 }
 
-function updateOf(ids, { changes = {}, cause = null, note = null, entered_by = null, ...rest }) {
-  const { kind, actor_id } = rest;
-  const stored = { ids: JSON.stringify(ids), changes: JSON.stringify(changes) };
-  return { ...stored, kind, cause, note, entered_by, actor_id };
-}
-
-/** Adds the same update to each booking. Its `changes` map a field to `{ from, to }`. */
-export const addUpdate = (tx, ids, update) =>
-  record(tx, advanceRevision, insertUpdates, updateOf(ids, update));
-
-/** The same, and notes that `sailing`, or none, is what their customers have now been given. */
-export const giveShip = (tx, ids, sailing, update) =>
-  record(tx, advanceShip, insertUpdates, {
-    ...updateOf(ids, update),
-    given_sailing_id: sailing?.id ?? null,
-    arrives_on: sailing?.arrives_on ?? null,
+/**
+ * Adds the same update to each booking. `changes` maps a field to `{ from, to }`. With `ship`, that
+ * sailing, or null, is what their customers have now been given; only `assignShips` passes it.
+ */
+export function addUpdate(tx, ids, { kind, changes = {}, actor_id, ship, ...update }) {
+  const { cause = null, note = null, entered_by = null } = update;
+  return record(tx, ship === undefined ? advanceRevision : advanceShip, insertUpdates, {
+    ids: JSON.stringify(ids),
+    kind,
+    changes: JSON.stringify(changes),
+    cause,
+    note,
+    entered_by,
+    actor_id,
+    given_sailing_id: ship?.id ?? null,
+    arrives_on: ship?.arrives_on ?? null,
   });
+}

@@ -2,7 +2,7 @@ import { today } from '../../domain/dates.js';
 import { expectedSailing, isWaiting, WAITING_STATUSES } from '../../domain/expected-sailing.js';
 import { shipChange } from '../../domain/ship-change.js';
 import { literals } from '../bookings/columns.js';
-import { giveShip } from '../bookings/timeline.js';
+import { addUpdate } from '../bookings/timeline.js';
 import { query } from '../db/query.js';
 import { listPlannedAnd } from '../sailings/queries.js';
 
@@ -50,7 +50,7 @@ async function findConcerned(db, { ids = [], step, edits }) {
   if (edited.length > 0) lists.push(await selectAboard(db, { ids: JSON.stringify(idsOf(edited)) }));
   const named = ids.length > 0 ? await selectByIds(db, { ids: JSON.stringify(ids) }) : [];
   const found = byId([...lists.flat(), ...named.map((booking) => ({ ...booking, step }))]);
-  return [...found.values()].filter(({ status }) => isWaiting(status) || status === 'dispatched');
+  return [...found.values()];
 }
 
 /** The sailings that matter to `concerned`, by id, as they were before `edits` and are after. */
@@ -65,21 +65,26 @@ async function bothTimetables(db, concerned, edits) {
   return { before: withEdits('before'), after: withEdits('after') };
 }
 
-/** The ship that a booking is to have and the update that says so, or undefined for no news. */
-function newsFor(booking, { before, after }, { edits, changes, note }, day) {
-  const { step = 'timetable', given_sailing_id } = booking;
+/** The `ship` that a booking is to have, with the `changes` and their `cause`, or undefined. */
+function changeOfShip(booking, { before, after }, day) {
+  const { status, step = 'timetable', given_sailing_id } = booking;
+  if (!isWaiting(status) && status !== 'dispatched') return;
   const [from, left] = [before.get(given_sailing_id), after.get(given_sailing_id)];
-  const to = isWaiting(booking.status)
+  const to = isWaiting(status)
     ? expectedSailing([...after.values()], { ...booking, expected_sailing: left }, day)
     : after.get(booking.sailing_id);
-  const update = shipChange(step, { booking, from, left, to, today: day });
+  const change = shipChange(step, { booking, from, left, to, today: day });
+  return change && { ...change, ship: to ?? null };
+}
+
+/** The update that a booking gets, or undefined if it has no news. */
+function newsFor({ step, given_sailing_id }, change, { edits, changes, note }) {
   if (step === 'change') {
-    return { to, ...update, kind: 'amended', changes: { ...changes, ...update?.changes } };
+    return { ...change, kind: 'amended', changes: { ...changes, ...change?.changes } };
   }
-  const isNoted = step === 'timetable' && note;
-  const isOnEdited = edits.some((edit) => sailingOf(edit).id === to?.id);
-  if (!update && !(isNoted && isOnEdited)) return;
-  return { to, ...update, kind: 'schedule', note: isNoted ? note : null };
+  if (step) return change && { ...change, kind: 'schedule' };
+  const isNoted = note && edits.some(({ after }) => after?.id === given_sailing_id);
+  return (change || isNoted) && { ...change, kind: 'schedule', note };
 }
 
 /** Resolves to a list of `{ news, bookings }`, with each piece of news once. */
@@ -91,7 +96,10 @@ async function planNews(db, { edits = [], ...rest }) {
   const day = today();
   const situationOf = (booking) => [booking.step, ...SITUATION.map((name) => booking[name])].join();
   const plan = groupsOf(concerned, situationOf)
-    .map((alike) => ({ news: newsFor(alike[0], timetable, action, day), bookings: alike }))
+    .map((alike) => ({
+      news: newsFor(alike[0], changeOfShip(alike[0], timetable, day), action),
+      bookings: alike,
+    }))
     .filter(({ news }) => news);
   return groupsOf(plan, ({ news }) => JSON.stringify(news)).map((same) => ({
     news: same[0].news,
@@ -121,8 +129,7 @@ function countTold(plan) {
 export async function assignShips(tx, action) {
   const plan = await planNews(tx, action);
   for (const { news, bookings: told } of plan) {
-    const { to, ...update } = news;
-    await giveShip(tx, idsOf(told), to, { ...update, actor_id: action.actor_id });
+    await addUpdate(tx, idsOf(told), { ...news, actor_id: action.actor_id });
   }
   return countTold(plan);
 }

@@ -42,6 +42,7 @@ test('a new date and plate keep the ID and the quote; the plate is found and the
       sequence: 2,
       kind: 'amended',
       changes,
+      cause: null,
       note: null,
       actor_id: user.profile.id,
       created_at: updated_at,
@@ -152,7 +153,8 @@ test("a retry after a lost reply adds nothing, and someone else's change is neve
   const { booking: current } = await expect(clerk.change(booking, { colour: 'Blue' }), '409 stale');
   assert.deepEqual(current, await clerk.read(booking));
   await clerk.move(booking, 'received_at_port');
-  assert.equal((await amended(user, booking, change)).updates.length, 1);
+  const received = await user.read(booking);
+  assert.deepEqual(await amended(user, booking, change), received);
   const late = await expect(user.change(first, { colour: 'Blue' }), '409 invalid_transition');
   assert.equal(late.booking.status, 'received_at_port');
 });
@@ -196,7 +198,7 @@ test('a car that missed its ship moves to the next, and arrives only with that o
 
   const moved = await amended(clerk, atSea, { sailing_id: next.id });
   assert.deepEqual(moved.sailing, next);
-  assert.deepEqual(moved.updates[0].changes, {
+  assert.deepEqual(moved.updates.at(-1).changes, {
     vessel: { from: missed.vessel, to: 'Next Ship' },
     departs_on: { from: missed.departs_on, to: next.departs_on },
     arrives_on: { from: missed.arrives_on, to: next.arrives_on },

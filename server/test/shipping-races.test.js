@@ -64,8 +64,13 @@ test('arrivals, a delay and notes that race leave every timeline numbered withou
   });
   const revisions = new Set();
   for (const { events, updates, revision } of await Promise.all(cars.map(clerk.read))) {
-    const sequences = [...events, ...updates].map(({ sequence }) => sequence).sort();
-    assert.deepEqual(sequences, [1, 2, 3, 4, 5, 6].slice(0, revision));
+    const sequences = [...events, ...updates]
+      .map(({ sequence }) => sequence)
+      .sort((one, other) => one - other);
+    assert.deepEqual(
+      sequences,
+      Array.from({ length: revision }, (_, n) => n + 1),
+    );
     assert.deepEqual([events.length, updates.filter(({ kind }) => kind === 'note').length], [4, 1]);
     revisions.add(revision);
   }
@@ -99,8 +104,9 @@ test('a change that races a staff update comes before it, or is refused', async 
       (at) => clerk.at(at).move(booking, 'received_at_port'),
     );
     const { colour, events, updates } = await user.read(booking);
+    const changes = updates.filter(({ kind }) => kind === 'amended');
     assert.deepEqual(
-      [...answers.map(outcome), events[1].sequence, updates.length],
+      [...answers.map(outcome), events[1].sequence, changes.length],
       colour === 'Blue' ? ['200', '201', 3, 1] : ['409 invalid_transition', '201', 2, 0],
     );
   }
