@@ -1,18 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { readOperatorFile, writeOperatorFile } from '../operator/file.js';
 import { findOperator, setOperator } from '../operator/queries.js';
 import { TEMPLATE } from '../operator/template.js';
 import { OperatorError } from '../operator-error.js';
+import { readText } from './read-text.js';
 import { withDatabase } from './with-database.js';
-
-function readText(file) {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file));
-  } catch (error) {
-    const reason = error.syscall ? error.message : 'it is not UTF-8 text. Save it as UTF-8.';
-    throw new OperatorError(`Cannot read ${file}: ${reason}`);
-  }
-}
 
 async function show(db) {
   const details = await findOperator(db);
@@ -20,7 +11,7 @@ async function show(db) {
 }
 
 async function load(db, file) {
-  const source = readText(file);
+  const source = readText(file, 'Save it as UTF-8.');
   // A failed "operator show > FILE" leaves an empty file, and loading it would remove everything.
   if (!source.trim()) throw new OperatorError(`${file} is empty, so nothing was loaded.`);
   const { details, mistakes } = readOperatorFile(source);
