@@ -7,6 +7,9 @@ const CODE_OR_PLATE = /^[A-Z0-9]{1,10}$/;
 const WHOLE_CODE = /(?<![A-Z0-9])RR(?:[ .\p{Pd}]?[A-Z0-9]){8}(?![A-Z0-9])/iu;
 const LONGEST_NAME = 80;
 
+/** How many words of a name are looked for. */
+export const MOST_WORDS = 6;
+
 /** No ID holds an O, I or L, so each was meant for the digit that it looks like. */
 const asCode = (text) => text.replace(/O/g, '0').replace(/[IL]/g, '1');
 
@@ -40,52 +43,50 @@ export const foldName = (name) =>
     .toLowerCase();
 
 /**
- * What to look for in customers: a whole mobile number as `phone`, or the `words` of a name, to be
- * found in that order. In a word, `_` stands for any one character: it replaces apostrophes and
- * accented letters, which come in several forms.
+ * What to look for in people: a whole mobile number as `phone`, or the `words` of a name, each to
+ * be found anywhere in its folded form. The longest come first, since they rule out the most.
  */
 export function readCustomer(typed) {
   const { value: phone } = checkPhone(typed);
-  const name = tidy(typed).toLowerCase();
-  if (phone || !/\p{L}/u.test(name) || /[%_\\]/.test(name) || name.length > LONGEST_NAME) {
-    return { phone };
-  }
-  return { words: name.replace(/['‘’`ʼ]|(?![a-z])\p{Ll}/gu, '_').split(' ') };
+  const name = tidy(typed);
+  if (phone || /[%_\\]/.test(name) || name.length > LONGEST_NAME) return { phone };
+  const words = foldName(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  if (!words.some((word) => /\p{L}/u.test(word))) return {};
+  return { words: words.sort((one, other) => other.length - one.length).slice(0, MOST_WORDS) };
 }
 
-/** The desk's one box. A name is not looked for in what is plainly an ID or a plate. */
+/**
+ * The desk's one box, which also finds whoever is named to collect. A name is not looked for in
+ * what is plainly an ID or a plate.
+ */
 export function readDeskSearch(typed) {
   const isPlate = /\d/.test(tidy(typed)) && !/\p{L}{4}/u.test(typed);
-  const { phone, words } = readCustomer(typed);
-  return {
-    ...readCodeOrPlate(typed),
-    phone,
-    words: isPlate || wholeCode(typed) ? undefined : words,
-  };
+  const { phone, words: read } = readCustomer(typed);
+  const words = isPlate || wholeCode(typed) ? undefined : read;
+  return { ...readCodeOrPlate(typed), phone, words, collectorPhone: phone, collectorWords: words };
 }
 
 function hasWords(name, words) {
-  let rest = name.toLowerCase();
-  return words.every((word) => {
-    const pattern = word.replace(/[$()*+.?[\]^{|}]/g, '\\$&').replace(/_/g, '.');
-    const found = new RegExp(pattern, 'u').exec(rest);
-    if (found) rest = rest.slice(found.index + found[0].length);
-    return found;
-  });
+  const folded = foldName(name ?? '');
+  return words.every((word) => folded.includes(word));
 }
 
 /**
  * A test for bookings that finds what the server's search finds. Blank text matches all. A booking
- * that carries its `customer`, as staff's do, is also found by their name or number.
+ * that carries its `customer`, as staff's do, is also found by their name or number, or by its
+ * collector's.
  */
 export function bookingMatcher(typed) {
   if (!tidy(typed)) return () => true;
   const { text, code, phone, words } = readDeskSearch(typed);
-  return ({ booking_code, plate, customer }) =>
+  const isSought = (name, number) =>
+    (phone && number === phone) || (words && hasWords(name, words));
+  return ({ booking_code, plate, customer, collector_name, collector_phone }) =>
     Boolean(
       (text && (booking_code.includes(text) || plate.includes(text))) ||
       (code && booking_code.includes(code)) ||
-      (phone && customer?.phone === phone) ||
-      (words && customer && hasWords(customer.full_name, words)),
+      (customer &&
+        (isSought(customer.full_name, customer.phone) ||
+          isSought(collector_name, collector_phone))),
     );
 }

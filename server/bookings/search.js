@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
-import { readCodeOrPlate, readCustomer, readDeskSearch } from '../../domain/booking-search.js';
+import {
+  MOST_WORDS,
+  readCodeOrPlate,
+  readCustomer,
+  readDeskSearch,
+} from '../../domain/booking-search.js';
 import { tidyPlate } from '../../domain/plate.js';
 import { message } from '../../domain/rule.js';
 import { tidy } from '../../domain/text.js';
@@ -32,7 +37,7 @@ function byPartOf(column) {
   return {
     isMatch,
     isMatchAmong: ($, { hasSearchTerms }) => sql`${hasSearchTerms($.candidates)} and ${isMatch($)}`,
-    pattern: (text) => `%${text}%`,
+    values: (text) => ({ pattern: `%${text}%` }),
     async findCandidates(db, text) {
       const terms = termsOfSearch(text);
       if (text.length >= ALWAYS_RARE) return terms;
@@ -41,46 +46,76 @@ function byPartOf(column) {
   };
 }
 
-/** A strategy that finds bookings by their customer. */
-function byCustomer(isCustomer, pattern) {
-  const selectCustomers = query((qb, $, dialect) =>
-    qb
-      .selectFrom('users')
+/** Declares `findCandidates` for the ids that `select` finds, unless there are over `most`. */
+function idsIfFew(select, most, values) {
+  const selectIds = query((qb, $) =>
+    select(qb, $)
       .select('id')
-      .where(isCustomer($, dialect))
-      .limit(sql.lit(MOST_CUSTOMERS + 1)),
+      .limit(sql.lit(most + 1)),
   );
-  return {
-    isMatch: ($, dialect) =>
-      sql`(select ${isCustomer($, dialect)} from users where users.id = user_id)`,
-    isByCustomer: true,
-    isMatchAmong: ($, { idIn }) => idIn('user_id', $.candidates),
-    pattern,
-    async findCandidates(db, sought) {
-      const customers = await selectCustomers(db, { pattern: pattern(sought) });
-      return customers.length > MOST_CUSTOMERS
-        ? null
-        : JSON.stringify(customers.map(({ id }) => id));
-    },
+  return async (db, sought) => {
+    const rows = await selectIds(db, values(sought));
+    return rows.length > most ? null : JSON.stringify(rows.map(({ id }) => id));
   };
 }
 
+/** A strategy that finds bookings by their customer. */
+const byCustomer = ({ isMatch, values }) => ({
+  isMatch: ($) => sql`(select ${isMatch($)} from users where users.id = user_id)`,
+  isByCustomer: true,
+  isMatchAmong: ($, { idIn }) => idIn('user_id', $.candidates),
+  values,
+  findCandidates: idsIfFew(
+    (qb, $) => qb.selectFrom('users').where(isMatch($)),
+    MOST_CUSTOMERS,
+    values,
+  ),
+});
+
+/** A strategy that finds bookings by who is named to collect them. */
+const byCollector = ({ isMatch, values }) => ({
+  isMatch,
+  isMatchAmong: ($, { idIn }) => idIn('id', $.candidates),
+  values,
+  findCandidates: idsIfFew(
+    // The index of collectors is used only with the first condition.
+    (qb, $) => qb.selectFrom('bookings').where('collector_phone', 'is not', null).where(isMatch($)),
+    MOST_BOOKINGS,
+    values,
+  ),
+});
+
+const phoneIn = (column) => ({
+  isMatch: ($) => sql`${sql.ref(column)} = ${$.phone}`,
+  values: (phone) => ({ phone }),
+});
+
+// One statement serves any number of words: a slot with no word matches everything.
+const WORD_SLOTS = Array.from({ length: MOST_WORDS }, (_, index) => `word${index}`);
+
+const wordsIn = (column) => ({
+  isMatch: ($) =>
+    sql.join(
+      WORD_SLOTS.map((slot) => sql`${sql.ref(column)} like ${$[slot]}`),
+      sql` and `,
+    ),
+  values: (words) =>
+    Object.fromEntries(WORD_SLOTS.map((slot, index) => [slot, `%${words[index] ?? ''}%`])),
+});
+
 /**
  * The search strategies, named as domain/booking-search.js names what is sought. `isMatch` is the
- * condition on a booking. `findCandidates` resolves to the value for `isMatchAmong`, which finds
- * the same through an index, or to null when scanning is quicker.
+ * condition on a booking, which takes the `values` made from what is sought. `findCandidates`
+ * resolves to the value for `isMatchAmong`, which finds the same through an index, or to null when
+ * scanning is quicker.
  */
 export const STRATEGIES = {
   text: byPartOf(sql`booking_code || ' ' || plate`),
   code: byPartOf(sql`booking_code`),
-  phone: byCustomer(
-    ($) => sql`phone = ${$.pattern}`,
-    (phone) => phone,
-  ),
-  words: byCustomer(
-    ($, { likeAnyCase }) => likeAnyCase('full_name', $.pattern),
-    (words) => `%${words.join('%')}%`,
-  ),
+  phone: byCustomer(phoneIn('phone')),
+  words: byCustomer(wordsIn('search_name')),
+  collectorPhone: byCollector(phoneIn('collector_phone')),
+  collectorWords: byCollector(wordsIn('collector_search_name')),
 };
 
 /** What the filters ask for, by strategy; undefined when they ask for no search. */
@@ -97,7 +132,8 @@ function readSearch(role, { q, customer, search }) {
 
 /**
  * Resolves to the searches whose results together answer the filters, each as
- * `{ strategy, pattern, candidates }`. A customer's bookings are few, and need no other index.
+ * `{ strategy, candidates }` and the strategy's values. A
+ * customer's bookings are few, and need no other index.
  */
 export function planSearches(db, role, filters) {
   const reading = readSearch(role, filters);
@@ -107,7 +143,7 @@ export function planSearches(db, role, filters) {
       .filter(([, sought]) => sought)
       .map(async ([strategy, sought]) => ({
         strategy,
-        pattern: STRATEGIES[strategy].pattern(sought),
+        ...STRATEGIES[strategy].values(sought),
         candidates: role === 'staff' ? await STRATEGIES[strategy].findCandidates(db, sought) : null,
       })),
   );

@@ -78,6 +78,9 @@ for (const [full_name, phone, plate, code] of [
     newCode: () => code,
   });
   owners[booking.plate] = user;
+  if (plate !== 'W01 1234') continue;
+  const collector = { collector_name: 'José D’Souza', collector_phone: '017-222 3344' };
+  await expect(user.change(booking, collector), 200);
 }
 
 test("the desk's box finds an ID, plate, name or number as people give it, and so does the app", async () => {
@@ -94,6 +97,14 @@ test("the desk's box finds an ID, plate, name or number as people give it, and s
     ['sam', 'SAM77', 'WOL1234'],
     ['CONTOH  sampel', 'WOL1234'],
     ["nur'ain édi", 'SAM77'],
+    ['nurain', 'SAM77'],
+    ['EDITION', 'SAM77'],
+    ['sampel contoh', 'WOL1234'],
+    ['Sampel, Contoh', 'WOL1234'],
+    ['contoh nurain'],
+    ['jose', 'W011234'],
+    ['souza José', 'W011234'],
+    ['017-222 3344', 'W011234'],
     ['美玲', 'W011234'],
     ['(mei', 'W011234'],
     ['+60 19-876 5432', 'SAM77'],
@@ -118,12 +129,29 @@ test("q finds no names, customer finds nothing else, and a customer's search onl
   assert.deepEqual(plates(await clerk.list('customer=sam')), ['WOL1234']);
   assert.deepEqual(plates(await clerk.list('customer=019-8765432')), ['SAM77']);
   assert.deepEqual(plates(await owners.WOL1234.list('q=%23RRWZ3OKHJ8')), ['WOL1234']);
-  for (const query of ['search=Contoh', 'search=0198765432', 'search=RR11AB10CD']) {
+  for (const query of ['search=Contoh', 'search=0198765432', 'search=RR11AB10CD', 'search=jose']) {
     assert.deepEqual(await owners.WOL1234.list(query), []);
   }
   assert.deepEqual(Object.keys(await refusedFields(clerk.get('/bookings?q=a&customer=b'))), [
     'customer',
   ]);
+});
+
+test('search follows a changed name, and forgets a representative who was removed', async (t) => {
+  const { clerk, signUp } = await worldFor(t);
+  const user = await signUp({ full_name: 'Old Name' });
+  const collector = { collector_name: 'Zoë Contoh', collector_phone: '017-222 3344' };
+  const { booking } = await expect(user.change(await user.book(), collector), 200);
+  const found = async (...searches) =>
+    Promise.all(searches.map(async (search) => (await clerk.list(`search=${search}`)).length));
+
+  await expect(user.patch('/me', { full_name: 'Renée Sampel' }), 200);
+  await expect(user.patch('/me', { language: 'ms' }), 200);
+  await expect(user.change(booking, { colour: 'Blue' }), 200);
+  assert.deepEqual(await found('old', 'renee', 'zoe', '0172223344'), [0, 1, 1, 1]);
+  const nobody = { collector_name: null, collector_phone: null };
+  await expect(user.change(await user.read(booking), nobody), 200);
+  assert.deepEqual(await found('zoe', '0172223344'), [0, 0]);
 });
 
 test('a name that over a thousand customers share is paged through like any other', async (t) => {
