@@ -2,15 +2,14 @@ import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
 import { today } from '../../domain/dates.js';
 import { catalogueOf } from '../../domain/language.js';
-import { formatPhone } from '../../domain/phone.js';
 import { STATUSES } from '../../domain/status.js';
-import { BOOKING, literals } from '../bookings/columns.js';
+import { literals } from '../bookings/columns.js';
 import { query, queryOne } from '../db/query.js';
 import { DAY } from '../db/values.js';
 import { OperatorError } from '../operator-error.js';
 import { asValue, csvHeading, csvLines } from '../spreadsheet.js';
 
-const BATCH = 1000;
+const BATCH = 250;
 
 const startOfDay = (date) => Date.parse(`${date}T00:00+08:00`);
 
@@ -22,13 +21,12 @@ const COLUMNS = [
   ['Booked on', (booking) => asValue(today(Date.parse(booking.created_at)))],
   ['Drop-off date', (booking) => asValue(booking.dropoff_date)],
   ['Customer', (booking) => booking.full_name],
-  [labels.phone, (booking) => formatPhone(booking.phone)],
+  ['E-mail', (booking) => booking.email],
   [labels.route, (booking) => booking.route_id],
   [labels.plate, (booking) => booking.plate],
   [labels.vehicleType, (booking) => text.vehicleTypes[booking.vehicle_type]],
   [labels.make, (booking) => booking.make],
   [labels.model, (booking) => booking.model],
-  [labels.colour, (booking) => text.colour(booking.colour)],
   [labels.sizeClass, (booking) => text.sizeClasses[booking.size_class]],
   ['Fare (RM)', (booking) => asValue(booking.quoted_price_myr)],
   [labels.status, (booking) => text.statuses[booking.status]],
@@ -52,7 +50,9 @@ const findSpan = queryOne((qb, $) =>
 const selectBatch = query((qb, $) =>
   madeInPeriod(qb, $)
     .innerJoin('users', 'users.id', 'user_id')
-    .select([...BOOKING.map((name) => `bookings.${name}`), 'full_name', 'phone'])
+    .select(['booking_code', 'bookings.created_at', 'dropoff_date', 'full_name', 'email'])
+    .select(['route_id', 'plate', 'vehicle_type', 'make', 'model', 'size_class'])
+    .select(['quoted_price_myr', 'status'])
     .select(
       sql`(select max(created_at) from status_events where booking_id = bookings.id)`.as(
         'status_at',

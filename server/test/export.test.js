@@ -62,8 +62,8 @@ test('the export holds the bookings made in those Malaysian days, and no formula
   const [first, second, ...others] = rowsOf(stdout);
   const { booking_code, dropoff_date } = made.JUN2020;
   assert.deepEqual(Object.values(first).slice(0, -1), [
-    ...[booking_code, '2021-02-01', dropoff_date, `'=HYPERLINK("x"), 陈`, '012-345 6789'],
-    ...['KLG-KCH', "'JUN2020", 'Car', "'@Saab", "'9-3", 'Red', 'Sedan', '1850.00', 'Confirmed'],
+    ...[booking_code, '2021-02-01', dropoff_date, `'=HYPERLINK("x"), 陈`, user.profile.email],
+    ...['KLG-KCH', "'JUN2020", 'Car', "'@Saab", "'9-3", 'Sedan', '1850.00', 'Confirmed'],
   ]);
   assert.deepEqual(
     [second.Plate, second['Booked on'], second.Status, others],
