@@ -34,9 +34,11 @@ const ACCESS = {
   'POST /bookings/:id/cancel': [401, 404, 200, 200],
   // Staff are let in, and meet the booking that they cancelled just above.
   'POST /bookings/:id/events': [401, 403, 403, 409],
+  'DELETE /bookings/:id/notes/:sequence': [401, 403, 403, 200],
   'GET /desk': [401, 403, 403, 200],
   'GET /sailings': [200, 200, 200, 200],
   'POST /sailings': [401, 403, 403, 201],
+  'POST /sailings/reach': [401, 403, 403, 200],
   'PATCH /sailings/:id': [401, 403, 403, 200],
   'POST /sailings/:id/depart': [401, 403, 403, 200],
   'POST /sailings/:id/arrive': [401, 403, 403, 200],

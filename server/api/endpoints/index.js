@@ -9,6 +9,7 @@ import { bookingEndpoints } from './bookings.js';
 import { deletionEndpoints } from './deletion.js';
 import { deskEndpoints } from './desk.js';
 import { fareEndpoints } from './fares.js';
+import { noteEndpoints } from './notes.js';
 import { operatorEndpoints } from './operator.js';
 import { profileEndpoints } from './profile.js';
 import { requestEndpoints } from './requests.js';
@@ -57,6 +58,7 @@ export async function api(app, services) {
     profileEndpoints,
     fareEndpoints,
     bookingEndpoints,
+    noteEndpoints,
     sailingEndpoints,
     deskEndpoints,
     deletionEndpoints,

@@ -34,9 +34,11 @@ function everyCall({ email, booking, request, sailing }) {
     'POST /bookings/:id/notes': { request_id: randomUUID(), note: 'A note' },
     'POST /bookings/:id/cancel': { reason: 'A reason' },
     'POST /bookings/:id/events': { status: 'received_at_port', note: 'A note' },
+    'DELETE /bookings/:id/notes/:sequence': undefined,
     'GET /desk': undefined,
     'GET /sailings': undefined,
     'POST /sailings': sailingDetails({ request_id: randomUUID() }),
+    'POST /sailings/reach': sailingDetails(),
     'PATCH /sailings/:id': {
       vessel: 'Another Ship',
       arrives_on: booking.dropoff_date,
@@ -57,7 +59,8 @@ function everyCall({ email, booking, request, sailing }) {
   return Object.entries(bodies).map(([name, body]) => {
     const [method, pattern] = name.split(' ');
     const { id } = { bookings: booking, sailings: sailing }[pattern.split('/')[1]] ?? request;
-    const path = pattern === '/desk' ? '/desk?port=KLG' : pattern.replace(':id', id);
+    const path =
+      pattern === '/desk' ? '/desk?port=KLG' : pattern.replace(':id', id).replace(':sequence', 2);
     return { name, method, pattern, path, body };
   });
 }

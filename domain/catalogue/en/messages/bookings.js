@@ -23,6 +23,8 @@ export const bookings = {
   collectorName: "Enter the collector's full name",
   collectorPhone: "Enter the collector's mobile number",
   noteMissing: 'Enter a note',
+  entryNotFound: 'That entry is no longer in the timeline',
+  customersNote: "Only the port's own notes can be withdrawn",
   nextState: 'Choose the next state',
   bookingNotFound: 'That booking was not found',
   duplicateRequest: 'This booking has already been made',

@@ -23,6 +23,8 @@ export const bookings = {
   collectorName: 'Masukkan nama penuh wakil pengambilan',
   collectorPhone: 'Masukkan nombor telefon bimbit wakil pengambilan',
   noteMissing: 'Masukkan nota',
+  entryNotFound: 'Catatan itu sudah tiada dalam garis masa',
+  customersNote: 'Hanya nota daripada pihak pelabuhan boleh ditarik balik',
   nextState: 'Pilih status seterusnya',
   bookingNotFound: 'Tempahan itu tidak ditemui',
   duplicateRequest: 'Tempahan ini telah pun dibuat',
