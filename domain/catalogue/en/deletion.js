@@ -6,7 +6,7 @@ export const deletion = {
   removed: [
     'Your name, e-mail, mobile number and password',
     'Your past bookings, with their plates, notes and timelines',
-    'The name and number of anyone you named to collect a vehicle',
+    'The name and number of anyone you named to collect a vehicle, and our record of who collected it',
     'Your language and e-mail settings, and any updates not yet sent',
   ],
   removedIntro: 'We will remove:',

@@ -6,7 +6,7 @@ export const deletion = {
   removed: [
     'Nama, e-mel, nombor telefon bimbit dan kata laluan anda',
     'Tempahan terdahulu anda, berserta nombor plat, nota dan garis masanya',
-    'Nama dan nombor telefon setiap wakil pengambilan yang anda namakan',
+    'Nama dan nombor telefon setiap wakil pengambilan yang anda namakan, serta rekod kami tentang siapa yang mengambil kenderaan',
     'Tetapan bahasa dan e-mel anda, serta kemas kini yang belum dihantar',
   ],
   removedIntro: 'Kami akan memadam:',
