@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dropoffWindow } from '../../domain/dates.js';
 import { startServer } from '../../server/test/support/start.js';
 import { startRelay } from './relay.js';
+import { repairSteps } from './repairs.js';
 import { shippingSteps } from './shipping.js';
 
 const SAGA = {
@@ -41,6 +42,7 @@ export async function startWorld() {
   return {
     ...relay,
     ...shippingSteps(server.db, call, clerk),
+    ...repairSteps(server.db, call, clerk),
     /** The server's own address, for when no call needs spoiling. */
     directUrl: server.url,
     staff: () => server.staff,

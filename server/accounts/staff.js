@@ -22,7 +22,7 @@ export async function renewStaff(db, details) {
   return password;
 }
 
-/** The events that they wrote stay, with no actor. */
+/** The entries that they wrote keep their name, and lose the link to the account. */
 export async function removeStaff(db, email) {
   const account = await findAccount(db, { email });
   if (account?.role !== 'staff') throw new OperatorError(`${email} is not a staff account.`);

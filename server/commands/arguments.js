@@ -1,10 +1,13 @@
 import { InvalidArgumentError } from 'commander';
 import { checkEmail, checkName } from '../../domain/account.js';
+import { wholeCode } from '../../domain/booking-search.js';
+import { staffNoteForm } from '../../domain/booking.js';
 import { catalogueOf, wordMessage } from '../../domain/language.js';
 import { checkPrice } from '../../domain/money.js';
 import { checkPhone } from '../../domain/phone.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
 import { accept, refuse } from '../../domain/rule.js';
+import { STATUSES } from '../../domain/status.js';
 import { tidy } from '../../domain/text.js';
 import { readTypedDate } from '../../domain/typed-date.js';
 import { SIZE_CLASSES } from '../../domain/vehicles.js';
@@ -31,7 +34,12 @@ export const email = parser(checkEmail);
 export const name = parser(checkName);
 export const phone = parser(checkPhone);
 export const price = parser(checkPrice);
-export const route = parser(looselyOneOf(ROUTE_IDS));
+export const oneOf = (choices) => parser(looselyOneOf(choices));
+export const route = oneOf(ROUTE_IDS);
+
+// People say "Received" for short.
+export const status = (typed) =>
+  oneOf(STATUSES)(letters(typed) === 'received' ? 'received_at_port' : typed);
 
 // The app calls small_car "Small".
 export const sizeClass = parser((typed) =>
@@ -40,16 +48,40 @@ export const sizeClass = parser((typed) =>
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
-/** `{ id }` or `{ email }`. An id pasted from the log may still have its quotes. */
-export function emailOrId(typed) {
+/** An id pasted from the log may still have its quotes. */
+function uuidIn(typed) {
   const id = tidy(typed).toLowerCase().replace(/[",]/g, '');
-  return UUID.test(id) ? { id } : { email: email(typed) };
+  return UUID.test(id) ? id : undefined;
 }
 
-export function date(typed) {
-  const read = readTypedDate(typed);
-  if (read) return read;
-  throw new InvalidArgumentError(
+function orAdvice(value, advice) {
+  if (!value) throw new InvalidArgumentError(advice);
+  return value;
+}
+
+/** `{ id }` or `{ email }`. */
+export function emailOrId(typed) {
+  const id = uuidIn(typed);
+  return id ? { id } : { email: email(typed) };
+}
+
+/** `{ id }` or `{ booking_code }`. */
+export function booking(typed) {
+  const id = uuidIn(typed);
+  if (id) return { id };
+  return {
+    booking_code: orAdvice(wholeCode(typed), 'A booking ID is RR and eight letters and digits.'),
+  };
+}
+
+export const sailingId = (typed) =>
+  orAdvice(uuidIn(typed), 'Give the whole id, as "sailings list" shows it.');
+
+export const reason = (typed) =>
+  orAdvice(tidy(typed), 'Say what went wrong.') && parser(staffNoteForm.note)(typed);
+
+export const date = (typed) =>
+  orAdvice(
+    readTypedDate(typed),
     'Give a real date, such as 2027-01-31, 31/1/2027 (day first) or "31 Jan 2027".',
   );
-}

@@ -18,7 +18,7 @@ async function list(db) {
 
 async function remove(db, email) {
   await removeStaff(db, email);
-  console.log(`Removed ${email} and ended their sessions.`);
+  console.log(`Removed ${email} and ended their sessions. Their name stays on what they entered.`);
 }
 
 export function addStaffCommands(program) {
@@ -33,7 +33,7 @@ export function addStaffCommands(program) {
   staff.command('list').description('list staff accounts').action(withDatabase(list));
   staff
     .command('remove')
-    .description('remove a staff account; the events it wrote stay')
+    .description('remove a staff account; its entries keep the name')
     .argument('<email>', 'their sign-in', parse.email)
     .action(withDatabase(remove));
 }

@@ -49,10 +49,11 @@ test('the timetable lists what is planned and at sea', async () => {
     ship.arrives_on,
     'at sea',
     'Sample Ship',
+    ship.id,
   ]);
 });
 
-test('staff are added, listed and removed, and their events stay without an actor', async () => {
+test('staff are added, listed and removed, and their events keep their name', async () => {
   const added = await seberang(
     'staff',
     'add',
@@ -76,6 +77,7 @@ test('staff are added, listed and removed, and their events stay without an acto
   await expect(clerk.get('/bookings'), '401 unauthenticated');
   const { note, actor_id } = (await user.read(booking)).events[1];
   assert.deepEqual([note, actor_id], ['Bay 4', null]);
+  assert.equal((await world.clerk.read(booking)).events[1].actor_name, 'Desk Two');
 });
 
 test('a customer is deleted by e-mail or by id, but not while a shipment is active', async () => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
@@ -6,6 +7,7 @@ import { sql } from 'kysely';
 import { kyselyOf } from '../db/bare.js';
 import { sqlitePath } from '../db/open.js';
 import { fingerprint } from '../db/values.js';
+import { undoStatus } from '../repairs/undo-status.js';
 import { atOnce, expect } from './support/client.js';
 import { dump, newDatabase, onPostgres, rowsOf } from './support/databases.js';
 import { startRequest } from './support/raw.js';
@@ -72,6 +74,15 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
   await stranger.post('/auth/forgot', { email });
   await eventually(() => world.mails.length);
 
+  async function handOver({ id }) {
+    await clerk.advance({ id }, 'collected', 'About them');
+    await db.transaction((tx) => undoStatus(tx, { id }, { reason: 'Why it was undone' }));
+    const handover = { status: 'collected', collected_by: 'collector' };
+    await expect(clerk.post(`/bookings/${id}/events`, handover), 201);
+    const withdrawal = { request_id: randomUUID() };
+    await expect(clerk.call('DELETE', `/bookings/${id}/notes/4`, withdrawal), 200);
+  }
+
   // Their rows share pages with someone else's, which must all survive.
   const other = await world.signUp();
   const bookings = [];
@@ -80,9 +91,7 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
     const collector = { collector_name: 'Their Collector', collector_phone: '0171234567' };
     await expect(user.change(booking, { plate: `ULOI${n}`, ...collector }), 200);
     await expect(clerk.addNote(booking, 'A word for them'), 201);
-    await (n % 2
-      ? user.cancel(booking, 'Their own reason')
-      : clerk.advance(booking, 'collected', 'About them'));
+    await (n % 2 ? user.cancel(booking, 'Their own reason') : handOver(booking));
     bookings.push(booking);
     await other.book();
   }
@@ -99,6 +108,7 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
     ],
     ...['ULO', 'Their own note', 'Their own reason', 'About them', 'Why they leave'],
     ...['QUL', 'Their Collector', '+60171234567', 'A word for them'],
+    ...['current name', 'their collector', 'Why it was undone'],
     ...bookings.flatMap(({ id, booking_code }) => [id, booking_code]),
   ];
   const tracesIn = (text, sought = traces) => sought.filter((trace) => text.includes(trace));
@@ -110,7 +120,10 @@ test("completion leaves nothing of the person in any table, nor in SQLite's file
     const folder = dirname(sqlitePath(databaseUrl));
     const bytes = readdirSync(folder).map((file) => readFileSync(join(folder, file), 'latin1'));
     // The search index keeps its terms in lower case.
-    assert.deepEqual(tracesIn(bytes.join(), [...traces, 'Former Name', 'loi', 'ulu']), []);
+    assert.deepEqual(
+      tracesIn(bytes.join(), [...traces, 'Former Name', 'former name', 'loi', 'ulu']),
+      [],
+    );
     const { rows } = await sql`pragma freelist_count`.execute(kyselyOf(db));
     assert.deepEqual(rows, [{ freelist_count: 0 }], 'the file was rewritten');
   }
