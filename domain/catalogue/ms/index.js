@@ -6,6 +6,7 @@ export * from './change.js';
 export * from './common.js';
 export * from './confirmation.js';
 export * from './contact.js';
+export * from './dateField.js';
 export * from './deletion.js';
 export * from './deletions.js';
 export * from './detail.js';
