@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { today } from '../../domain/dates.js';
 import { DESK_LISTS, deskFilter } from '../../domain/desk-lists.js';
-import { PORT_IDS } from '../../domain/routes.js';
 import { queryOne } from '../db/query.js';
 import { literals } from './columns.js';
 
@@ -14,11 +13,22 @@ const countOf = (qb, $, { statuses: [status], routes, dropoff }) =>
     .where('route_id', 'in', literals(routes))
     .$if(Boolean(dropoff), (some) => some.where('dropoff_date', dropoff, $.today));
 
-const countsAt = (port) =>
-  queryOne((qb, $) =>
-    qb.selectNoFrom(DESK_LISTS.map((list) => countOf(qb, $, deskFilter(port, list)).as(list))),
+function countsQuery(port, route) {
+  const countIn = (qb, $, list) => {
+    const filter = deskFilter(port, list);
+    const routes = filter.routes.filter((each) => !route || each === route);
+    return routes.length > 0 ? countOf(qb, $, { ...filter, routes }) : sql`0`;
+  };
+  return queryOne((qb, $) =>
+    qb.selectNoFrom(DESK_LISTS.map((list) => countIn(qb, $, list).as(list))),
   );
+}
 
-const COUNTS = Object.fromEntries(PORT_IDS.map((port) => [port, countsAt(port)]));
+const queries = new Map();
 
-export const countDeskLists = (db, port) => COUNTS[port](db, { today: today() });
+/** The sizes of a port's lists, on one `route` or on all. */
+export function countDeskLists(db, port, route) {
+  const key = `${port} ${route}`;
+  if (!queries.has(key)) queries.set(key, countsQuery(port, route));
+  return queries.get(key)(db, { today: today() });
+}

@@ -53,6 +53,6 @@ export async function listBookings(db, session, filters) {
   const next_cursor = rows.length > limit ? cursorAfter(session, rows[limit - 1]) : null;
   return pageJson(rows.slice(0, limit), {
     next_cursor,
-    counts: counts && (await countDeskLists(db, counts)),
+    counts: counts && (await countDeskLists(db, counts, filters.route)),
   });
 }
