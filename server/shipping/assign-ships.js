@@ -41,7 +41,7 @@ function groupsOf(items, keyOf) {
 }
 
 /** The bookings that an action may bear on, each with the `step` that it has been through. */
-async function findConcerned(db, { ids = [], step, edits }) {
+async function findConcerned(db, { ids = [], step, edits, formerShips }) {
   const edited = edits.map(sailingOf);
   const lists = [];
   for (const route_id of new Set(edited.map((sailing) => sailing.route_id))) {
@@ -50,6 +50,7 @@ async function findConcerned(db, { ids = [], step, edits }) {
   if (edited.length > 0) lists.push(await selectAboard(db, { ids: JSON.stringify(idsOf(edited)) }));
   const named = ids.length > 0 ? await selectByIds(db, { ids: JSON.stringify(ids) }) : [];
   const found = byId([...lists.flat(), ...named.map((booking) => ({ ...booking, step }))]);
+  for (const booking of found.values()) booking.former_id = formerShips?.get(booking.id);
   return [...found.values()];
 }
 
@@ -65,14 +66,20 @@ async function bothTimetables(db, concerned, edits) {
   return { before: withEdits('before'), after: withEdits('after') };
 }
 
+function shipToWaitFor(booking, sailings, day) {
+  const ifItHad = (id) =>
+    expectedSailing([...sailings.values()], { ...booking, expected_sailing: { id } }, day);
+  const { former_id, given_sailing_id } = booking;
+  const isRestored = former_id && ifItHad(former_id)?.id === former_id;
+  return ifItHad(isRestored ? former_id : given_sailing_id);
+}
+
 /** The `ship` that a booking is to have, with the `changes` and their `cause`, or undefined. */
 function changeOfShip(booking, { before, after }, day) {
   const { status, step = 'timetable', given_sailing_id } = booking;
   if (!isWaiting(status) && status !== 'dispatched') return;
   const [from, left] = [before.get(given_sailing_id), after.get(given_sailing_id)];
-  const to = isWaiting(status)
-    ? expectedSailing([...after.values()], { ...booking, expected_sailing: left }, day)
-    : after.get(booking.sailing_id);
+  const to = isWaiting(status) ? shipToWaitFor(booking, after, day) : after.get(booking.sailing_id);
   const change = shipChange(step, { booking, from, left, to, today: day });
   return change && { ...change, ship: to ?? null };
 }
@@ -94,7 +101,8 @@ async function planNews(db, { edits = [], ...rest }) {
   if (concerned.length === 0) return [];
   const timetable = await bothTimetables(db, concerned, edits);
   const day = today();
-  const situationOf = (booking) => [booking.step, ...SITUATION.map((name) => booking[name])].join();
+  const situationOf = (booking) =>
+    [booking.step, booking.former_id, ...SITUATION.map((name) => booking[name])].join();
   const plan = groupsOf(concerned, situationOf)
     .map((alike) => ({
       news: newsFor(alike[0], changeOfShip(alike[0], timetable, day), action),
@@ -122,6 +130,8 @@ function countTold(plan) {
  * - `edits`: a `{ before, after }` for each sailing that it adds, changes or removes. They bear on
  *   everything that waits on their routes or is aboard.
  * - `note`: the reason for the edits. It also reaches those on an edited ship who have no other news.
+ * - `formerShips`: by booking id, the id of the ship that an undone step took from it. It gets that
+ *   back if the rule allows, though it be full or late.
  * - `actor_id`, which is null for the operator.
  *
  * Resolves to how many `{ customers, bookings }` were told.
