@@ -1,13 +1,20 @@
-import { View } from 'react-native';
+import { readDateEntry } from '@seberang/domain/date-entry';
+import { useId, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
+import { colours, space, TOUCH_TARGET } from '../../styles/theme';
 import { isSecondTap } from './doubleTap';
-import { Field, fieldBox } from './Field';
-import { PickerFace } from './PickerField';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Input } from './Input';
+import { Hint } from './Text';
 
-const overTile = {
+// A finger opens the calendar from anywhere on the field, and a mouse from its arrow.
+const unseen = {
   position: 'absolute',
-  inset: 0,
-  width: '100%',
+  top: 0,
+  right: 0,
+  width: matchMedia('(pointer: coarse)').matches ? '100%' : TOUCH_TARGET,
   height: '100%',
   padding: 0,
   border: 0,
@@ -15,28 +22,79 @@ const overTile = {
   cursor: 'pointer',
 };
 
-/** The browser's own date input, lying unseen over the same tile that phones show. */
-export function DateField({ value, earliest, latest, onChange, ...field }) {
+/**
+ * A date that is typed, or picked from the browser's calendar. Text that is no date gives `onChange`
+ * an empty one, so that the form refuses it. The browser's own date input takes no keys: it goes by
+ * the browser's order of day and month, and turns a month of 18 into December.
+ */
+export function DateField({ value, earliest, latest, onChange, error, ...field }) {
   const text = useText();
-  return (
-    <Field {...field}>
-      <View style={fieldBox(field)}>
-        <PickerFace icon="calendar-month" value={text.date(value)} />
-        <input
-          type="date"
-          aria-label={field.label}
-          aria-invalid={Boolean(field.error)}
-          required
-          value={value}
-          min={earliest}
-          max={latest}
-          style={overTile}
-          onClick={(event) =>
-            isSecondTap(event) ? event.preventDefault() : event.target.showPicker()
-          }
-          onChange={(event) => event.target.value && onChange(event.target.value)}
-        />
+  const messageId = useId();
+  const input = useRef(null);
+  const [entry, setEntry] = useState();
+  // What was typed stands until the date is changed by something else.
+  const typing = entry?.date === value ? entry : undefined;
+  const inWords = value && text.date(value);
+  const problem = !value && (error || typing?.left) ? text.dateField.unread : error;
+
+  function type(typed) {
+    const date = readDateEntry(typed) ?? '';
+    setEntry({ typed, date });
+    onChange(date);
+  }
+
+  const calendar = (
+    <>
+      <View style={styles.arrow}>
+        <Icon name="chevron-down" size={24} colour={colours.secondary} />
       </View>
+      <input
+        type="date"
+        aria-hidden
+        tabIndex={-1}
+        required
+        value={value}
+        min={earliest}
+        max={latest}
+        style={unseen}
+        onClick={(event) =>
+          isSecondTap(event) ? event.preventDefault() : event.target.showPicker()
+        }
+        onKeyDown={() => input.current.focus()}
+        onChange={({ target }) => {
+          setEntry(undefined);
+          if (target.value) onChange(target.value);
+        }}
+      />
+    </>
+  );
+
+  return (
+    <Field
+      {...field}
+      messageId={messageId}
+      error={problem}
+      aside={typing && value ? <Hint colour={colours.accent}>{inWords}</Hint> : null}
+    >
+      <Input
+        ref={input}
+        icon="calendar-month"
+        aria-label={field.label}
+        aria-describedby={problem || field.hint ? messageId : undefined}
+        autoComplete="off"
+        autoCorrect={false}
+        placeholder={text.dateField.order}
+        value={typing?.typed ?? inWords}
+        error={problem}
+        after={calendar}
+        onChangeText={type}
+        onFocus={() => input.current.select()}
+        onBlur={() => setEntry(value ? undefined : { typed: '', date: '', ...typing, left: true })}
+      />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  arrow: { paddingRight: space.s },
+});
