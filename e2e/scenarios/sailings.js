@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
 import { daysFromToday } from '../../domain/dates.js';
-import { NOTE, openSailing, tickRow } from '../support/desk.js';
+import { openSailing, tickRow } from '../support/desk.js';
+import { REASON, RIGHT_SHIP, statusesOf } from '../support/sailings.js';
 import { signIn, slowRefreshes } from '../support/steps.js';
 import { eventually } from '../support/user.js';
-
-const statusesOf = (world, cars) =>
-  Promise.all(cars.map(async (car) => (await world.read(car)).status));
 
 export default {
   async 'a sailing is added once, edited and removed, and cannot arrive before it leaves'(scene) {
@@ -16,10 +14,11 @@ export default {
     await user.tap('Add sailing');
     await user.type('Vessel', ' MV  Contoh ');
     await user.pickDate(daysFromToday(9), 'Departure date');
+    await user.pickDate(daysFromToday(8), 'Arrival date');
     await user.tap('Save sailing');
     await user.see('The arrival cannot be before the departure');
     await user.pickDate(daysFromToday(16), 'Arrival date');
-    await world.spoil({ call: 'POST /sailings', times: 1, reply: 'lost' });
+    await world.spoil({ call: 'POST /sailings$', times: 1, reply: 'lost' });
     await user.doubleTap('Save sailing');
     await user.see('MV Contoh saved');
     const [sailing, ...others] = await world.sailings();
@@ -30,6 +29,11 @@ export default {
     await user.type('Vessel', 'MV Lain');
     await world.changeSailing(sailing, { arrives_on: daysFromToday(18) });
     await world.spoil({ call: '^GET /sailings', delay: 5000 });
+    await user.tap('Save sailing');
+    await user.see(/changed from another screen\nArrival date: /);
+    await user.seeDisabled('Save sailing');
+    assert.equal((await world.sailings())[0].vessel, 'MV Contoh');
+    await user.tap("I've checked, carry on");
     await user.tap('Save sailing');
     await user.see('MV Lain saved');
     assert.doesNotMatch(await user.text(), /MV Contoh/);
@@ -48,20 +52,26 @@ export default {
     const sailing = await world.addSailing();
     const [car] = await world.fillYard(1);
     await world.depart(sailing, [car]);
-    const notes = async () => (await world.read(car)).updates.map(({ note }) => note);
+    const notes = async () => (await world.read(car)).updates.flatMap(({ note }) => note ?? []);
     await signIn(user, await world.staff());
     await openSailing(user, sailing);
     await user.tap('Change date');
-    await user.type(NOTE, 'Rough seas');
+    await user.type(REASON, 'Rough seas');
     await world.spoil({ call: '^PATCH /sailings', times: 1, reply: 'refused' });
     await user.tap('Save sailing');
     await user.see('Not saved. Please try again.');
-    await user.seeValue(NOTE, 'Rough seas');
+    await user.seeValue(REASON, 'Rough seas');
     assert.deepEqual(await notes(), []);
 
     await user.tap('Save sailing');
     await user.see('Sample Ship saved');
     assert.deepEqual(await notes(), ['Rough seas']);
+
+    await user.tap('Change date');
+    await user.type(REASON, 'Rough seas');
+    await user.see('1 customer will be told');
+    await user.tap('Save sailing');
+    await eventually(async () => assert.deepEqual(await notes(), ['Rough seas', 'Rough seas']));
   },
 
   async 'Save waits while an attempt is in doubt, so a sailing retyped meanwhile is not doubled'(
@@ -72,7 +82,7 @@ export default {
     await user.tap('Sailings');
     await user.tap('Add sailing');
     await user.type('Vessel', 'MV Contoh');
-    await world.spoil({ call: '^POST /sailings', times: 1, reply: 'lost' });
+    await world.spoil({ call: '^POST /sailings$', times: 1, reply: 'lost' });
     await world.spoil({ call: '/settle', reply: { status: 429, body: '{"error":{"code":"x"}}' } });
     await user.tap('Save sailing');
     await eventually(async () => assert.ok((await world.calls('/settle')).length > 0));
@@ -155,15 +165,16 @@ export default {
 
     await user.tap('Change date');
     await user.pickDate(daysFromToday(14), 'Arrival date');
-    await user.type(NOTE, 'Monsoon');
+    await user.type(REASON, 'Monsoon');
     await user.tap('Save sailing');
     await user.tap('Arrive with 1 vehicle');
+    await user.tap(RIGHT_SHIP);
     await world.spoil({ call: '/arrive$', times: 1, reply: 'refused' });
     await user.tap('Yes, arrive');
     await user.see('Not saved');
     await user.tap('Yes, arrive');
     await user.seeEnabled(/^MV <b>Tebal, Arrived/);
     const { status, updates } = await world.read(car);
-    assert.deepEqual([status, updates.map(({ note }) => note)], ['arrived', ['Monsoon']]);
+    assert.deepEqual([status, updates.flatMap(({ note }) => note ?? [])], ['arrived', ['Monsoon']]);
   },
 };

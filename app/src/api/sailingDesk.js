@@ -1,10 +1,13 @@
 // What staff do with sailings.
 import { useQuery } from '@tanstack/react-query';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { bookingKeys } from './bookingCache';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 import { sailingKeys } from './sailings';
 import { useWrite } from './useWrite';
+
+const TYPING_PAUSE_MS = 250;
 
 const pathOf = (id) => `/sailings/${encodeURIComponent(id)}`;
 
@@ -21,7 +24,7 @@ export const useDeskSailings = () =>
     }),
   );
 
-/** `{ sailing, yard, aboard }`. No copy outlives its screen, so a tick list opens on today's yard. */
+/** `{ sailing, yard, aboard, due }`. No copy outlives its screen, so a list opens on today's yard. */
 export const useSailingVehicles = (id) =>
   useResource(
     useQuery({
@@ -31,6 +34,34 @@ export const useSailingVehicles = (id) =>
       ...useLive(),
     }),
   );
+
+/** The booking with this ID, or undefined. */
+export const findBooking = async (code) =>
+  (await call('get', '/bookings', { params: { q: code } })).bookings.find(
+    ({ booking_code }) => booking_code === code,
+  );
+
+/** How many `customers` an add, a change or a removal would tell. With no `proposal`, asks nothing. */
+export function useReach(proposal) {
+  const wanted = JSON.stringify(proposal);
+  const asked = useDebouncedValue(wanted, TYPING_PAUSE_MS);
+  const { data, error, isPaused } = useQuery({
+    queryKey: sailingKeys.reach(wanted),
+    queryFn: () => call('post', '/sailings/reach', { body: proposal }),
+    enabled: Boolean(wanted) && asked === wanted,
+    gcTime: 0,
+    retry: false,
+    ...useLive(),
+  });
+  const failed = !data && Boolean(error || isPaused);
+  return {
+    customers: data?.customers,
+    counting: Boolean(wanted) && !data && !failed,
+    failed,
+    /** Why the server would not make this change at all. */
+    refusal: error?.kind === 'refused' ? error.reason : undefined,
+  };
+}
 
 /** After a write, however it ended, the sailings and the bookings on them are read again. */
 function reload(cache) {
@@ -53,6 +84,16 @@ function storeSailing(cache, id, sailing) {
   reload(cache);
 }
 
+function storeOnItsScreen(cache, sailing) {
+  cache.setQueryData(sailingKeys.vehicles(sailing.id), (shown) => shown && { ...shown, sailing });
+}
+
+/** A refusal may bring the sailing as a colleague left it. */
+function storeFailure(cache, { body }) {
+  if (body?.sailing) storeOnItsScreen(cache, body.sailing);
+  reload(cache);
+}
+
 export const useAddSailing = () =>
   useWrite({
     request: (body) => call('post', '/sailings', { body }),
@@ -64,10 +105,10 @@ export const useChangeSailing = ({ id, vessel }) =>
   useWrite({
     request: (body) => call('patch', pathOf(id), { body }),
     store(cache, answer) {
-      cache.setQueryData(sailingKeys.vehicles(id), (shown) => shown && { ...shown, ...answer });
+      if (answer) storeOnItsScreen(cache, answer.sailing);
       storeSailing(cache, id, answer?.sailing);
     },
-    storeFailure: reload,
+    storeFailure,
     subject: (_, text) => text.sailings.subject(vessel),
   });
 
@@ -75,16 +116,30 @@ export const useRemoveSailing = ({ id, vessel }) =>
   useWrite({
     request: (body) => call('delete', pathOf(id), { body }),
     store: (cache) => storeSailing(cache, id),
-    storeFailure: reload,
+    storeFailure,
     subject: (_, text) => text.sailings.removeSubject(vessel),
   });
 
-/** Takes `{ action, booking_ids, note }`, where `action` is 'depart', 'add' or 'arrive'. */
+const afterMove = ({ yard, aboard }, moved, status) => ({
+  yard: yard.filter(({ id }) => !moved.has(id)),
+  aboard: [...aboard, ...yard.filter(({ id }) => moved.has(id))].map((vehicle) =>
+    moved.has(vehicle.id) ? { ...vehicle, status } : vehicle,
+  ),
+});
+
+/** Takes the call's body and its `action`: 'depart', 'add' or 'arrive'. */
 export const useMoveVehicles = ({ id, vessel }) =>
   useWrite({
     request: ({ action, ...body }) =>
       call('post', `${pathOf(id)}/${action === 'arrive' ? 'arrive' : 'depart'}`, { body }),
-    store: (cache, { sailing }) => storeSailing(cache, id, sailing),
-    storeFailure: reload,
+    store(cache, { sailing, moved }, { action }) {
+      const status = action === 'arrive' ? 'arrived' : 'dispatched';
+      cache.setQueryData(
+        sailingKeys.vehicles(id),
+        (shown) => shown && { ...shown, sailing, ...afterMove(shown, new Set(moved), status) },
+      );
+      storeSailing(cache, id, sailing);
+    },
+    storeFailure,
     subject: ({ action }, text) => text.sailingVehicles.actions[action].subject(vessel),
   });

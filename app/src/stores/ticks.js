@@ -18,13 +18,16 @@ function keep(list) {
   }));
 }
 
-/** Starts a list all ticked or all unticked, unless the clerk has already changed a tick in it. */
-export function openTicks(key, ids, ticked) {
-  if (!listIn(useTicks.getState(), key)?.begun) keep({ key, marks: marksOf(ids, ticked) });
+/** Starts a list of `ids` with some of them ticked, unless the clerk has already changed a tick in it. */
+export function openTicks(key, ids, tickedIds) {
+  if (listIn(useTicks.getState(), key)?.begun) return;
+  keep({ key, marks: { ...marksOf(ids, false), ...marksOf(tickedIds, true) } });
 }
 
+export const currentMarks = (key) => listIn(useTicks.getState(), key)?.marks;
+
 export function tick(key, ids, ticked) {
-  const marks = { ...listIn(useTicks.getState(), key)?.marks, ...marksOf(ids, ticked) };
+  const marks = { ...currentMarks(key), ...marksOf(ids, ticked) };
   keep({ key, marks, begun: true });
 }
 

@@ -5,6 +5,8 @@ const vehicles = (count) => (count === 1 ? '1 vehicle' : `${count} vehicles`);
 export const manifest = {
   title: 'Manifest',
   print: 'Print manifest',
+  loadingList: 'Loading list',
+  printLoadingList: 'Print loading list',
   download: 'Download CSV',
   total: (count) => `${vehicles(count)} in all`,
   printed: (instant) => `Printed ${common.instant(instant)}`,

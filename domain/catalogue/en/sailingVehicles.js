@@ -1,3 +1,11 @@
+import { common } from './common.js';
+
+const STANDINGS = {
+  confirmed: 'Not received yet',
+  received_at_port: 'In yard',
+  dispatched: 'Aboard',
+};
+
 const vehicles = (count) => (count === 1 ? '1 vehicle' : `${count} vehicles`);
 
 export const sailingVehicles = {
@@ -9,6 +17,8 @@ export const sailingVehicles = {
   tickAll: 'Tick all',
   untickAll: 'Untick all',
   isNew: 'New',
+  unexpected: 'Not expected',
+  standing: (status) => STANDINGS[status] ?? common.statuses[status],
   newcomers: (count) =>
     `${vehicles(count)} joined this list after you opened it, and will not move unless ticked.`,
   noMatch: 'No vehicle here matches',
@@ -38,16 +48,40 @@ export const sailingVehicles = {
       empty: 'No vehicles aboard',
       emptyBody: 'Vehicles that have arrived stay on the manifest.',
       button: (count) => `Arrive with ${vehicles(count)}`,
-      title: (vessel, count) => `Arrive ${vessel} with ${vehicles(count)}?`,
+      title: (vessel, count) => `Mark ${vessel} as arrived with ${vehicles(count)}?`,
       left: (count) => `Staying aboard: ${vehicles(count)}`,
       confirm: 'Yes, arrive',
       subject: (vessel) => `the arrival of ${vessel}`,
       done: (vessel, count) => `${vessel} arrived with ${vehicles(count)}`,
     },
   },
+  otherPort: {
+    depart: (port) => `This ship leaves from ${common.ports[port]}, not from your port.`,
+    add: (port) => `This ship left from ${common.ports[port]}, not from your port.`,
+    arrive: (port) => `This ship arrives at ${common.ports[port]}, not at your port.`,
+  },
+  listed: {
+    departs_on: (date) => `This ship is listed to leave on ${common.date(date)}, not today.`,
+    arrives_on: (date) => `This ship is listed to arrive on ${common.date(date)}, not today.`,
+  },
+  realDates: 'Check the dates below. They replace the listed ones.',
+  rightShip: 'I have checked that this is the right ship',
+  scan: {
+    ticked: (plate) => `${plate} ticked`,
+    refused: (count) => (count === 1 ? '1 scan was not ticked' : `${count} scans were not ticked`),
+    unknown: (name) => `${name}: no booking has this ID`,
+    unreachable: (name) => `${name}: not on this list, and it couldn't be looked up`,
+    saving: (name) => `${name}: scanned during a save`,
+    otherRoute: (name, booking) => `${name}: booked for ${common.route(booking.route_id)}`,
+    notReceived: (name) => `${name}: not received yet. Receive it in the queue first`,
+    inYard: (name) => `${name}: in the yard, not aboard`,
+    aboard: (name) => `${name}: already aboard`,
+    otherShip: (name) => `${name}: dispatched, but not on this ship`,
+    finished: (name, booking) => `${name}: already ${common.statuses[booking.status]}`,
+  },
   confirmBody: 'Each customer will see it, and it cannot be undone.',
   plates: (plates, others) => plates.join(', ') + (others ? ` and ${others} more` : ''),
-  tooMany: (most) => `One go takes at most ${most} vehicles. Untick some, and move them next.`,
+  tooMany: (most) => `Up to ${most} vehicles at a time. Untick some, and move them next.`,
   skipped: (count) => `${vehicles(count)} did not move`,
   reasons: {
     not_found: 'No longer booked',

@@ -9,8 +9,40 @@ export const sailings = {
   vessel: 'Vessel',
   departs: 'Departure date',
   arrives: 'Arrival date',
-  noteHint: 'Every customer with a vehicle aboard sees this note.',
+  cutoff: 'Last drop-off day',
+  full: 'Full',
+  fullHint: 'It keeps the bookings that it has, and takes no others.',
+  reason: 'Reason or note (optional)',
+  noteHint: 'Each customer who is told reads this.',
   keep: 'Go back',
+
+  cutoffOn: (date) => `Drop-off by ${common.shortDate(date)}`,
+  waiting: (count) => `${count} waiting`,
+  aboard: (count) => `${count} aboard`,
+  troubles: {
+    lateLeaving: () => 'Late leaving',
+    lateArriving: () => 'Late arriving',
+    leftAboard: (count) => `${count} still aboard`,
+  },
+
+  reach: {
+    counting: 'Counting the customers who will be told…',
+    failed: "Couldn't count them, but each customer affected will be told",
+    nobody: 'No customer needs to be told',
+    told: (count) => `${count} ${count === 1 ? 'customer' : 'customers'} will be told`,
+  },
+  meanwhile: {
+    title: 'This sailing was changed from another screen',
+    moved: {
+      planned: (vessel) => `${vessel} is planned again`,
+      departed: (vessel) => `${vessel} has been marked as at sea`,
+      arrived: (vessel) => `${vessel} has been marked as arrived`,
+    },
+    changed: (field, from, to) => `${field}: ${from} → ${to}`,
+    full: 'It is now full',
+    notFull: 'It is no longer full',
+    action: "I've checked, carry on",
+  },
 
   add: 'Add sailing',
   edit: 'Edit sailing',
@@ -18,12 +50,12 @@ export const sailings = {
   save: 'Save sailing',
   subject: (vessel) => `the sailing of ${vessel}`,
   saved: (vessel) => `${vessel} saved`,
-  unsaved: 'The timetable will stay as it is.',
+  unsaved: 'What you entered will be lost.',
 
   remove: 'Remove',
-  removeTitle: (vessel) => `Remove ${vessel}?`,
+  removeTitle: (vessel) => `Remove this sailing of ${vessel}?`,
   removeBody: (sailing) =>
-    `Its sailing of ${common.date(sailing.departs_on)} leaves the timetable. No booking changes.`,
+    `It was to leave on ${common.date(sailing.departs_on)}. Bookings that wait for it get their next ship, if there is one.`,
   confirmRemove: 'Yes, remove it',
   removeSubject: (vessel) => `the removal of ${vessel}`,
   removed: (vessel) => `${vessel} removed`,

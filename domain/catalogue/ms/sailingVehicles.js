@@ -1,3 +1,11 @@
+import { common } from './common.js';
+
+const STANDINGS = {
+  confirmed: 'Belum diterima',
+  received_at_port: 'Di yad',
+  dispatched: 'Di kapal',
+};
+
 export const sailingVehicles = {
   lists: 'Kenderaan',
   aboard: (count) => `Di kapal (${count})`,
@@ -7,6 +15,8 @@ export const sailingVehicles = {
   tickAll: 'Tandakan semua',
   untickAll: 'Nyahtanda semua',
   isNew: 'Baharu',
+  unexpected: 'Tidak dijangka',
+  standing: (status) => STANDINGS[status] ?? common.statuses[status],
   newcomers: (count) =>
     `${count} kenderaan masuk ke senarai ini selepas anda membukanya, dan tidak akan dikemas kini kecuali ditanda.`,
   noMatch: 'Tiada kenderaan yang sepadan di sini',
@@ -43,6 +53,31 @@ export const sailingVehicles = {
       done: (vessel, count) => `${vessel} telah tiba dengan ${count} kenderaan`,
     },
   },
+  otherPort: {
+    depart: (port) => `Kapal ini berlepas dari ${common.ports[port]}, bukan pelabuhan anda.`,
+    add: (port) => `Kapal ini telah berlepas dari ${common.ports[port]}, bukan pelabuhan anda.`,
+    arrive: (port) => `Kapal ini menuju ke ${common.ports[port]}, bukan pelabuhan anda.`,
+  },
+  listed: {
+    departs_on: (date) =>
+      `Kapal ini dijadualkan berlepas pada ${common.date(date)}, bukan hari ini.`,
+    arrives_on: (date) => `Kapal ini dijadualkan tiba pada ${common.date(date)}, bukan hari ini.`,
+  },
+  realDates: 'Semak tarikh di bawah, yang akan menggantikan tarikh dalam jadual.',
+  rightShip: 'Saya sudah pastikan ini kapal yang betul',
+  scan: {
+    ticked: (plate) => `${plate} ditanda`,
+    refused: (count) => `${count} imbasan tidak ditanda`,
+    unknown: (name) => `${name}: tiada tempahan dengan ID ini`,
+    unreachable: (name) => `${name}: tiada dalam senarai ini, dan tidak dapat disemak`,
+    saving: (name) => `${name}: diimbas semasa menyimpan`,
+    otherRoute: (name, booking) => `${name}: ditempah untuk ${common.route(booking.route_id)}`,
+    notReceived: (name) => `${name}: belum diterima. Terima dahulu di Giliran`,
+    inYard: (name) => `${name}: di yad, bukan di kapal`,
+    aboard: (name) => `${name}: sudah di kapal`,
+    otherShip: (name) => `${name}: sudah berlepas, tetapi bukan dengan kapal ini`,
+    finished: (name, booking) => `${name}: sudah berstatus ${common.statuses[booking.status]}`,
+  },
   confirmBody: 'Setiap pelanggan akan melihatnya, dan tindakan ini muktamad.',
   plates: (plates, others) => plates.join(', ') + (others ? ` dan ${others} lagi` : ''),
   tooMany: (most) =>
@@ -51,7 +86,7 @@ export const sailingVehicles = {
   reasons: {
     not_found: 'Tempahan sudah tiada',
     other_route: 'Ditempah untuk laluan lain',
-    wrong_status: 'Tiada lagi di yad',
+    wrong_status: 'Sudah tiada di yad',
     not_aboard: 'Tiada di atas kapal ini',
     already_moved: 'Sudah dikemas kini oleh orang lain',
   },

@@ -10,8 +10,40 @@ export const sailings = {
   vessel: 'Kapal',
   departs: 'Tarikh berlepas',
   arrives: 'Tarikh tiba',
-  noteHint: 'Setiap pelanggan yang kenderaannya di atas kapal dapat melihat nota ini.',
+  cutoff: 'Tarikh serahan terakhir',
+  full: 'Penuh',
+  fullHint: 'Tempahan sedia ada dikekalkan, dan tempahan lain tidak diterima.',
+  reason: 'Sebab atau nota (pilihan)',
+  noteHint: 'Setiap pelanggan yang dimaklumkan dapat membacanya.',
   keep: 'Tidak jadi',
+
+  cutoffOn: (date) => `Serah selewatnya ${common.shortDate(date)}`,
+  waiting: (count) => `${count} menunggu`,
+  aboard: (count) => `${count} di kapal`,
+  troubles: {
+    lateLeaving: () => 'Lewat berlepas',
+    lateArriving: () => 'Lewat tiba',
+    leftAboard: (count) => `${count} masih di kapal`,
+  },
+
+  reach: {
+    counting: 'Mengira pelanggan yang akan dimaklumkan…',
+    failed: 'Tidak dapat dikira, tetapi setiap pelanggan yang terlibat akan dimaklumkan',
+    nobody: 'Tiada pelanggan yang perlu dimaklumkan',
+    told: (count) => `${count} pelanggan akan dimaklumkan`,
+  },
+  meanwhile: {
+    title: 'Pelayaran ini telah diubah dari skrin lain',
+    moved: {
+      planned: (vessel) => `${vessel} kembali berstatus Dirancang`,
+      departed: (vessel) => `${vessel} telah ditanda sebagai di laut`,
+      arrived: (vessel) => `${vessel} telah ditanda sebagai tiba`,
+    },
+    changed: (field, from, to) => `${field}: ${from} → ${to}`,
+    full: 'Kapal kini penuh',
+    notFull: 'Kapal sudah tidak penuh',
+    action: 'Sudah disemak, teruskan',
+  },
 
   add: 'Tambah pelayaran',
   edit: 'Ubah pelayaran',
@@ -19,12 +51,12 @@ export const sailings = {
   save: 'Simpan pelayaran',
   subject: (vessel) => `pelayaran ${vessel}`,
   saved: (vessel) => `${vessel} disimpan`,
-  unsaved: 'Jadual pelayaran tidak akan berubah.',
+  unsaved: 'Apa yang anda masukkan akan hilang.',
 
   remove: 'Padam',
-  removeTitle: (vessel) => `Padam ${vessel}?`,
+  removeTitle: (vessel) => `Padam pelayaran ${vessel}?`,
   removeBody: (sailing) =>
-    `Pelayaran pada ${common.date(sailing.departs_on)} dikeluarkan daripada jadual. Tiada tempahan yang berubah.`,
+    `Kapal ini dirancang berlepas pada ${common.date(sailing.departs_on)}. Tempahan yang menunggunya akan mendapat kapal seterusnya, jika ada.`,
   confirmRemove: 'Ya, padam',
   removeSubject: (vessel) => `pemadaman ${vessel}`,
   removed: (vessel) => `${vessel} dipadam`,

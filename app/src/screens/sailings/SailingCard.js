@@ -1,5 +1,7 @@
+import { troubleWith } from '@seberang/domain/sailing-desk';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { sailingLooks } from '../../styles/symbols';
@@ -10,10 +12,26 @@ import { Pill } from '../../components/kit/Pill';
 import { Text } from '../../components/kit/Text';
 import { Touchable } from '../../components/kit/Touchable';
 
+/** What is wrong with a sailing, whether it is full, and its load where that is known, as pills. */
+export function useSailingMarks(sailing) {
+  const words = useText().sailings;
+  const trouble = troubleWith(sailing, useToday());
+  const { state, full, cutoff_on, waiting, aboard } = sailing;
+  const planned = state === 'planned';
+  const plain = (label) => ({ label, tone: 'neutral' });
+  return [
+    trouble && { label: words.troubles[trouble](aboard), icon: 'alert', tone: 'warning' },
+    planned && (full ? { label: words.full, tone: 'warning' } : plain(words.cutoffOn(cutoff_on))),
+    waiting > 0 && plain(words.waiting(waiting)),
+    aboard > 0 && state !== 'arrived' && plain(words.aboard(aboard)),
+  ].filter(Boolean);
+}
+
 /** A sailing's ticket: its vessel on an orange band, over its ports and their dates. */
 export function SailingTicket({ sailing }) {
   const text = useText();
   const { vessel, state } = sailing;
+  const marks = useSailingMarks(sailing);
   return (
     <View style={styles.ticket}>
       <Gradient name="action" style={[layout.spread, styles.band]}>
@@ -28,6 +46,13 @@ export function SailingTicket({ sailing }) {
           <Pill label={text.date(sailing.departs_on)} />
           <Pill label={text.date(sailing.arrives_on)} tone="success" />
         </View>
+        {marks.length > 0 && (
+          <View style={layout.wrap}>
+            {marks.map((mark) => (
+              <Pill key={mark.label} {...mark} />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -44,6 +69,7 @@ export const SailingCard = memo(function SailingCard({ sailing, onOpen }) {
     text.destination(sailing.route_id),
     text.date(sailing.departs_on),
     text.date(sailing.arrives_on),
+    ...useSailingMarks(sailing).map(({ label }) => label),
   ];
   return (
     <Touchable aria-label={spoken.join(', ')} onPress={() => onOpen(sailing)} style={styles.card}>

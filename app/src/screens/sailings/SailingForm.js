@@ -1,6 +1,7 @@
 import { NOTE_LIMIT } from '@seberang/domain/booking';
 import { ROUTE_IDS } from '@seberang/domain/routes';
-import { sailingWindow } from '@seberang/domain/sailing';
+import { checkForm } from '@seberang/domain/rule';
+import { useReach } from '../../api/sailingDesk';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDated } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
@@ -10,37 +11,54 @@ import { WriteError } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { ConfirmSheet } from '../../components/kit/ConfirmSheet';
-import { DateField } from '../../components/kit/DateField';
 import { BackHeader } from '../../components/kit/Header';
 import { Screen } from '../../components/kit/Screen';
-import { ScrollArea, ScrollTarget } from '../../components/kit/ScrollArea';
+import { ScrollArea } from '../../components/kit/ScrollArea';
 import { SelectField } from '../../components/kit/SelectField';
 import { TextField } from '../../components/kit/TextField';
+import { Toggle } from '../../components/kit/Toggle';
+import { holding } from './holding';
+import { MeanwhileBanner } from './Meanwhile';
+import { Reach } from './Reach';
+import { SailingDate } from './SailingDate';
 
-function SailingDate({ form, name, label }) {
-  const { ref, value, error, onChangeText } = form.field(name);
-  const days = useDated(sailingWindow);
-  return (
-    <ScrollTarget ref={ref}>
-      <DateField {...{ label, value, error }} {...days} onChange={onChangeText} />
-    </ScrollTarget>
-  );
-}
-
-/** The screen for a new sailing, or for changing `sailing`, whose route is fixed. */
-export function SailingForm({ title, sailing, form, write }) {
+/**
+ * The screen for a new sailing, or for changing `sailing`, whose route is fixed. `form` is
+ * `useSailingFields`'s. Save waits until the clerk has been shown whom it reaches.
+ */
+export function SailingForm({ title, sailing, form, write, meanwhile }) {
   const text = useText();
   const words = text.sailings;
-  const { vessel, note } = form.values;
-  const guard = useLeaveGuard(vessel !== (sailing?.vessel ?? '') || Boolean(note));
-  const save = form.sender(write, (saved) => {
-    showToast(words.saved(saved.vessel));
+  const planned = !sailing || sailing.state === 'planned';
+  const idle = Boolean(sailing) && !form.changed;
+
+  const { values, errors } = useDated(() => checkForm(form.rules, form.values));
+  // Only whether there is a note bears on the count, so typing it does not ask again.
+  const reach = useReach(
+    errors || idle ? undefined : { id: sailing?.id, ...values, note: values.note && '…' },
+  );
+
+  const guard = useLeaveGuard(form.changed);
+  function onSent({ vessel }) {
+    showToast(words.saved(vessel));
     guard.finish();
+  }
+  const save = form.sender(write, onSent, {
+    toBody: (tidied) => ({ ...tidied, revision: sailing?.revision }),
   });
   const footer = (
     <>
-      <WriteError error={write.error} />
-      <Button label={words.save} onPress={save} {...write.button} />
+      {meanwhile?.unseen ? (
+        <MeanwhileBanner meanwhile={meanwhile} onSeen={write.reset} />
+      ) : (
+        <WriteError error={write.error} />
+      )}
+      <Reach reach={reach} />
+      <Button
+        label={words.save}
+        onPress={save}
+        {...holding(write, idle || reach.counting || meanwhile?.unseen).button}
+      />
     </>
   );
 
@@ -66,15 +84,22 @@ export function SailingForm({ title, sailing, form, write }) {
           />
           <SailingDate form={form} name="departs_on" label={words.departs} />
           <SailingDate form={form} name="arrives_on" label={words.arrives} />
-          {sailing && sailing.state !== 'planned' && (
-            <TextField
-              {...form.field('note')}
-              multiline
-              label={text.labels.optionalNote}
-              hint={words.noteHint}
-              limit={NOTE_LIMIT}
+          {planned && <SailingDate form={form} name="cutoff_on" label={words.cutoff} />}
+          {planned && sailing && (
+            <Toggle
+              label={words.full}
+              hint={words.fullHint}
+              value={form.values.full}
+              onChange={form.field('full').onChangeText}
             />
           )}
+          <TextField
+            {...form.field('note')}
+            multiline
+            label={words.reason}
+            hint={words.noteHint}
+            limit={NOTE_LIMIT}
+          />
         </Card>
       </ScrollArea>
       {guard.asking && (

@@ -1,35 +1,47 @@
-import { daysFromToday } from '@seberang/domain/dates';
 import { originOf, ROUTE_IDS } from '@seberang/domain/routes';
-import { sailingChangeForm, sailingForm } from '@seberang/domain/sailing';
-import { useAddSailing, useChangeSailing, useSailingVehicles } from '../../api/sailingDesk';
+import { addForm, changeForm, startingSailing } from '@seberang/domain/sailing-desk';
+import { useState } from 'react';
+import {
+  useAddSailing,
+  useChangeSailing,
+  useDeskSailings,
+  useSailingVehicles,
+} from '../../api/sailingDesk';
 import { Placeholder } from '../../components/kit/EmptyState';
 import { BackHeader } from '../../components/kit/Header';
 import { Screen } from '../../components/kit/Screen';
 import { ScrollArea } from '../../components/kit/ScrollArea';
+import { useMeanwhile } from './Meanwhile';
 import { SailingForm } from './SailingForm';
-import { useEditForm, useForm } from '../../hooks/useForm';
-import { useDated } from '../../hooks/useToday';
+import { useSailingFields } from './useSailingFields';
+import { useToday } from '../../hooks/useToday';
 import { usePort } from '../../stores/desk';
 import { useText } from '../../stores/language';
 
 export function AddSailingScreen() {
   const words = useText().sailings;
   const port = usePort();
+  const today = useToday();
   const write = useAddSailing();
-  const form = useForm(sailingForm, {
-    route_id: ROUTE_IDS.find((id) => originOf(id) === port) ?? ROUTE_IDS[0],
-    departs_on: useDated(() => daysFromToday(1)),
-    arrives_on: useDated(() => daysFromToday(8)),
-  });
+  const listed = useDeskSailings().data;
+  // The first list to come is kept, so that a refresh changes no field.
+  const [sailings, setSailings] = useState(listed);
+  if (listed && !sailings) setSailings(listed);
+  const usualRoute = ROUTE_IDS.find((id) => originOf(id) === port) ?? ROUTE_IDS[0];
+  const form = useSailingFields(addForm, ({ route_id = usualRoute }) => ({
+    ...startingSailing(sailings ?? [], route_id, today),
+    route_id: usualRoute,
+  }));
   return <SailingForm title={words.add} form={form} write={write} />;
 }
 
 function ChangeSailing({ sailing }) {
   const words = useText().sailings;
   const write = useChangeSailing(sailing);
-  const form = useEditForm(sailingChangeForm, { ...sailing, note: '' }, { saving: write.pending });
+  const form = useSailingFields(changeForm, () => sailing);
+  const meanwhile = useMeanwhile(sailing, { saving: write.pending || write.outcome === 'done' });
   const title = sailing.state === 'planned' ? words.edit : words.changeDate;
-  return <SailingForm title={title} sailing={sailing} form={form} write={write} />;
+  return <SailingForm {...{ title, sailing, form, write, meanwhile }} />;
 }
 
 export function EditSailingScreen({ route }) {

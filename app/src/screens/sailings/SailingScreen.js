@@ -1,68 +1,124 @@
 import { useState } from 'react';
-import { useRemoveSailing, useSailingVehicles } from '../../api/sailingDesk';
+import { useWindowDimensions } from 'react-native';
+import { useMoveVehicles, useRemoveSailing, useSailingVehicles } from '../../api/sailingDesk';
 import { Placeholder } from '../../components/kit/EmptyState';
 import { BackHeader } from '../../components/kit/Header';
 import { RefreshButton } from '../../components/kit/Refresh';
 import { Screen } from '../../components/kit/Screen';
 import { ScrollArea } from '../../components/kit/ScrollArea';
+import { SearchField } from '../../components/kit/SearchField';
 import { Segmented } from '../../components/kit/Segmented';
-import { MoveSheet, SkippedVehicles } from './MoveSheet';
-import { SailingActions } from './SailingActions';
-import { SailingTicket } from './SailingCard';
+import { RefusedScans, SkippedVehicles } from './LeftOut';
+import { MeanwhileBanner, useMeanwhile } from './Meanwhile';
+import { MoveSheet } from './MoveSheet';
+import { RemoveSheet } from './RemoveSheet';
+import { SailingSummary } from './SailingSummary';
 import { TickFooter, TickList } from './TickList';
-import { useMoveForm } from './useMoveForm';
 import { useManifest } from './useManifest';
+import { useMove } from './useMove';
+import { useScanTicks } from './useScanTicks';
+import { useShipList } from './useShipList';
 import { useText } from '../../stores/language';
 
-/** What the ticks do: 'depart', or once the sailing has left, 'arrive' or 'add' a missed vehicle. */
-function actionFor({ state }, side) {
-  if (state === 'planned') return 'depart';
-  return state === 'departed' && side === 'yard' ? 'add' : 'arrive';
-}
+/** Below this height, the ticket would leave the list no room. */
+const SHORT_SCREEN = 700;
 
-function Sailing({ resource, header }) {
-  const words = useText().sailingVehicles;
+const Header = ({ title, resource }) => (
+  <BackHeader title={title} action={<RefreshButton resource={resource} />} />
+);
+
+function Sailing({ resource }) {
+  const text = useText();
+  const words = text.sailingVehicles;
+  const compact = useWindowDimensions().height < SHORT_SCREEN;
   const { sailing, yard, aboard } = resource.data;
-  const [side, setSide] = useState('aboard');
-  const move = useMoveForm(sailing);
-  const manifest = useManifest(resource.data);
-  const removal = useRemoveSailing(sailing);
+  const atSea = aboard.filter(({ status }) => status === 'dispatched').length;
 
-  const atSea = aboard.filter(({ status }) => status === 'dispatched');
-  const action = actionFor(sailing, side);
-  const listKey = `${sailing.id}/${action}`;
-  const tickable = { action, listKey, vehicles: action === 'arrive' ? atSea : yard };
-  const finished = sailing.state === 'arrived' && !atSea.length;
+  const move = useMove(sailing);
+  const [removing, setRemoving] = useState(false);
+  const write = useMoveVehicles(sailing);
+  const removal = useRemoveSailing(sailing);
+  const saving = write.pending || removal.pending;
+  // New dates just appear, unless the clerk is being asked about the old ones.
+  const fields = move.proposal || removing ? undefined : ['state'];
+  const meanwhile = useMeanwhile(sailing, { saving, fields });
+  const { seen, unseen } = meanwhile;
+
+  function stopAsking() {
+    move.withdraw();
+    setRemoving(false);
+  }
+  const asking = (ask, about) => (proposal) => {
+    meanwhile.see(sailing);
+    about.reset();
+    ask(proposal);
+  };
+  function onMoved(answer) {
+    meanwhile.see(answer.sailing);
+    move.finish(answer);
+  }
+
+  const { list, choose, search } = useShipList(resource.data, seen);
+  const manifest = useManifest(resource.data, list.key);
+  const scans = useScanTicks({ resource, list, saving, onScan: saving ? move.stay : stopAsking });
+  const movable = !unseen && (seen.state !== 'arrived' || atSea > 0);
+
+  const footer = (
+    <>
+      <RefusedScans scans={scans} />
+      <MeanwhileBanner meanwhile={meanwhile} onSeen={stopAsking} />
+      {movable && (
+        <TickFooter
+          sailing={seen}
+          list={list}
+          compact={compact}
+          onMove={asking(move.propose, write)}
+        />
+      )}
+    </>
+  );
+  const header = (
+    <>
+      <SkippedVehicles skipped={move.skipped} onDismiss={move.dismissSkipped} />
+      <SailingSummary
+        sailing={{ ...sailing, aboard: sailing.state === 'arrived' ? atSea : undefined }}
+        manifest={manifest}
+        compact={compact}
+        onRemove={asking(() => setRemoving(true), removal)}
+      />
+      {seen.state === 'departed' && (
+        <Segmented
+          tabs
+          label={words.lists}
+          options={{ arrive: words.aboard(atSea), add: words.yard(yard.length) }}
+          value={list.action}
+          onChange={choose}
+        />
+      )}
+      {list.vehicles.length + list.others.length > 0 && (
+        <SearchField label={words.find} placeholder={words.find} {...search} />
+      )}
+    </>
+  );
 
   return (
     <Screen
-      header={header}
-      footer={
-        !finished && <TickFooter sailing={sailing} tickable={tickable} onMove={move.propose} />
-      }
+      header={<Header title={compact ? sailing.vessel : text.sailings.one} resource={resource} />}
+      footer={(movable || unseen || scans.refused.length > 0) && footer}
     >
-      <TickList
-        key={`${listKey}/${move.made}`}
-        resource={resource}
-        tickable={tickable}
-        header={
-          <>
-            <SkippedVehicles skipped={move.skipped} onDismiss={move.dismissSkipped} />
-            <SailingTicket sailing={sailing} />
-            <SailingActions sailing={sailing} manifest={manifest} removal={removal} />
-            {sailing.state === 'departed' && (
-              <Segmented
-                tabs
-                label={words.lists}
-                options={{ aboard: words.aboard(atSea.length), yard: words.yard(yard.length) }}
-                value={side}
-                onChange={setSide}
-              />
-            )}
-          </>
-        }
-      />
-      {move.proposal && <MoveSheet sailing={sailing} move={move} />}
+      <TickList key={`${list.key}/${move.made}`} resource={resource} list={list} header={header} />
+      {move.proposal && !unseen && (
+        <MoveSheet
+          sailing={{ ...seen, revision: sailing.revision }}
+          move={move}
+          write={write}
+          onMoved={onMoved}
+          onClose={stopAsking}
+        />
+      )}
+      {removing && !unseen && (
+        <RemoveSheet sailing={sailing} write={removal} onClose={stopAsking} />
+      )}
     </Screen>
   );
 }
@@ -70,12 +126,9 @@ function Sailing({ resource, header }) {
 export function SailingScreen({ route }) {
   const text = useText();
   const resource = useSailingVehicles(route.params.id);
-  const header = (
-    <BackHeader title={text.sailings.one} action={<RefreshButton resource={resource} />} />
-  );
-  if (resource.data) return <Sailing resource={resource} header={header} />;
+  if (resource.data) return <Sailing resource={resource} />;
   return (
-    <Screen header={header}>
+    <Screen header={<Header title={text.sailings.one} resource={resource} />}>
       <ScrollArea resource={resource}>
         <Placeholder resource={resource} />
       </ScrollArea>

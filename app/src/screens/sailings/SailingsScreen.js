@@ -1,4 +1,4 @@
-import { destinationOf, originOf } from '@seberang/domain/routes';
+import { sailingsAt } from '@seberang/domain/sailing-desk';
 import { useDeskSailings } from '../../api/sailingDesk';
 import { DeskHeader } from '../../components/desk/DeskHeader';
 import { Button } from '../../components/kit/Button';
@@ -9,17 +9,12 @@ import { useOffline } from '../../stores/connection';
 import { usePort } from '../../stores/desk';
 import { useText } from '../../stores/language';
 
-const callsAt = (port, { route_id }) =>
-  !port || port === originOf(route_id) || port === destinationOf(route_id);
-
-const arrivedLast = (one, other) => (one.state === 'arrived') - (other.state === 'arrived');
-
 export function SailingsScreen({ navigation }) {
   const words = useText().sailings;
   const port = usePort();
   const offline = useOffline();
   const sailings = useDeskSailings();
-  const data = sailings.data?.filter((sailing) => callsAt(port, sailing)).sort(arrivedLast);
+  const data = sailings.data && sailingsAt(sailings.data, port);
   const open = ({ id }) => navigation.navigate('Sailing', { id });
 
   return (

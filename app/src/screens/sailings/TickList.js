@@ -1,70 +1,73 @@
-import { bookingMatcher } from '@seberang/domain/booking-search';
 import { MOVE_LIMIT } from '@seberang/domain/sailing';
-import { useDeferredValue, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
+import { doubtAbout, portOfMove } from '@seberang/domain/sailing-desk';
+import { useEffectEvent, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../hooks/useToday';
 import { useOffline } from '../../stores/connection';
+import { usePort } from '../../stores/desk';
 import { useText } from '../../stores/language';
 import { openTicks, tick, useMarks } from '../../stores/ticks';
 import { layout } from '../../styles/layout';
+import { space, tones } from '../../styles/theme';
 import { Banner } from '../../components/kit/Banner';
 import { Button, TextButton } from '../../components/kit/Button';
-import { SearchField } from '../../components/kit/SearchField';
+import { List } from '../../components/kit/List';
 import { Text } from '../../components/kit/Text';
-import { TickRows } from './TickRows';
+import { FixedRow, TickRow } from './TickRows';
 
 // A tick renders its own row and the footer. The list around them does not follow the marks.
+// `list` is `listFor`'s, with its `action`, its `key` and the `matches` of the search.
 
 const idsOf = (vehicles) => vehicles.map(({ id }) => id);
 
-/** `tickable` is `{ action, listKey, vehicles }`. The list is opened when it mounts. */
-export function TickList({ resource, tickable: { action, listKey, vehicles }, header }) {
+/** The rows of a `list`, which is opened when this mounts. */
+export function TickList({ resource, list, header }) {
+  const { action, key, vehicles, usual, others, matches } = list;
   const words = useText().sailingVehicles;
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
-  const shown = vehicles.filter(bookingMatcher(search));
-
-  // Once a ship has left, what is in the yard is mostly waiting for the next one.
-  const open = useEffectEvent(() => openTicks(listKey, idsOf(vehicles), action !== 'add'));
+  const open = useEffectEvent(() => openTicks(key, idsOf(vehicles), idsOf(usual)));
   useLayoutEffect(() => open(), []);
 
+  const [fixed, expected] = [new Set(others), new Set(usual)];
+  const renderItem = ({ item }) =>
+    fixed.has(item) ? (
+      <FixedRow vehicle={item} />
+    ) : (
+      <TickRow
+        listKey={key}
+        vehicle={item}
+        unexpected={action === 'depart' && !expected.has(item)}
+      />
+    );
+  const rows = [...vehicles, ...others];
   const { empty, emptyBody } = words.actions[action];
   return (
-    <TickRows
-      listKey={listKey}
-      resource={{ ...resource, data: shown }}
+    <List
+      dense
+      resource={{ ...resource, data: rows.filter(matches) }}
+      renderItem={renderItem}
+      header={header}
       empty={
-        vehicles.length
+        rows.length
           ? { icon: 'magnify', title: words.noMatch, body: words.noMatchBody }
           : { icon: 'car-side', title: empty, body: emptyBody }
-      }
-      header={
-        <>
-          {header}
-          {vehicles.length > 0 && (
-            <SearchField
-              label={words.find}
-              placeholder={words.find}
-              value={typed}
-              onChangeText={setTyped}
-            />
-          )}
-        </>
       }
     />
   );
 }
 
-/** The count, and the button that hands the ticked vehicles to `onMove`. */
-export function TickFooter({ sailing, tickable: { action, listKey, vehicles }, onMove }) {
+/** The count, Tick all for the rows shown, and the button that hands the ticked ones to `onMove`. */
+export function TickFooter({ sailing, list: { action, key, vehicles, matches }, compact, onMove }) {
   const words = useText().sailingVehicles;
   const offline = useOffline();
-  const marks = useMarks(listKey);
+  const doubt = doubtAbout(action, sailing, usePort(), useToday());
+  const marks = useMarks(key);
   const going = vehicles.filter(({ id }) => marks?.[id]);
   const staying = vehicles.filter(({ id }) => !marks?.[id]);
   const newcomers = marks ? staying.filter(({ id }) => !(id in marks)).length : 0;
   const tooMany = going.length > MOVE_LIMIT;
   // A ship sails and docks even when it carries nothing of ours.
   const movesSailing = action === 'depart' || (action === 'arrive' && sailing.state === 'departed');
+  const tickShown = (ticked) => () => tick(key, idsOf(vehicles.filter(matches)), ticked);
 
   return (
     <>
@@ -72,18 +75,26 @@ export function TickFooter({ sailing, tickable: { action, listKey, vehicles }, o
       {tooMany && <Banner tone="danger" message={words.tooMany(MOVE_LIMIT)} />}
       {vehicles.length > 0 && (
         <View style={layout.spread}>
-          <Text variant="label">{words.ticked(going.length, vehicles.length)}</Text>
-          <TextButton
-            label={staying.length ? words.tickAll : words.untickAll}
-            onPress={() => tick(listKey, idsOf(vehicles), staying.length > 0)}
-          />
+          {!compact && <Text variant="label">{words.ticked(going.length, vehicles.length)}</Text>}
+          <View style={[layout.spread, styles.all, compact && layout.fill]}>
+            <TextButton label={words.tickAll} onPress={tickShown(true)} />
+            <TextButton label={words.untickAll} onPress={tickShown(false)} />
+          </View>
         </View>
       )}
+      {doubt === 'otherPort' && (
+        <Text variant="small" colour={tones.warning.ink}>
+          {words.otherPort[action](portOfMove(action, sailing))}
+        </Text>
+      )}
       <Button
+        look={doubt ? 'plain' : 'primary'}
         label={words.actions[action].button(going.length)}
         disabled={offline || tooMany || !(going.length || movesSailing)}
-        onPress={() => onMove({ action, listKey, going, staying })}
+        onPress={() => onMove({ action, key, going, staying })}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ all: { columnGap: space.gutter, flexShrink: 1 } });

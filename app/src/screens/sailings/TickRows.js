@@ -3,26 +3,47 @@ import { View } from 'react-native';
 import { useText } from '../../stores/language';
 import { tick, useMark } from '../../stores/ticks';
 import { layout } from '../../styles/layout';
-import { colours } from '../../styles/theme';
+import { statusLooks } from '../../styles/symbols';
+import { colours, tones } from '../../styles/theme';
 import { rowStyle } from '../../components/desk/QueueRow';
 import { Icon } from '../../components/kit/Icon';
-import { List } from '../../components/kit/List';
-import { Pill } from '../../components/kit/Pill';
 import { Hint, Text } from '../../components/kit/Text';
 import { Touchable } from '../../components/kit/Touchable';
 
-const TickRow = memo(function TickRow({ listKey, vehicle }) {
+/** A vehicle in two lines. A `remark` leads the second. */
+function Particulars({ vehicle, remark }) {
   const text = useText();
+  return (
+    <View style={layout.fill}>
+      <Text variant="strong" numberOfLines={1}>
+        {`${vehicle.plate} · ${text.vehicleName(vehicle)}`}
+      </Text>
+      <View style={layout.tightRow}>
+        {remark && (
+          <Text variant="label" colour={tones.warning.ink}>
+            {remark}
+          </Text>
+        )}
+        <Hint numberOfLines={1} style={layout.fill}>
+          {`${vehicle.booking_code} · ${vehicle.customer.full_name}`}
+        </Hint>
+      </View>
+    </View>
+  );
+}
+
+/** A vehicle that can be ticked. An `unexpected` one is waiting for another ship, or for none. */
+export const TickRow = memo(function TickRow({ listKey, vehicle, unexpected }) {
+  const text = useText();
+  const words = text.sailingVehicles;
   const { id, plate, booking_code, customer } = vehicle;
   const ticked = useMark(listKey, id);
-  const name = text.vehicleName(vehicle);
-  const newcomer = ticked === undefined && text.sailingVehicles.isNew;
+  const remark = ticked === undefined ? words.isNew : unexpected && words.unexpected;
+  const spoken = [plate, text.vehicleName(vehicle), booking_code, customer.full_name, remark];
   return (
     <Touchable
       role="checkbox"
-      aria-label={[plate, name, booking_code, customer.full_name, newcomer]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={spoken.filter(Boolean).join(', ')}
       aria-checked={Boolean(ticked)}
       onPress={() => tick(listKey, [id], !ticked)}
       style={[rowStyle, layout.row]}
@@ -32,19 +53,20 @@ const TickRow = memo(function TickRow({ listKey, vehicle }) {
         size={26}
         colour={ticked ? colours.accent : colours.secondary}
       />
-      <View style={layout.fill}>
-        <Text variant="strong" numberOfLines={1}>
-          {`${plate} · ${name}`}
-        </Text>
-        <Hint numberOfLines={1}>{`${booking_code} · ${customer.full_name}`}</Hint>
-      </View>
-      {newcomer && <Pill label={newcomer} tone="warning" />}
+      <Particulars vehicle={vehicle} remark={remark} />
     </Touchable>
   );
 });
 
-/** The vehicles of a tick list. Its other props are a `List`'s. */
-export function TickRows({ listKey, ...list }) {
-  const renderItem = ({ item }) => <TickRow listKey={listKey} vehicle={item} />;
-  return <List dense renderItem={renderItem} {...list} />;
-}
+/** A vehicle that is on the ship or expected for it, but that this move cannot take. */
+export const FixedRow = memo(function FixedRow({ vehicle }) {
+  const words = useText().sailingVehicles;
+  const { status } = vehicle;
+  const icon = status === 'confirmed' ? 'clock-outline' : statusLooks[status].icon;
+  return (
+    <View accessible style={[rowStyle, layout.row]}>
+      <Icon name={icon} size={26} colour={colours.secondary} />
+      <Particulars vehicle={vehicle} remark={words.standing(status)} />
+    </View>
+  );
+});

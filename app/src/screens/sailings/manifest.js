@@ -8,10 +8,12 @@ const STYLE = `
   table { width: 100%; margin: 10pt 0; border-collapse: collapse; font-size: 8.5pt }
   th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${colours.muted}; text-align: left; vertical-align: top }
   th, .whole { white-space: nowrap }
+  .box { width: 9pt; height: 9pt; border: 0.75pt solid }
   tr { break-inside: avoid }`;
 
-const row = (text) => (vehicle, index) =>
+const row = (text, standing) => (vehicle, index) =>
   html`<tr>
+    ${standing ? html`<td><div class="box"></div></td>` : ''}
     <td class="whole">${index + 1}</td>
     <td class="whole"><b>${vehicle.plate}</b></td>
     <td class="whole">${vehicle.booking_code}</td>
@@ -19,15 +21,22 @@ const row = (text) => (vehicle, index) =>
     <td>${text.sizeClasses[vehicle.size_class]}</td>
     <td>${vehicle.customer.full_name}</td>
     <td class="whole">${formatPhone(vehicle.customer.phone)}</td>
+    ${standing ? html`<td>${standing(vehicle)}</td>` : ''}
   </tr>`;
 
-/** The printable list of the vehicles on a sailing, in order of plate. */
-export function manifestPage(text, { sailing, aboard }) {
+/**
+ * The printable list of a sailing's `vehicles`, in order of plate. Before departure it is a loading
+ * list, with a box to tick and where each vehicle is.
+ */
+export function manifestPage(text, sailing, vehicles) {
   const { labels, manifest, sailings } = text;
   const { plate, bookingId, vehicle, sizeClass, phone } = labels;
-  const titles = ['#', plate, bookingId, vehicle, sizeClass, text.queue.customer, phone];
-  const byPlate = [...aboard].sort((one, other) => one.plate.localeCompare(other.plate));
-  const title = `${manifest.title}: ${sailing.vessel}`;
+  const loading = sailing.state === 'planned';
+  const standing = loading && (({ status }) => text.sailingVehicles.standing(status));
+  const usual = ['#', plate, bookingId, vehicle, sizeClass, text.queue.customer, phone];
+  const titles = loading ? ['✓', ...usual, labels.status] : usual;
+  const byPlate = [...vehicles].sort((one, other) => one.plate.localeCompare(other.plate));
+  const title = `${loading ? manifest.loadingList : manifest.title}: ${sailing.vessel}`;
   const body = html`<h1>${title}</h1>
     <p>${text.route(sailing.route_id)}</p>
     <p>${sailings.departs}: ${text.date(sailing.departs_on)}</p>
@@ -39,10 +48,10 @@ export function manifestPage(text, { sailing, aboard }) {
         </tr>
       </thead>
       <tbody>
-        ${byPlate.map(row(text))}
+        ${byPlate.map(row(text, standing))}
       </tbody>
     </table>
-    <p><b>${manifest.total(aboard.length)}</b></p>
+    <p><b>${manifest.total(vehicles.length)}</b></p>
     <p>${manifest.printed(currentTime())}</p>`;
   return page({ language: text.language.tag, title, style: STYLE, body });
 }
