@@ -49,6 +49,8 @@ test('the timetable lists what is planned and at sea', async () => {
     ship.arrives_on,
     'at sea',
     'Sample Ship',
+    ship.cutoff_on,
+    '0',
     ship.id,
   ]);
 });
