@@ -60,7 +60,8 @@ const ACTIONS = {
       (car) => car.route_id === ship.route_id && statusOf(car) === 'received_at_port',
     );
     assert.deepEqual((await check(step, send, 200)).moved.sort(), ids(boarding));
-    for (const car of boarding) Object.assign(car, { ship }).timeline.push('dispatched');
+    for (const car of boarding)
+      Object.assign(car, { ship }).timeline.push('dispatched', 'schedule');
     if (some.length === 0 || some.some((car) => car.ship === ship)) ship.state = 'departed';
   },
 
@@ -155,6 +156,8 @@ test('random sequences of sailings, changes and retries keep every rule', async 
     async (steps) => {
       const user = await world.signUp();
       const ships = await atOnce(3, (n) => clerk.addSailing({ route_id: ROUTES[n] }));
+      // So no car has a date until it sails. The simulation of the ports covers those that wait.
+      for (const ship of ships) await expect(clerk.changeSailing(ship, { full: true }), 200);
       const cars = await atOnce(5, (n) => user.book({ plate: `A${n}`, route_id: ROUTES[n % 3] }));
       for (const car of cars) car.timeline = ['confirmed'];
       for (const { car, ship, some, ...step } of steps) {
