@@ -5,6 +5,18 @@ import { listOf } from '../vehicle-list/index.js';
 import { recogniseVehicle, suggestVehicles } from '../vehicle-search.js';
 import { classFitsType, VEHICLE_TYPES } from '../vehicles.js';
 
+/** A name with one letter dropped, doubled or swapped, in each word of four letters or more. */
+function slipsOf(name) {
+  const places = [...name.matchAll(/[a-z]{4,}/gi)].flatMap(({ 0: word, index }) =>
+    [...word].map((_, at) => ({ at: index + at, last: at === word.length - 1 })),
+  );
+  return places.flatMap(({ at, last }) => {
+    const [before, letter, after] = [name.slice(0, at), name[at], name.slice(at + 1)];
+    const swapped = last ? [] : [before + after[0] + letter + after.slice(1)];
+    return [before + after, before + letter + letter + after, ...swapped];
+  });
+}
+
 for (const vehicle_type of VEHICLE_TYPES) {
   const { makes, models } = listOf(vehicle_type);
 
@@ -22,6 +34,37 @@ for (const vehicle_type of VEHICLE_TYPES) {
       assert.deepEqual([model, options?.length], [name, versions.length], make.name);
       assert.deepEqual(suggestVehicles(fields, 'model')[0], options[0]);
       options.forEach(assertPickable);
+    }
+  });
+
+  test(`no one-letter slip in a ${vehicle_type}’s name fills in a wrong class`, () => {
+    const classOf = (make, model) => recogniseVehicle({ vehicle_type, make, model })?.size_class;
+    const wrong = [];
+    let tried = 0;
+    for (const { make, names, versions } of models) {
+      const labels = new Set(['', ...versions.map(({ label }) => label)]);
+      for (const name of names.flatMap((one) =>
+        [...labels].map((label) => `${one.replaceAll('#', '2')} ${label}`),
+      )) {
+        const right = classOf(make.name, name);
+        const typings = [
+          ...slipsOf(name).map((slip) => [make.name, slip]),
+          ...(classOf('', name) === right ? slipsOf(name).map((slip) => ['', slip]) : []),
+          ...(name === `${names[0]} ` ? slipsOf(make.name).map((slip) => [slip, name]) : []),
+        ];
+        tried += typings.length;
+        wrong.push(...typings.filter((typed) => ![undefined, right].includes(classOf(...typed))));
+      }
+    }
+    assert.equal(wrong.join('; '), '');
+    assert.ok(tried > 10 * models.length);
+  });
+
+  test(`a ${vehicle_type}’s bare name asks which body when only one of them is a Big Car`, () => {
+    for (const { name, versions } of models) {
+      const big = versions.filter(({ version }) => version.size_class === 'big_car');
+      const mixed = big.length > 0 && big.length < versions.length;
+      assert.ok(!mixed || !versions[0].usual, name);
     }
   });
 

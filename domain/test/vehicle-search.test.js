@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { recogniseOtherType, recogniseVehicle, suggestVehicles } from '../vehicle-search.js';
+import {
+  recogniseOtherType,
+  recogniseVehicle,
+  splitName,
+  suggestVehicles,
+} from '../vehicle-search.js';
 import { classOfCapacity } from '../vehicles.js';
 import { english } from './english.js';
 
@@ -153,6 +158,101 @@ test('a motorcycle takes its class from the list, or from a capacity in its name
   const { unlisted, ...vehicle } = recogniseVehicle(bike(' Kove ', '2024 800X'));
   assert.deepEqual([unlisted, nameOf(vehicle)], [true, 'Kove 2024 800X']);
   assert.deepEqual([250, 251].map(classOfCapacity), ['small_bike', vehicle.size_class]);
+});
+
+test('a shorter name sets no class while the rest of the text points at a longer one', () => {
+  for (const [make, model, first] of [
+    ['Toyota', 'corolla corss', 'Toyota Corolla Cross'],
+    ['Toyota', 'Corolla 1.8V Cross', 'Toyota Corolla Cross'],
+    ['Toyota', 'Cross Corolla', 'Toyota Corolla Cross'],
+    ['Toyota', 'corola 1.8 cros', 'Toyota Corolla Cross'],
+    ['Toyota', 'yaris corss', 'Toyota Yaris Cross'],
+    ['Toyota', 'prius alfa', 'Toyota Prius Alpha'],
+    ['Toyota', 'Prius Hybrid C', 'Toyota Prius C'],
+    ['Mini', 'cooper contryman', 'Mini Countryman'],
+    ['BYD', 'seal lion 7', 'BYD Sealion'],
+    ['Citroen', 'C4 Grand Picasso', 'Citroen C4 Picasso'],
+    ['Renault', 'Megane Scenic', 'Renault Scenic'],
+    ['Subaru', 'Legacy Outback', 'Subaru Outback'],
+    ['Hyundai', 'Ioniq EV 5', 'Hyundai Ioniq 5'],
+  ]) {
+    assert.equal(recogniseVehicle(car(make, model)), undefined, model);
+    assert.equal(suggested(car(make, model))[0], first);
+  }
+});
+
+test('another body’s name, or an unknown word after a family’s, sets no class', () => {
+  assertRecognised(car, [
+    ['Toyota', 'Corolla Verso'],
+    ['Toyota', 'Prius Plus'],
+    ['Citroen', 'C4 Cactus'],
+    ['Citroen', 'DS3 Crossback'],
+    ['Suzuki', 'Swift Sedan'],
+    ['Hyundai', 'Accent Hatchback'],
+    ['Proton', 'Saga pick up'],
+    ['Proton', 'Saga Aerobak'],
+    ['Toyota', 'Prius 1.8 Hybrid Luxury', 'Toyota Prius', 'sedan'],
+    ['Toyota', 'Yaris 1.5 G', 'Toyota Yaris', 'small_car'],
+    ['Merc', 'C180 wagon', 'Mercedes-Benz C180', 'sedan'],
+    ['Mini', 'Countryman Cooper S', 'Mini Countryman', 'big_car'],
+  ]);
+  assert.deepEqual(suggested(car('Toyota', 'Corolla Verso')), []);
+});
+
+test('a name that is also sold as an SUV offers both bodies', () => {
+  assertRecognised(car, [['Mercedes', 'EQE', 'Mercedes-Benz EQE', undefined]]);
+  assert.deepEqual(suggested(car('Mercedes', 'EQE 350')), [
+    'Mercedes-Benz EQE 350 Sedan',
+    'Mercedes-Benz EQE 350 SUV',
+  ]);
+});
+
+test('a typed capacity beats a listed one, and two that disagree set no class', () => {
+  assertRecognised(bike, [
+    ['Honda', 'cb250 hornet', 'Honda Hornet 250', 'small_bike'],
+    ['Yamaha', 'virago xv250', 'Yamaha Virago 250', 'small_bike'],
+    ['Modenas', 'Versys-X 250', 'Modenas Versys 250', 'small_bike'],
+    ['Kawasaki', 'EL250 Eliminator', 'Kawasaki Eliminator 250', 'small_bike'],
+    ['Ducati', 'Scrambler 250', 'Ducati Scrambler 250', 'small_bike'],
+    ['Yamaha', 'R25 321cc', 'Yamaha YZF-R25 321', 'big_bike'],
+    ['Yamaha', 'Ego 900 km', 'Yamaha Ego', 'small_bike'],
+    ['Yamaha', 'Y15ZR 1234'],
+    ['Honda', 'Rebel 250 500'],
+    ['Kove', '250 800X'],
+    ['Keeway', 'Superlight 252'],
+  ]);
+});
+
+test('swapped fields, or a make that holds a model’s name, never give another make', () => {
+  for (const fields of [
+    bike('Sprint', 'Triumph'),
+    car('Boon Koon', 'Van'),
+    car('Genesis', 'GV70'),
+  ]) {
+    assert.equal(recogniseVehicle(fields), undefined, fields.make);
+    assert.deepEqual(suggested(fields), [], fields.make);
+  }
+  assertRecognised(car, [
+    ['Myvi', 'Perodua', 'Perodua Myvi', 'small_car'],
+    ['S70', 'Volvo', 'Volvo S70', 'sedan'],
+    ['Myvi', '1.5 AV', 'Perodua Myvi', 'small_car'],
+    ['', 'Myvi smart key', 'Perodua Myvi', 'small_car'],
+    ['Adui', 'A4', 'Audi A4', 'sedan'],
+  ]);
+});
+
+test('a badge that follows its family’s name stays in the suggestion', () => {
+  assert.equal(suggested(car('BMW', 'f30 320i'))[0], 'BMW F30 320i');
+  assert.equal(suggested(car('Merc', 'c class c200'))[0], 'Mercedes-Benz C-Class C200');
+});
+
+test('a make and model in one text are split after the make', () => {
+  assert.deepEqual(splitName(' kia  carstar'), { make: 'kia', model: 'carstar' });
+  assert.deepEqual(splitName('Mercedes Benz C 200'), { make: 'Mercedes Benz', model: 'C 200' });
+  assert.deepEqual(splitName('Perodua new Myvi'), { make: 'Perodua', model: 'new Myvi' });
+  for (const typed of ['Land Rover', 'Boon Koon', 'Corolla Cross', 'kia ', '']) {
+    assert.equal(splitName(typed), undefined, typed);
+  }
 });
 
 test('a vehicle typed under the other type is told apart, and given no class', () => {

@@ -32,13 +32,15 @@ function readVersion(written, _, all) {
 }
 
 function readModel(written, make, rank) {
-  const [names, versions] = written.trim().split(': ');
-  const all = names.split('/');
+  const [named, versions] = written.trim().split(': ');
+  const all = named.split('/');
+  const names = all.map((name) => name.replace('~', ''));
   const keys = all.map(keyOf);
   return {
     make,
     rank,
-    name: all[0].replace('~', ''),
+    name: names[0],
+    names,
     keys,
     badges: keys.filter((key) => key.includes('#')),
     weakKeys: all.filter((name) => name.startsWith('~')).map(keyOf),

@@ -42,17 +42,13 @@ export function begins(listed, key) {
   return true;
 }
 
-const SHORTEST_TO_MISSPELL = 5;
-
-/** One letter wrong, missing, added or swapped in a long name. An unfinished name is no slip. */
-export function isSlipFor(listed, key) {
-  if (listed.length < SHORTEST_TO_MISSPELL || Math.abs(listed.length - key.length) > 1)
-    return false;
-  if (listed.startsWith(key)) return false;
+/** One letter wrong, missing, added or swapped. */
+export function differsByLetter(listed, key) {
+  if (listed === key || Math.abs(listed.length - key.length) > 1) return false;
   let at = 0;
   while (listed[at] === key[at]) at += 1;
   const [right, typed] = [listed.slice(at), key.slice(at)];
-  if (/[\d#]/.test(right.charAt(0) + typed[0])) return false;
+  if (/[\d#]/.test(right.charAt(0) + typed.charAt(0))) return false;
   return (
     right.slice(1) === typed.slice(1) ||
     right.slice(1) === typed ||
@@ -61,8 +57,8 @@ export function isSlipFor(listed, key) {
   );
 }
 
-/** The cc that a piece gives. The 15 of Y15ZR and the 09 of MT-09 give none. */
-export function capacityIn(piece) {
-  const cc = /^([5789]0|[1-9]\d{2,3})$/.test(piece?.key) ? Number(piece.key) : Infinity;
-  return cc <= 2500 ? cc : undefined;
-}
+const SHORTEST_TO_MISSPELL = 5;
+
+/** A long name with one letter amiss. An unfinished name is no slip. */
+export const isSlipFor = (listed, key) =>
+  listed.length >= SHORTEST_TO_MISSPELL && !listed.startsWith(key) && differsByLetter(listed, key);
