@@ -1,6 +1,6 @@
 import { mayChange } from './booking-change.js';
 import { toSen } from './money.js';
-import { recogniseVehicle } from './vehicle-search.js';
+import { ownVehicle } from './shape-answer.js';
 import { fareOf } from './tariff.js';
 
 /**
@@ -8,7 +8,7 @@ import { fareOf } from './tariff.js';
  * several bodies is right in the class of any of them, and is otherwise taken for the first.
  */
 function misclassedVehicle(fields) {
-  const named = fields.size_class && recogniseVehicle(fields);
+  const named = fields.size_class && ownVehicle(fields);
   if (!named) return undefined;
   const meant = named.size_class ? [named] : named.options;
   return meant.some(({ size_class }) => size_class === fields.size_class) ? undefined : meant[0];

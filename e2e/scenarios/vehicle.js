@@ -40,6 +40,94 @@ export default {
     await user.seeValue('Model', '320i');
   },
 
+  async 'a slip that points at a bigger car is asked about, not priced as the smaller'(scene) {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toVehicleStep(user);
+    await typeName(user, 'Toyota', 'corolla corss');
+    await user.see('Which one is yours?');
+    await user.seeParts('running-fare', []);
+    await user.tap(/^Toyota Corolla Cross, Big Car/);
+    await seeFare(user, /Big Car\nRM 2,500/);
+  },
+
+  async 'the recognised vehicle leads, and the others go with the next edit'(scene) {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toVehicleStep(user);
+    await typeName(user, 'Toyota', 'Hilux');
+    await user.see(/Toyota Hilux\s*Big Car.*Not this one.*Hilux Surf/s);
+    await user.tap('Red');
+    await user.seeNo('Hilux Surf');
+    await user.seeEnabled(/^Toyota Hilux, Big Car/);
+  },
+
+  async '"Not this one" asks the shape, and the answer outlasts a year and a restart'(scene) {
+    const { user, world } = scene;
+    await asCustomer(scene);
+    await toVehicleStep(user);
+    await user.type('Registration plate', 'VAB1234');
+    await typeName(user, 'Toyota', 'Corolla');
+    await user.tap('Not this one');
+    await user.seeParts('running-fare', []);
+    await user.tap('It is the Toyota Corolla after all');
+    await seeFare(user, /Sedan\nRM 1,850/);
+    await user.tap('Red');
+    await user.tap('Not this one');
+    await user.tap(/^MPV or van/);
+    for (const year of ['2', '20', '200', '2004']) await user.type('Model', `Corolla ${year}`);
+    await seeFare(user, /Big Car\nRM 2,500/);
+
+    await user.restart();
+    await user.tap(/^Continue/);
+    await user.see('Confirm booking');
+    await user.seeNo('usually ships');
+    await user.tap('Edit vehicle');
+    await user.seeEnabled(/^MPV or van, Big Car/);
+    await user.seeNo('Not this one');
+    await user.tap('Review booking');
+    await user.tap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    assert.equal((await world.bookings())[0].size_class, 'big_car');
+  },
+
+  async 'a make and model typed in one field count as both'(scene) {
+    const { user, world } = scene;
+    await asCustomer(scene);
+    await toVehicleStep(user);
+    await user.type('Make', 'kia carstar');
+    await user.tap(/^MPV or van/);
+    await user.seeValue('Model', 'carstar');
+    await user.type('Model', 'carstar 2001');
+    await seeFare(user, /Big Car\nRM 2,500/);
+
+    await user.type('Registration plate', 'VAB1234');
+    await user.tap('Red');
+    await user.type('Model', '');
+    await user.type('Make', 'perodua myvi');
+    await user.seeValue('Make', 'perodua myvi');
+    await user.tap('Review booking');
+    await user.tap('Confirm booking');
+    await seeStatus(user, 'Confirmed');
+    const [{ make, model, size_class }] = await world.bookings();
+    assert.deepEqual([make, model, size_class], ['perodua', 'myvi', 'small_car']);
+  },
+
+  async 'a Myvi under Motorcycle moves across in one tap, with its plate'(scene) {
+    const { user } = scene;
+    await asCustomer(scene);
+    await toVehicleStep(user);
+    await user.tap('Motorcycle');
+    await user.type('Registration plate', 'VAB 1234');
+    await user.type('Model', 'Myvi');
+    await user.tap('Move it to Car');
+    await seeFare(user, /Small\nRM 1,450/);
+    await user.seeValue('Make', 'Perodua');
+    await user.seeValue('Registration plate', 'VAB 1234');
+    await user.tap('Motorcycle');
+    await user.seeValue('Model', '');
+  },
+
   async 'a car and a motorcycle each keep their own entries'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);

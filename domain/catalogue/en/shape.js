@@ -1,5 +1,7 @@
 export const shape = {
   unknown: "We don't know this model. Your answer gives its class and fare.",
+  asked: 'Your answer gives its class and fare.',
+  listedAfterAll: (name) => `It is the ${name} after all`,
   change: 'Tap it to change your answer.',
   question: { car: 'Which shape is your car?', motorcycle: 'How big is its engine?' },
   answers: {

@@ -32,8 +32,9 @@ export const size = {
     `${/^[AEIOU]/.test(vehicle.make) ? 'An' : 'A'} ${common.vehicleName(vehicle)} usually ships as ${common.sizeClasses[vehicle.size_class]}${difference(extraSen)}`,
   otherType: (vehicle) =>
     vehicle.vehicle_type === 'car'
-      ? `The ${common.vehicleName(vehicle)} is a car. Check the vehicle type.`
-      : `The ${common.vehicleName(vehicle)} is a motorcycle. Check the vehicle type.`,
+      ? `The ${common.vehicleName(vehicle)} is a car.`
+      : `The ${common.vehicleName(vehicle)} is a motorcycle.`,
+  moveTo: { car: 'Move it to Car', motorcycle: 'Move it to Motorcycle' },
   usualUnavailable: 'That class is not available on this route.',
   switchTo: (sizeClass) => `Switch to ${common.sizeClasses[sizeClass]}`,
   noFare: 'No fare',

@@ -1,5 +1,7 @@
 export const shape = {
   unknown: 'Model ini tiada dalam senarai kami. Jawapan anda menentukan kelas dan tambangnya.',
+  asked: 'Jawapan anda menentukan kelas dan tambangnya.',
+  listedAfterAll: (name) => `Sebenarnya, ia ${name}`,
   change: 'Ketik untuk menukar jawapan anda.',
   question: { car: 'Apakah bentuk kereta anda?', motorcycle: 'Berapakah kapasiti enjinnya?' },
   answers: {

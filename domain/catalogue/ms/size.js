@@ -32,8 +32,9 @@ export const size = {
     `${common.vehicleName(vehicle)} biasanya dihantar dalam kelas ${common.sizeClasses[vehicle.size_class]}${difference(extraSen)}`,
   otherType: (vehicle) =>
     vehicle.vehicle_type === 'car'
-      ? `${common.vehicleName(vehicle)} ialah kereta. Semak jenis kenderaan.`
-      : `${common.vehicleName(vehicle)} ialah motosikal. Semak jenis kenderaan.`,
+      ? `${common.vehicleName(vehicle)} ialah kereta.`
+      : `${common.vehicleName(vehicle)} ialah motosikal.`,
+  moveTo: { car: 'Pindahkan ke Kereta', motorcycle: 'Pindahkan ke Motosikal' },
   usualUnavailable: 'Kelas itu tidak tersedia di laluan ini.',
   switchTo: (sizeClass) => `Tukar kepada ${common.sizeClasses[sizeClass]}`,
   noFare: 'Tiada tambang',

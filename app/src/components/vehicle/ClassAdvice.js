@@ -1,16 +1,23 @@
 import { recogniseOtherType } from '@seberang/domain/vehicle-search';
 import { classAdvice } from '@seberang/domain/class-advice';
-import { answerOf } from '../../draft/vehicleEntry';
+import { answerOf, movesOf } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
 import { Banner } from '../kit/Banner';
 
 /** Says when the vehicle usually ships in another class, and offers the switch. It never blocks. */
-export function ClassAdvice({ tariff, fields, onChange }) {
+export function ClassAdvice({ tariff, fields, onChange, locked, typeFixed }) {
   const text = useText();
   const advice = classAdvice(tariff, fields);
   if (!advice) {
     const misplaced = recogniseOtherType(fields);
-    return misplaced && <Banner tone="warning" message={text.size.otherType(misplaced)} />;
+    if (!misplaced) return null;
+    const move = !typeFixed && {
+      label: text.size.moveTo[misplaced.vehicle_type],
+      icon: 'swap-horizontal',
+      disabled: locked,
+      onPress: () => movesOf(fields, misplaced).forEach((edit) => onChange(edit)),
+    };
+    return <Banner urgent tone="warning" message={text.size.otherType(misplaced)} action={move} />;
   }
 
   const message = text.size.advice(advice);
@@ -21,6 +28,7 @@ export function ClassAdvice({ tariff, fields, onChange }) {
   const action = {
     label: text.size.switchTo(usual),
     icon: 'swap-horizontal',
+    disabled: locked,
     onPress: () => onChange(answerOf(usual)),
   };
   return <Banner tone="warning" message={message} action={action} />;

@@ -1,55 +1,64 @@
 import { tidy } from '@seberang/domain/text';
-import {
-  recogniseOtherType,
-  recogniseVehicle,
-  suggestVehicles,
-} from '@seberang/domain/vehicle-search';
+import { splitName, suggestVehicles } from '@seberang/domain/vehicle-search';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { fareOf } from '@seberang/domain/tariff';
-import { answerOf } from '../../draft/vehicleEntry';
+import { pickOf, shapeOf } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { useTextColumn } from '../kit/measures';
 import { useReveal } from '../kit/ScrollArea';
 import { TextField } from '../kit/TextField';
+import { helpFor } from './nameHelp';
 import { ShapeQuestion } from './ShapeQuestion';
 import { Suggestions } from './Suggestions';
 
-/** What to offer under the fields: `vehicles` to pick from, or else whether the one typed is `unlisted`. */
-function helpFor(fields, typingIn) {
-  const named = recogniseVehicle(fields);
-  const changesNothing = ({ make, model }) =>
-    fields.size_class && make === fields.make && model === fields.model;
-  const undecided = named && !fields.size_class ? named.options : [];
-  const vehicles = typingIn ? suggestVehicles(fields, typingIn) : undecided;
-  return {
-    vehicles: vehicles.filter((vehicle) => !changesNothing(vehicle)),
-    unlisted: !named && Boolean(tidy(fields.model)) && !recogniseOtherType(fields),
-  };
-}
+const OTHER = { make: 'model', model: 'make' };
 
-/** The two fields side by side. Under them come suggestions, or a question for an unlisted vehicle. */
+const holds = (fields, values) => Object.keys(values).every((key) => fields[key] === values[key]);
+
+/**
+ * The two fields side by side, over the vehicle that they name, suggestions or the shape question.
+ * Both names typed into one field reach the form apart at once, and are shown so once it is left.
+ */
 export function MakeAndModel({ form, tariff }) {
   const text = useText();
   const fields = form.values;
-  // The field being typed in; null once its suggestions are done with, and undefined before that.
-  const [typingIn, setTypingIn] = useState();
+  // The last keystroke: its field's `name`, both fields as `shown`, and the form's values `after` it.
+  const [keystroke, setKeystroke] = useState();
   const pair = useRef(null);
   const half = useTextColumn(110);
   const reveal = useReveal();
   // The first search reads the list, which is better done before the first keystroke.
-  const { vehicle_type } = fields;
+  const { vehicle_type, plate, colour, note } = fields;
   useEffect(
     () => void suggestVehicles({ vehicle_type, make: '', model: 'a' }, 'model'),
     [vehicle_type],
   );
 
-  const { vehicles, unlisted } = helpFor(fields, typingIn);
-  const asking = unlisted && !vehicles.length && (typingIn !== undefined || !fields.size_class);
+  // Suggestions outlast the focus, which a tap on one of them takes, and go with the next edit.
+  const typing = keystroke && holds(fields, keystroke.after) ? keystroke : undefined;
+  const shown = typing?.shown ?? { make: fields.make, model: fields.model };
+  const { recognised, vehicles, question } = helpFor(fields, typing?.name);
+
+  function type(name, typed) {
+    const both = { ...shown, [name]: typed };
+    const names = (!tidy(both[OTHER[name]]) && splitName(typed)) || both;
+    form.change(names);
+    setKeystroke({ name, shown: both, after: { ...names, plate, colour, note } });
+  }
+
+  function finish(edit) {
+    form.change(edit);
+    setKeystroke(undefined);
+    Keyboard.dismiss();
+  }
+
   const shared = {
     priceOf: (sizeClass) => fareOf(tariff, fields.route_id, sizeClass),
-    onLayout: () => reveal(pair),
+    onPick: (vehicle) => finish(pickOf(fields, vehicle)),
+    // What was there when the screen opened does not scroll it.
+    onLayout: typing || (question && !question.unknown) ? () => reveal(pair) : undefined,
   };
 
   function input(name, next) {
@@ -57,6 +66,7 @@ export function MakeAndModel({ form, tariff }) {
     return (
       <TextField
         {...field}
+        value={shown[name]}
         label={text.labels[name]}
         placeholder={text.vehicleStep.examples[fields.vehicle_type][name]}
         autoCapitalize="words"
@@ -64,18 +74,13 @@ export function MakeAndModel({ form, tariff }) {
         autoComplete="off"
         style={half}
         onNext={() => form.focus(next)}
-        onChangeText={(typed) => {
-          field.onChangeText(typed);
-          setTypingIn(name);
+        onChangeText={(typed) => type(name, typed)}
+        onBlur={() => {
+          field.onBlur();
+          setKeystroke((last) => last && { ...last, shown: undefined });
         }}
       />
     );
-  }
-
-  function finish(edit) {
-    form.change(edit);
-    setTypingIn(null);
-    Keyboard.dismiss();
   }
 
   return (
@@ -84,19 +89,20 @@ export function MakeAndModel({ form, tariff }) {
         {input('make', 'model')}
         {input('model', 'colour')}
       </View>
-      {vehicles.length > 0 && (
+      {(recognised || vehicles.length > 0) && (
         <Suggestions
           {...shared}
+          recognised={recognised}
           vehicles={vehicles}
-          onPick={({ make, model }) => finish({ make, model })}
-          onNone={unlisted ? () => finish({}) : undefined}
+          onNone={recognised || tidy(fields.model) ? () => finish(shapeOf(fields)) : undefined}
         />
       )}
-      {asking && (
+      {question && (
         <ShapeQuestion
           {...shared}
+          {...question}
           fields={fields}
-          onAnswer={(sizeClass) => finish(answerOf(sizeClass))}
+          onAnswer={(shape) => finish(shapeOf(fields, shape))}
         />
       )}
     </View>

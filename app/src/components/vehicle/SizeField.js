@@ -1,4 +1,4 @@
-import { recogniseVehicle } from '@seberang/domain/vehicle-search';
+import { ownVehicle } from '@seberang/domain/shape-answer';
 import { useState } from 'react';
 import { useText } from '../../stores/language';
 import { choiceOf } from '../../draft/vehicleEntry';
@@ -8,7 +8,7 @@ import { SizeSheet } from './SizeSheet';
 
 function hintFor(text, fields) {
   if (!fields.size_class) return fields.model ? undefined : text.size.unsure;
-  const vehicle = recogniseVehicle(fields);
+  const vehicle = ownVehicle(fields);
   return vehicle?.size_class === fields.size_class ? text.size.suggestedFor(vehicle) : undefined;
 }
 

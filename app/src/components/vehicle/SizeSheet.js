@@ -1,4 +1,4 @@
-import { recogniseVehicle } from '@seberang/domain/vehicle-search';
+import { usualClassIn } from '@seberang/domain/shape-answer';
 import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '@seberang/domain/money';
 import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
@@ -68,7 +68,7 @@ function SizeOption({ sizeClass, price, suggested, chosen, onPress }) {
 /** The classes of one vehicle type side by side, each with its fare on the chosen route. */
 export function SizeSheet({ tariff, fields, onChoose, onClose }) {
   const text = useText();
-  const suggested = recogniseVehicle(fields)?.size_class;
+  const suggested = usualClassIn(fields);
   return (
     <Sheet title={text.size.title} subtitle={text.route(fields.route_id)} onClose={onClose}>
       <ChoiceGroup label={text.labels.sizeClass} style={styles.options}>

@@ -4,23 +4,26 @@ import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
 import { TextButton } from '../kit/Button';
+import { useNarrow, useTextColumn } from '../kit/measures';
 import { Hint, Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { VehicleDrawing } from './VehicleDrawing';
 
-/** A drawing and a name, over the class that they give and its fare. */
-export function ClassOption({ name, sizeClass, body, price, style, ...props }) {
+/** A drawing and a name, over the class that they give and its fare. `large` is as on the size sheet. */
+export function ClassOption({ name, sizeClass, body, price, large, style, ...props }) {
   const text = useText();
   const size = text.sizeClasses[sizeClass];
   const fare = price ? formatPrice(price) : text.size.noFare;
+  const sheetWidth = useNarrow() ? 84 : 120;
+  const nameColumn = useTextColumn(110);
   return (
     <Touchable
       aria-label={[name, size, fare].join(', ')}
-      style={[layout.row, styles.option, style]}
+      style={[layout.row, styles.option, large && styles.large, style]}
       {...props}
     >
-      <VehicleDrawing sizeClass={sizeClass} body={body} width={60} />
-      <View style={layout.fill}>
+      <VehicleDrawing sizeClass={sizeClass} body={body} width={large ? sheetWidth : 60} />
+      <View style={large ? nameColumn : layout.fill}>
         <Text variant="strong">{name}</Text>
         <View style={layout.spread}>
           <Hint colour={colours.label}>{size}</Hint>
@@ -33,16 +36,46 @@ export function ClassOption({ name, sizeClass, body, price, style, ...props }) {
   );
 }
 
-/** Listed vehicles that the typing may mean. `onNone`, where given, is the way past them. */
-export function Suggestions({ vehicles, priceOf, onPick, onNone, onLayout }) {
+/**
+ * The vehicle that was `recognised`, if any, and then other `vehicles` that the typing may mean.
+ * `onNone`, where given, is the way past them all.
+ */
+export function Suggestions({ recognised, vehicles, priceOf, onPick, onNone, onLayout }) {
   const text = useText();
+  const words = text.vehicleStep;
+  const none = onNone && (
+    <TextButton
+      icon={recognised ? 'close-circle-outline' : 'help-circle-outline'}
+      label={recognised ? words.notThis : words.notListed}
+      onPress={onNone}
+      style={styles.option}
+    />
+  );
   return (
     <View
       role="group"
-      aria-label={text.vehicleStep.suggestions}
+      aria-label={recognised ? words.recognised : words.suggestions}
       onLayout={onLayout}
       style={optionPanel}
     >
+      {recognised && (
+        <View aria-live="polite" style={styles.chosen}>
+          <ClassOption
+            large
+            name={text.vehicleName(recognised)}
+            sizeClass={recognised.size_class}
+            body={recognised.body ?? recognised.options[0].body}
+            price={priceOf(recognised.size_class)}
+            onPress={() => onPick(recognised)}
+          />
+          {none}
+        </View>
+      )}
+      {vehicles.length > 0 && (
+        <Hint colour={colours.label} style={styles.lead}>
+          {recognised ? words.others : words.which}
+        </Hint>
+      )}
       {vehicles.map((vehicle, place) => (
         // Keyed by place, so that the next keystroke changes the rows' words and builds no new ones.
         <ClassOption
@@ -54,14 +87,7 @@ export function Suggestions({ vehicles, priceOf, onPick, onNone, onLayout }) {
           onPress={() => onPick(vehicle)}
         />
       ))}
-      {onNone && (
-        <TextButton
-          icon="help-circle-outline"
-          label={text.vehicleStep.notListed}
-          onPress={onNone}
-          style={styles.option}
-        />
-      )}
+      {!recognised && none}
     </View>
   );
 }
@@ -74,6 +100,9 @@ const styles = StyleSheet.create({
     backgroundColor: colours.page,
     overflow: 'hidden',
   },
+  chosen: { backgroundColor: colours.tint },
+  large: { flexWrap: 'wrap', paddingTop: space.m },
+  lead: { paddingHorizontal: space.m, paddingTop: space.s },
   fare: { marginLeft: 'auto' },
   option: { paddingHorizontal: space.m, paddingVertical: 6 },
 });
