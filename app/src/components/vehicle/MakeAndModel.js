@@ -24,7 +24,7 @@ const holds = (fields, values) => Object.keys(values).every((key) => fields[key]
 export function MakeAndModel({ form, tariff }) {
   const text = useText();
   const fields = form.values;
-  // The last keystroke: its field's `name`, both fields as `shown`, and the form's values `after` it.
+  // The last keystroke: its field's `name`, the text as `typed`, and the form's values after it.
   const [keystroke, setKeystroke] = useState();
   const pair = useRef(null);
   const half = useTextColumn(110);
@@ -36,16 +36,18 @@ export function MakeAndModel({ form, tariff }) {
     [vehicle_type],
   );
 
-  // Suggestions outlast the focus, which a tap on one of them takes, and go with the next edit.
-  const typing = keystroke && holds(fields, keystroke.after) ? keystroke : undefined;
-  const shown = typing?.shown ?? { make: fields.make, model: fields.model };
-  const { recognised, vehicles, question } = helpFor(fields, typing?.name);
+  // Suggestions outlast the focus, since a tap on one of them takes it.
+  const typing = keystroke && holds(fields, keystroke.names) ? keystroke : undefined;
+  const movedOn = typing && !holds(fields, typing.rest);
+  const stored = { make: fields.make, model: fields.model };
+  const shown = typing?.typed ?? stored;
+  const { recognised, vehicles, question } = helpFor(fields, typing?.name, movedOn);
 
   function type(name, typed) {
-    const both = { ...shown, [name]: typed };
+    const both = { ...(typing?.name === name ? shown : stored), [name]: typed };
     const names = (!tidy(both[OTHER[name]]) && splitName(typed)) || both;
     form.change(names);
-    setKeystroke({ name, shown: both, after: { ...names, plate, colour, note } });
+    setKeystroke({ name, typed: both, names, rest: { plate, colour, note } });
   }
 
   function finish(edit) {
@@ -58,7 +60,8 @@ export function MakeAndModel({ form, tariff }) {
     priceOf: (sizeClass) => fareOf(tariff, fields.route_id, sizeClass),
     onPick: (vehicle) => finish(pickOf(fields, vehicle)),
     // What was there when the screen opened does not scroll it.
-    onLayout: typing || (question && !question.unknown) ? () => reveal(pair) : undefined,
+    onLayout:
+      (typing && !movedOn) || (question && !question.unknown) ? () => reveal(pair) : undefined,
   };
 
   function input(name, next) {
@@ -77,7 +80,7 @@ export function MakeAndModel({ form, tariff }) {
         onChangeText={(typed) => type(name, typed)}
         onBlur={() => {
           field.onBlur();
-          setKeystroke((last) => last && { ...last, shown: undefined });
+          setKeystroke((last) => last && { ...last, typed: undefined });
         }}
       />
     );

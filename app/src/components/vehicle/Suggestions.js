@@ -14,7 +14,7 @@ export function ClassOption({ name, sizeClass, body, price, large, style, ...pro
   const text = useText();
   const size = text.sizeClasses[sizeClass];
   const fare = price ? formatPrice(price) : text.size.noFare;
-  const sheetWidth = useNarrow() ? 84 : 120;
+  const [rowWidth, sheetWidth] = useNarrow() ? [48, 84] : [60, 120];
   const nameColumn = useTextColumn(110);
   return (
     <Touchable
@@ -22,7 +22,7 @@ export function ClassOption({ name, sizeClass, body, price, large, style, ...pro
       style={[layout.row, styles.option, large && styles.large, style]}
       {...props}
     >
-      <VehicleDrawing sizeClass={sizeClass} body={body} width={large ? sheetWidth : 60} />
+      <VehicleDrawing sizeClass={sizeClass} body={body} width={large ? sheetWidth : rowWidth} />
       <View style={large ? nameColumn : layout.fill}>
         <Text variant="strong">{name}</Text>
         <View style={layout.spread}>

@@ -8,9 +8,10 @@ import {
 
 /**
  * What to show under Make and Model: a shape `question`, or the `recognised` vehicle and other
- * `vehicles` to pick from. `typingIn` is the field whose suggestions are still wanted, if any.
+ * `vehicles` to pick from. `typingIn` is the field that was typed in last, if any. A recognised
+ * vehicle stands alone once the customer has `movedOn` to fill in something else.
  */
-export function helpFor(fields, typingIn) {
+export function helpFor(fields, typingIn, movedOn) {
   const named = recogniseVehicle(fields);
   const answer = answerIn(fields);
   const listed = named && !named.unlisted ? named : undefined;
@@ -18,6 +19,7 @@ export function helpFor(fields, typingIn) {
   if (recogniseOtherType(fields)) return { vehicles: [] };
 
   const recognised = named?.size_class ? named : undefined;
+  if (recognised && movedOn) return { recognised, vehicles: [] };
   const unsettled = Boolean(tidy(fields.model)) && (Boolean(typingIn) || !fields.size_class);
   const field = typingIn ?? (unsettled && 'model');
   const isRecognised = ({ make, model }) => make === recognised?.make && model === recognised.model;
