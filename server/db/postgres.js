@@ -27,12 +27,20 @@ function rethrow(error) {
 
 /** The address as pg reads it, without the password. */
 export function describePostgres(url) {
-  const { host, port, database } = new pg.Client(url);
+  const { host, port, database } = new pg.Client(connectionOptions(url));
   return `postgres://${host}:${port}/${database}`;
 }
 
+/** pg takes these modes for `verify-full`, unless it is asked to read them as PostgreSQL does. */
+function namesLibpqMode(url) {
+  const query = new URLSearchParams(url.split('?')[1]);
+  const mode = query.get('sslmode');
+  return mode === 'require' || (mode === 'verify-ca' && query.has('sslrootcert'));
+}
+
 /** pg's options. What leaves this machine goes over verified TLS, unless the URL says otherwise. */
-export function connectionOptions(connectionString) {
+export function connectionOptions(url) {
+  const connectionString = url + (namesLibpqMode(url) ? '&uselibpqcompat=true' : '');
   const { host } = new pg.Client(connectionString);
   const local = host.startsWith('/') || isLoopback(host);
   return { connectionString, ...(!local && !process.env.PGSSLMODE && { ssl: true }) };
