@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { LANGUAGES } from '../domain/language.js';
+import { version } from '../server/version.js';
 import { inRoot, runExpo } from '../scripts/expo.js';
 
 const require = createRequire(import.meta.url);
@@ -56,6 +57,42 @@ test('iOS allows the background check, and asks for no other permission or entit
     [],
   );
   assert.deepEqual(Object.keys(plist.parse(readIos(`${iosName}.entitlements`))), []);
+});
+
+test('each release has a higher build number in both stores', () => {
+  const [major, minor, patch] = version.split('.').map(Number);
+  const build = String(major * 1_000_000 + minor * 1000 + patch);
+  const gradle = fs.readFileSync(join(copy, 'app/android/app/build.gradle'), 'utf8');
+  assert.equal(/versionCode (\d+)/.exec(gradle)[1], build);
+  assert.equal(info.CFBundleVersion, build);
+});
+
+const reasonsIn = (source) =>
+  plist
+    .parse(source)
+    .NSPrivacyAccessedAPITypes.flatMap((api) =>
+      api.NSPrivacyAccessedAPITypeReasons.map((code) => `${api.NSPrivacyAccessedAPIType} ${code}`),
+    );
+
+test("iOS's privacy manifest has every library's reasons, and no tracking", () => {
+  const ours = readIos('PrivacyInfo.xcprivacy');
+  const theirs = fs
+    .readdirSync(inRoot('node_modules'), { recursive: true })
+    .filter((path) => path.endsWith('.xcprivacy'))
+    .flatMap((path) => reasonsIn(fs.readFileSync(inRoot(`node_modules/${path}`), 'utf8')));
+  assert.deepEqual(reasonsIn(ours).sort(), [...new Set(theirs)].sort());
+  assert.equal(plist.parse(ours).NSPrivacyTracking, false);
+});
+
+test('Android moves none of its storage to a new phone', async () => {
+  assert.equal(application['android:dataExtractionRules'], '@xml/data_extraction_rules');
+  const rules = (await readAndroid('res/xml/data_extraction_rules.xml'))['data-extraction-rules'];
+  for (const way of ['cloud-backup', 'device-transfer']) {
+    assert.deepEqual(
+      rules[way][0].exclude.map(({ $ }) => $.domain + $.path),
+      ['root.', 'file.', 'database.', 'sharedpref.', 'external.'],
+    );
+  }
 });
 
 /** The manifests that Gradle merges into the app's, as far as npm has them. */
