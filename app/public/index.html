@@ -19,6 +19,15 @@
       #root {
         display: flex;
       }
+      /* At 400% zoom the bars would fill the window, so there they scroll with the rest. */
+      @media screen and (max-height: 280px) {
+        body {
+          overflow-y: auto;
+        }
+        #root {
+          height: 400px;
+        }
+      }
       /* Shown on a slow link, until the app has loaded. */
       #root:empty::before {
         content: 'Seberang';

@@ -19,7 +19,9 @@ function preparePage({ permission, clockShift, textSize, language }) {
   delete Crypto.prototype.randomUUID; // As on a page served over plain HTTP.
   window.STRICT_CATALOGUE = true;
   window.printed = [];
-  addEventListener('beforeprint', () => top.printed.push(frameElement?.srcdoc));
+  addEventListener('beforeprint', () =>
+    window.printed.push(`<!doctype html>${window.paper?.shadowRoot.innerHTML}`),
+  );
   window.notifications = [];
   window.Notification = class {
     static get permission() {

@@ -21,6 +21,7 @@ export const html = (parts, ...values) =>
   new Markup(parts.reduce((source, part, index) => source + sourceOf(values[index - 1]) + part));
 
 export const PAGE_MARGIN_POINTS = 36;
+export const PAGE_RULE = `@page { size: A4; margin: ${PAGE_MARGIN_POINTS}pt }`;
 
 /** A whole A4 document as a string. `style` is our own CSS, and never holds anyone's text. */
 export const page = ({ language, title, style, body }) =>
@@ -31,7 +32,7 @@ export const page = ({ language, title, style, body }) =>
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
         ${new Markup(`<style>
-          @page { size: A4; margin: ${PAGE_MARGIN_POINTS}pt }
+          ${PAGE_RULE}
           * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact }
           body { font: 10pt/1.35 Helvetica, Arial, sans-serif; overflow-wrap: anywhere }
           ${style}

@@ -8,6 +8,8 @@ const A4 = {
   width: 595,
   height: 842,
   margins: { top: margin, right: margin, bottom: margin, left: margin },
+  // Android would otherwise print in the system's font size.
+  textZoom: 100,
 };
 
 // Another app may read a shared file long after the share sheet closes, so it stays until sign-out.

@@ -1,14 +1,42 @@
-// In a browser expo-print ignores the HTML and prints the app, so the page goes into a frame.
+import { PAGE_RULE } from './html';
+
+// In a browser expo-print prints the app, and so does a frame on Android. So the document joins the
+// page, in a shadow root that keeps its styles apart, and takes the app's place on paper only.
+const ON_PAPER = `
+  ${PAGE_RULE}
+  #paper { display: none }
+  @media print {
+    html, body { height: auto; overflow: visible }
+    body > * { display: none !important }
+    body > #paper { display: block !important }
+  }`;
+
+let printing;
+
+/** Takes the last printed document out of the page. A download is the user's, and we keep no copy. */
+export const forgetFiles = () => printing?.abort();
+
 export async function printPage(html) {
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, inert: true });
-  // Some browsers print a blank page from a frame that has `display: none`.
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
-  await new Promise((resolve) => {
-    frame.onload = resolve;
-    document.body.append(frame);
-  });
-  frame.contentWindow.onafterprint = () => setTimeout(() => frame.remove());
-  frame.contentWindow.print();
+  forgetFiles();
+  const { documentElement, title } = new DOMParser().parseFromString(html, 'text/html');
+  const paper = Object.assign(document.createElement('div'), { id: 'paper' });
+  paper.attachShadow({ mode: 'open' }).append(documentElement);
+  const style = Object.assign(document.createElement('style'), { textContent: ON_PAPER });
+  const appTitle = document.title;
+  document.body.append(paper, style);
+  document.title = title; // It names the saved PDF.
+
+  // Android lays the paper out after `afterprint`, so it stays until the user is back in the app.
+  const { signal } = (printing = new AbortController());
+  for (const type of ['pointerdown', 'keydown']) {
+    window.addEventListener(type, forgetFiles, { capture: true, signal });
+  }
+  signal.onabort = () => {
+    paper.remove();
+    style.remove();
+    document.title = appTitle;
+  };
+  window.print();
 }
 
 /** A browser makes a PDF only through its print dialog. */
@@ -19,6 +47,3 @@ export async function saveFile({ name, type, content }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
-
-/** A download belongs to the user, and the app keeps no copy. */
-export function forgetFiles() {}

@@ -40,11 +40,13 @@ export const fileSystem = { Directory, File, Paths: { cache: 'file:///cache' } }
 
 export const print = {
   // As iOS does when the dialog is closed without printing.
-  async printAsync({ html }) {
+  async printAsync({ html, textZoom }) {
+    expect(textZoom).toBe(100);
     (global.device.printed ??= []).push(html);
     throw Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' });
   },
-  async printToFileAsync({ html }) {
+  async printToFileAsync({ html, textZoom }) {
+    expect(textZoom).toBe(100);
     const uri = 'file:///cache/Print/made.pdf';
     files().set(uri, html);
     return { uri };
