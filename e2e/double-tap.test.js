@@ -67,7 +67,7 @@ const JOURNEYS = {
       return { sailing, ...(await atDesk(scene, { make: 'Perodua', model: 'Alza' })) };
     },
     rows: ({ booking, sailing }) => [
-      [/^State/, 'Received at Port', (user) => user.tap('Close')],
+      [/^Status/, 'Received at Port', (user) => user.tap('Close')],
       [card(booking), 'Timeline'],
       ['Correct to Big Car', 'New fare'],
       ['Go back', 'Timeline'],

@@ -28,7 +28,7 @@ export default {
       await user.tap(`${list}: 1`);
       await seeRows(user, booking);
     }
-    await user.tap('State: All states');
+    await user.tap('Status: All statuses');
     await user.tap('Received at Port');
     await seeRows(user, inYard);
     await user.tap('Route: All routes');
@@ -48,7 +48,7 @@ export default {
     await user.seeEnabled('Your port: Klang');
   },
 
-  async 'Enter opens a sole match of what is typed now, never of what was typed before'(scene) {
+  async 'Enter opens the exact plate that is typed now, never what was typed before'(scene) {
     const { user, world } = scene;
     const { bookings } = await atDesk(scene, { plate: 'WAA1' }, { plate: 'WAA2' });
     const [first, second] = bookings;
@@ -56,11 +56,11 @@ export default {
     await user.enter(SEARCH);
     await seeRows(user, second, first);
 
-    await world.spoil({ call: `search=${first.booking_code}`, delay: 600 });
-    await user.type(SEARCH, first.booking_code);
+    await world.spoil({ call: 'q=WAA1', delay: 600 });
+    await user.type(SEARCH, 'waa 1');
     await user.enter(SEARCH);
-    await user.type(SEARCH, second.booking_code);
-    await world.spoil({ call: `search=${second.booking_code}`, delay: 1200 });
+    await user.type(SEARCH, 'waa 2');
+    await world.spoil({ call: 'q=WAA2', delay: 1200 });
     await user.enter(SEARCH);
     await user.seeParts('current-status', [/WAA2/]);
     assert.deepEqual(await world.calls(`/bookings/${first.id}`), []);
@@ -69,23 +69,28 @@ export default {
   async 'a car is received, and later handed over, in three taps from its ID'(scene) {
     const { user, world } = scene;
     const { booking, customer } = await atDesk(scene, {});
-    async function serve(question, toast) {
+    async function serve(question, answer, toast) {
       await user.type(SEARCH, booking.booking_code);
       await user.enter(SEARCH);
       await user.see(/Jelani anak Contoh\n013-812 3456/);
       await user.tap('Save update');
       await user.see(question);
-      await user.doubleTap('Yes, save');
+      await user.doubleTap(answer);
       await user.see(toast);
       await user.seeValue(SEARCH, '');
     }
 
-    await serve('Mark WXY1234 as Received at Port?', 'WXY1234 saved as Received at Port');
+    await serve(
+      'Mark WXY1234 as Received at Port?',
+      'Yes, save',
+      'WXY1234 saved as Received at Port',
+    );
     await world.move(booking, ['dispatched', 'arrived']);
     const collector = { collector_name: 'Siti Contoh', collector_phone: '019-876 5432' };
     await world.change(booking, collector, customer);
     await serve(
       /Mark WXY1234 as Collected\?.*only to.*Jelani anak Contoh.*Siti Contoh, 019-876 5432/s,
+      'Yes, Siti Contoh took it',
       'WXY1234 saved as Collected',
     );
     await user.tap(card(booking, 'Collected'));
@@ -94,7 +99,7 @@ export default {
     assert.doesNotMatch(await user.storage(), /Jelani|Siti|8123456|8765432/);
   },
 
-  async 'a clerk whose booking is moved by a colleague is told, and starts afresh'(scene) {
+  async 'a clerk whose booking is moved by a colleague is told, and keeps their note'(scene) {
     const { user, world } = scene;
     const { booking } = await atDesk(scene, {});
     await user.tap(card(booking));
@@ -102,10 +107,10 @@ export default {
     await user.type(NOTE, 'Papers missing');
     await world.move(booking, ['received_at_port']);
     await user.refresh();
-    await user.see(/This booking is now Received at Port.*not sent: “Papers missing”/s);
-    await user.seeValue(NOTE, '');
+    await user.see('This booking is now Received at Port');
+    await user.seeValue(NOTE, 'Papers missing');
     await user.tap('Save update');
-    await user.see('Choose the next state');
+    await user.see(/Choose the next stat/);
     assert.deepEqual(await statusesOf(world, booking), ['confirmed', 'received_at_port']);
   },
 
@@ -183,7 +188,8 @@ export default {
     const ship = await world.addSailing({ vessel: 'First Ship' });
     await signIn(user, await world.staff());
     await user.tap(card(booking));
-    await user.tap('Sailing: Not named');
+    await user.tap('Dispatched');
+    await user.tap(/^Sailing: First Ship/);
     await user.tap(/^First Ship/);
     await world.depart(ship, []);
     await world.arrive(ship);
@@ -197,7 +203,7 @@ export default {
     await user.seeEnabled(card(booking, 'Dispatched'));
   },
 
-  async 'one car is dispatched on a named sailing, and moved when it misses that ship'(scene) {
+  async 'one car is dispatched on its expected sailing, and moved when it misses that ship'(scene) {
     const { user, world } = scene;
     const [booking] = await world.fillYard(1);
     await world.addSailing({ vessel: 'First Ship' });
@@ -205,7 +211,8 @@ export default {
     await world.addSailing({ vessel: 'Sabah Ship', route_id: 'KLG-BKI' });
     await signIn(user, await world.staff());
     await user.tap(card(booking));
-    await user.tap('Sailing: Not named');
+    await user.tap('Dispatched');
+    await user.tap(/^Sailing: First Ship/);
     await user.seeNo('Sabah Ship');
     await user.tap(/^First Ship/);
     await saveUpdate(user);

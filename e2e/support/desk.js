@@ -20,6 +20,16 @@ export const seeRows = (user, ...bookings) =>
     bookings.map(({ booking_code }) => new RegExp(booking_code)),
   );
 
+/** Types `code` as a scanner does, wherever the focus is. */
+export const scan = (user, code, { prefix = '', suffix = '\n' } = {}) =>
+  user.platform === 'web'
+    ? user.page().keyboard.type(prefix + code + suffix)
+    : user.pressKeys(prefix + code + suffix);
+
+/** This booking is the one that is open. */
+export const seeOpen = (user, { booking_code }) =>
+  user.seeParts('booking-code', [new RegExp([...booking_code].join('\\s?'))]);
+
 export async function saveUpdate(user) {
   await user.tap('Save update');
   await user.tap('Yes, save');

@@ -38,6 +38,11 @@ async function refreshList(cache, filter) {
   return joined(top, { bookings: bookings.slice(seam + 1), next_cursor });
 }
 
+export const listQuery = (filter) => ({
+  queryKey: bookingKeys.list(filter),
+  queryFn: ({ client }) => refreshList(client, filter),
+});
+
 async function extendList(cache, filter, cursor) {
   const page = await fetchPage(cache, filter, { limit: LARGEST_PAGE, cursor });
   const key = bookingKeys.list(filter);
@@ -73,11 +78,7 @@ function savedList(cache, { q, search, counts, ...filter }) {
 export function useBookingList(asked) {
   const cache = useQueryClient();
   const filter = filterOf(asked);
-  const query = useQuery({
-    queryKey: bookingKeys.list(filter),
-    queryFn: () => refreshList(cache, filter),
-    ...useLive(),
-  });
+  const query = useQuery({ ...listQuery(filter), ...useLive() });
   const more = useMutation({ mutationFn: (cursor) => extendList(cache, filter, cursor) });
   const wanted = useOffline() && !query.data && JSON.stringify(filter);
   const restoring = useIsRestoring();
@@ -93,16 +94,5 @@ export function useBookingList(asked) {
     hasMore: Boolean(cursor),
     loadingMore: more.isPending,
     loadMore: () => cursor && !more.isPending && more.mutate(cursor),
-  };
-}
-
-/** Returns `find(asked)`: the same list's first rows, read now. It finds none if it cannot ask. */
-export function useFindBookings() {
-  const cache = useQueryClient();
-  return async (asked) => {
-    const filter = filterOf(asked);
-    const query = { queryKey: bookingKeys.list(filter), queryFn: () => refreshList(cache, filter) };
-    const page = await cache.fetchQuery({ ...query, networkMode: 'always' }).catch(() => null);
-    return page?.bookings ?? [];
   };
 }

@@ -23,10 +23,22 @@ export const useCancelBooking = (booking) =>
     subject: (_, text) => text.cancel.subject(booking),
   });
 
-/** A state that is already set is a refusal, even if this account set it from another device. */
+/**
+ * Sends `body` with the revision that was `seen`. A note or a sailing's new date raises the revision
+ * too, and is no reason to ask again.
+ */
+function sendAsSeen(method, path, seen, body) {
+  return call(method, path, { body: { ...body, revision: seen.revision } }).catch((error) => {
+    const now = error.code === 'stale' && error.body.booking;
+    if (!now || Object.keys(changesBetween(seen, now)).length > 0) throw error;
+    return sendAsSeen(method, path, now, body);
+  });
+}
+
+/** A status that is already set is a refusal, even if this account set it from another device. */
 export const useAddEvent = (booking) =>
   useBookingWrite(booking, {
-    request: (body) => call('post', `/bookings/${booking.id}/events`, { body }),
+    request: (body) => sendAsSeen('post', `/bookings/${booking.id}/events`, booking, body),
     subject: ({ status }, text) => text.staffUpdate.subject(booking.plate, status),
   });
 
@@ -36,19 +48,27 @@ export const useAddNote = (booking) =>
     subject: (_, text) => text.staffUpdate.noteSubject(booking.plate),
   });
 
-function patchBooking(seen, body) {
-  const request = { body: { ...body, revision: seen.revision } };
-  return call('patch', `/bookings/${seen.id}`, request).catch((error) => {
-    // A note or a sailing's new date raises the revision too, and is no reason to ask again.
-    const now = error.code === 'stale' && error.body.booking;
-    if (!now || Object.keys(changesBetween(seen, now)).length > 0) throw error;
-    return patchBooking(now, body);
+export const useWithdrawNote = (booking, { sequence }) =>
+  useBookingWrite(booking, {
+    request: (body) => call('delete', `/bookings/${booking.id}/notes/${sequence}`, { body }),
+    subject: (_, text) => text.staffUpdate.withdrawal.subject(booking.plate),
   });
+
+let lastChanged;
+
+/** Whether `booking` is as this device's last change left it. */
+export const isOwnChange = ({ id, revision }) =>
+  id === lastChanged?.id && revision === lastChanged.revision;
+
+async function changeBooking(booking, body) {
+  const answer = await sendAsSeen('patch', `/bookings/${booking.id}`, booking, body);
+  lastChanged = { id: booking.id, revision: answer.booking.revision };
+  return answer;
 }
 
 /** Takes the changed fields, with `expected_price_myr` beside a new class. */
 export const useChangeBooking = (booking) =>
   useBookingWrite(booking, {
-    request: (body) => patchBooking(booking, body),
+    request: (body) => changeBooking(booking, body),
     subject: (_, text) => text.change.subject(booking),
   });

@@ -23,7 +23,8 @@ const settleById = ({ request_id }) => call('post', `/requests/${request_id}/set
  *
  * `send(body, { onSuccess, onError })` does nothing until the attempt before it has ended, so a
  * write never doubles. Its callbacks don't run once the screen has gone. Only an `onError` can put
- * a refusal beside its fields, so without one `WriteError` shows it.
+ * a refusal beside its fields, so without one `WriteError` shows it. An `onDone` runs after a
+ * success even if the screen has gone.
  */
 export function useWrite(declared) {
   const write = useWriteWithoutId({ ...declared, settle: settleById });
@@ -44,7 +45,7 @@ export function useWriteWithoutId(declared) {
   const mounted = useIsMounted();
   const offline = useOffline();
 
-  async function send(body, { onSuccess, onError } = {}) {
+  async function send(body, { onSuccess, onError, onDone } = {}) {
     if (underWay.current || offline) return;
     underWay.current = true;
     const userId = currentUserId();
@@ -62,6 +63,7 @@ export function useWriteWithoutId(declared) {
       const text = currentText();
       showToast(text.failure.notSaved(declared.subject(body, text)), 'danger');
     }
+    if (outcome === 'done' && userId === currentUserId()) onDone?.();
     if (mounted.current) error ? onError?.(error) : onSuccess?.(answer);
   }
 

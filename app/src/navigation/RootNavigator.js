@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { useNewestActiveId } from '../api/bookings';
 import { useSettleDraft } from '../screens/book/useConfirm';
 import { useLeaveGoneDraft } from '../screens/book/useLeaveGoneDraft';
+import { DeskScans } from '../screens/desk/DeskScans';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useNotifier } from '../notifier/useNotifier';
 import { useText } from '../stores/language';
@@ -82,6 +83,7 @@ export function RootNavigator({ role = 'visitor' }) {
         ))}
       </Stack.Navigator>
       {ready && role === 'customer' && <CustomerWatch navigation={navigation} />}
+      {ready && role === 'staff' && <DeskScans navigation={navigation} />}
     </NavigationContainer>
   );
 }

@@ -90,6 +90,17 @@ export function phoneUser(world, url) {
       fire(input(label), 'focus');
       fire(input(label), 'changeText', text);
     },
+    /** A scanner's keys go to the focused field, and otherwise to the unseen one that waits for them. */
+    pressKeys(keys) {
+      for (const key of keys) {
+        const unseen = screen.getByTestId('scanner', { includeHiddenElements: true });
+        const { props } = (focused && input(focused)) || unseen;
+        const submits = key === '\n' && !props.multiline;
+        library.act(
+          () => void (submits ? props.onSubmitEditing() : props.onChangeText(props.value + key)),
+        );
+      }
+    },
     leave: (label) => fire(input(label), 'blur'),
     enter: (label) => void fire(input(label), 'submitEditing'),
     valueOf: (label) => input(label).props.value,

@@ -1,6 +1,6 @@
 import { PORT_IDS } from '@seberang/domain/routes';
 import { View } from 'react-native';
-import { choosePort, usePort } from '../../stores/desk';
+import { choosePort, usePort, useScanCount } from '../../stores/desk';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { Chip } from '../kit/Chip';
@@ -27,13 +27,15 @@ export function PortQuestion() {
   );
 }
 
-/** The port that was picked, and the way to change it. */
+/** The port that was picked, and the way to change it. A scan closes its sheet. */
 export function PortSelect() {
   const text = useText();
   const port = usePort();
+  const scans = useScanCount();
   if (!port) return null;
   return (
     <SelectField
+      key={scans}
       compact
       label={text.queue.port}
       options={PORT_IDS.map((id) => [id, text.queue.towns[id]])}

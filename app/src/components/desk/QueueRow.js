@@ -4,16 +4,13 @@ import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { statusLooks } from '../../styles/symbols';
 import { colours, space, tones } from '../../styles/theme';
-import { variants } from '../../styles/variants';
 import { Icon } from '../kit/Icon';
 import { useTextColumn } from '../kit/measures';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 
-const shareOf = variants((flex) => ({ flex }));
-
 const Line = (props) => (
-  <Text variant="small" colour={colours.label} numberOfLines={1} {...props} />
+  <Text variant="small" colour={colours.label} numberOfLines={2} {...props} />
 );
 
 function Status({ status }) {
@@ -22,7 +19,7 @@ function Status({ status }) {
   return (
     <View style={[layout.tightRow, layout.shrink]}>
       <Icon name={icon} size={14} colour={tones[tone].ink} />
-      <Line variant="caption" colour={tones[tone].ink} numberOfLines={2} style={layout.shrink}>
+      <Line variant="caption" colour={tones[tone].ink} style={layout.shrink}>
         {text.statuses[status]}
       </Line>
     </View>
@@ -47,7 +44,7 @@ function RowButton({ booking, spoken, open, onOpen, style, children }) {
 /** A booking in two lines, for a phone. */
 export const QueueRow = memo(function QueueRow({ booking, onOpen }) {
   const text = useText();
-  const rest = useTextColumn(60);
+  const rest = useTextColumn(90);
   const { plate, status, customer, booking_code } = booking;
   const name = text.vehicleName(booking);
   const spoken = [plate, name, text.statuses[status], customer?.full_name, booking_code];
@@ -70,17 +67,20 @@ const PlainCell = ({ words }) => <Line>{words}</Line>;
 const PlateCell = ({ words }) => <Text variant="label">{words}</Text>;
 const StatusCell = ({ booking }) => <Status status={booking.status} />;
 
-/** Each column's title, share of the width, words and cell. The last two need a `roomy` table. */
+/** A table's cell. With large text a row wraps, where it would otherwise cut its words. */
+const Column = ({ width, children }) => <View style={useTextColumn(width)}>{children}</View>;
+
+/** Each column's title, least width, words and cell. The last two need a `roomy` table. */
 function columnsOf(text, roomy) {
   const { labels, queue } = text;
   const columns = [
-    [labels.plate, 12, ({ plate }) => plate, PlateCell],
-    [labels.vehicle, 11, text.vehicleName],
-    [queue.customer, roomy ? 16 : 11, ({ customer }) => customer?.full_name],
-    [labels.bookingId, 15, ({ booking_code }) => booking_code],
-    [queue.state, 12, ({ status }) => text.statuses[status], StatusCell],
-    [labels.route, 9, ({ route_id }) => route_id],
-    [labels.dropoff, 7, ({ dropoff_date }) => text.shortDate(dropoff_date)],
+    [labels.plate, 72, ({ plate }) => plate, PlateCell],
+    [labels.vehicle, 74, text.vehicleName],
+    [queue.customer, roomy ? 116 : 84, ({ customer }) => customer?.full_name],
+    [labels.bookingId, 100, ({ booking_code }) => booking_code],
+    [labels.status, 92, ({ status }) => text.statuses[status], StatusCell],
+    [labels.route, 64, ({ route_id }) => route_id],
+    [labels.dropoff, 52, ({ dropoff_date }) => text.shortDate(dropoff_date)],
   ];
   return roomy ? columns : columns.slice(0, -2);
 }
@@ -88,10 +88,10 @@ function columnsOf(text, roomy) {
 export function TableHead({ roomy }) {
   return (
     <View style={[styles.cells, styles.head]}>
-      {columnsOf(useText(), roomy).map(([title, flex]) => (
-        <Line key={title} variant="caption" style={shareOf(flex)}>
-          {title}
-        </Line>
+      {columnsOf(useText(), roomy).map(([title, width]) => (
+        <Column key={title} width={width}>
+          <Line variant="caption">{title}</Line>
+        </Column>
       ))}
     </View>
   );
@@ -103,10 +103,10 @@ export const TableRow = memo(function TableRow({ roomy, ...props }) {
   const spoken = columns.map(([, , wordsOf]) => wordsOf(props.booking));
   return (
     <RowButton {...props} spoken={spoken} style={styles.cells}>
-      {columns.map(([title, flex, , Cell = PlainCell], index) => (
-        <View key={title} style={shareOf(flex)}>
+      {columns.map(([title, width, , Cell = PlainCell], index) => (
+        <Column key={title} width={width}>
           <Cell booking={props.booking} words={spoken[index]} />
-        </View>
+        </Column>
       ))}
     </RowButton>
   );
@@ -125,6 +125,12 @@ export const { rowStyle } = StyleSheet.create({
 const styles = StyleSheet.create({
   open: { backgroundColor: colours.tint },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  cells: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: 2 },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingVertical: 2,
+  },
   head: { marginHorizontal: space.gutter, paddingHorizontal: space.m },
 });

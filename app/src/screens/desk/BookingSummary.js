@@ -46,7 +46,7 @@ export function MayCollect({ booking: { customer, collector_name, collector_phon
       <Rows
         rows={[
           [text.queue.customer, person(customer?.full_name, customer?.phone)],
-          [text.staffUpdate.namedCollector, person(collector_name, collector_phone)],
+          [text.staffUpdate.representative, person(collector_name, collector_phone)],
         ]}
       />
     </View>

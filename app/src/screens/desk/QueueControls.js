@@ -14,14 +14,14 @@ import { PortLists } from './PortLists';
 function Filters({ filter, onChange }) {
   const text = useText();
   const words = text.queue;
-  const states = STATUSES.map((status) => [status, text.statuses[status]]);
+  const statuses = STATUSES.map((status) => [status, text.statuses[status]]);
   const routes = ROUTE_IDS.map((id) => [id, text.route(id)]);
   return (
     <View style={layout.wrap}>
       <SelectField
         compact
-        label={words.state}
-        options={[[undefined, words.allStates], ...states]}
+        label={text.labels.status}
+        options={[[undefined, words.allStatuses], ...statuses]}
         value={filter.status}
         onChange={(status) => onChange({ status, list: undefined })}
       />
@@ -36,7 +36,7 @@ function Filters({ filter, onChange }) {
   );
 }
 
-/** The port's lists and the filters. A list stands for a state, so each clears the other. */
+/** The port's lists and the filters. A list stands for a status, so each clears the other. */
 export function QueueControls({ filter, counts, searching, onChange }) {
   const text = useText();
   const wide = useWide();

@@ -1,6 +1,7 @@
 import { oneOf } from '@seberang/domain/rule';
 import { useState } from 'react';
 import { useChangeBooking } from '../../api/bookingWrites';
+import { useSailings } from '../../api/sailings';
 import { useForm } from '../../hooks/useForm';
 import { useText } from '../../stores/language';
 import { showToast } from '../../stores/toast';
@@ -13,9 +14,17 @@ import { SelectField } from '../../components/kit/SelectField';
 const optionsOf = (text, sailings) =>
   sailings.map((sailing) => [sailing.id, text.staffUpdate.sailingName(sailing)]);
 
+/** The sailings of a booking's route. Until they have loaded, that is only its expected one. */
+export function useRouteSailings({ route_id, expected_sailing }) {
+  const loaded = useSailings().data?.filter((sailing) => sailing.route_id === route_id) ?? [];
+  const lacksExpected = expected_sailing && !loaded.some(({ id }) => id === expected_sailing.id);
+  return lacksExpected ? [...loaded, expected_sailing] : loaded;
+}
+
 /** The sailing that a single dispatch may name. Nothing when there is none to name or to take back. */
-export function SailingField({ sailings, form }) {
+export function SailingField({ booking, form }) {
   const text = useText();
+  const sailings = useRouteSailings(booking);
   const { value, onChangeText } = form.field('sailing_id');
   if (!sailings.length && !value) return null;
   return (
@@ -65,10 +74,10 @@ function ChangeSailingSheet({ booking, sailings, onClose }) {
 }
 
 /** For a dispatched vehicle that missed its sailing. */
-export function ChangeSailing({ booking, sailings }) {
+export function ChangeSailing({ booking }) {
   const text = useText();
   const [open, setOpen] = useState(false);
-  const others = sailings.filter(({ id }) => id !== booking.sailing?.id);
+  const others = useRouteSailings(booking).filter(({ id }) => id !== booking.sailing?.id);
   return (
     <>
       {others.length > 0 && (

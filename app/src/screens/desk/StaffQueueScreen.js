@@ -2,57 +2,71 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DeskHeader } from '../../components/desk/DeskHeader';
 import { QueueControls } from './QueueControls';
 import { QueueRow, TableHead, TableRow } from '../../components/desk/QueueRow';
-import { EmptyPanel, PanelFrame } from './UpdateFrames';
+import { EmptyPanel } from './UpdateFrames';
 import { List } from '../../components/kit/List';
 import { useWide } from '../../components/kit/measures';
 import { Screen } from '../../components/kit/Screen';
 import { SearchField } from '../../components/kit/SearchField';
-import { useListedBooking, useQueue } from './useQueue';
-import { finishBooking } from '../../stores/desk';
+import { useQueue } from './useQueue';
+import { finishBooking, noteOpening, useScanCount } from '../../stores/desk';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
-import { StaffUpdate } from './StaffUpdateScreen';
+import { hasFinePointer } from './pointer';
+import { UpdatePanel } from './UpdatePanel';
 
-const ROOMY_WIDTH = 1240;
-
-const OpenBooking = ({ id, rows, onClose }) => (
-  <StaffUpdate resource={useListedBooking(id, rows)} Frame={PanelFrame} onClose={onClose} />
-);
+const ROOMY_WIDTH = 1440;
 
 export function StaffQueueScreen({ navigation, route: { params } }) {
   const words = useText().queue;
   const wide = useWide();
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
-  const openId = params?.open;
+  const opened = params?.open;
+  const scans = useScanCount();
 
-  const open = ({ id }) =>
-    wide ? navigation.setParams({ open: id }) : navigation.navigate('StaffUpdate', { id });
+  /** Opens the booking with this id or booking ID. With neither, none is open. */
+  function show(reference) {
+    noteOpening();
+    if (wide) navigation.setParams({ open: reference });
+    else if (reference) navigation.navigate('StaffUpdate', { id: reference });
+  }
+  const open = ({ id }) => show(id);
   function close() {
-    navigation.setParams({ open: undefined });
+    show(undefined);
     finishBooking();
   }
 
-  const { filter, search, box, list, counts } = useQueue(params, open);
+  const { filter, search, box, list, counts } = useQueue(params, show);
+  function narrow(edit) {
+    box.onChangeText('');
+    navigation.setParams(edit);
+  }
 
   const renderItem = ({ item }) =>
     wide ? (
-      <TableRow booking={item} roomy={roomy} open={item.id === openId} onOpen={open} />
+      <TableRow
+        booking={item}
+        roomy={roomy}
+        open={[item.id, item.booking_code].includes(opened)}
+        onOpen={open}
+      />
     ) : (
       <QueueRow booking={item} onOpen={open} />
     );
   const controls = (
+    // A scan closes any filter's sheet, which would cover the booking that it opens.
     <QueueControls
+      key={scans}
       filter={filter}
       counts={counts}
       searching={Boolean(search)}
-      onChange={navigation.setParams}
+      onChange={narrow}
     />
   );
   const searchBox = (
     <SearchField
       {...box}
-      autoFocus={wide && !openId}
+      autoFocus={wide && !opened && hasFinePointer()}
       label={words.search}
       placeholder={words.searchExample}
     />
@@ -78,8 +92,8 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
               <TableHead roomy={roomy} />
               <List {...rows} />
             </View>
-            {openId ? (
-              <OpenBooking key={openId} id={openId} rows={list.data} onClose={close} />
+            {opened ? (
+              <UpdatePanel reference={opened} rows={list.data} onClose={close} />
             ) : (
               <EmptyPanel />
             )}

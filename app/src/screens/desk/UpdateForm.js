@@ -2,7 +2,7 @@ import { NOTE_LIMIT } from '@seberang/domain/booking';
 import { View } from 'react-native';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
-import { Banner, WriteError } from '../../components/kit/Banner';
+import { WriteError } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
 import { ChoiceGroup } from '../../components/kit/Choice';
@@ -11,23 +11,13 @@ import { Icon } from '../../components/kit/Icon';
 import { ScrollTarget } from '../../components/kit/ScrollArea';
 import { TextField } from '../../components/kit/TextField';
 
-/** Says that someone else moved the booking first, and gives back the note that was not sent. */
-export function Overtaken({ status, overtaken: { wanted, note } }) {
-  const words = useText().staffUpdate;
-  const say = !wanted ? words.moved : wanted === status ? words.alreadyDone : words.overtaken;
-  const lines = note
-    ? { title: say(status), message: words.unsentNote(note) }
-    : { message: say(status) };
-  return <Banner urgent key={status} tone="warning" {...lines} />;
-}
-
-function NextStates({ choices, form }) {
+function NextStatuses({ choices, form }) {
   const text = useText();
   const { ref, value, error, onChangeText } = form.field('status');
   return (
     <ScrollTarget ref={ref}>
-      <Field label={text.staffUpdate.nextState} error={error}>
-        <ChoiceGroup label={text.staffUpdate.nextState}>
+      <Field label={text.staffUpdate.nextStatus} error={error}>
+        <ChoiceGroup label={text.staffUpdate.nextStatus}>
           <View style={layout.wrap}>
             {choices.map((status) => (
               <Chip
@@ -47,20 +37,21 @@ function NextStates({ choices, form }) {
   );
 }
 
-/** The allowed next states and a note, with `children` between. `update` is `useStatusUpdate`'s. */
-export function UpdateForm({ update: { choices, form, note }, children }) {
+/** The allowed next statuses and a note, with `children` between. `update` is `useStatusUpdate`'s. */
+export function UpdateForm({ update: { choices, form, note }, onNoteFocus, children }) {
   const text = useText();
   const words = text.staffUpdate;
-  if (!choices.length) return <Banner tone="neutral" message={words.finished} />;
+  if (!choices.length) return null;
   return (
     <>
-      <NextStates choices={choices} form={form} />
+      <NextStatuses choices={choices} form={form} />
       {children}
       <TextField
         {...form.field('note')}
         multiline
         label={text.labels.optionalNote}
-        hint={words.noteHint}
+        hint={form.values.status === 'received_at_port' ? words.damageHint : words.noteHint}
+        onFocus={onNoteFocus}
         limit={NOTE_LIMIT}
       />
       {note.ready && (

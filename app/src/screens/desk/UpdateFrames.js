@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, radius, space } from '../../styles/theme';
@@ -11,18 +11,32 @@ import { LastUpdated } from '../../components/kit/LastUpdated';
 import { ScrollArea } from '../../components/kit/ScrollArea';
 import { Text } from '../../components/kit/Text';
 
-/** Staff Update as a screen of its own. */
-export const PageFrame = ({ resource, footer, children }) => (
+/** From this width, the panel has the timeline beside the form. */
+const TWO_COLUMNS_WIDTH = 1240;
+const useTwoColumns = () => useWindowDimensions().width >= TWO_COLUMNS_WIDTH;
+
+/** Staff Update as a screen of its own. `record` is the timeline and the particulars. */
+export const PageFrame = ({ resource, footer, record, children }) => (
   <BookingFrame title={useText().staffUpdate.title} resource={resource} footer={footer}>
-    {() => children}
+    {() => (
+      <>
+        {children}
+        {record}
+      </>
+    )}
   </BookingFrame>
 );
 
 /** Staff Update beside the queue's table. */
-export function PanelFrame({ resource, footer, onClose, children }) {
+export function PanelFrame({ resource, footer, record, onClose, children }) {
   const text = useText();
+  const twoColumns = useTwoColumns();
   return (
-    <View role="region" aria-label={text.staffUpdate.title} style={styles.panel}>
+    <View
+      role="region"
+      aria-label={text.staffUpdate.title}
+      style={[styles.panel, twoColumns && styles.wide]}
+    >
       <View style={[layout.row, styles.bar]}>
         <Text variant="lead" heading={2} colour={colours.onDark} style={layout.fill}>
           {text.staffUpdate.title}
@@ -31,7 +45,12 @@ export function PanelFrame({ resource, footer, onClose, children }) {
       </View>
       <ScrollArea>
         <LastUpdated resource={resource} />
-        {children ?? <Placeholder resource={resource} />}
+        <View style={twoColumns ? styles.columns : styles.stack}>
+          <View style={[styles.stack, twoColumns && styles.form]}>
+            {children ?? <Placeholder resource={resource} />}
+          </View>
+          {record && <View style={[styles.stack, twoColumns && styles.record]}>{record}</View>}
+        </View>
       </ScrollArea>
       {footer && <View style={styles.bar}>{footer}</View>}
     </View>
@@ -40,7 +59,7 @@ export function PanelFrame({ resource, footer, onClose, children }) {
 
 /** Holds the panel's place, so that the table does not shift when a booking opens. */
 export const EmptyPanel = () => (
-  <View style={[styles.panel, layout.centre, styles.empty]}>
+  <View style={[styles.panel, useTwoColumns() && styles.wide, layout.centre, styles.empty]}>
     <IconDisc name="qrcode-scan" size={64} />
     <Text colour={colours.label} style={layout.centreText}>
       {useText().queue.noneOpen}
@@ -58,6 +77,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colours.navy,
   },
+  wide: { width: '48%', maxWidth: 860 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+  stack: { gap: space.m },
+  form: { flex: 6 },
+  record: { flex: 5 },
   bar: { paddingHorizontal: space.gutter, paddingVertical: space.s },
   empty: { gap: space.m, padding: 32, backgroundColor: colours.track },
 });

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { wholeCode } from '@seberang/domain/booking-search';
+import { checkPlate } from '@seberang/domain/plate';
 import { tidy } from '@seberang/domain/text';
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
+import { useFindByPlate } from '../../api/bookingLookup';
 import { SEARCH_PAUSE_MS } from '../../config/timing';
-import { onBookingFinished } from '../../stores/desk';
+import { onBookingFinished, onScanned } from '../../stores/desk';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { hasFinePointer } from './pointer';
 import { useTypeAnywhere } from './useTypeAnywhere';
 
 // A pasted page of text would make too long a URL, so only its start is searched for.
@@ -12,11 +16,13 @@ const LONGEST_NAME = 80;
 const searchOf = (typed) => Array.from(tidy(typed)).slice(0, LONGEST_NAME).join('');
 
 /**
- * The desk's search box. `search` is its text once typing has paused. A scanner ends with Enter,
- * which does not wait: it asks `find(search)` afresh, and a sole match goes to `onOpen`.
+ * The desk's search box. `search` is its text once typing has paused. Enter does not wait, and
+ * calls `show` with a whole ID, or with the id of the active booking that has exactly that plate.
+ * Whatever else is typed is only listed, and `show()` closes the booking that was open.
  */
-export function useDeskSearch(find, onOpen) {
+export function useDeskSearch(show) {
   const navigation = useNavigation();
+  const findByPlate = useFindByPlate();
   const input = useRef(null);
   const latest = useRef('');
   const [typed, setTyped] = useState('');
@@ -34,24 +40,26 @@ export function useDeskSearch(find, onOpen) {
     const asked = latest.current;
     if (!searchOf(asked)) return;
     setEntered(asked);
-    // The next scan then replaces this one. Only a browser's input has the method.
+    // What is typed next then replaces this. Only a browser's input has the method.
     input.current.select?.();
-    const matches = await find(searchOf(asked));
-    if (matches.length === 1 && latest.current === asked && navigation.isFocused()) {
-      onOpen(matches[0]);
-    }
+    const code = wholeCode(asked);
+    show(code);
+    const { value: plate } = checkPlate(asked);
+    const booking = !code && plate && (await findByPlate(plate));
+    if (booking && latest.current === asked && navigation.isFocused()) show(booking.id);
   }
 
+  useEffect(() => onScanned(() => onChangeText('')), []);
   useEffect(
     () =>
-      onBookingFinished(({ number }) => {
+      onBookingFinished(() => {
         onChangeText('');
-        setFinished(number);
+        setFinished((count) => count + 1);
       }),
     [],
   );
   useEffect(() => {
-    if (!finished) return undefined;
+    if (!finished || !hasFinePointer()) return undefined;
     // By the next frame the queue is in front again, and a closed sheet has given the focus back.
     const frame = requestAnimationFrame(() => input.current?.focus());
     return () => cancelAnimationFrame(frame);

@@ -1,9 +1,8 @@
 import { DESK_LISTS } from '@seberang/domain/desk-lists';
 import { ROUTE_IDS } from '@seberang/domain/routes';
 import { STATUSES } from '@seberang/domain/status';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useBookingList, useFindBookings } from '../../api/bookingList';
-import { useBooking } from '../../api/bookings';
+import { useState } from 'react';
+import { useBookingList } from '../../api/bookingList';
 import { usePort } from '../../stores/desk';
 import { useDeskSearch } from './useDeskSearch';
 
@@ -15,34 +14,21 @@ function filterIn(params = {}, port) {
   return { list, status, route: known(params.route, ROUTE_IDS) };
 }
 
-/** The port's counts come with each page, and stay up while the next list loads. */
-function useCounts(port, page) {
+/** The counts come with each page, and stay up while another list of the same `scope` loads. */
+function useCounts(scope, page) {
   const [held, setHeld] = useState({});
-  if (page?.counts && page.counts !== held.counts) setHeld({ port, counts: page.counts });
-  return held.port === port ? held.counts : undefined;
+  if (page?.counts && (page.counts !== held.counts || scope !== held.scope))
+    setHeld({ scope, counts: page.counts });
+  return held.scope === scope ? held.counts : undefined;
 }
 
-/** The desk's list for the screen's `params`, or for its search. Enter on a sole match calls `open`. */
-export function useQueue(params, open) {
+/** The desk's list for the screen's `params`, or for its search. `show` opens and closes bookings. */
+export function useQueue(params, show) {
   const port = usePort();
   const filter = filterIn(params, port);
-  const find = useFindBookings();
-  const { search, box } = useDeskSearch((typed) => find({ search: typed, counts: port }), open);
+  const { search, box } = useDeskSearch(show);
   const asked = search ? { search } : { ...filter, port: filter.list && port };
   const list = useBookingList({ ...asked, counts: port });
-  const counts = useCounts(port, list.page);
+  const counts = useCounts(`${port} ${filter.route}`, list.page);
   return { filter, search, box, list, counts };
-}
-
-/** The open booking is read again when its row changes or goes, so one poll serves them both. */
-export function useListedBooking(id, rows) {
-  const resource = useBooking(id, { live: false });
-  const revision = rows?.find((row) => row.id === id)?.revision;
-  const seen = useRef(revision);
-  const refresh = useEffectEvent(resource.refresh);
-  useEffect(() => {
-    if (revision !== seen.current) refresh();
-    seen.current = revision;
-  }, [revision]);
-  return resource;
 }

@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { useText } from '../../stores/language';
+import { CustomerContact } from '../../components/account/CustomerContact';
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { Placeholder } from '../../components/kit/EmptyState';
+import { BookingParticulars } from './BookingParticulars';
+import { BookingSummary, MayCollect } from './BookingSummary';
+import { ClassCorrection } from './ClassCorrection';
+import { DeskTimeline } from './DeskTimeline';
+import { SailingField } from './SailingChoice';
+import { UpdateForm } from './UpdateForm';
+import { UpdateSheet } from './UpdateSheet';
+import { useStatusUpdate } from './useStatusUpdate';
+import { EarlyNotice, Warnings } from './Warnings';
+
+/** A scanner that ends with CR and LF presses Enter twice. The second has passed by then. */
+const SUFFIX_MS = 150;
+
+/** With `takesEnter`, it gets the keyboard's focus. */
+function SaveButton({ update: { form, write, propose }, takesEnter }) {
+  const [waited, setWaited] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), SUFFIX_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Button
+      autoFocus={takesEnter && waited}
+      look={form.values.status ? 'primary' : 'plain'}
+      label={useText().staffUpdate.save}
+      disabled={write.button.disabled}
+      onPress={propose}
+    />
+  );
+}
+
+function Loaded({ resource, Frame, onSaved, onClose }) {
+  const update = useStatusUpdate(resource.data, onSaved);
+  const [typing, setTyping] = useState(false);
+  const { booking, form } = update;
+  const footer = update.choices.length > 0 && (
+    <SaveButton update={update} takesEnter={update.byEnter && !typing} />
+  );
+  const record = (
+    <>
+      {booking.events ? (
+        <DeskTimeline booking={booking} />
+      ) : (
+        <Placeholder resource={resource} cards={1} />
+      )}
+      <BookingParticulars booking={booking} />
+    </>
+  );
+
+  return (
+    <Frame resource={resource} footer={footer} record={record} onClose={onClose}>
+      <Warnings urgent update={update} />
+      <Card>
+        <BookingSummary booking={booking} />
+        {booking.customer && <CustomerContact customer={booking.customer} />}
+        <UpdateForm update={update} onNoteFocus={() => setTyping(true)}>
+          <EarlyNotice update={update} />
+          <ClassCorrection booking={booking} />
+          {booking.status === 'arrived' && booking.collector_name && (
+            <MayCollect booking={booking} />
+          )}
+          {form.values.status === 'dispatched' && <SailingField booking={booking} form={form} />}
+        </UpdateForm>
+        {update.proposal && <UpdateSheet update={update} />}
+      </Card>
+    </Frame>
+  );
+}
+
+/** One booking at the desk, in a `Frame` from UpdateFrames.js. */
+export function StaffUpdate(props) {
+  const { resource, Frame, onClose } = props;
+  return resource.data ? <Loaded {...props} /> : <Frame resource={resource} onClose={onClose} />;
+}
