@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {
   asCustomer,
+  card,
   enterPassword,
   KLANG_TO_KK,
   seeFare,
@@ -91,6 +92,20 @@ export default {
     assert.equal((await world.bookings())[0].size_class, 'big_car');
   },
 
+  async '"Not this one" in Change booking gives the class of the answer'(scene) {
+    const { user, world } = scene;
+    const { booking } = await asCustomer(scene, { make: 'Toyota', model: 'Corolla' });
+    await user.tap(card(booking));
+    await user.tap(/^Change booking/);
+    await user.tap('Not this one');
+    await user.tap(/^MPV or van/);
+    await user.seeNo('usually ships');
+    await user.tap('Save changes');
+    await user.tap(/ at RM 2,500$/);
+    await user.seeEnabled(/^Change booking/);
+    assert.equal((await world.bookings())[0].size_class, 'big_car');
+  },
+
   async 'a make and model typed in one field count as both'(scene) {
     const { user, world } = scene;
     await asCustomer(scene);
@@ -118,12 +133,12 @@ export default {
     await asCustomer(scene);
     await toVehicleStep(user);
     await user.tap('Motorcycle');
-    await user.type('Registration plate', 'VAB 1234');
+    await user.type('Registration plate', 'VAB1234');
     await user.type('Model', 'Myvi');
     await user.tap('Move it to Car');
     await seeFare(user, /Small\nRM 1,450/);
     await user.seeValue('Make', 'Perodua');
-    await user.seeValue('Registration plate', 'VAB 1234');
+    await user.seeValue('Registration plate', 'VAB1234');
     await user.tap('Motorcycle');
     await user.seeValue('Model', '');
   },

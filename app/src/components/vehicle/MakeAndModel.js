@@ -24,7 +24,8 @@ const holds = (fields, values) => Object.keys(values).every((key) => fields[key]
 export function MakeAndModel({ form, tariff }) {
   const text = useText();
   const fields = form.values;
-  // The last keystroke: its field's `name`, the text as `typed`, and the form's values after it.
+  // The last keystroke: its field's `name`, which of the two it `writes`, the text as `typed`, and
+  // the form's values after it.
   const [keystroke, setKeystroke] = useState();
   const pair = useRef(null);
   const half = useTextColumn(110);
@@ -41,13 +42,15 @@ export function MakeAndModel({ form, tariff }) {
   const movedOn = typing && !holds(fields, typing.rest);
   const stored = { make: fields.make, model: fields.model };
   const shown = typing?.typed ?? stored;
-  const { recognised, vehicles, question } = helpFor(fields, typing?.name, movedOn);
+  const { recognised, vehicles, question } = helpFor(fields, typing?.writes, movedOn);
 
   function type(name, typed) {
     const both = { ...(typing?.name === name ? shown : stored), [name]: typed };
-    const names = (!tidy(both[OTHER[name]]) && splitName(typed)) || both;
+    const split = !tidy(both[OTHER[name]]) && splitName(typed);
+    const names = split || both;
+    const writes = split ? 'model' : name;
     form.change(names);
-    setKeystroke({ name, typed: both, names, rest: { plate, colour, note } });
+    setKeystroke({ name, writes, typed: both, names, rest: { plate, colour, note } });
   }
 
   function finish(edit) {
