@@ -6,6 +6,9 @@ import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import pg from 'pg';
+import { timelineOf } from '../../domain/timeline.js';
+import { removeStaff } from '../accounts/staff.js';
+import { readBooking } from '../bookings/detail.js';
 import { kyselyOf } from '../db/bare.js';
 import { openDatabase, sqlitePath } from '../db/open.js';
 import { listen } from '../listen.js';
@@ -141,4 +144,51 @@ test("format 2's request ids still count as repeats", async (t) => {
   const noted = await clerk.read((await clerk.list('q=CHANGED1'))[0]);
   assert.deepEqual((await expect(clerk.addNote(noted, 'Deck 4', request_id), 201)).booking, noted);
   assert.deepEqual(await clerk.addSailing({ request_id }), noted.sailing);
+});
+
+test("format 2's bookings get the ship and the earlier date that its app showed, with no entry", async (t) => {
+  const ship = (vessel, day) =>
+    `('${randomUUID()}', 'KLG-KCH', '${vessel}', '2027-${day}', '2027-05-01', 'planned')`;
+  const { url, customer, staff } = await serveFixture(
+    t,
+    'format-2',
+    `insert into sailings (id, route_id, vessel, departs_on, arrives_on, state) values
+      ${[ship('Late', '01-05'), ship('Next', '01-12'), ship('Same day', '04-06'), ship('After', '04-07')]};
+    update bookings set status = 'confirmed', dropoff_date = '2027-01-04' where status = 'cancelled'`,
+  );
+  const user = await signIn(url, customer);
+  const shown = async (status) =>
+    (await user.list(`status=${status}`)).map((booking) => [
+      booking.expected_sailing?.vessel,
+      booking.previous_arrives_on,
+      booking.revision,
+    ]);
+  assert.deepEqual(await shown('confirmed'), [
+    [undefined, null, 2],
+    ['After', null, 1],
+  ]);
+  assert.deepEqual(await shown('received_at_port'), [['After', null, 2]]);
+  assert.deepEqual(await shown('dispatched'), [
+    [undefined, '2027-01-17', 6],
+    [undefined, null, 3],
+  ]);
+
+  // The car in the yard came early, which the route's next change makes good.
+  const clerk = await signIn(url, staff);
+  const { sailings } = await expect(clerk.get('/sailings'), 200);
+  assert.equal(sailings.at(-1).cutoff_on, '2027-04-06');
+  await expect(clerk.changeSailing(sailings.at(-1), { full: true }), 200);
+  assert.deepEqual(await shown('received_at_port'), [['Next', null, 3]]);
+});
+
+test("format 2's entries show their clerk's name, also after the clerk is removed", async (t) => {
+  const { db, url, staff } = await serveFixture(t, 'format-2');
+  const clerk = await signIn(url, staff);
+  const [{ id }] = await clerk.list('q=CHANGED1');
+  const names = async () =>
+    timelineOf(await readBooking(db, { role: 'staff' }, id)).map((entry) => entry.actor_name);
+  const expected = [null, null, ...Array(4).fill(clerk.profile.full_name)];
+  assert.deepEqual(await names(), expected);
+  await removeStaff(db, staff.email);
+  assert.deepEqual(await names(), expected);
 });
