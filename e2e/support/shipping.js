@@ -21,9 +21,10 @@ export function shippingSteps(db, call, clerk) {
     sailings: async () => (await asClerk('GET', '/sailings?arrived=recent')).sailings,
     addSailing: async (fields) =>
       (await asClerk('POST', '/sailings', sailingDetails(fields))).sailing,
-    /** `changes` may hold `vessel`, `departs_on`, `arrives_on` and a `note`. */
+    /** `changes` is the body of the call. */
     changeSailing: async ({ id }, changes) =>
       (await asClerk('PATCH', `/sailings/${id}`, changes)).sailing,
+    removeSailing: ({ id }, note) => asClerk('DELETE', `/sailings/${id}`, { note }),
     depart: moveShip('depart'),
     /** With no bookings given, all that are aboard. */
     arrive: moveShip('arrive'),

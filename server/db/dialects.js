@@ -35,7 +35,6 @@ export const sqlite = {
   holdTimetable: () => sql`null`,
   shareTimetable: (routeId) => sql`(select timetable_revision from routes where id = ${routeId})`,
   insertsInWith: false,
-  likeAnyCase: (column, pattern) => sql`${sql.ref(column)} like ${pattern}`,
   // In upper case, AND, OR and NOT would be operators.
   hasSearchTerms: (terms) =>
     sql`serial in (select rowid from booking_search where booking_search match lower(${terms}))`,
@@ -64,7 +63,6 @@ export const postgres = {
   // Waits for whoever holds the timetable, and then gives its revision afresh.
   shareTimetable: (routeId) => sql`share_timetable(${routeId})`,
   insertsInWith: true,
-  likeAnyCase: (column, pattern) => sql`lower(${sql.ref(column)} collate "C") like ${pattern}`,
   hasSearchTerms: (terms) =>
     sql`string_to_array(search_terms, ' ') @> string_to_array(${terms}, ' ')`,
 };

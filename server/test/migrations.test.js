@@ -12,6 +12,7 @@ import { readBooking } from '../bookings/detail.js';
 import { kyselyOf } from '../db/bare.js';
 import { openDatabase, sqlitePath } from '../db/open.js';
 import { listen } from '../listen.js';
+import { undoMove } from '../repairs/undo-move.js';
 import { atOnce, client, expect } from './support/client.js';
 import { dump, newDatabase, newFolder, onPostgres, rowsOf } from './support/databases.js';
 import { signIn } from './support/people.js';
@@ -191,4 +192,21 @@ test("format 2's entries show their clerk's name, also after the clerk is remove
   assert.deepEqual(await names(), expected);
   await removeStaff(db, staff.email);
   assert.deepEqual(await names(), expected);
+});
+
+test("format 2's names are found without accents, and its departures can be undone", async (t) => {
+  const { db, url, staff } = await serveFixture(
+    t,
+    'format-2',
+    `update users set full_name = 'JOSÉ Nur’ain' where role = 'customer';
+    update bookings set collector_name = 'Zoë D''Cruz', collector_phone = '+60171234567'
+      where plate = 'CHANGED1'`,
+  );
+  const clerk = await signIn(url, staff);
+  assert.deepEqual(await clerk.list('search=nurain jose'), await clerk.list());
+  const [car, ...others] = await clerk.list('search=dcruz zoe');
+  assert.deepEqual([car.plate, car.status, others], ['CHANGED1', 'dispatched', []]);
+  await db.transaction((tx) => undoMove(tx, car.sailing.id, { reason: 'A slip' }));
+  const { status, sailing, events } = await clerk.read(car);
+  assert.deepEqual([status, sailing, events.length], ['received_at_port', null, 2]);
 });
