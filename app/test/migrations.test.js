@@ -1,4 +1,6 @@
 // What earlier releases saved on a phone. The fixtures are never edited.
+import { daysFromToday } from '@seberang/domain/dates';
+import { long } from '../../e2e/support/dates.js';
 import { seeNotifications, withNotifications } from '../../e2e/support/news.js';
 import { card, seeStatus } from '../../e2e/support/steps.js';
 import { eventually } from '../../e2e/support/user.js';
@@ -77,6 +79,34 @@ test.each(['customer', 'staff'])("all of a %s's cache from 0.2.0 is kept", (devi
   expect(dataOf(opened(cache))).toMatchObject(dataOf(cache));
 });
 
+test('a waiting booking keeps the ship and the earlier date that 0.2.0 showed for it', () => {
+  const ship = (id, departs_on, more) => ({
+    id,
+    route_id: OLD_ROW.route_id,
+    state: 'planned',
+    departs_on,
+    ...more,
+  });
+  const timetable = [
+    ship('later', '2099-01-19'),
+    ship('shown', '2099-01-12', { previous_arrives_on: '2099-01-18' }),
+    ship('same day', '2099-01-10'),
+    ship('other way', '2099-01-11', { route_id: 'other' }),
+  ];
+  const row = (status) => ({ ...OLD_ROW, status, dropoff_date: '2099-01-10' });
+  const cache = cacheOf(
+    [
+      ['bookings', 'active'],
+      [row('confirmed'), row('received_at_port'), row('arrived')],
+    ],
+    [['sailings', 'list'], timetable],
+  );
+  const [rows, sailings] = dataOf(opened(cache));
+  const shown = { expected_sailing: { id: 'shown' }, previous_arrives_on: '2099-01-18' };
+  expect(rows).toMatchObject([shown, shown, { expected_sailing: null, previous_arrives_on: null }]);
+  expect(sailings[1]).toMatchObject({ cutoff_on: '2099-01-11', full: false });
+});
+
 test("a later release's cache keeps its format, so that the persister discards it", () => {
   expect(opened({ ...OLD_CACHE, buster: '99' }).buster).toBe('99');
 });
@@ -87,7 +117,7 @@ test('notices that hold the marks of both releases keep each', () => {
     asked: true,
     started: true,
     seen: { a: { revision: 3 }, b: { revision: 3, status: 'dispatched' } },
-    ended: ['c', 'd'],
+    ended: { c: 0, d: 0 },
   });
   expect(migrate('notices', { seen: {} }, 1).started).toBe(false);
 });
@@ -169,6 +199,33 @@ phoneTests({
     await world.addNote(booking, 'Keys received');
     await user.setAirplaneMode(false);
     await user.seeParts('timeline-entry', [/Keys received/, /^Received at Port/, /^Confirmed/]);
+  },
+
+  async "a date that 0.2.0 worked out shows offline, and gives way to the server's"(scene) {
+    const { user, world } = scene;
+    const days = (leaves) => ({
+      departs_on: daysFromToday(leaves),
+      arrives_on: daysFromToday(leaves + 8),
+    });
+    const ship = await world.addSailing({ route_id: 'KLG-KCH', ...days(5) });
+    const { booking, customer } = await withNotifications(scene);
+    const { expected_sailing, previous_arrives_on, ...detail } = await world.read(booking);
+    const { events, updates, ...row } = detail;
+    const cache = cacheOf(
+      [['bookings', 'active'], [row]],
+      [['bookings', 'detail', booking.id], detail],
+      [['sailings', 'list'], [{ ...ship, ...days(3) }]],
+    );
+    await openOffline(user, { [`seberang.cache.${customer.profile.id}`]: cache });
+    await user.tap(card(booking));
+    await user.see(`Expected arrival\n${long(11)}`);
+    await user.tap('Back');
+    await user.setAirplaneMode(false);
+    await eventually(() => {
+      const saved = JSON.parse(user.device().storage.get(`seberang.cache.${customer.profile.id}`));
+      const copy = dataOf(saved).find((data) => data?.events);
+      expect(copy.expected_sailing.arrives_on).toBe(daysFromToday(13));
+    });
   },
 
   async 'statuses that 0.1.0 saved as seen announce only what came after them'(scene) {

@@ -11,6 +11,6 @@ phoneTests({
     await Promise.all(bookingsWithNews([]).map(stopFollowing));
     expect(bookingsWithNews(rows.slice(-1))).toEqual([]);
     expect(saved(user).seen).toEqual({});
-    expect(saved(user).ended).toHaveLength(100);
+    expect(Object.keys(saved(user).ended)).toHaveLength(100);
   },
 });

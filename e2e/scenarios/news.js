@@ -16,20 +16,20 @@ export default {
     await seeNotifications(user, booking, ['Booking changed']);
     assert.match((await user.notifications())[0].body, /WXY1234 → WXY1243$/);
 
-    const sailing = await world.addSailing();
     await user.close();
+    const sailing = await world.addSailing();
     await world.move(booking, ['received_at_port']);
     await world.addNote(booking, 'Spare key <b>kept</b>');
     await world.depart(sailing, [booking]);
     await user.open();
-    const whileClosed = ['Received at Port', 'Note from the port', 'Dispatched'];
+    const whileClosed = ['Ship assigned', 'Received at Port', 'Note from the port', 'Dispatched'];
     await seeNotifications(user, booking, whileClosed);
-    assert.equal((await user.notifications())[1].body, 'Spare key <b>kept</b>');
+    assert.equal((await user.notifications())[2].body, 'Spare key <b>kept</b>');
 
     await world.changeSailing(sailing, { arrives_on: daysFromToday(40), note: 'Monsoon' });
     await user.tap(card(booking));
     await seeNotifications(user, booking, [...whileClosed, 'Arrival delayed']);
-    assert.match((await user.notifications())[3].body, /^Arrival: .+ → .+\nMonsoon$/);
+    assert.match((await user.notifications())[4].body, /^.+\nArrival: .+ → .+\nMonsoon$/);
   },
 
   async 'a booking made elsewhere and moved at once is news, but not what came before a sign-in'(

@@ -45,6 +45,8 @@ export async function raiseNotification({ id, title, body, bookingId }) {
   });
 }
 
+export const dismissNotification = (id) => Notifications.dismissNotificationAsync(id);
+
 export const clearNotifications = () => Notifications.dismissAllNotificationsAsync();
 
 /** Calls `open(bookingId)` for a tapped notification, also for the one that started the app. */

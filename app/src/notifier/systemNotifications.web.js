@@ -1,6 +1,6 @@
 const CLAIM_MS = 60_000;
 
-const shown = new Set();
+const shown = new Map();
 let openBooking;
 
 // Phone browsers either have no Notification or allow it to service workers only.
@@ -33,8 +33,10 @@ export async function raiseNotification({ id, title, body, bookingId }) {
     notification.close();
     openBooking?.(bookingId);
   };
-  shown.add(notification);
+  shown.set(id, notification);
 }
+
+export const dismissNotification = (id) => shown.get(id)?.close();
 
 export function clearNotifications() {
   shown.forEach((notification) => notification.close());

@@ -1,6 +1,7 @@
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { bookingKeys, isNewer, storeBooking } from '../api/bookingCache';
+import { keepCopiesTrue } from '../api/savedCopies';
 import { currentUserId } from '../stores/session';
 import { createLocalNotifier } from './localNotifier';
 import { onNotificationTapped } from './systemNotifications';
@@ -21,6 +22,7 @@ export function useNotifier(navigation) {
     const notifier = createLocalNotifier(cache);
     const stops = [
       notifier.onStatusChange(({ booking }) => showNews(cache, booking)),
+      keepCopiesTrue(cache),
       notifier.register(currentUserId()),
       onNotificationTapped((id) => navigation.navigate('BookingDetail', { id })),
     ];

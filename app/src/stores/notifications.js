@@ -5,8 +5,8 @@ const NOTHING_SEEN = {
   started: false,
   /** By active booking's id, the last entry announced: its `revision`, or its `status` if given. */
   seen: {},
-  /** The ids of the latest bookings to end, so that a slow reply cannot bring one back as new. */
-  ended: [],
+  /** By id, the last revision of the latest bookings to end. Only a higher one brings one back. */
+  ended: {},
 };
 
 export const useNotifications = savedStore('notices', {

@@ -14,7 +14,11 @@ module.exports = {
     canAskAgain: device.permission !== 'denied',
   }),
   requestPermissionsAsync: async () => void (device.permission = device.permissionAnswer),
-  scheduleNotificationAsync: async ({ content }) => void device.notifications.push(content),
+  scheduleNotificationAsync: async ({ identifier, content }) =>
+    void device.notifications.push({ ...content, identifier }),
+  async dismissNotificationAsync(id) {
+    device.notifications = device.notifications.filter(({ identifier }) => identifier !== id);
+  },
   dismissAllNotificationsAsync: async () => void device.notifications.splice(0),
   getLastNotificationResponse: () => device.lastResponse ?? null,
   clearLastNotificationResponse: () => void (device.lastResponse = null),

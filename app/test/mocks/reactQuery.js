@@ -9,6 +9,7 @@ const UNSAVED = [
   ['deletion-requests'],
   // These are asked again at every start.
   ['device-token'],
+  ['ended-bookings'],
   ['notification-permission'],
 ];
 

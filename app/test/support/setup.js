@@ -22,6 +22,10 @@ jest.mock(
   'expo-background-task/build/ExpoBackgroundTaskModule',
   () => require('../mocks/backgroundTasks').backgroundTask,
 );
+jest.mock('react-native/Libraries/Share/Share', () => ({
+  __esModule: true,
+  default: { share: async ({ message }) => void (global.device.sharedText = message) },
+}));
 jest.mock('expo-print', () => require('../mocks/documents').print);
 jest.mock('expo-sharing', () => require('../mocks/documents').sharing);
 jest.mock('expo-file-system', () => require('../mocks/documents').fileSystem);
