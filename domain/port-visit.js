@@ -10,8 +10,20 @@ export function nextVisit(status) {
   return status === 'confirmed' ? 'dropoff' : 'collection';
 }
 
+/** Whether that visit is the next thing to happen, with no wait for a ship. */
+export const isVisitDue = (status) => status === 'confirmed' || status === 'arrived';
+
+/** The visit at whose port a booking ended. */
+export const lastVisit = (status) => (status === 'collected' ? 'collection' : 'dropoff');
+
 export const portOf = (visit, routeId) =>
   visit === 'dropoff' ? originOf(routeId) : destinationOf(routeId);
+
+/** The `id` of a visit's port, with whatever the operator has said of it. */
+export function portDetails(operator, visit, routeId) {
+  const id = portOf(visit, routeId);
+  return { ...operator?.ports?.[id], id };
+}
 
 /** What to bring. A list that the operator wrote in one language only is better than none. */
 export function whatToBring(operator, visit, language) {

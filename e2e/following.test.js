@@ -4,6 +4,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { daysFromToday } from '../domain/dates.js';
 import { LANGUAGE_NAMES } from '../domain/language.js';
+import { LAYOUTS } from './support/browser.js';
 import { browserTest } from './support/inChromium.js';
 import { asCustomer, card, signIn } from './support/steps.js';
 import { LONG_NAME, LONGEST } from './support/tour.js';
@@ -33,12 +34,14 @@ for (const language of LANGUAGES) {
     `Booking Detail opens on the answer, with no scrolling (${language})`,
     async (scene) => {
       const { user, world } = scene;
+      await world.setOperator();
       const route_id = 'KLG-BKI';
       const ship = await world.addSailing({ route_id, vessel: 'MV Contoh Samudera', ...DATES });
       const { booking } = await asCustomer(scene, { route_id });
       await speak(user, language);
       await user.tap(new RegExp(booking.booking_code));
       await user.seeParts('timeline-entry', [/./]);
+      await user.seeParts('port-summary', [/MyKad/]);
       await assertOpensOnAnswer(user);
       const code = user.page().getByTestId('booking-code');
       assert.equal(await code.innerText(), booking.booking_code);
@@ -76,8 +79,36 @@ browserTest(
     await user.seeValue('Registration plate', 'JAA2');
     await user.browserBack();
     await user.tap('Yes, leave');
-    await user.see('Vehicle and fare');
+    await user.see('Quoted price');
   },
+);
+
+browserTest('the QR code on the screen is the booking ID', async (scene) => {
+  const { user } = scene;
+  const { booking } = await asCustomer(scene, {});
+  await user.tap(card(booking));
+  await user.tap('Show QR code');
+  const { data, width, height } = PNG.sync.read(
+    await user.page().getByTestId('qr-code').screenshot(),
+  );
+  assert.equal(jsQR(data, width, height).data, booking.booking_code);
+});
+
+browserTest(
+  'with large text, From stands over To',
+  async (scene) => {
+    const { booking } = await asCustomer(scene, { route_id: 'BKI-KLG' });
+    await scene.user.tap(card(booking));
+    const ticket = scene.user.page().locator('main:not([inert])');
+    const leftEdge = (words) =>
+      ticket.getByText(words, { exact: true }).evaluate((element) => {
+        const range = new Range();
+        range.selectNodeContents(element);
+        return range.getBoundingClientRect().left;
+      });
+    await eventually(async () => assert.equal(await leftEdge('To'), await leftEdge('From')));
+  },
+  LAYOUTS['large-text'],
 );
 
 const filled = (length) => 'Wwmm Contoh '.repeat(length).slice(0, length - 1) + '.';
@@ -128,11 +159,16 @@ browserTest(
       for (const language of LANGUAGES) {
         await speak(user, language);
         await user.tap(new RegExp(booking.booking_code));
-        await user.seeParts('port-card', operator === null ? [] : [/./]);
+        await user.seeParts('port-summary', operator === null ? [] : [/./]);
         const paper = await printout(user, /^(Print|Cetak)/);
         const pdf = (await paper.pdf({ preferCSSPageSize: true })).toString('latin1');
         const pages = pdf.match(/\/MediaBox \[0 0 59[45][.\d]* 84[12]/g);
         assert.equal(pages.length, 1, `${language}, with ${details}`);
+
+        const points = await paper.evaluate(
+          () => parseFloat(getComputedStyle(document.body).fontSize) * 0.75,
+        );
+        if (operator === undefined) assert.ok(points >= 9, `${language}: ${points} points`);
 
         const { data, width, height } = PNG.sync.read(await paper.locator('svg').screenshot());
         assert.equal(jsQR(data, width, height).data, booking.booking_code);

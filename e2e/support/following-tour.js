@@ -42,8 +42,14 @@ export async function followingTour(user, world, stop) {
   await stop('detail-missed');
   await user.tap('Back');
   await user.tap(card(booking));
-  await user.see('Expected on');
+  await user.see('Expected arrival');
   await stop('detail-expected');
+  await user.tap('Show QR code');
+  await stop('qr-sheet');
+  await user.tap('Close');
+  await user.tap(/^Where to drop off/);
+  await stop('port-sheet');
+  await user.tap('Close');
   await changing(user, world, stop, booking);
 
   await world.move(booking, ['received_at_port']);
@@ -59,6 +65,14 @@ export async function followingTour(user, world, stop) {
   await user.refresh();
   await user.see('Ready to collect');
   await stop('detail-ready');
+  await world.move(booking, ['collected']);
+  await user.refresh();
+  await user.see('Collected on');
+  await stop('detail-collected');
+  await world.undo(booking, 'Keys received.');
+  await user.refresh();
+  await user.see('Status corrected');
+  await stop('detail-corrected');
   await user.tap('Back');
   await toReview(user);
   await stop('review-sailing');

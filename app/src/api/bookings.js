@@ -1,5 +1,5 @@
-import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { notifyManager, useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
 import {
   bookingKeys,
   dropBooking,
@@ -75,6 +75,20 @@ export function useBooking(id, { live = true } = {}) {
   const booking = newer ? { ...detail, ...newer } : (detail ?? undefined);
   const listedAt = () => knownBookings(cache).get(id)?.updatedAt;
   return useResource(query, booking, detail ? undefined : listedAt);
+}
+
+const LOADED_AHEAD = 4;
+
+/** Loads the timelines of a list's first `rows` that the device lacks, so that they open whole. */
+export function useTimelinesAhead(rows = []) {
+  const cache = useQueryClient();
+  const restoring = useIsRestoring();
+  useEffect(() => {
+    if (restoring) return;
+    for (const { id } of rows.slice(0, LOADED_AHEAD)) {
+      if (!cache.getQueryState(bookingKeys.detail(id))) cache.prefetchQuery(detailQuery(id));
+    }
+  }, [cache, restoring, rows]);
 }
 
 /** The id on Home's first card, once that list has been loaded. */

@@ -19,19 +19,21 @@ export const arrival = {
     ready: (arrival) => `Arrived on ${date(arrival.date)}`,
   },
   headlines: {
-    // These two are headed by their date.
-    expected: undefined,
-    aboard: undefined,
     missed: 'Drop-off missed',
     late_leaving: 'Late leaving',
     no_ship: 'Waiting for a ship',
     late: 'Running late',
     ready: 'Ready to collect',
   },
-  aboard: (vessel) => `Aboard ${vessel}`,
-  arrives: 'Arrives about',
-  earlier: (day) => `was ${shortDate(day)}`,
-  changed: (day, earlier) => `${shortDate(day)} (was ${shortDate(earlier)})`,
-  due: (day) => `due ${shortDate(day)}`,
+  /** Under the expected date, which these do not repeat. */
+  ship: {
+    expected: ({ vessel, departs_on }) => `On ${vessel}, leaving ${wholeDate(departs_on)}`,
+    aboard: ({ vessel }) => `Aboard ${vessel}`,
+  },
+  expected: 'Expected arrival',
+  endedOn: { collected: 'Collected on', cancelled: 'Cancelled on' },
+  earlier: (day) => `was ${wholeDate(day)}`,
+  changed: (day, earlier) => `${wholeDate(day)} (was ${wholeDate(earlier)})`,
+  due: (day) => `due ${wholeDate(day)}`,
   newDate: 'Choose a new date',
 };

@@ -5,7 +5,6 @@ export const confirmation = {
   print: 'Print confirmation',
   printOrSave: 'Print or save confirmation',
   share: 'Share confirmation as PDF',
-  detail: 'One page, with a QR code for the desk',
   failed: "Couldn't make the confirmation. Please try again.",
   booking: 'Booking',
   customer: 'Customer',

@@ -1,33 +1,66 @@
+import { unbroken } from '../../text.js';
 import { common } from './common.js';
+
+const { origin, destination } = common;
+const wholeDate = (day) => unbroken(common.date(day));
 
 export const detail = {
   title: 'Your booking',
   titleFor: (booking) => `Booking for ${booking.plate}`,
   copyLabel: 'Copy booking ID',
   copied: 'Booking ID copied',
+  qr: {
+    show: 'Show QR code',
+    title: 'Show this at the desk',
+    picture: (code) => `QR code of booking ID ${code}`,
+  },
   quoted: 'Quoted price',
+  particulars: ({ size_class, colour }) =>
+    `${common.sizeClasses[size_class]} · ${common.colour(colour)}`,
+  ownNote: (note) => `Your note: ${note}`,
   timeline: 'Timeline',
   timeZone: 'Malaysian time',
+  byClerk: (name) => `By ${name}`,
+  enteredBy: (name) => `It had been entered by ${name}`,
+  /** Each status's own name, or its first word. */
   stages: {
-    confirmed: 'Booked',
-    received_at_port: 'At port',
-    dispatched: 'At sea',
+    confirmed: 'Confirmed',
+    received_at_port: 'Received',
+    dispatched: 'Dispatched',
     arrived: 'Arrived',
     collected: 'Collected',
   },
   progress: (number, count, stage) => `Stage ${number} of ${count}: ${stage}`,
-  vehicleAndFare: 'Vehicle and fare',
   next: {
-    confirmed: (booking) =>
-      `Next: bring your vehicle to ${common.origin(booking.route_id)} on ${common.date(booking.dropoff_date)} and quote your booking ID.`,
-    received_at_port: (booking) =>
-      `Next: we load your vehicle and sail for ${common.destination(booking.route_id)}.`,
-    dispatched: (booking) => `Next: the ship docks at ${common.destination(booking.route_id)}.`,
-    arrived: (booking) =>
-      booking.collector_name
-        ? `Next: you or ${booking.collector_name} can collect the vehicle at ${common.destination(booking.route_id)}.`
-        : `Next: collect your vehicle at ${common.destination(booking.route_id)} in person, or name someone to collect it for you.`,
-    collected: () => 'This shipment is complete. Safe travels!',
-    cancelled: () => 'This booking will not sail. You can book the vehicle again at any time.',
+    confirmed: ({ route_id, dropoff_date }) =>
+      `Next: bring your vehicle to ${origin(route_id)} on ${wholeDate(dropoff_date)}. Show your booking ID.`,
+    received_at_port: ({ route_id }) =>
+      `Next: we load your vehicle and sail for ${destination(route_id)}.`,
+    dispatched: ({ route_id }) => `Next: the ship docks at ${destination(route_id)}.`,
+    arrived: ({ route_id, collector_name }) =>
+      collector_name
+        ? `Next: you or ${collector_name} can collect the vehicle at ${destination(route_id)}.`
+        : `Next: collect your vehicle at ${destination(route_id)} in person, or name someone to collect it for you.`,
+  },
+  ended: {
+    collected: {
+      plain: 'This shipment is complete. Safe travels!',
+      call: (whom) => `Found damage, or something missing? Call ${whom}.`,
+    },
+    cancelled: {
+      plain: 'You can book the vehicle again at any time.',
+      call: (whom) => `Questions? Call ${whom}.`,
+    },
+  },
+  us: 'us',
+  another: 'Ship another vehicle',
+  share: {
+    action: 'Share',
+    why: 'With whoever goes to the port',
+    copied: 'Details copied. Paste them into a message.',
+    failed: "Couldn't share the details. Please try again.",
+    fact: (label, value) => `${label}: ${value}`,
+    dropOffOn: (day) => `Drop off on ${common.date(day)}`,
+    notYet: 'Not ready to collect yet',
   },
 };

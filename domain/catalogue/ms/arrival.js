@@ -19,19 +19,20 @@ export const arrival = {
     ready: (arrival) => `Tiba pada ${date(arrival.date)}`,
   },
   headlines: {
-    // These two are headed by their date.
-    expected: undefined,
-    aboard: undefined,
     missed: 'Terlepas tarikh serahan',
     late_leaving: 'Lewat berlepas',
     no_ship: 'Menunggu kapal',
     late: 'Lewat tiba',
     ready: 'Sedia diambil',
   },
-  aboard: (vessel) => `Di atas kapal ${vessel}`,
-  arrives: 'Dijangka tiba',
-  earlier: (day) => `sebelumnya ${shortDate(day)}`,
-  changed: (day, earlier) => `${shortDate(day)} (sebelumnya ${shortDate(earlier)})`,
-  due: (day) => `sepatutnya ${shortDate(day)}`,
+  ship: {
+    expected: ({ vessel, departs_on }) => `${vessel}, berlepas ${wholeDate(departs_on)}`,
+    aboard: ({ vessel }) => `Di atas kapal ${vessel}`,
+  },
+  expected: 'Dijangka tiba',
+  endedOn: { collected: 'Diambil pada', cancelled: 'Dibatalkan pada' },
+  earlier: (day) => `sebelumnya ${wholeDate(day)}`,
+  changed: (day, earlier) => `${wholeDate(day)} (sebelumnya ${wholeDate(earlier)})`,
+  due: (day) => `sepatutnya ${wholeDate(day)}`,
   newDate: 'Pilih tarikh baharu',
 };

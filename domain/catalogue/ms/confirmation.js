@@ -5,7 +5,6 @@ export const confirmation = {
   print: 'Cetak pengesahan',
   printOrSave: 'Cetak atau simpan pengesahan',
   share: 'Kongsi pengesahan sebagai PDF',
-  detail: 'Satu halaman, dengan kod QR untuk kaunter',
   failed: 'Pengesahan tidak dapat dibuat. Sila cuba lagi.',
   booking: 'Tempahan',
   customer: 'Pelanggan',

@@ -1,50 +1,66 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
-import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
+import { groundOf } from '../../styles/variants';
 import { IconDisc } from '../kit/Icon';
 import { useTextColumn } from '../kit/measures';
 import { Text } from '../kit/Text';
 
-const Port = ({ label, name, textAlign }) => (
-  <View style={[useTextColumn(92), styles.port]}>
-    <Text variant="caption" colour={colours.label} style={{ textAlign }}>
+const PORT_WIDTH = 92;
+const CROSSING_WIDTH = 56;
+
+const Port = ({ label, name, align, ...props }) => (
+  <View style={useTextColumn(PORT_WIDTH)} {...props}>
+    <Text variant="caption" colour={colours.label} style={align}>
       {label}
     </Text>
-    <Text variant="strong" style={{ textAlign }}>
+    <Text variant="strong" style={align}>
       {name}
     </Text>
   </View>
 );
 
-/** Origin on the left, destination on the right, and a ringed boat on the line between. */
+/**
+ * Origin on the left, destination on the right, and a ringed boat on the line between. With large
+ * text the destination wraps, and then stands under the origin.
+ */
 export function RouteLine({ routeId, muted }) {
   const text = useText();
+  const [wrapped, setWrapped] = useState(false);
   const ink = muted ? colours.fieldBorder : colours.brand;
-  const line = <View style={[styles.line, { backgroundColor: ink }]} />;
   return (
-    <View style={[layout.row, styles.route]}>
-      <Port label={text.labels.from} name={text.origin(routeId)} textAlign="left" />
-      <View style={styles.crossing}>
-        {line}
-        <IconDisc
-          name="ferry"
-          size={34}
-          colour={ink}
-          ground={colours.card}
-          style={[styles.ring, { borderColor: ink }]}
-        />
-        {line}
+    <View style={styles.route}>
+      <View style={[useTextColumn(PORT_WIDTH + CROSSING_WIDTH), styles.departure]}>
+        <Port label={text.labels.from} name={text.origin(routeId)} />
+        {!wrapped && (
+          <View style={styles.crossing}>
+            <View style={[styles.line, groundOf(ink)]} />
+            <IconDisc
+              name="ferry"
+              size={32}
+              colour={ink}
+              ground={colours.card}
+              style={[styles.ring, { borderColor: ink }]}
+            />
+          </View>
+        )}
       </View>
-      <Port label={text.labels.to} name={text.destination(routeId)} textAlign="right" />
+      <Port
+        label={text.labels.to}
+        name={text.destination(routeId)}
+        align={!wrapped && styles.right}
+        onLayout={({ nativeEvent }) => setWrapped(nativeEvent.layout.y > 0)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  route: { flexWrap: 'wrap', gap: space.xs },
-  port: { alignSelf: 'flex-start' },
-  crossing: { flexGrow: 0.5, flexBasis: 48, flexDirection: 'row', alignItems: 'center' },
-  line: { flex: 1, height: 2, borderRadius: 1 },
+  route: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.s },
+  departure: { flexDirection: 'row' },
+  right: { textAlign: 'right' },
+  crossing: { width: CROSSING_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  line: { position: 'absolute', width: '100%', height: 2, borderRadius: 1 },
   ring: { borderWidth: 2 },
 });

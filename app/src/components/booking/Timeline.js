@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import { unbroken } from '@seberang/domain/text';
 import { timelineOf, wordEntry } from '@seberang/domain/timeline';
 import { useText } from '../../stores/language';
@@ -13,63 +12,57 @@ import { Hint, Text } from '../kit/Text';
 
 const DISC = 32;
 
-const Dashes = () => (
-  <View style={layout.fill}>
-    <Svg width={DISC} height="100%" style={StyleSheet.absoluteFill} aria-hidden>
-      <Line
-        x1={DISC / 2}
-        x2={DISC / 2}
-        y1={4}
-        y2="100%"
-        stroke={colours.muted}
-        strokeWidth={2}
-        strokeDasharray="4 4"
-      />
-    </Svg>
-  </View>
-);
+/** A date, a time, a price or a phone number stays on one line: a space beside a figure holds. */
+const wholeFigures = (words) => words.replace(/RM \d|\d (?=[\dA-Za-z])| \d{4}\b/g, unbroken);
 
 function Entry({ entry, author, newest, last, noteAction }) {
   const text = useText();
   const { title, changes } = wordEntry(text, entry);
   const { icon, tone } = statusLooks[entry.status] ?? updateLooks[entry.kind] ?? updateLooks.note;
   const { ink, ground } = tones[newest ? tone : 'neutral'];
+  const facts = entry.entered_by ? [...changes, text.detail.enteredBy(entry.entered_by)] : changes;
   const action = entry.note && entry.by === 'port' && noteAction?.(entry);
   return (
-    <View role="listitem" testID="timeline-entry" accessible={!action} style={styles.entry}>
-      <View>
-        <IconDisc name={icon} size={DISC} colour={ink} ground={ground} />
-        {!last && <Dashes />}
-      </View>
-      <View style={[layout.fill, !last && styles.gapBelow]}>
-        <Text variant="strong">{title}</Text>
-        <Hint>{`${text.instant(entry.created_at)} · ${unbroken(author)}`}</Hint>
-        {changes.map((line) => (
-          <Text key={line} variant="label" colour={colours.label} style={styles.change}>
-            {line}
-          </Text>
-        ))}
-        {entry.note && (
-          <Text variant="small" colour={colours.label} style={styles.note}>
-            {entry.note}
-          </Text>
-        )}
-        {action}
-      </View>
+    <View
+      role="listitem"
+      testID="timeline-entry"
+      accessible={!action}
+      style={[styles.entry, !last && styles.linked]}
+    >
+      <IconDisc name={icon} size={DISC} colour={ink} ground={ground} style={styles.disc} />
+      <Text variant="strong">{title}</Text>
+      <Hint>{`${wholeFigures(text.instant(entry.created_at))} · ${author}`}</Hint>
+      {facts.length > 0 && (
+        <Text variant="label" colour={colours.label} style={styles.change}>
+          {wholeFigures(facts.join('\n'))}
+        </Text>
+      )}
+      {entry.note && (
+        <Text variant="small" colour={colours.label} style={styles.note}>
+          {entry.note}
+        </Text>
+      )}
+      {action}
     </View>
   );
 }
 
+/** A note that was withdrawn leaves its own entry with nothing to say. */
+const saysSomething = ({ kind, note }) => kind !== 'note' || note;
+
 /**
- * What has happened, newest first: status events and updates, and who made each.
- * `noteAction(entry)` gives a control to put under each note that the port wrote.
+ * What has happened, newest first: status events and updates, and who made each. Only staff are
+ * sent a clerk's name. `noteAction(entry)` gives a control to put under each of the port's notes.
  */
 export function Timeline({ booking, noteAction }) {
   const text = useText();
   const { by } = text.timeline;
   const own = useProfile()?.id === booking.user_id;
-  const authors = { customer: own ? by.you : by.customer, port: by.port };
-  const entries = timelineOf(booking).reverse();
+  const entries = timelineOf(booking).filter(saysSomething).reverse();
+  function authorOf({ by: side, actor_name }) {
+    if (side === 'customer') return unbroken(own ? by.you : by.customer);
+    return actor_name ? text.detail.byClerk(actor_name) : by.port;
+  }
   return (
     <Card style={styles.card}>
       <View style={layout.spread}>
@@ -83,7 +76,7 @@ export function Timeline({ booking, noteAction }) {
           <Entry
             key={entry.id}
             entry={entry}
-            author={authors[entry.by]}
+            author={authorOf(entry)}
             noteAction={noteAction}
             newest={index === 0}
             last={index === entries.length - 1}
@@ -94,10 +87,19 @@ export function Timeline({ booking, noteAction }) {
   );
 }
 
+const RAIL = 2;
+
 const styles = StyleSheet.create({
-  card: { gap: space.m, paddingTop: space.l },
-  entry: { flexDirection: 'row', gap: space.m },
-  gapBelow: { paddingBottom: space.l },
+  card: { gap: space.s, paddingTop: space.m, paddingBottom: space.l },
+  // An entry's left border is the rail that joins its disc to the next.
+  entry: {
+    marginLeft: (DISC - RAIL) / 2,
+    paddingLeft: DISC / 2 + space.m,
+    borderLeftWidth: RAIL,
+    borderLeftColor: colours.card,
+  },
+  linked: { paddingBottom: space.m, borderLeftColor: colours.border },
+  disc: { position: 'absolute', top: 0, left: -(DISC + RAIL) / 2 },
   change: { marginTop: 2 },
   note: { marginTop: 6, padding: space.s, borderRadius: space.s, backgroundColor: colours.page },
 });

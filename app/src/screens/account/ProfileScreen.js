@@ -4,7 +4,6 @@ import { useMailWrites } from '../../api/mailUpdates';
 import { signOut } from '../../api/session';
 import { IdentityCard } from './IdentityCard';
 import { LanguageCard } from './LanguageSwitch';
-import { NotificationHint } from './NotificationHint';
 import { ProfileForm } from './ProfileForm';
 import { SignOut } from './SignOut';
 import { Card } from '../../components/kit/Card';
@@ -30,10 +29,9 @@ export function ProfileScreen({ navigation }) {
     <Screen inTabs header={<TitleHeader title={text.profile.title} />}>
       <ScrollArea>
         <IdentityCard profile={profile} />
-        {isCustomer && <NotificationHint />}
         <ProfileForm profile={profile} write={save} />
-        <LanguageCard />
         {isCustomer && <NewsCard mailWrites={mailWrites} />}
+        <LanguageCard />
         <Card>
           <MenuRow
             icon="lock-reset"

@@ -1,38 +1,51 @@
 import { StyleSheet, View } from 'react-native';
-import { wordArrival } from '@seberang/domain/arrival';
+import { dayOfStatus, wordArrival } from '@seberang/domain/arrival';
+import { isActive } from '@seberang/domain/status';
+import { Pill } from '../../components/kit/Pill';
+import { CappedText, Text } from '../../components/kit/Text';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { arrivalTones } from '../../styles/symbols';
 import { colours, radius, space, tones } from '../../styles/theme';
 import { groundOf } from '../../styles/variants';
-import { Pill } from '../../components/kit/Pill';
-import { Text } from '../../components/kit/Text';
 
-/** The answer to "when can I collect it?", from `arrivalOf`. Nothing when it is not known. */
-export function Arrival({ arrival }) {
+const PLAIN = { ink: colours.heading, ground: colours.page };
+
+/** A `label` over a `day`, or a `headline`, with a `sentence` under either. */
+function answerOf(text, booking, arrival) {
+  const { status } = booking;
+  const { kind, date, sailing } = arrival;
+  const words = text.arrival;
+  if (!isActive(status)) return { label: words.endedOn[status], day: dayOfStatus(booking) };
+  if (kind === 'none') return {};
+  if (kind === 'expected' || kind === 'aboard') {
+    return { label: words.expected, day: date, sentence: words.ship[kind](sailing) };
+  }
+  return { headline: words.headlines[kind], sentence: wordArrival(text, arrival) };
+}
+
+/** The answer to "when can I collect it?", or the day that it ended. Nothing if it is not known. */
+export function Arrival({ booking, arrival }) {
   const text = useText();
-  const { kind, date, earlier } = arrival;
-  if (kind === 'none') return null;
-  const headline = text.arrival.headlines[kind];
-  const sentence =
-    kind === 'aboard' ? text.arrival.aboard(arrival.sailing.vessel) : wordArrival(text, arrival);
-  const { ink, ground } = tones[arrivalTones[kind]] ?? {
-    ink: colours.heading,
-    ground: colours.page,
-  };
+  const { label, day, headline, sentence } = answerOf(text, booking, arrival);
+  if (!day && !headline) return null;
+  const { ink, ground } = tones[arrivalTones[arrival.kind]] ?? PLAIN;
+  const { earlier } = arrival;
   return (
     <View testID="arrival" accessible style={[styles.panel, groundOf(ground)]}>
-      {!headline && (
+      {label && (
         <View style={layout.spread}>
           <Text variant="label" colour={colours.label}>
-            {text.arrival.arrives}
+            {label}
           </Text>
           {earlier && <Pill tone="warning" icon="history" label={text.arrival.earlier(earlier)} />}
         </View>
       )}
-      <Text variant="total" colour={ink}>
-        {headline ?? text.date(date)}
-      </Text>
+      <CappedText>
+        <Text variant={headline ? 'section' : 'total'} colour={ink}>
+          {headline ?? text.date(day)}
+        </Text>
+      </CappedText>
       {sentence && (
         <Text variant="small" colour={colours.label}>
           {sentence}
@@ -43,10 +56,5 @@ export function Arrival({ arrival }) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: 2,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    borderRadius: radius.button,
-  },
+  panel: { paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: radius.field },
 });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arrivalOf } from '@seberang/domain/arrival';
-import { isActive, STAGES } from '@seberang/domain/status';
+import { isActive } from '@seberang/domain/status';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { arrivalTones, vehicleIcons } from '../../styles/symbols';
@@ -12,45 +12,60 @@ import { IconDisc } from '../../components/kit/Icon';
 import { Hint, Text } from '../../components/kit/Text';
 import { Touchable } from '../../components/kit/Touchable';
 import { StatusPill } from '../../components/booking/StatusPill';
+import { ProgressBar } from './ProgressStrip';
 
-/** The one date that matters now, as `[label, value]`: first the drop-off, and then the arrival. */
-function keyDate(text, booking, { kind, date, earlier, sailing }) {
+/** What is known of the arrival, as `[label, value]`. */
+function arrivalLine(text, booking, { kind, date, earlier, sailing }) {
   const words = text.arrival;
+  if (kind === 'expected' || kind === 'aboard') {
+    return [words.expected, earlier ? words.changed(date, earlier) : text.date(date)];
+  }
   if (kind === 'ready') return [words.headlines.ready, text.destination(booking.route_id)];
-  if (kind === 'missed' || kind === 'late') return [words.headlines[kind], words.due(date)];
   if (kind === 'late_leaving') return [words.headlines[kind], sailing.vessel];
   if (kind === 'no_ship') return [words.headlines[kind], words.earlier(earlier)];
-  if (booking.status === 'confirmed' || !isActive(booking.status)) {
-    return [text.labels.dropoff, text.date(booking.dropoff_date)];
-  }
-  if (kind === 'none') return undefined;
-  return [words.arrives, earlier ? words.changed(date, earlier) : text.date(date)];
+  return [words.headlines[kind], words.due(date)];
 }
 
-function ProgressBar({ status }) {
-  const reached = STAGES.indexOf(status);
-  return (
-    <View style={styles.bar}>
-      {STAGES.map((stage, index) => (
-        <View key={stage} style={[styles.segment, index <= reached && styles.passed]} />
-      ))}
-    </View>
-  );
+/** The dates that matter now: first the drop-off, then the arrival, and both once that has moved. */
+function keyDates(text, booking, arrival) {
+  const { status, dropoff_date } = booking;
+  const { kind, earlier } = arrival;
+  const showsDropoff = !isActive(status) || (status === 'confirmed' && kind !== 'missed');
+  const showsArrival = kind !== 'none' && (!showsDropoff || earlier);
+  return [
+    showsDropoff && { line: [text.labels.dropoff, text.date(dropoff_date)] },
+    showsArrival && { line: arrivalLine(text, booking, arrival), tone: tones[arrivalTones[kind]] },
+  ].filter(Boolean);
 }
+
+const KeyDate = ({ line: [label, value], tone }) => (
+  <View style={[layout.spread, styles.when, tone && groundOf(tone.ground)]}>
+    <Text variant={tone ? 'label' : 'small'} colour={tone?.ink ?? colours.secondary}>
+      {label}
+    </Text>
+    <Text variant={tone ? 'small' : 'strong'} colour={tone?.ink} style={layout.shrink}>
+      {value}
+    </Text>
+  </View>
+);
 
 export const BookingCard = memo(function BookingCard({ booking, day, onOpen }) {
   const text = useText();
   const { status, booking_code } = booking;
   const vehicle = `${text.vehicleName(booking)} · ${booking.plate}`;
   const route = text.route(booking.route_id);
-  const arrival = arrivalOf(booking, day);
-  const when = keyDate(text, booking, arrival);
-  const tone = tones[arrivalTones[arrival.kind]];
+  const dates = keyDates(text, booking, arrivalOf(booking, day));
   const id = `${text.labels.bookingId} ${booking_code}`;
-  const spoken = [vehicle, route, text.statuses[status], id, when?.join(' ')];
+  const spoken = [
+    vehicle,
+    route,
+    text.statuses[status],
+    id,
+    ...dates.map(({ line }) => line.join(' ')),
+  ];
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={spoken.join(', ')}
       onPress={() => onOpen(booking)}
       style={[cardStyle, styles.card]}
     >
@@ -71,25 +86,15 @@ export const BookingCard = memo(function BookingCard({ booking, day, onOpen }) {
           </Text>
         </Text>
       </View>
-      {when && (
-        <View style={[layout.spread, styles.when, tone && groundOf(tone.ground)]}>
-          <Text variant={tone ? 'label' : 'small'} colour={tone?.ink ?? colours.secondary}>
-            {when[0]}
-          </Text>
-          <Text variant={tone ? 'small' : 'strong'} colour={tone?.ink} style={layout.shrink}>
-            {when[1]}
-          </Text>
-        </View>
-      )}
+      {dates.map((date) => (
+        <KeyDate key={date.line[0]} {...date} />
+      ))}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: space.l, gap: space.m },
-  bar: { flexDirection: 'row', gap: space.xs },
-  segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colours.border },
-  passed: { backgroundColor: colours.brand },
   when: {
     paddingHorizontal: space.m,
     paddingVertical: 10,

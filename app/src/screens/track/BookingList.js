@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTimelinesAhead } from '../../api/bookings';
 import { useToday } from '../../hooks/useToday';
 import { List } from '../../components/kit/List';
 import { BookingCard } from './BookingCard';
@@ -7,6 +8,7 @@ import { BookingCard } from './BookingCard';
 export function BookingList(list) {
   const navigation = useNavigation();
   const day = useToday();
+  useTimelinesAhead(list.resource.data);
   const open = ({ id }) => navigation.navigate('BookingDetail', { id });
   const renderItem = ({ item }) => <BookingCard booking={item} day={day} onOpen={open} />;
   return <List renderItem={renderItem} {...list} />;

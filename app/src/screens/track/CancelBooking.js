@@ -3,6 +3,7 @@ import { REASON_LIMIT } from '@seberang/domain/account';
 import { cancelForm } from '@seberang/domain/booking';
 import { canCancel } from '@seberang/domain/status';
 import { timelineOf } from '@seberang/domain/timeline';
+import { useCancelBooking } from '../../api/bookingWrites';
 import { useText } from '../../stores/language';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../stores/toast';
@@ -20,8 +21,9 @@ function whyNot(text, booking) {
 }
 
 /** The Cancel button and its sheet, while the booking can be cancelled. */
-export function CancelBooking({ booking, write, onDone }) {
+export function CancelBooking({ booking, onDone }) {
   const text = useText();
+  const write = useCancelBooking(booking);
   const [asking, setAsking] = useState(false);
   const form = useForm(cancelForm);
 

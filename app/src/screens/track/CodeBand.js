@@ -1,19 +1,24 @@
 import * as Clipboard from 'expo-clipboard';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BookingCode } from '../../components/booking/BookingCode';
+import { StatusPill } from '../../components/booking/StatusPill';
+import { IconButton } from '../../components/kit/Button';
+import { useNarrow } from '../../components/kit/measures';
+import { CappedText, Text } from '../../components/kit/Text';
 import { useText } from '../../stores/language';
 import { showToast } from '../../stores/toast';
 import { layout } from '../../styles/layout';
-import { colours, radius, space } from '../../styles/theme';
-import { TextButton } from '../../components/kit/Button';
-import { CappedText, Text } from '../../components/kit/Text';
-import { useNarrow } from '../../components/kit/measures';
-import { BookingCode } from '../../components/booking/BookingCode';
-import { StatusPill } from '../../components/booking/StatusPill';
+import { colours } from '../../styles/theme';
+import { QrSheet } from './QrSheet';
 
-/** A ticket's band: the status, and the booking ID with its Copy button. */
+const ON_BAND = { colour: colours.accent, ground: colours.card };
+
+/** A ticket's band: the status, and the booking ID with its QR code and Copy. */
 export function CodeBand({ booking }) {
   const text = useText();
   const narrow = useNarrow();
+  const [showsQr, setShowsQr] = useState(false);
   async function copy() {
     if (await Clipboard.setStringAsync(booking.booking_code)) showToast(text.detail.copied);
   }
@@ -25,30 +30,33 @@ export function CodeBand({ booking }) {
         </Text>
         <StatusPill status={booking.status} ground={colours.card} />
       </View>
-      <View style={layout.spread}>
+      <View style={[layout.spread, styles.code]}>
         <CappedText>
           <BookingCode
             testID="booking-code"
             code={booking.booking_code}
-            variant={narrow ? 'total' : 'title'}
+            variant={narrow ? 'lead' : 'total'}
             colour={colours.onDark}
           />
         </CappedText>
-        <TextButton
-          icon="content-copy"
-          spoken={text.detail.copyLabel}
-          onPress={copy}
-          style={styles.copy}
-        />
+        <View style={layout.tightRow}>
+          <IconButton
+            icon="qrcode"
+            label={text.detail.qr.show}
+            onPress={() => setShowsQr(true)}
+            {...ON_BAND}
+          />
+          <IconButton
+            icon="content-copy"
+            label={text.detail.copyLabel}
+            onPress={copy}
+            {...ON_BAND}
+          />
+        </View>
       </View>
+      {showsQr && <QrSheet booking={booking} onClose={() => setShowsQr(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  copy: {
-    paddingHorizontal: space.m + 1,
-    borderRadius: radius.pill,
-    backgroundColor: colours.card,
-  },
-});
+const styles = StyleSheet.create({ code: { columnGap: 0 } });

@@ -36,7 +36,7 @@ export function HomeScreen() {
             look="light"
             icon="plus-circle"
             label={text.home.newShipment}
-            onPress={shipment.start}
+            onPress={() => shipment.start()}
           />
         </BrandHeader>
       }

@@ -1,59 +1,66 @@
 import { StyleSheet, View } from 'react-native';
-import { STAGES } from '@seberang/domain/status';
-import { useText } from '../../stores/language';
-import { statusLooks } from '../../styles/symbols';
-import { colours, space } from '../../styles/theme';
-import { IconDisc } from '../../components/kit/Icon';
+import { isActive, STAGES } from '@seberang/domain/status';
+import { useNarrow } from '../../components/kit/measures';
 import { CappedText, Text } from '../../components/kit/Text';
+import { useText } from '../../stores/language';
+import { colours, space } from '../../styles/theme';
 
-const Link = ({ hidden, passed }) => (
-  <View style={[styles.link, !hidden && (passed ? styles.passed : styles.ahead)]} />
-);
+/** A bar of the five stages, filled as far as `status`. */
+export function ProgressBar({ status }) {
+  const reached = STAGES.indexOf(status);
+  return (
+    <View style={styles.bar}>
+      {STAGES.map((stage, index) => (
+        <View key={stage} style={[styles.segment, index <= reached && styles.passed]} />
+      ))}
+    </View>
+  );
+}
 
-/** The five stages by name, with those still to come in grey. Nothing for a cancelled booking. */
+/** The bar over the stages' names, where they fit. Nothing once the booking has ended. */
 export function ProgressStrip({ status }) {
   const { stages, progress } = useText().detail;
-  const reached = STAGES.indexOf(status);
-  if (reached < 0) return null;
+  const narrow = useNarrow();
+  if (!isActive(status)) return null;
   return (
     <View
       testID="progress"
       role="img"
       accessible
-      aria-label={progress(reached + 1, STAGES.length, stages[status])}
-      style={styles.strip}
+      aria-label={progress(STAGES.indexOf(status) + 1, STAGES.length, stages[status])}
     >
-      <CappedText>
-        {STAGES.map((stage, index) => (
-          <View key={stage} style={styles.stage}>
-            <View style={styles.track}>
-              <Link hidden={index === 0} passed={index <= reached} />
-              <IconDisc
-                name={statusLooks[stage].icon}
-                size={index === reached ? 38 : 28}
-                colour={index <= reached ? colours.onDark : colours.secondary}
-                ground={index <= reached ? colours.brand : colours.track}
-                style={index === reached && styles.current}
-              />
-              <Link hidden={index === STAGES.length - 1} passed={index < reached} />
-            </View>
-            <Text variant="caption" colour={index === reached ? colours.accent : colours.secondary}>
-              {stages[stage]}
-            </Text>
-          </View>
-        ))}
-      </CappedText>
+      <ProgressBar status={status} />
+      {!narrow && (
+        <View style={styles.names}>
+          <CappedText>
+            {STAGES.map((stage) => (
+              <Text
+                key={stage}
+                variant="caption"
+                colour={stage === status ? colours.accent : colours.secondary}
+                style={styles.name}
+              >
+                {stages[stage]}
+              </Text>
+            ))}
+          </CappedText>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // It reaches into the card's padding, which five names need on the narrowest phones.
-  strip: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -space.m },
-  stage: { flexGrow: 1, minWidth: 55, alignItems: 'center', gap: 2 },
-  track: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', height: 38 },
-  current: { borderWidth: 3, borderColor: colours.tintDeep },
-  link: { flex: 1, height: 3 },
+  bar: { flexDirection: 'row', gap: space.xs },
+  segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colours.border },
   passed: { backgroundColor: colours.brand },
-  ahead: { backgroundColor: colours.border },
+  // Five names need a little of the ticket's padding.
+  names: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xs,
+    marginTop: space.xs,
+    marginHorizontal: -space.s,
+  },
+  name: { flexGrow: 1, minWidth: 56, textAlign: 'center' },
 });

@@ -1,46 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { mayChange } from '@seberang/domain/booking-change';
 import { formatPrice } from '@seberang/domain/money';
 import { isActive } from '@seberang/domain/status';
-import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import { unbroken } from '@seberang/domain/text';
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { Hint, Text } from '../../components/kit/Text';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
-import { colours } from '../../styles/theme';
-import { Hint, Text } from '../../components/kit/Text';
-import { VehicleRows } from '../../components/vehicle/VehicleRows';
-
-const TearLine = () => (
-  <Svg height={2} width="100%" aria-hidden>
-    <Line
-      x1={0}
-      x2="100%"
-      y1={1}
-      y2={1}
-      stroke={colours.muted}
-      strokeWidth={2}
-      strokeDasharray="6 6"
-    />
-  </Svg>
-);
+import { colours, space } from '../../styles/theme';
 
 /** What was booked, and at what price. */
-export function VehicleAndFare({ booking }) {
+export function VehicleAndFare({ booking, onChange }) {
   const text = useText();
+  const { status, note } = booking;
   return (
-    <>
-      <VehicleRows
-        vehicle={booking}
-        before={[[text.labels.dropoff, text.date(booking.dropoff_date)]]}
-      />
-      <TearLine />
+    <Card style={styles.card}>
+      <View testID="booked-vehicle">
+        <Text variant="lead" heading={2}>
+          {`${text.vehicleName(booking)} · ${booking.plate}`}
+        </Text>
+        <Hint>{text.detail.particulars(booking)}</Hint>
+        {note && <Hint>{text.detail.ownNote(note)}</Hint>}
+      </View>
       <View testID="ticket-total" style={layout.spread}>
         <View style={layout.shrink}>
           <Text variant="strong">{text.detail.quoted}</Text>
-          {isActive(booking.status) && <Hint>{text.review.payAtPort}</Hint>}
+          {isActive(status) && <Hint>{text.review.payAtPort}</Hint>}
         </View>
         <Text variant="total" colour={colours.accent}>
-          {formatPrice(booking.quoted_price_myr)}
+          {unbroken(formatPrice(booking.quoted_price_myr))}
         </Text>
       </View>
-    </>
+      {mayChange('customer', status, 'plate') && (
+        <Button look="secondary" icon="pencil" label={text.change.action} onPress={onChange} />
+      )}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: space.m, paddingVertical: space.l } });

@@ -1,12 +1,13 @@
 import { codeGroups } from '@seberang/domain/booking';
 import { currentTime } from '@seberang/domain/clock';
-import { VISITS, portOf, whatToBring } from '@seberang/domain/port-visit';
+import { VISITS, portDetails, whatToBring } from '@seberang/domain/port-visit';
 import { catalogueOf } from '@seberang/domain/language';
 import { formatPrice } from '@seberang/domain/money';
 import { wordArrival } from '@seberang/domain/arrival';
 import { formatPhone } from '@seberang/domain/phone';
 import { colours } from '../../styles/theme';
 import { html, page } from '../../documents/html';
+import { BOLD, linesIn } from './printedLines';
 import { qrCode } from './qrCode';
 
 const LABEL_EM = 7.5;
@@ -66,38 +67,53 @@ function factColumns(text, { booking, arrival, customer }) {
 
 const portColumns = (text, { booking, operator, language }) =>
   VISITS.map((visit) => {
-    const port = portOf(visit, booking.route_id);
-    const { terminal, address, hours, phone } = operator?.ports?.[port] ?? {};
+    const { id, terminal, address, hours, phone } = portDetails(operator, visit, booking.route_id);
     return {
       ...text.visits[visit],
-      name: text.ports[port],
+      name: text.ports[id],
       lines: [terminal, address, hours, phone].filter(Boolean).map(oneLine),
       items: whatToBring(operator, visit, language),
     };
   });
 
-// Measures of the page, in points, and the width of a letter and height of a line, in em.
-const ROOM_BESIDES_QR_CODE = 640;
-const COLUMN = 245;
-const LETTER = 0.6;
-const LINE = 1.4;
-const FIXED_LINES = 24;
-const TYPE_SIZES = [10.5, 10, 9, 8, 7, 6, 5, 4.5];
+// Measures in points. The room is an A4 page within its margins, less the QR code and the rules.
+const ROOM = 645;
+const PAGE_WIDTH = 523;
+// Measures in em: the gap between columns, and the height of all that has one size on every page.
+const COLUMN_GAP = 2;
+const FIXED_HEIGHT = 25;
+const LINE = 1.35;
+const ROW_GAP = 0.3;
+const TYPE_SIZES = Array.from({ length: 31 }, (_, step) => 12 - step / 4);
 
 /** A printed page runs no script, so the largest type that keeps it to one sheet is estimated. */
 function typeSize(facts, ports) {
   function fits(size) {
-    const tallest = (columns, indent) => {
-      const letters = (COLUMN / size - indent) / LETTER;
-      const linesOf = (words) => Math.ceil(words.length / letters);
-      return Math.max(...columns.map((all) => all.reduce((sum, one) => sum + linesOf(one), 0)));
-    };
-    const values = facts.map(({ rows }) => rows.flatMap(([, value]) => value.split('\n')));
-    const directions = ports.map(({ lines, items }) => [...lines, ...items]);
-    const lines = FIXED_LINES + tallest(values, LABEL_EM) + tallest(directions, 1);
-    return lines * LINE * size <= ROOM_BESIDES_QR_CODE;
+    const column = (PAGE_WIDTH / size - COLUMN_GAP) / 2;
+    const rowHeight = ([label, value]) =>
+      LINE * Math.max(linesIn(LABEL_EM, label), linesIn((column - LABEL_EM - 0.8) / BOLD, value)) +
+      ROW_GAP;
+    const factsHeight = ({ rows }) => sum(rows.map(rowHeight));
+    const portHeight = ({ lines, bring, items }) =>
+      LINE * sum([...lines, bring, ...items].map((words) => linesIn(column - 1.2, words)));
+    const varying = Math.max(...facts.map(factsHeight)) + Math.max(...ports.map(portHeight));
+    return (FIXED_HEIGHT + varying) * size <= ROOM;
   }
   return TYPE_SIZES.find(fits) ?? TYPE_SIZES.at(-1);
+}
+
+const sum = (numbers) => numbers.reduce((total, one) => total + one, 0);
+
+function qrHtml(code) {
+  const { viewBox, path } = qrCode(code);
+  return html`<svg
+    role="img"
+    aria-label="${code}"
+    viewBox="${viewBox}"
+    shape-rendering="crispEdges"
+  >
+    <path d="${path}" />
+  </svg>`;
 }
 
 const factsHtml = ({ title, rows }) =>
@@ -145,7 +161,7 @@ export function confirmationPage(details) {
         <p class="code">${codeGroups(code).map((group) => html`<span>${group}</span>`)}</p>
         <p class="route">${text.route(booking.route_id)}</p>
       </div>
-      ${qrCode(code)}
+      ${qrHtml(code)}
     </section>
     <section class="columns">${facts.map(factsHtml)}</section>
     <section class="fare">
