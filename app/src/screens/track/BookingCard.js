@@ -31,7 +31,7 @@ function keyDates(text, booking, arrival) {
   const { status, dropoff_date } = booking;
   const { kind, earlier } = arrival;
   const showsDropoff = !isActive(status) || (status === 'confirmed' && kind !== 'missed');
-  const showsArrival = kind !== 'none' && (!showsDropoff || earlier);
+  const showsArrival = kind !== 'none' && (!showsDropoff || earlier || kind === 'late_leaving');
   return [
     showsDropoff && { line: [text.labels.dropoff, text.date(dropoff_date)] },
     showsArrival && { line: arrivalLine(text, booking, arrival), tone: tones[arrivalTones[kind]] },
