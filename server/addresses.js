@@ -19,3 +19,10 @@ export function isAddressOrSubnet(text) {
   const family = isIP(address);
   return family > 0 && Number(bits ?? 1) <= (family === 4 ? 32 : 128);
 }
+
+/** `Name <address>`, or an address alone. Brackets and commas in the name are part of it. */
+export function mailboxOf(text) {
+  const [, name = '', address = text] = /^([^<>\r\n]*)<(.+)>$/.exec(text) ?? [];
+  const quoted = /^"(.*)"$/.exec(name.trim())?.[1].replace(/\\(.)/g, '$1');
+  return { name: quoted ?? name.trim(), address: address.trim() };
+}

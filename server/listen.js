@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { buildApp } from './api/app.js';
 import { gracefulCloser } from './api/closing.js';
 import { MINUTE } from './db/values.js';
@@ -8,9 +9,10 @@ import { sweepExpired } from './sweep.js';
 const SWEEP_INTERVAL_MS = 10 * MINUTE;
 
 /** Serves `db` until `close()`, which closes the database too. */
-export async function listen({ host, port, ...options }) {
-  const { db, sendMail } = options;
-  const app = await buildApp(options);
+export async function listen({ host, port, sendMail, publicUrl, ...options }) {
+  const { db } = options;
+  const mail = new EventEmitter();
+  const app = await buildApp({ ...options, wakeMail: () => mail.emit('queued') });
   const closeApp = gracefulCloser(app);
   try {
     await app.listen({ host, port, listenTextResolver: (address) => `listening on ${address}` });
@@ -31,13 +33,14 @@ export async function listen({ host, port, ...options }) {
   };
   const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
   sweep();
-  const stopMail = startMailSender({ db, sendMail, log: app.log });
+  const sender = startMailSender({ db, sendMail, publicUrl, log: app.log });
+  mail.on('queued', sender.wake);
 
   return {
     port: app.server.address().port,
     async close() {
       clearInterval(sweeper);
-      await Promise.all([closeApp(), sweeping, stopMail()]);
+      await Promise.all([closeApp(), sweeping, sender.stop()]);
       await db.close();
     },
   };

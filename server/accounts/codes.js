@@ -4,13 +4,12 @@ import {
   CODES_A_DAY,
   LONG_CODE_HOURS,
   LONG_CODE_LENGTH,
-  RESET_CODE_LENGTH,
   RESET_CODE_MINUTES,
 } from '../../domain/account.js';
-import { query, slotsFor } from '../db/query.js';
-import { fingerprint, HOUR, instant, MINUTE, newId } from '../db/values.js';
+import { query } from '../db/query.js';
+import { fingerprint, HOUR, instant, MINUTE } from '../db/values.js';
 import { refuseIfBusy } from './hash-queue.js';
-import { hashSecret, newCode } from './secrets.js';
+import { hashSecret } from './secrets.js';
 import { lockUser } from './users.js';
 
 // Mailed codes, whose `purpose` is "reset" or "mail_updates". Asking for one never voids another.
@@ -22,24 +21,22 @@ import { lockUser } from './users.js';
 export const SHORT_LIFETIME = RESET_CODE_MINUTES * MINUTE;
 export const LONG_LIFETIME = LONG_CODE_HOURS * HOUR;
 
-const COLUMNS = ['id', 'user_id', 'purpose', 'code_hash', 'long_code_hash', 'created_at'];
-
 const issuedSince = (since, $) =>
   sql`user_id = ${$.user_id} and purpose = ${$.purpose} and created_at > ${since}`;
 
-const selectIssued = query((qb, $) =>
+export const selectIssued = query((qb, $) =>
   qb
     .selectFrom('mailed_codes')
-    .select(['id', 'long_code_hash', 'undelivered', 'created_at'])
+    .select(['id', 'long_code_hash', 'undelivered', 'asked_at', 'due_at', 'created_at'])
     .where(issuedSince($.dayAgo, $))
     .orderBy('created_at'),
 );
-const insertCode = query((qb) => qb.insertInto('mailed_codes').values(slotsFor(COLUMNS)));
 const countTry = query((qb, $) =>
   qb
     .updateTable('mailed_codes')
     .set({ tries: sql`tries + 1` })
     .where(issuedSince($.oldestShort, $))
+    .where('code_hash', 'is not', null)
     .where('tries', '<', CODE_TRIES)
     // An undelivered code is not counted among the day's codes, so it must not bring more tries.
     .where(
@@ -52,59 +49,39 @@ const countTry = query((qb, $) =>
     )
     .returning(['id', 'code_hash']),
 );
-const deleteCodes = query((qb, $) =>
+// The rows stay, so that using a code does not lift the limits on asking for more. An ended reset
+// code leaves the day's count, which must never be full of codes that do not work.
+const eraseCodes = query((qb, $) =>
   qb
-    .deleteFrom('mailed_codes')
+    .updateTable('mailed_codes')
+    .set({
+      code_hash: null,
+      long_code_hash: null,
+      due_at: null,
+      tries: 0,
+      undelivered: sql`case when purpose = 'reset' then 1 else undelivered end`,
+    })
     .where('user_id', '=', $.user_id)
     .where('purpose', '=', $.purpose)
+    .where(sql`(code_hash is not null or long_code_hash is not null or due_at is not null)`)
     .returning('id'),
 );
 
-/** The code stays good, since its mail may yet arrive, but no longer counts towards the day's limit. */
-export const markUndelivered = query((qb, $) =>
-  qb.updateTable('mailed_codes').set({ undelivered: 1 }).where('id', '=', $.id),
-);
-
-const codesOf = (user_id, purpose) => ({
+export const codesOf = (user_id, purpose) => ({
   user_id,
   purpose,
   dayAgo: instant(-LONG_LIFETIME),
   oldestShort: instant(-SHORT_LIFETIME),
 });
 
-/** `{}` within a minute of the last code, `{ waitMs }` at the day's limit, or else undefined. */
-async function reasonToWait(db, user_id, purpose) {
-  const today = await selectIssued(db, codesOf(user_id, purpose));
-  if (today.some(({ created_at }) => created_at > instant(-MINUTE))) return {};
-  const delivered = today.filter(({ undelivered }) => !undelivered);
-  if (delivered.length < CODES_A_DAY) return;
-  return { waitMs: Date.parse(delivered[0].created_at) + LONG_LIFETIME - Date.now() };
-}
-
-/** Resolves to `{ id, code, longCode }`, or to what `reasonToWait` does. */
-export async function issueCode(db, user_id, purpose) {
-  // Asked before the slow hash too, or one caller could keep the hashing queue full.
-  const wait = await reasonToWait(db, user_id, purpose);
-  if (wait) return wait;
-
-  const code = newCode(RESET_CODE_LENGTH);
-  const isReset = purpose === 'reset';
-  const longCode = isReset ? newCode(LONG_CODE_LENGTH) : null;
-  // A user's codes share a salt, so that one slow hash checks a guess against them all. A reset's
-  // hash must run even when the server is busy, since its caller has been told that mail is coming.
-  const code_hash = await hashSecret(code, { salt: user_id, mustRun: isReset });
-  const long_code_hash = longCode && fingerprint(longCode);
-
-  return db.transaction(async (tx) => {
-    if (!(await lockUser(tx, { id: user_id }))) return {};
-    const waitNow = await reasonToWait(tx, user_id, purpose);
-    if (waitNow) return waitNow;
-    const id = newId();
-    const created_at = instant();
-    await insertCode(tx, { id, user_id, purpose, code_hash, long_code_hash, created_at });
-    return { id, code, longCode };
-  });
-}
+/**
+ * What is stored of a code. A user's codes share a salt, so that one slow hash checks a guess against
+ * them all. It runs even when the server is busy, since the user has been told that mail is coming.
+ */
+export const hashesOf = async (user_id, { code, longCode }) => ({
+  code_hash: await hashSecret(code, { salt: user_id, mustRun: true }),
+  long_code_hash: longCode ? fingerprint(longCode) : null,
+});
 
 /** Resolves to the id of the user's live code that was typed, if any. A short one costs a try. */
 export async function findCode(db, user_id, purpose, typed) {
@@ -125,6 +102,6 @@ export async function findCode(db, user_id, purpose, typed) {
   return tried.find(({ code_hash }) => code_hash === hash)?.id;
 }
 
-/** Ends all the user's codes for a purpose, and resolves to their ids. */
+/** Ends all the user's codes for a purpose, sent or waiting, and resolves to their ids. */
 export const endCodes = async (tx, user_id, purpose) =>
-  (await deleteCodes(tx, { user_id, purpose })).map(({ id }) => id);
+  (await eraseCodes(tx, { user_id, purpose })).map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { enqueue } from './hash-queue.js';
 
@@ -20,4 +20,11 @@ export const newToken = () => randomBytes(32).toString('base64url');
 
 export const newPassword = () => randomBytes(12).toString('hex');
 
-export const newCode = (length) => Array.from({ length }, () => randomInt(10)).join('');
+// Never stored, so nothing in the database gives a code away.
+const CODE_KEY = randomBytes(32);
+
+/** `length` digits that cannot be guessed, and are the same for a `name` while this process runs. */
+export function codeFor(name, length) {
+  const number = BigInt(`0x${createHmac('sha256', CODE_KEY).update(name).digest('hex')}`);
+  return String(number % 10n ** BigInt(length)).padStart(length, '0');
+}

@@ -11,7 +11,7 @@ import { web } from './web.js';
 /** Assembles the HTTP application without listening. With no `logStream` it logs nothing. */
 export async function buildApp({
   db,
-  sendMail,
+  wakeMail,
   tls,
   trustProxy,
   rateLimit,
@@ -43,7 +43,7 @@ export async function buildApp({
   );
   summariseRefusals(app);
   const limit = rateLimit ? await rateLimiter(app, rateLimit) : undefined;
-  await app.register(api, { db, maxActiveBookings, sendMail, limit });
+  await app.register(api, { db, maxActiveBookings, wakeMail, limit });
   await app.register(web, { webRoot, limit });
   return app;
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { query, queryOne } from '../db/query.js';
+import { dueTimes, isDue, retryQueries } from '../db/retries.js';
 import { instant } from '../db/values.js';
 import { IS_ACTIVE } from './columns.js';
 
@@ -50,31 +51,40 @@ export const dropQueued = query((qb, $) =>
     ),
 );
 
-const selectNext = queryOne((qb, $) =>
-  qb
+const selectNext = queryOne((qb, $, { idIn }) => {
+  const owner = sql`(select user_id from bookings where id = mail.booking_id)`;
+  const earlier = qb
+    .selectFrom('mail_queue as earlier')
+    .select('sequence')
+    .whereRef('earlier.booking_id', '=', 'mail.booking_id')
+    .whereRef('earlier.sequence', '<', 'mail.sequence')
+    .where(isDue('earlier', $));
+  const ofBusyCustomer = qb
+    .selectFrom('bookings')
+    .select('id')
+    .whereRef('id', '=', 'mail.booking_id')
+    .where(idIn('user_id', $.busy));
+  return qb
     .selectFrom('mail_queue as mail')
     .selectAll()
-    .select(sql`(select user_id from bookings where id = mail.booking_id)`.as('user_id'))
-    .where('due_at', '<=', $.now)
-    .where(
-      'sequence',
-      '=',
-      sql`(select min(sequence) from mail_queue where booking_id = mail.booking_id)`,
-    )
+    .select(owner.as('user_id'))
+    .where(isDue('mail', $))
+    .where(({ not, exists }) => not(exists(earlier)))
+    .where(({ not, exists }) => not(exists(ofBusyCustomer)))
     .orderBy('due_at')
-    .limit(1),
-);
+    .limit(1);
+});
 
-/** The mail that has been due for longest. None overtakes an earlier one about its booking. */
-export const nextDue = (db) => selectNext(db, { now: instant() });
+/**
+ * The mail that has been due for longest, leaving out the customers in `busy`. Those that are due
+ * about one booking go in order.
+ */
+export const nextUpdate = (db, busy) =>
+  selectNext(db, { ...dueTimes(), busy: JSON.stringify(busy) });
 
 const isMail = ($) =>
   sql`booking_id = ${$.booking_id} and sequence = ${$.sequence} and kind = ${$.kind}`;
 
-export const removeMail = query((qb, $) => qb.deleteFrom('mail_queue').where(isMail($)));
+export const updateRetries = retryQueries('mail_queue', isMail);
 
-const updateDue = query((qb, $) =>
-  qb.updateTable('mail_queue').set({ due_at: $.due_at }).where(isMail($)),
-);
-
-export const postponeMail = (db, mail, ms) => updateDue(db, { ...mail, due_at: instant(ms) });
+export const removeUpdate = query((qb, $) => qb.deleteFrom('mail_queue').where(isMail($)));

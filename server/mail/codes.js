@@ -1,39 +1,28 @@
-import { issueCode, markUndelivered } from '../accounts/codes.js';
+import { codeRetries, finishCode, makeCode, nextCode } from '../accounts/code-queue.js';
+import { findProfile } from '../accounts/users.js';
+import { MINUTE } from '../db/values.js';
 import { findOperator } from '../operator/queries.js';
 import { composeMail } from './compose.js';
 
 const WORDING = { reset: 'resetCode', mail_updates: 'updatesCode' };
 
-/** Mails codes without holding up a reply. Closing `app` waits for those on their way. */
-export function codeMailer(app, { db, sendMail }) {
-  const sending = new Set();
-  app.addHook('onClose', () => Promise.all(sending));
+/** The queue of codes, as delivery.js takes it. */
+export const codes = {
+  ...codeRetries,
+  next: nextCode,
+  finish: finishCode,
+  // About two hours, which outlasts an hourly quota. After that nobody is waiting for it.
+  longestWait: 5 * MINUTE,
+  mostFailures: 30,
+  // Somebody is waiting, so even a refusal of the whole service counts towards giving up.
+  goesStale: true,
+  describe: ({ id, user_id, purpose }) => ({ key: id, name: purpose, ids: { user_id } }),
 
-  function inBackground(user, purpose, work) {
-    const failed = (err) => app.log.error({ err, user_id: user.id }, `${purpose} mail failed`);
-    const done = work.catch(failed).finally(() => sending.delete(done));
-    sending.add(done);
-  }
-
-  async function send(user, purpose, issued) {
-    if (!issued.code) return;
-    try {
-      const word = (text) => text.mail[WORDING[purpose]](issued);
-      await sendMail(composeMail(user, await findOperator(db), word));
-    } catch (error) {
-      await markUndelivered(db, issued);
-      throw error;
-    }
-  }
-
-  /** Resolves as `issueCode` does, before the mail is sent. */
-  return function mailCode(user, purpose) {
-    const issuing = issueCode(db, user.id, purpose);
-    inBackground(
-      user,
-      purpose,
-      issuing.then((issued) => send(user, purpose, issued)),
-    );
-    return issuing;
-  };
-}
+  async compose({ db }, waiting) {
+    const made = await makeCode(db, waiting);
+    const user = made && (await findProfile(db, { id: waiting.user_id }));
+    if (!user) return;
+    const word = (text) => text.mail[WORDING[waiting.purpose]](made);
+    return { mail: composeMail(user, await findOperator(db), word) };
+  },
+};

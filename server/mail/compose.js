@@ -5,5 +5,10 @@ export function composeMail({ email, language }, operator, word) {
   const text = catalogueOf(language);
   const { subject, body } = word(text);
   const signature = [operator?.name ?? text.brand, operator?.phone, operator?.email];
-  return { to: email, subject, text: `${body}\n\n${signature.filter(Boolean).join('\n')}\n` };
+  return {
+    to: email,
+    replyTo: operator?.email,
+    subject,
+    text: `${body}\n\n${signature.filter(Boolean).join('\n')}\n`,
+  };
 }

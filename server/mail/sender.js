@@ -1,75 +1,124 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { nextDue, postponeMail, removeMail } from '../bookings/mail-queue.js';
-import { DAY, MINUTE } from '../db/values.js';
+import { setMaxListeners } from 'node:events';
+import { codes } from './codes.js';
+import { deliver } from './delivery.js';
 import { mailLease } from './lease.js';
-import { composeUpdate } from './updates.js';
+import { servicePause } from './pause.js';
+import { updates } from './updates.js';
 
-const POLL_MS = 1000;
-const RETRY_MS = { least: 5000, most: 15 * MINUTE };
-const GIVE_UP_MS = 3 * DAY;
+const POLL_MS = { idle: 1000, sending: 250, failing: 5000 };
+const AT_ONCE = 5;
+/** A mail that takes longer than this makes room for another, up to `MOST_OPEN` of its queue. */
+const SLOW_MS = 5000;
+const MOST_OPEN = 20;
+/** How long a stop waits for the mails that are on their way. */
+const STOP_MS = 10_000;
 
-const ageOf = ({ created_at }) => Date.now() - Date.parse(created_at);
-const retryAfter = (queued) => Math.min(Math.max(ageOf(queued) / 2, RETRY_MS.least), RETRY_MS.most);
+/** Resolves when `promise` does, or after `ms`. */
+function within(ms, promise) {
+  let timer;
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, ms)));
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
 
-/** Whether the mail server refused this one mail, and so may take the next. */
-const isAboutOneMail = ({ command }) => command === 'RCPT TO' || command === 'DATA';
-
-/** Sends the queued e-mail updates, one at a time, until the returned `stop()` is called. */
-export function startMailSender({ db, sendMail, log }) {
+/** The one way out for mail. `wake()` says that there is a new code, and `stop()` ends it. */
+export function startMailSender({ db, sendMail, publicUrl, log }) {
   const withLease = mailLease(db);
-  const stopping = new AbortController();
-  const { signal } = stopping;
-  // A mail that was sent but could not be taken off the queue is not sent again.
-  let lastSent;
+  const pause = servicePause(log);
+  const breakingOff = new AbortController();
+  const services = { db, sendMail, publicUrl, log, pause, signal: breakingOff.signal };
+  setMaxListeners(0, breakingOff.signal);
+  const open = new Set();
+  let stopping = false;
+  let wake;
+  let woken;
 
-  async function send(queued) {
-    const mail = await composeUpdate(db, queued);
-    if (mail && mail.id !== lastSent) await sendMail(mail);
-    lastSent = mail?.id;
+  function listen() {
+    woken = new Promise((resolve) => (wake = resolve));
+  }
+  const nap = (ms) => within(ms, woken).then(listen);
+  const openOf = (queue) => [...open].filter((each) => each.queue === queue);
+  const hasRoom = () => [...open].filter(({ slow }) => !slow).length < AT_ONCE;
+
+  /** One mail at a time for each person, so that a slow address holds one connection. */
+  async function next(queue) {
+    const busy = openOf(queue).map(({ user_id }) => user_id);
+    return busy.length < MOST_OPEN && !stopping ? queue.next(db, busy) : undefined;
   }
 
-  /** Resolves to false when the next mail would fail too. */
-  async function settle(queued) {
-    const { booking_id } = queued;
-    try {
-      if (ageOf(queued) < GIVE_UP_MS) await send(queued);
-      else log.error({ booking_id }, 'update mail given up');
-    } catch (err) {
-      log.error({ err, booking_id }, 'update mail failed');
-      await postponeMail(db, queued, retryAfter(queued));
-      return isAboutOneMail(err);
+  /** Resolves when the attempt has ended, or has turned out slow. */
+  async function start(queue, row, round) {
+    const attempt = { queue, user_id: row.user_id };
+    open.add(attempt);
+    attempt.done = deliver(services, queue, row, round)
+      .catch((err) => {
+        log.error({ err }, 'mail queue failed');
+        pause.lengthen(round);
+      })
+      .finally(() => open.delete(attempt));
+    await within(SLOW_MS, attempt.done);
+    attempt.slow = true;
+    wake();
+  }
+
+  async function sendDue() {
+    for (const queue of [codes, updates]) {
+      while (hasRoom() && !pause.isOn()) {
+        const row = await next(queue);
+        if (!row || pause.isOn()) break;
+        start(queue, row, pause.round());
+      }
+      if (!hasRoom()) return;
     }
-    await removeMail(db, queued);
-    return true;
   }
 
-  /** Resolves to how long to wait before the next round. */
-  async function sendDue(isHeld) {
-    while (isHeld() && !signal.aborted) {
-      const queued = await nextDue(db);
-      if (!queued) break;
-      if (!(await settle(queued))) return RETRY_MS.least;
-    }
-    return POLL_MS;
+  /**
+   * During a pause, tries a code and then an update, in case it is only that code which is refused.
+   * A code shortens the wait, and a new one is tried at once. Resolves to whether any mail is due.
+   */
+  async function probe() {
+    const round = pause.round();
+    const code = await next(codes);
+    const isTime = pause.hasWaited(code && codes.longestWait);
+    if (code && (isTime || code.failures === 0)) await start(codes, code, round);
+    const update = await next(updates);
+    if (update && isTime) await start(updates, update, round);
+    return Boolean(code ?? update);
   }
 
-  async function round() {
-    try {
-      // Looking first spares an idle database any write.
-      return ((await nextDue(db)) && (await withLease(sendDue))) ?? POLL_MS;
-    } catch (err) {
-      log.error({ err }, 'mail queue failed');
-      return RETRY_MS.least;
+  async function sendAll(isHeld) {
+    while (isHeld() && !stopping) {
+      const isWaiting = pause.isOn() ? await probe() : await sendDue();
+      if (!isWaiting && open.size === 0) return;
+      await nap(POLL_MS.sending);
     }
+    await within(STOP_MS, allEnded());
   }
+
+  const allEnded = () => Promise.all([...open].map(({ done }) => done));
 
   async function run() {
-    while (!signal.aborted) await sleep(await round(), null, { signal }).catch(() => {});
+    listen();
+    while (!stopping) {
+      try {
+        // Looking first spares an idle database any write.
+        if ((await next(codes)) ?? (await next(updates))) await withLease(sendAll);
+        if (!stopping) await nap(POLL_MS.idle);
+      } catch (err) {
+        log.error({ err }, 'mail queue failed');
+        if (!stopping) await nap(POLL_MS.failing);
+      }
+    }
+    breakingOff.abort();
+    await allEnded();
   }
 
   const running = run();
-  return () => {
-    stopping.abort();
-    return running;
+  return {
+    wake: () => wake(),
+    stop() {
+      stopping = true;
+      wake();
+      return running;
+    },
   };
 }

@@ -1,52 +1,76 @@
-import { arrivalOf, wordArrival } from '../../domain/arrival.js';
-import { timelineOf, wordEntry } from '../../domain/timeline.js';
+import { isDeepStrictEqual } from 'node:util';
+import { newsOf } from '../../domain/timeline.js';
 import { findProfile } from '../accounts/users.js';
 import { readBooking } from '../bookings/detail.js';
+import { nextUpdate, removeUpdate, updateRetries } from '../bookings/mail-queue.js';
+import { LONGEST_WAIT_MS } from '../db/retries.js';
 import { fingerprint } from '../db/values.js';
 import { findOperator } from '../operator/queries.js';
-import { listSailings } from '../sailings/queries.js';
 import { composeMail } from './compose.js';
+import { wordUpdate } from './word-update.js';
 
-const lines = (...parts) => parts.filter(Boolean).join('\n');
+/** Enough for a mail program to find the thread, without a header that grows with the timeline. */
+const MOST_REFERENCES = 10;
 
-function newsOf(text, booking, { kind, sequence }) {
-  if (kind === 'summary') return { title: text.statuses[booking.status], news: text.mail.summary };
-  const entry = timelineOf(booking).find((each) => each.sequence === sequence);
-  const { title, lines: details } = wordEntry(text, entry);
-  return { title, news: lines(title, text.instant(entry.created_at), ...details) };
+const idOf = (...parts) => fingerprint(parts.join(' '));
+
+const saysNothing = ({ kind, note, changes }) =>
+  (kind === 'note' || kind === 'schedule') && !note && Object.keys(changes).length === 0;
+
+/** The entries that a row is about, unless they have been struck out or were a note, now withdrawn. */
+function entriesOf(booking, { sequence }) {
+  const [entries] = newsOf(booking, sequence - 1);
+  return entries?.[0].sequence === sequence && !saysNothing(entries[0]) ? entries : undefined;
 }
 
-/** The news is as it was written. What follows is as of now, since a mail can wait for days. */
-function wordUpdate(text, booking, sailings, queued) {
-  const { title, news } = newsOf(text, booking, queued);
-  const { labels, mail } = text;
-  const summary = lines(
-    mail.detail(labels.bookingId, booking.booking_code),
-    mail.detail(labels.plate, booking.plate),
-    mail.detail(labels.vehicle, text.vehicleName(booking)),
-    mail.detail(labels.route, text.route(booking.route_id)),
-    mail.statusNow(text.statuses[booking.status]),
-    wordArrival(text, arrivalOf(booking, sailings)),
-  );
+/** An `id` that is the same at every attempt, and the mails that this one `follows`. */
+function threadOf(booking, { booking_id, sequence, kind, created_at }) {
+  const earlier = newsOf(booking)
+.map(([first]) => first).filter((entry) => entry.by === 'port' && entry.sequence < sequence);
   return {
-    subject: mail.updateSubject({ ...booking, title }),
-    body: [news, summary, mail.howToStop].join('\n\n'),
+    id: idOf(booking_id, sequence, ...(kind === 'summary' ? [created_at] : [])),
+    // The first stands for the booking, so its mails keep together when some were never sent.
+    follows: [
+      idOf(booking_id),
+      ...earlier.slice(-MOST_REFERENCES).map((entry) => idOf(booking_id, entry.sequence)),
+    ],
   };
 }
 
-/**
- * The mail for a row of the queue, with an `id` that is the same at every attempt. Resolves to
- * undefined if its customer has just turned updates off.
- */
-export async function composeUpdate(db, queued) {
-  const { booking_id, user_id, sequence, kind, created_at } = queued;
-  const user = await findProfile(db, { id: user_id });
-  if (!user?.mail_updates) return;
-  const booking = await readBooking(db, { role: user.role, user_id }, booking_id);
-  const sailings = await listSailings(db);
-  const word = (text) => wordUpdate(text, booking, sailings, queued);
-  return {
-    id: fingerprint([booking_id, sequence, kind, created_at].join(' ')),
-    ...composeMail(user, await findOperator(db), word),
-  };
-}
+/** The queue of e-mail updates, as delivery.js takes it. */
+export const updates = {
+  ...updateRetries,
+  next: nextUpdate,
+  finish: removeUpdate,
+  // About three days.
+  longestWait: LONGEST_WAIT_MS,
+  mostFailures: 78,
+  describe: ({ booking_id, sequence, kind }) => ({
+    key: `${booking_id} ${sequence} ${kind}`,
+    name: 'update',
+    ids: { booking_id },
+  }),
+
+  /** Reads the timeline at each attempt, and resolves to undefined if there is nothing to send. */
+  async compose({ db, publicUrl }, queued) {
+    const { booking_id, user_id, kind } = queued;
+    const user = await findProfile(db, { id: user_id });
+    if (!user?.mail_updates) return;
+    const read = () => readBooking(db, { role: user.role, user_id }, booking_id);
+    const booking = await read();
+    const entries = kind === 'entry' && entriesOf(booking, queued);
+    if (kind === 'entry' && !entries) return;
+
+    const operator = await findOperator(db);
+    const link = publicUrl && `${publicUrl}/app/bookings/${booking_id}`;
+    const about = { booking, entries, operator, link, language: user.language };
+    return {
+      mail: {
+        ...threadOf(booking, queued),
+        ...composeMail(user, operator, (text) => wordUpdate(text, about)),
+      },
+      // A note can be withdrawn while the mail server keeps this mail waiting.
+      isCurrent: async () => !entries || isDeepStrictEqual(entriesOf(await read(), queued), entries),
+    };
+  },
+};

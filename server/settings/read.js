@@ -47,6 +47,7 @@ export function serveSettings(env) {
     databaseUrl: set.DATABASE_URL ?? LIVE_DATABASE,
     smtpUrl: set.SMTP_URL,
     mailFrom: set.MAIL_FROM,
+    publicUrl: set.PUBLIC_URL,
     host: set.HOST,
     port: set.PORT,
     tls: set.TLS_CERT && { cert: set.TLS_CERT, key: set.TLS_KEY },

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { checkEmail } from '../../domain/account.js';
 import { accept } from '../../domain/rule.js';
-import { isAddressOrSubnet, withoutBrackets } from '../addresses.js';
+import { isAddressOrSubnet, mailboxOf, withoutBrackets } from '../addresses.js';
 import { sqlitePath } from '../db/open.js';
 import { describePostgres } from '../db/postgres.js';
 
@@ -60,9 +60,18 @@ export const RULES = {
       : refuse('must be set to your mail server, like smtps://user:password@mail.example.com'),
 
   MAIL_FROM: (from = '') =>
-    checkEmail(/^[^<>\r\n]*<(.+)>$/.exec(from)?.[1] ?? from).error
+    checkEmail(mailboxOf(from).address).error
       ? refuse('must be set to the sender of your mail, like Seberang <no-reply@example.com>')
       : accept(from),
+
+  PUBLIC_URL(text) {
+    if (text === undefined) return accept(undefined);
+    const typed = text.includes('://') ? text : `https://${text}`;
+    const url = /^https?:/i.test(typed) && URL.canParse(typed) && new URL(typed);
+    return url && url.href === `${url.origin}/`
+      ? accept(url.origin)
+      : refuse('must be the address of the web app, with no path, like https://ship.example.com');
+  },
 
   TLS_CERT: pemFile,
   TLS_KEY: pemFile,

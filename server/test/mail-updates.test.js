@@ -3,19 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { daysFromToday } from '../../domain/dates.js';
 import { catalogueOf } from '../../domain/language.js';
-import { issueCode } from '../accounts/codes.js';
-import { DAY, MINUTE } from '../db/values.js';
+import { MINUTE } from '../db/values.js';
 import { atOnce, expect, refusedFields, tally } from './support/client.js';
+import { issueCode } from './support/codes.js';
 import { dump, rowsOf } from './support/databases.js';
-import { fetchMailCode, mailsTo, queueEmptied, turnOnUpdates } from './support/mail-updates.js';
+import {
+  codesSent,
+  fetchMailCode,
+  mailsTo,
+  queueEmptied,
+  titleOf,
+  turnOnUpdates,
+} from './support/mail-updates.js';
+import { mailWorld } from './support/mail-world.js';
 import { eventually, stopClock } from './support/time.js';
-import { startWorld, worldFor } from './support/world.js';
+import { startWorld } from './support/world.js';
 
 const world = await startWorld();
 const { clerk, mails, db } = world;
 after(world.close);
-
-const titleOf = ({ subject }) => /: (.*) \(RR/.exec(subject)[1];
 
 test('updates start only with the code mailed for them, and say where each active booking stands', async () => {
   const user = await world.signUp();
@@ -128,48 +134,8 @@ test('a sixth code in a day is refused with the limit and the wait', async (t) =
   assert.deepEqual(mailsTo(mails, user), []);
 });
 
-/** A world whose mail server refuses the addresses in `refused`, and counts its refusals. */
-async function fussyWorld(t) {
-  const refused = new Set();
-  const lines = [];
-  const onRcptTo = ({ address }, session, done) =>
-    done(refused.has(address) ? new Error('Try later') : null);
-  const logStream = { write: (line) => lines.push(JSON.parse(line)) };
-  const own = await worldFor(t, { smtp: { onRcptTo }, logStream });
-  async function customer(details) {
-    const user = await own.signUp(details);
-    await turnOnUpdates(own.mails, user);
-    return user;
-  }
-  const logged = (message) => lines.filter(({ msg }) => msg === message).length;
-  return { ...own, refused, customer, logged };
-}
-
-test('a refused mail is retried for three days, and holds up only its own booking', async (t) => {
-  const pass = stopClock(t);
-  const own = await fussyWorld(t);
-  const [full, gone, other] = await atOnce(3, () => own.customer());
-  own.refused.add(full.profile.email).add(gone.profile.email);
-  await own.clerk.advance(await full.book(), 'dispatched');
-  await own.clerk.advance(await gone.book(), 'cancelled');
-  await own.clerk.advance(await other.book(), 'cancelled');
-  const postponed = async (count) =>
-    (await rowsOf(own.db, 'mail_queue')).filter(({ due_at }) => Date.parse(due_at) > Date.now())
-      .length === count;
-  await eventually(async () => own.mails.length === 1 && (await postponed(2)));
-
-  own.refused.delete(full.profile.email);
-  pass(3 * DAY - 1);
-  await eventually(async () => own.mails.length === 3 && (await postponed(1)));
-  assert.deepEqual(mailsTo(own.mails, full).map(titleOf), ['Received at Port', 'Dispatched']);
-
-  pass(15 * MINUTE);
-  await queueEmptied(own.db);
-  assert.deepEqual([own.logged('update mail failed'), own.logged('update mail given up')], [3, 1]);
-});
-
 test('turning updates off drops what is queued, and a deletion leaves nothing in any table', async (t) => {
-  const own = await fussyWorld(t);
+  const own = await mailWorld(t);
   const [quiet, leaver, stayer] = [
     await own.customer(),
     await own.customer({ full_name: 'Leaving Soon' }),
@@ -177,7 +143,7 @@ test('turning updates off drops what is queued, and a deletion leaves nothing in
   ];
   const bookings = [];
   for (const user of [quiet, leaver, stayer]) {
-    own.refused.add(user.profile.email);
+    own.replies.set(user.profile.email, '450 4.2.1 Try later');
     bookings.push(await user.book());
   }
   const collector = { collector_name: 'Their Collector', collector_phone: '+60171112222' };
@@ -198,4 +164,21 @@ test('turning updates off drops what is queued, and a deletion leaves nothing in
     [bookings[2].id],
   );
   assert.deepEqual(await tracesLeft(), []);
+});
+
+test('turning updates on and off keeps to a code a minute and five a day', async (t) => {
+  const pass = stopClock(t);
+  const own = await mailWorld(t);
+  const user = await own.signUp();
+  await user.book();
+  for (let n = 0; n < 5; n++) {
+    await turnOnUpdates(own.mails, user);
+    await queueEmptied(own.db);
+    await expect(user.patch('/me', { mail_updates: false }), 200);
+    await expect(user.post('/me/mail-code'), 202);
+    await codesSent(own.db);
+    pass(MINUTE);
+  }
+  await expect(user.post('/me/mail-code'), '429 rate_limited');
+  assert.deepEqual(own.mails.map(titleOf), Array(5).fill('Confirmed'));
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { issueCode } from '../accounts/codes.js';
+import { issueCode } from './support/codes.js';
 import { atOnce, expect, refusedFields, tally } from './support/client.js';
 import { PASSWORD } from './support/people.js';
 import { startWorld } from './support/world.js';

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { text as readText } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import { issueCode, markUndelivered } from '../accounts/codes.js';
 import { DAY, MINUTE } from '../db/values.js';
 import { atOnce, expect, refusedFields, tally } from './support/client.js';
+import { issueCode } from './support/codes.js';
 import { dump, rowsOf } from './support/databases.js';
 import { codeIn } from './support/mailbox.js';
+import { codesSent } from './support/mail-updates.js';
 import { PASSWORD } from './support/people.js';
 import { eventually, stopClock } from './support/time.js';
 import { startWorld, worldFor } from './support/world.js';
@@ -45,7 +46,8 @@ test('every request gets the same answer, and only one mail a minute goes out', 
   const { email } = (await own.signUp()).profile;
   const asked = [email, email, email, 'nobody@example.com'];
   assert.deepEqual(await atOnce(4, (n) => forgot(asked[n], own.stranger)), [{}, {}, {}, {}]);
-  await own.close();
+  await eventually(() => own.mails.length);
+  await codesSent(own.db);
   assert.deepEqual(
     own.mails.map(({ to }) => to),
     [email],
@@ -130,16 +132,17 @@ test('a refusal states the limit, in the same words with or without an account',
 });
 
 const undelivered = async ({ db }) =>
-  (await rowsOf(db, 'mailed_codes')).filter((row) => row.undelivered).length;
+  (await rowsOf(db, 'mailed_codes')).filter((row) => row.undelivered && !row.due_at).length;
 
 test('mail that is refused voids no code in hand, and uses none of the five', async (t) => {
   const pass = stopClock(t);
   let refusing = false;
-  const onRcptTo = (address, session, done) => done(refusing ? new Error('Try later') : null);
+  const onRcptTo = (address, session, done) => done(refusing ? new Error('No such user') : null);
   const own = await worldFor(t, { smtp: { onRcptTo } });
   const { email } = (await own.signUp()).profile;
   await forgot(email, own.stranger);
   const code = codeIn(await eventually(() => own.mails[0]));
+  await codesSent(own.db);
 
   refusing = true;
   for (let asked = 1; asked <= 5; asked++) {
@@ -158,8 +161,7 @@ test('codes that were never delivered give a guesser no more tries in a day', as
   const pass = stopClock(t);
   const { profile } = await world.signUp();
   for (let n = 0; n < 5; n++) {
-    const issued = await issue(profile);
-    await markUndelivered(world.db, issued);
+    const issued = await issueCode(world.db, profile.id, 'reset', { delivered: false });
     await atOnce(5, () => refusesCode(profile, otherThan(issued.code)));
     pass(MINUTE);
   }
@@ -177,7 +179,7 @@ test('a code works when the mail server delivers it but never confirms it', asyn
   const own = await worldFor(t, { smtp: { onData } });
   const { email } = (await own.signUp()).profile;
   await forgot(email, own.stranger);
-  await eventually(() => undelivered(own));
+  await eventually(async () => (await rowsOf(own.db, 'mailed_codes'))[0]?.failures);
   const code = /Your code is (\d+)/.exec(delivered)[1];
   await expect(own.stranger.post('/auth/reset', { email, code, password: NEW_PASSWORD }), 204);
 });

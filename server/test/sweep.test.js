@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { issueCode } from '../accounts/codes.js';
+import { issueCode } from './support/codes.js';
 import { DAY, MINUTE } from '../db/values.js';
 import { sweepExpired } from '../sweep.js';
 import { newDatabase, rowsOf } from './support/databases.js';

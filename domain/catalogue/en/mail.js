@@ -24,6 +24,10 @@ If you did not ask for it, ignore this e-mail. No updates will be sent.`,
   summary: 'E-mail updates are on. This is where your booking stands.',
   detail: (label, value) => `${label}: ${value}`,
   statusNow: (status) => `Status now: ${status}`,
+  ready: (port) => `Your vehicle is ready to collect at ${port}.`,
+  hours: 'Opening hours',
+  phone: 'Phone',
+  link: 'Your booking',
   howToStop:
     'The Seberang app has the whole timeline. To stop these e-mails, turn off e-mail updates on Profile.',
 };

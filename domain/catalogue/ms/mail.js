@@ -24,6 +24,10 @@ Jika anda tidak memintanya, abaikan e-mel ini. Tiada kemas kini akan dihantar.`,
   summary: 'Kemas kini melalui e-mel telah dihidupkan. Ini status terkini tempahan anda.',
   detail: (label, value) => `${label}: ${value}`,
   statusNow: (status) => `Status sekarang: ${status}`,
+  ready: (port) => `Kenderaan anda sedia untuk diambil di ${port}.`,
+  hours: 'Waktu operasi',
+  phone: 'Telefon',
+  link: 'Tempahan anda',
   howToStop:
     'Garis masa penuh ada dalam aplikasi Seberang. Untuk berhenti menerima e-mel ini, matikan kemas kini melalui e-mel di Profil.',
 };

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { passwordForm, profileForm } from '../../../domain/account.js';
 import { LANGUAGES } from '../../../domain/language.js';
 import { requiredText } from '../../../domain/text.js';
+import { queueCode } from '../../accounts/code-queue.js';
 import { registerDevice } from '../../accounts/device-tokens.js';
 import { changePassword, checkNewPassword } from '../../accounts/passwords.js';
 import { findProfile, updateProfile } from '../../accounts/users.js';
 import { findPendingRequest } from '../../deletion/requests.js';
 import { accountDeleted, rateLimited } from '../../http/errors.js';
 import { accepted, choice, flag, text } from '../../http/input.js';
-import { codeMailer } from '../../mail/codes.js';
 import { requireMailCode, switchMail } from '../../mail/opt-in.js';
 import { response, deletionRequest, nothing, profile } from '../shapes/responses.js';
 
@@ -21,10 +21,7 @@ async function answer(db, { user_id }) {
   return { profile: user, deletion_request: await findPendingRequest(db, user_id) };
 }
 
-export function profileEndpoints(app, services) {
-  const { db } = services;
-  const mailCode = codeMailer(app, services);
-
+export function profileEndpoints(app, { db, wakeMail }) {
   app.get('/me', {
     schema: {
       summary: 'Read your profile and any pending deletion request',
@@ -47,11 +44,11 @@ export function profileEndpoints(app, services) {
     },
     async check({ session, body }) {
       const changes = { ...body, ...accepted(profileForm, body) };
-      if (body.mail_updates) await requireMailCode(db, session.user_id, body);
-      return changes;
+      const codeId = body.mail_updates && (await requireMailCode(db, session.user_id, body));
+      return { changes, codeId };
     },
-    async write(tx, { session }, changes) {
-      await switchMail(tx, session.user_id, changes.mail_updates);
+    async write(tx, { session }, { changes, codeId }) {
+      await switchMail(tx, session.user_id, changes.mail_updates, codeId);
       await updateProfile(tx, session.user_id, changes);
     },
     answer,
@@ -75,10 +72,10 @@ export function profileEndpoints(app, services) {
       response: { 202: response({}) },
     },
     async handler({ session }, reply) {
-      const user = await findProfile(db, { id: session.user_id });
-      if (!user) throw accountDeleted();
-      const { waitMs } = await mailCode(user, 'mail_updates');
-      if (waitMs) throw rateLimited('tooManyCodes', waitMs);
+      const queued = await db.transaction((tx) => queueCode(tx, session.user_id, 'mail_updates'));
+      if (!queued) throw accountDeleted();
+      if (queued.waitMs) throw rateLimited('tooManyCodes', queued.waitMs);
+      wakeMail();
       reply.code(202);
       return {};
     },

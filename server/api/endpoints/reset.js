@@ -1,17 +1,25 @@
 import { z } from 'zod';
 import { forgotForm, resetForm } from '../../../domain/account.js';
+import { queueCode } from '../../accounts/code-queue.js';
 import { refuseIfBusy } from '../../accounts/hash-queue.js';
 import { resetPassword } from '../../accounts/passwords.js';
 import { findAccount } from '../../accounts/users.js';
 import { accepted, flag, text } from '../../http/input.js';
 import { addressOf } from '../../http/limits.js';
-import { codeMailer } from '../../mail/codes.js';
 import { logSignIn } from '../logging.js';
 import { response, nothing, signedIn } from '../shapes/responses.js';
 
-export function resetEndpoints(app, services) {
-  const { db } = services;
-  const mailCode = codeMailer(app, services);
+export function resetEndpoints(app, { db, wakeMail }) {
+  const queueing = new Set();
+  app.addHook('onClose', () => Promise.all(queueing));
+
+  function queueInBackground(user_id) {
+    const done = db
+      .transaction((tx) => queueCode(tx, user_id, 'reset'))
+      .then(wakeMail, (err) => app.log.error({ err, user_id }, 'reset mail not queued'))
+      .finally(() => queueing.delete(done));
+    queueing.add(done);
+  }
 
   app.post('/auth/forgot', {
     config: { access: 'public', perMinute: 10 },
@@ -22,10 +30,10 @@ export function resetEndpoints(app, services) {
     },
     async handler(request, reply) {
       const account = await findAccount(db, accepted(forgotForm, request.body));
-      // With or without an account, or the 503 would show which.
+      // Each code costs a hash. With or without an account, or the 503 would show which.
       refuseIfBusy();
       // Not awaited, or the answer's timing would show who has an account.
-      if (account) mailCode(account, 'reset');
+      if (account) queueInBackground(account.id);
       reply.code(202);
       return {};
     },

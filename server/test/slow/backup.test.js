@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
-import { issueCode } from '../../accounts/codes.js';
+import { issueCode } from '../support/codes.js';
 import { openDatabase } from '../../db/open.js';
 import { fingerprint } from '../../db/values.js';
 import { expect } from '../support/client.js';

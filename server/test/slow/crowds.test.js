@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { finished } from 'node:stream/promises';
 import { test } from 'node:test';
 import { CODE_TRIES } from '../../../domain/account.js';
-import { issueCode } from '../../accounts/codes.js';
+import { issueCode } from '../support/codes.js';
 import { HASH_QUEUE_LIMIT } from '../../accounts/hash-queue.js';
 import { hashSecret } from '../../accounts/secrets.js';
 import { startSession } from '../../accounts/sessions.js';

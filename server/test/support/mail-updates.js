@@ -23,3 +23,9 @@ export async function turnOnUpdates(mails, user) {
 /** Waits until all that was queued has been sent or dropped. */
 export const queueEmptied = (db) =>
   eventually(async () => (await rowsOf(db, 'mail_queue')).length === 0);
+
+/** The same for codes. */
+export const codesSent = (db) =>
+  eventually(async () => (await rowsOf(db, 'mailed_codes')).every(({ due_at }) => !due_at));
+
+export const titleOf = ({ subject }) => /: (.*) \(RR/.exec(subject)[1];

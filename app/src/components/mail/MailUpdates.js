@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useText } from '../../stores/language';
 import { useProfile } from '../../stores/session';
 import { showToast } from '../../stores/toast';
-import { Card } from '../kit/Card';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { MenuRow } from '../kit/MenuRow';
 import { MailSheet } from './MailSheet';
@@ -62,9 +61,7 @@ export function MailUpdatesOffer({ writes }) {
   return (
     <>
       {!isOn && (
-        <Card>
           <MenuRow icon="email-outline" label={words.offer} detail={words.why} onPress={open} />
-        </Card>
       )}
       {sheet}
     </>

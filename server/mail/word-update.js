@@ -1,0 +1,58 @@
+import { arrivalOf, wordArrival } from '../../domain/arrival.js';
+import { portOf, whatToBring } from '../../domain/port-visit.js';
+import { wordNews } from '../../domain/timeline.js';
+
+const lines = (...parts) => parts.filter(Boolean).join('\n');
+
+function wordOpening(text, booking, entries) {
+  if (!entries) return { title: text.statuses[booking.status], news: text.mail.summary };
+  const { title, lines: details } = wordNews(text, entries);
+  return { title, news: lines(title, text.instant(entries[0].created_at), ...details) };
+}
+
+/** That the vehicle is ready, with as much of where, when and what to bring as the operator gave. */
+function wordCollection(text, { booking, operator, language }) {
+  const { mail } = text;
+  const portId = portOf('collection', booking.route_id);
+  const { terminal, address, hours, phone } = operator?.ports?.[portId] ?? {};
+  const bring = whatToBring(operator, 'collection', language).map((item) => `- ${item}`);
+  return [
+    lines(
+      mail.ready(text.ports[portId]),
+      terminal,
+      address,
+      hours && mail.detail(mail.hours, hours),
+      phone && mail.detail(mail.phone, phone),
+    ),
+    bring.length > 0 && lines(`${text.visits.collection.bring}:`, ...bring),
+  ];
+}
+
+/**
+ * The mail about the `entries` that one action wrote, or with none, about where the booking stands.
+ * The news is as it was written. What follows is as of now, since a mail can wait for days.
+ */
+export function wordUpdate(text, about) {
+  const { booking, entries, link } = about;
+  const { labels, mail } = text;
+  const { title, news } = wordOpening(text, booking, entries);
+  const summary = lines(
+    mail.detail(labels.bookingId, booking.booking_code),
+    mail.detail(labels.plate, booking.plate),
+    mail.detail(labels.vehicle, text.vehicleName(booking)),
+    mail.detail(labels.route, text.route(booking.route_id)),
+    mail.statusNow(text.statuses[booking.status]),
+    wordArrival(text, arrivalOf(booking)),
+  );
+  const paragraphs = [
+    news,
+    ...(booking.status === 'arrived' ? wordCollection(text, about) : []),
+    summary,
+    link && mail.detail(mail.link, link),
+    mail.howToStop,
+  ];
+  return {
+    subject: mail.updateSubject({ ...booking, title }),
+    body: paragraphs.filter(Boolean).join('\n\n'),
+  };
+}
