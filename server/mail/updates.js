@@ -26,7 +26,8 @@ function entriesOf(booking, { sequence }) {
 /** An `id` that is the same at every attempt, and the mails that this one `follows`. */
 function threadOf(booking, { booking_id, sequence, kind, created_at }) {
   const earlier = newsOf(booking)
-.map(([first]) => first).filter((entry) => entry.by === 'port' && entry.sequence < sequence);
+    .map(([first]) => first)
+    .filter((entry) => entry.by === 'port' && entry.sequence < sequence);
   return {
     id: idOf(booking_id, sequence, ...(kind === 'summary' ? [created_at] : [])),
     // The first stands for the booking, so its mails keep together when some were never sent.
@@ -70,7 +71,8 @@ export const updates = {
         ...composeMail(user, operator, (text) => wordUpdate(text, about)),
       },
       // A note can be withdrawn while the mail server keeps this mail waiting.
-      isCurrent: async () => !entries || isDeepStrictEqual(entriesOf(await read(), queued), entries),
+      isCurrent: async () =>
+        !entries || isDeepStrictEqual(entriesOf(await read(), queued), entries),
     };
   },
 };

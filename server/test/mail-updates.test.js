@@ -86,6 +86,7 @@ test("each of the port's entries is mailed once and in order, and none of the cu
     inbox[3].text,
     `Arrival delayed
 ${instant((await user.read(booking)).updated_at)}
+The ship will arrive later than planned.
 Arrival: ${shortDate(arrives_on)} → ${shortDate(later)}
 Storm
 
@@ -94,7 +95,7 @@ Plate: MEL1
 Vehicle: Proton Saga
 Route: Port Klang → Port Kuching
 Status now: Dispatched
-Aboard MV Contoh, arriving about ${shortDate(later)}
+Aboard MV Contoh, expected on ${shortDate(later)}
 
 The Seberang app has the whole timeline. To stop these e-mails, turn off e-mail updates on Profile.
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { issueCode } from './support/codes.js';
 import { atOnce, expect, refusedFields, tally } from './support/client.js';
+import { issueCode } from './support/codes.js';
 import { PASSWORD } from './support/people.js';
 import { startWorld } from './support/world.js';
 

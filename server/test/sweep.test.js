@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { issueCode } from './support/codes.js';
 import { DAY, MINUTE } from '../db/values.js';
 import { sweepExpired } from '../sweep.js';
+import { issueCode } from './support/codes.js';
 import { newDatabase, rowsOf } from './support/databases.js';
 import { eventually, stopClock } from './support/time.js';
 import { worldFor } from './support/world.js';

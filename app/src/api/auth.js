@@ -1,3 +1,4 @@
+import { rememberCodeRequest } from '../stores/codeRequests';
 import { currentLanguage } from '../stores/language';
 import { call } from './client';
 import { startSession } from './session';
@@ -42,7 +43,10 @@ export const useSignIn = () =>
   });
 
 export const useRequestCode = () =>
-  useWriteWithoutId({ request: (body) => post('/auth/forgot', body) });
+  useWriteWithoutId({
+    request: (body) => post('/auth/forgot', body),
+    store: () => rememberCodeRequest('reset'),
+  });
 
 /** `onChanged` runs even if the form has been left, since the user must know which password holds. */
 export const useChangePassword = (onChanged) =>

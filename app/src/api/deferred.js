@@ -1,8 +1,7 @@
 // The two things that take effect here at once, and that the server is told when it can be.
 import { useConnection } from '../stores/connection';
-import { preferredLanguage, useLanguageChoice } from '../stores/language';
 import { queuedLogouts, unqueueLogout, useLogouts } from '../stores/logouts';
-import { useSession } from '../stores/session';
+import { rememberProfile, useSession } from '../stores/session';
 import { call } from './client';
 
 async function logOut(token) {
@@ -13,18 +12,20 @@ async function logOut(token) {
 }
 
 async function saveLanguage(token, language) {
-  // Unknown until the reply comes, so that a switch back meanwhile is sent too.
-  useSession.setState({ mailLanguage: null });
-  await call('patch', '/me', { token, body: { language } });
-  if (useSession.getState().token === token) useSession.setState({ mailLanguage: language });
+  const { profile } = await call('patch', '/me', { token, body: { language } });
+  rememberProfile({ id: profile.id, language });
+  // A choice made meanwhile is still to be sent.
+  const now = useSession.getState();
+  if (now.token === token && now.languageToSave === language) {
+    useSession.setState({ languageToSave: null });
+  }
 }
 
 function nextCall() {
   const [ended] = queuedLogouts();
   if (ended) return () => logOut(ended);
-  const { token, mailLanguage } = useSession.getState();
-  const language = preferredLanguage();
-  if (token && language && language !== mailLanguage) return () => saveLanguage(token, language);
+  const { token, languageToSave } = useSession.getState();
+  if (languageToSave) return () => saveLanguage(token, languageToSave);
   return undefined;
 }
 
@@ -47,9 +48,8 @@ export async function sendDeferred() {
 export function watchDeferred() {
   const stops = [
     useLogouts.subscribe(sendDeferred),
-    useLanguageChoice.subscribe(sendDeferred),
     useConnection.subscribe(sendDeferred),
-    useSession.subscribe(({ token }, before) => token !== before.token && sendDeferred()),
+    useSession.subscribe(sendDeferred),
   ];
   sendDeferred();
   return () => stops.forEach((stop) => stop());

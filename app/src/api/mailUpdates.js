@@ -1,3 +1,4 @@
+import { rememberCodeRequest } from '../stores/codeRequests';
 import { useProfileWrite } from './account';
 import { call } from './client';
 import { useWriteWithoutId } from './useWrite';
@@ -7,6 +8,7 @@ export const useMailWrites = () => ({
   // Safe to repeat, since a new code leaves the one before it valid.
   requestCode: useWriteWithoutId({
     request: (body) => call('post', '/me/mail-code', { body }),
+    store: () => rememberCodeRequest('mail_updates'),
     subject: (_, text) => text.mailUpdates.codeSubject,
   }),
   turnOn: useProfileWrite((_, text) => text.mailUpdates.onSubject, { mail_updates: true }),

@@ -12,7 +12,7 @@ export const cacheKey = (userId) => `seberang.cache.${userId}`;
 /** A slow reply to an abandoned sign-in does not replace whoever has signed in since. */
 export function startSession({ token, profile }) {
   if (useSession.getState().token) queueLogout(token);
-  else useSession.setState({ ...SIGNED_OUT, token, profile, mailLanguage: profile.language });
+  else useSession.setState({ ...SIGNED_OUT, token, profile });
 }
 
 /** `reason` is 'signed_out', 'expired' or 'deleted'. Only an expiry leaves the draft and e-mail. */

@@ -1,26 +1,22 @@
-import {
-  catalogueOf,
-  DEFAULT_LANGUAGE,
-  pickLanguage,
-  wordMessage,
-} from '@seberang/domain/language';
+import { catalogueOf, pickLanguage, wordMessage } from '@seberang/domain/language';
 import { deviceLanguages } from '../config/deviceLanguages';
 import { savedStore } from './savedStore';
+import { useSession } from './session';
 
 /** The choice belongs to the device, so it outlasts a sign-out. Until one is made, the phone's. */
-export const useLanguageChoice = savedStore('language', { chosen: null });
+const useLanguageChoice = savedStore('language', { chosen: null });
 
 const phoneLanguage = pickLanguage(deviceLanguages());
 const inUse = ({ chosen }) => chosen ?? phoneLanguage;
 
-export const chooseLanguage = (chosen) => useLanguageChoice.setState({ chosen });
 export const useLanguage = () => useLanguageChoice(inUse);
 export const currentLanguage = () => inUse(useLanguageChoice.getState());
 
-/** The language in use, or null if nobody chose it and it is only the app's default. */
-export const preferredLanguage = () =>
-  useLanguageChoice.getState().chosen ??
-  (phoneLanguage === DEFAULT_LANGUAGE ? null : phoneLanguage);
+/** Only a choice made while signed in is known to be that user's, and changes their mail too. */
+export function chooseLanguage(chosen) {
+  useLanguageChoice.setState({ chosen });
+  if (useSession.getState().token) useSession.setState({ languageToSave: chosen });
+}
 
 /** The catalogue of the language in use. A component renders again when that changes. */
 export const useText = () => catalogueOf(useLanguage());

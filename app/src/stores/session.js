@@ -3,8 +3,8 @@ import { savedStore } from './savedStore';
 export const SIGNED_OUT = {
   token: null,
   profile: null,
-  /** The language of the account's mail, as this device last knew it. */
-  mailLanguage: null,
+  /** A language that this user has chosen, until the server has it for their mail. */
+  languageToSave: null,
   /** Set when the server ended the session, to fill in the sign-in form. */
   expiredEmail: null,
   /** Set when the account turned out to be deleted, until the user has been told. */

@@ -14,7 +14,6 @@ export const mailUpdates = {
     `Look for the code at ${email}, in the spam folder too. It works for ${RESET_CODE_MINUTES} minutes.`,
   code: 'Code from the e-mail',
   limits: `We send at most one code a minute and ${CODES_A_DAY} a day.`,
-  resend: 'Send a new code',
   resent: 'New code requested',
   turnOn: 'Turn on e-mail updates',
   turnOff: {
@@ -23,6 +22,8 @@ export const mailUpdates = {
     confirm: 'Yes, turn them off',
     keep: 'Keep them on',
   },
+  inThisLanguage: 'Get e-mails in English',
+  languageNow: (language) => `They now come in ${language}.`,
   nowOn: 'E-mail updates are on',
   nowOff: 'E-mail updates are off',
   codeSubject: 'your request for a code',

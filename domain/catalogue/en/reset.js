@@ -8,6 +8,7 @@ export const reset = {
   limits: `A code allows ${CODE_TRIES} wrong tries. We send at most one code a minute and ${CODES_A_DAY} a day. Past those limits, enter the long code from an e-mail of the last ${LONG_CODE_HOURS} hours.`,
   alreadySet: 'If you have already saved a new password, sign in with it.',
   resend: 'Send a new code',
+  resendIn: (seconds) => `Send a new code in ${seconds} s`,
   resent: (email) => `New code requested for ${email}`,
   done: 'Password changed. You are signed in.',
 };

@@ -15,7 +15,6 @@ export const mailUpdates = {
     `Semak peti masuk ${email}, termasuk folder spam. Kod itu sah selama ${RESET_CODE_MINUTES} minit.`,
   code: 'Kod daripada e-mel',
   limits: `Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari.`,
-  resend: 'Hantar kod baharu',
   resent: 'Kod baharu telah diminta',
   turnOn: 'Hidupkan kemas kini',
   turnOff: {
@@ -24,6 +23,8 @@ export const mailUpdates = {
     confirm: 'Ya, matikan',
     keep: 'Jangan matikan',
   },
+  inThisLanguage: 'Terima e-mel dalam Bahasa Melayu',
+  languageNow: (language) => `Bahasa e-mel anda sekarang: ${language}`,
   nowOn: 'Kemas kini melalui e-mel dihidupkan',
   nowOff: 'Kemas kini melalui e-mel dimatikan',
   codeSubject: 'permintaan kod anda',

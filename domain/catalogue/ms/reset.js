@@ -8,6 +8,7 @@ export const reset = {
   limits: `Setiap kod dihadkan kepada ${CODE_TRIES} cubaan yang salah. Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari. Jika melebihi had itu, masukkan kod panjang daripada e-mel yang diterima dalam ${LONG_CODE_HOURS} jam yang lalu.`,
   alreadySet: 'Jika anda sudah menyimpan kata laluan baharu, gunakannya untuk log masuk.',
   resend: 'Hantar kod baharu',
+  resendIn: (seconds) => `Hantar kod baharu dalam ${seconds} saat`,
   resent: (email) => `Kod baharu telah diminta untuk ${email}`,
   done: 'Kata laluan telah ditukar. Anda sudah log masuk.',
 };

@@ -17,14 +17,20 @@ test("a full ship's mail gets past a quota, dead addresses, a hanging one and a 
   const pass = stopClock(t, start);
   const used = [];
   const hour = () => Math.floor((Date.now() - start) / HOUR);
-  function replyToAll() {
+  const dead = [];
+  // The first address hangs, the second one's mail is refused, and every seventieth is dead.
+  function replyToAll(address) {
+    if (tried.length === 1) return HANG;
+    if (tried.length % 70 === 0 && dead.length < DEAD && address !== email) {
+      dead.push(address);
+      return '550 5.1.1 No such user';
+    }
     used[hour()] ??= 0;
     return ++used[hour()] > QUOTA && '550 5.4.5 Hourly sending quota exceeded';
   }
-  const spam = new Set();
-  const screen = ({ to }) => spam.has(to) && '554 5.7.1 Message rejected';
+  const screen = ({ to }) => to === tried[1] && '554 5.7.1 Message rejected';
   const world = await mailWorld(t, { replyToAll, smtp: { screen } });
-  const { clerk, db, mails, replies, stranger, tried } = world;
+  const { clerk, db, mails, stranger, tried } = world;
 
   const cars = await world.fillYard(CARS);
   const sailing = await clerk.addSailing();
@@ -32,11 +38,6 @@ test("a full ship's mail gets past a quota, dead addresses, a hanging one and a 
   await subscribe(db, owners);
   const users = await rowsOf(db, 'users');
   const emails = users.filter(({ mail_updates }) => mail_updates).map((user) => user.email);
-  const dead = emails.filter((_, n) => n % (CARS / DEAD) === 50);
-  for (const email of dead) replies.set(email, '550 5.1.1 No such user');
-  replies.set(emails[0], HANG);
-  const unwanted = emails[1];
-  spam.add(unwanted);
   const { email } = (await world.signUp()).profile;
   await expect(clerk.depart(sailing, cars), 200);
 
@@ -67,10 +68,11 @@ test("a full ship's mail gets past a quota, dead addresses, a hanging one and a 
   assert.equal(mails[firstHour].to, email);
   assert.match(codeIn(mails[firstHour]), /^\d{8}$/);
   const updates = mails.filter(({ to }) => to !== email);
-  const good = emails.filter((each) => each !== unwanted && !dead.includes(each));
+  const good = emails.filter((each) => each !== tried[1] && !dead.includes(each));
   assert.deepEqual(updates.map(({ to }) => to).sort(), good.sort());
   assert.deepEqual([...new Set(updates.map(titleOf))], ['Dispatched']);
   assert.deepEqual([hour(), mails.length], [2, good.length + 1]);
+  assert.equal(dead.length, DEAD);
   const refused = tried.length - mails.length;
   t.diagnostic(`${refused} refused attempts`);
   assert.ok(refused > DEAD && refused < 100, `${refused} refused attempts`);

@@ -39,7 +39,10 @@ export async function startMailbox({ port = 0, screen, onSocket, ...options } = 
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, { envelope }, done) {
-      const mail = parse(await readText(stream), envelope);
+      // A sender may break off before the end, and then nothing is delivered.
+      const message = await readText(stream).catch(() => {});
+      if (!message) return;
+      const mail = parse(message, envelope);
       const reply = await screen?.(mail);
       if (!reply) mails.push(mail);
       done(reply ? refusal(reply) : null);

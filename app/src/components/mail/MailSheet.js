@@ -10,6 +10,7 @@ import { Sheet } from '../kit/Sheet';
 import { SheetInput } from '../kit/SheetLayer';
 import { Hint, Text } from '../kit/Text';
 import { TextField } from '../kit/TextField';
+import { ResendButton } from './ResendButton';
 
 /** Turns e-mail updates on: says what they are, mails a code to `email`, and takes it back. */
 export function MailSheet({ email, requestCode, turnOn, onDone, onClose }) {
@@ -56,12 +57,7 @@ export function MailSheet({ email, requestCode, turnOn, onDone, onClose }) {
           )}
           {errors}
           <Button label={words.turnOn} onPress={submit} {...turnOn.button} />
-          <Button
-            look="plain"
-            label={words.resend}
-            onPress={askThen('resent')}
-            {...requestCode.button}
-          />
+          <ResendButton purpose="mail_updates" write={requestCode} onPress={askThen('resent')} />
         </>
       )}
     </Sheet>

@@ -1,6 +1,7 @@
+import { LANGUAGE_NAMES } from '@seberang/domain/language';
 import { useState } from 'react';
-import { useText } from '../../stores/language';
-import { useProfile } from '../../stores/session';
+import { chooseLanguage, useLanguage, useText } from '../../stores/language';
+import { useProfile, useSession } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { MenuRow } from '../kit/MenuRow';
@@ -37,6 +38,22 @@ function useMailSwitch(writes) {
   return { isOn, open, sheet: sheets[turning] };
 }
 
+/** Shown while the account's mail is in another language than the app. */
+function MailLanguageRow() {
+  const words = useText().mailUpdates;
+  const language = useLanguage();
+  const ofMail = useSession(({ languageToSave, profile }) => languageToSave ?? profile?.language);
+  if (!ofMail || ofMail === language) return null;
+  return (
+    <MenuRow
+      icon="translate"
+      label={words.inThisLanguage}
+      detail={words.languageNow(LANGUAGE_NAMES[ofMail])}
+      onPress={() => chooseLanguage(language)}
+    />
+  );
+}
+
 export function MailUpdatesRow({ writes }) {
   const words = useText().mailUpdates;
   const { isOn, open, sheet } = useMailSwitch(writes);
@@ -49,6 +66,7 @@ export function MailUpdatesRow({ writes }) {
         detail={isOn ? words.on : words.off}
         onPress={open}
       />
+      <MailLanguageRow />
       {sheet}
     </>
   );
@@ -61,7 +79,7 @@ export function MailUpdatesOffer({ writes }) {
   return (
     <>
       {!isOn && (
-          <MenuRow icon="email-outline" label={words.offer} detail={words.why} onPress={open} />
+        <MenuRow icon="email-outline" label={words.offer} detail={words.why} onPress={open} />
       )}
       {sheet}
     </>

@@ -1,16 +1,14 @@
-import { View } from 'react-native';
 import { resetForm } from '@seberang/domain/account';
 import { useRequestCode, useResetPassword } from '../../api/auth';
 import { AuthFrame } from './AuthFrame';
 import { NewPasswordField } from '../../components/account/fields';
-import { TextButton } from '../../components/kit/Button';
 import { Banner, WriteError } from '../../components/kit/Banner';
 import { Hint } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
+import { ResendButton } from '../../components/mail/ResendButton';
 import { useText } from '../../stores/language';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../stores/toast';
-import { layout } from '../../styles/layout';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const text = useText();
@@ -47,9 +45,7 @@ export function ResetPasswordScreen({ navigation, route }) {
       )}
       <Hint>{words.limits}</Hint>
       <WriteError error={requestCode.error} />
-      <View style={layout.centre}>
-        <TextButton label={words.resend} disabled={requestCode.button.disabled} onPress={resend} />
-      </View>
+      <ResendButton purpose="reset" write={requestCode} onPress={resend} />
     </AuthFrame>
   );
 }
