@@ -209,7 +209,7 @@ export default {
     await user.tap(/^Have an account/);
     await enterPassword(user, customer);
     await user.see('You have a booking that is not finished');
-    await user.tap('Start afresh');
+    await user.tap(/^Book instead: .*Axia/);
     await user.tap('Continue');
     await user.seeValue('Model', 'Axia');
   },
