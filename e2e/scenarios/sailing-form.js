@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { daysFromToday } from '../../domain/dates.js';
-import { atShip, REASON } from '../support/sailings.js';
+import { atShip, failRefreshes, REASON } from '../support/sailings.js';
 import { signIn } from '../support/steps.js';
 
 const datesOf = ({ cutoff_on, departs_on, arrives_on }) => [cutoff_on, departs_on, arrives_on];
@@ -43,7 +43,7 @@ export default {
     await user.tap('Back');
     await user.tap('Keep editing');
     await user.pickDate(sailing.cutoff_on, 'Last drop-off day');
-    await world.spoil({ call: '/reach', times: 1, delay: 1500 });
+    await world.spoil({ call: '/reach', delay: 2000 });
     await user.pickDate(daysFromToday(7), 'Departure date');
     await user.seeDisabled('Save sailing');
     await user.see('3 customers will be told');
@@ -65,7 +65,7 @@ export default {
     await atShip(scene, sailing);
     await user.tap('Remove');
     await user.see('2 customers will be told');
-    await world.spoil({ call: '^GET /sailings', delay: 5000 });
+    await failRefreshes(world);
     await world.changeSailing(sailing, { vessel: 'MV Ganti' });
     await user.tap('Yes, remove it');
     await user.see('Vessel: Sample Ship → MV Ganti');

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { daysFromToday } from '../../domain/dates.js';
+import { catalogueOf } from '../../domain/language.js';
 import { openSailing, tickRow } from '../support/desk.js';
-import { REASON, RIGHT_SHIP, statusesOf } from '../support/sailings.js';
+import { failRefreshes, REASON, RIGHT_SHIP, statusesOf } from '../support/sailings.js';
 import { signIn, slowRefreshes } from '../support/steps.js';
 import { eventually } from '../support/user.js';
 
@@ -27,8 +28,9 @@ export default {
     await user.tap(/^MV Contoh, Planned/);
     await user.tap('Edit sailing');
     await user.type('Vessel', 'MV Lain');
+    await failRefreshes(world);
+    await user.seeEnabled('Save sailing');
     await world.changeSailing(sailing, { arrives_on: daysFromToday(18) });
-    await world.spoil({ call: '^GET /sailings', delay: 5000 });
     await user.tap('Save sailing');
     await user.see(/changed from another screen\nArrival date: /);
     await user.seeDisabled('Save sailing');
@@ -167,6 +169,8 @@ export default {
     await user.pickDate(daysFromToday(14), 'Arrival date');
     await user.type(REASON, 'Monsoon');
     await user.tap('Save sailing');
+    await user.see('saved');
+    await user.see(catalogueOf('en').date(daysFromToday(14)));
     await user.tap('Arrive with 1 vehicle');
     await user.tap(RIGHT_SHIP);
     await world.spoil({ call: '/arrive$', times: 1, reply: 'refused' });

@@ -1,5 +1,6 @@
 import { daysFromToday } from '../../domain/dates.js';
 import { openSailing, scan, tickRow } from './desk.js';
+import { failRefreshes } from './sailings.js';
 
 async function form(user, stop, sailing) {
   await user.tap('Add sailing');
@@ -31,10 +32,14 @@ async function moves(user, world, stop, sailing, cars) {
   await user.see('no booking has this ID');
   await stop('sailing-scan-refused');
   await user.tap('Got it');
+  await failRefreshes(world);
   await user.tap(/^Depart with/);
   await world.changeSailing(sailing, { full: true });
   await user.tap('Yes, depart');
   await user.see('It is now full');
+  await world.mend();
+  await user.refresh();
+  await user.seeNo("Couldn't refresh");
   await stop('sailing-changed');
   await user.tap("I've checked, carry on");
   await user.tap(/^Depart with/);

@@ -35,7 +35,7 @@ export const sailingVehicles = {
     add: {
       empty: 'Tiada kenderaan di yad',
       emptyBody: 'Kenderaan yang sudah belayar tetapi tidak ditanda akan disenaraikan di sini.',
-      button: (count) => `Tambah ${count} kenderaan ke kapal ini`,
+      button: (count) => `Tambah: ${count} kenderaan`,
       title: (vessel, count) => `Tambah ${count} kenderaan ke ${vessel}?`,
       left: (count) => `Kekal di yad: ${count} kenderaan`,
       confirm: 'Ya, tambah',

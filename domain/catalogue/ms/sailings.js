@@ -13,7 +13,7 @@ export const sailings = {
   cutoff: 'Tarikh serahan terakhir',
   full: 'Penuh',
   fullHint: 'Tempahan sedia ada dikekalkan, dan tempahan lain tidak diterima.',
-  reason: 'Sebab atau nota (pilihan)',
+  reason: 'Sebab atau nota (jika ada)',
   noteHint: 'Setiap pelanggan yang dimaklumkan dapat membacanya.',
   keep: 'Tidak jadi',
 
@@ -29,7 +29,7 @@ export const sailings = {
   reach: {
     counting: 'Mengira pelanggan yang akan dimaklumkan…',
     failed: 'Tidak dapat dikira, tetapi setiap pelanggan yang terlibat akan dimaklumkan',
-    nobody: 'Tiada pelanggan yang perlu dimaklumkan',
+    nobody: 'Tiada pelanggan terlibat',
     told: (count) => `${count} pelanggan akan dimaklumkan`,
   },
   meanwhile: {

@@ -74,7 +74,7 @@ export function DateField({ value, earliest, latest, onChange, error, ...field }
       {...field}
       messageId={messageId}
       error={problem}
-      aside={typing && value ? <Hint colour={colours.accent}>{inWords}</Hint> : null}
+      aside={typing && value ? <Hint colour={colours.success}>{inWords}</Hint> : null}
     >
       <Input
         ref={input}
