@@ -85,7 +85,9 @@ browserTest(
     for (const [turn, control] of focuses.entries()) {
       await control.focus();
       const codes = cars.slice(turn * 3, turn * 3 + 3).map(({ booking_code }) => booking_code);
-      await page.keyboard.type(`${codes[0]}\n${codes[1]}\t${codes[2]}\n`, { delay: 5 });
+      await page.keyboard.type(`${codes[0]}\n${codes[1]}`, { delay: 5 });
+      await page.keyboard.press('Tab');
+      await page.keyboard.type(`${codes[2]}\n`, { delay: 5 });
       await user.see(`${turn * 3 + 3} of 12 ticked`);
     }
     await user.seeValue('Find by plate, ID or name', '');

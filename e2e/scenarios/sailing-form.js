@@ -16,7 +16,7 @@ export default {
     const [car] = await world.fillYard(2);
     await signIn(user, await world.staff());
     await user.tap('Sailings');
-    await user.seeEnabled(/^MV Contoh, .*2 waiting/);
+    await user.see(/MV Contoh.*2 waiting/s);
     await user.tap('Add sailing');
     await user.seeValue('Vessel', 'MV Sabah');
     await user.see('No customer needs to be told');

@@ -102,7 +102,8 @@ export default {
     await world.addSailing(listed(-4, -1));
     await signIn(user, await world.staff());
     await user.tap('Sailings');
-    await user.tap(/^Sample Ship, Planned.*Late leaving/);
+    await user.see('Late leaving');
+    await user.tap(/^Sample Ship, Planned/);
     await user.tap('Depart with 0 vehicles');
     await user.see(/listed to leave on .*, not today/);
     await user.pickDate(daysFromToday(-2), 'Departure date');

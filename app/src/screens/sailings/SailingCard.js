@@ -1,5 +1,5 @@
 import { troubleWith } from '@seberang/domain/sailing-desk';
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
@@ -28,7 +28,7 @@ export function useSailingMarks(sailing) {
 }
 
 /** A sailing's ticket: its vessel on an orange band, over its ports and their dates. */
-export function SailingTicket({ sailing }) {
+export function SailingTicket({ sailing, marksId }) {
   const text = useText();
   const { vessel, state } = sailing;
   const marks = useSailingMarks(sailing);
@@ -47,7 +47,7 @@ export function SailingTicket({ sailing }) {
           <Pill label={text.date(sailing.arrives_on)} tone="success" />
         </View>
         {marks.length > 0 && (
-          <View style={layout.wrap}>
+          <View id={marksId} style={layout.wrap}>
             {marks.map((mark) => (
               <Pill key={mark.label} {...mark} />
             ))}
@@ -69,11 +69,19 @@ export const SailingCard = memo(function SailingCard({ sailing, onOpen }) {
     text.destination(sailing.route_id),
     text.date(sailing.departs_on),
     text.date(sailing.arrives_on),
-    ...useSailingMarks(sailing).map(({ label }) => label),
   ];
+  // They change as bookings come and go, so they describe the card and do not name it.
+  const marks = useSailingMarks(sailing).map(({ label }) => label);
+  const marksId = useId();
   return (
-    <Touchable aria-label={spoken.join(', ')} onPress={() => onOpen(sailing)} style={styles.card}>
-      <SailingTicket sailing={sailing} />
+    <Touchable
+      aria-label={spoken.join(', ')}
+      aria-describedby={marks.length ? marksId : undefined}
+      accessibilityHint={marks.join(', ')}
+      onPress={() => onOpen(sailing)}
+      style={styles.card}
+    >
+      <SailingTicket sailing={sailing} marksId={marksId} />
     </Touchable>
   );
 });
