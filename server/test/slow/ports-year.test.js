@@ -7,6 +7,6 @@ test('through a year at the ports, every booking has its ship and hears of each 
   const causes = await simulatePorts(t, { days: 365, seed: 19_630_916 });
   assert.deepEqual(
     CAUSES.filter((cause) => !causes.has(cause)),
-    ['undone'],
+    [],
   );
 });

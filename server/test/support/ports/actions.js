@@ -1,8 +1,11 @@
 import { daysFromToday, today } from '../../../../domain/dates.js';
+import { undoMove } from '../../../repairs/undo-move.js';
+import { undoStatus } from '../../../repairs/undo-status.js';
 import { bookingDetails } from '../people.js';
 
 // What people do at the ports. Each action takes the state that was last seen and gives a call, or
-// nothing if there is nobody to do it to. A call with `reach` can be asked about beforehand.
+// nothing if there is nobody to do it to. A call with `reach` can be asked about beforehand. The
+// operator's repairs give a `write` to run on the database instead.
 
 export const ROUTES = ['KLG-KCH', 'BKI-KLG'];
 
@@ -141,9 +144,22 @@ export function actionsWith({ pick, between, chance }) {
       ),
   };
 
+  const reason = 'A slip';
+  const repairs = {
+    undoStatus: ({ bookings }) =>
+      on(pick(bookings.filter(({ status }) => status !== 'confirmed')), ({ id, status }) => ({
+        write: (tx) => undoStatus(tx, { id }, { reason, status }),
+      })),
+    undoDeparture: (seen) =>
+      on(ship(seen, 'departed'), ({ id }) => ({
+        write: (tx) => undoMove(tx, id, { reason, move: 'departure' }),
+      })),
+  };
+
   const weighted = (actions, weights) =>
     Object.keys(actions).flatMap((name) => Array(weights[name] ?? 1).fill([name, actions[name]]));
   return {
+    repairs: weighted(repairs, { undoStatus: 2 }),
     ofBookings: weighted(ofBookings, {
       book: 5,
       receiveOnTime: 5,

@@ -27,9 +27,12 @@ function shipByTheRule(booking, heldId, sailings) {
   return best?.id;
 }
 
-/** In a race it may have had any ship in between, so it need only have no reason to leave its own. */
-export function checkShip(booking, before, sailings, { isRace }) {
-  const held = (isRace ? booking : before)?.expected_sailing;
+/**
+ * After a race or an undo, it may hold a full or late ship that it did not have `before`. It then
+ * need only have no reason to leave its own.
+ */
+export function checkShip(booking, before, sailings, { mayHaveHadOthers }) {
+  const held = (mayHaveHadOthers ? booking : before)?.expected_sailing;
   assert.equal(booking.expected_sailing?.id, shipByTheRule(booking, held?.id, sailings));
 }
 

@@ -75,7 +75,7 @@ export async function simulatePorts(t, { days, seed }) {
   const desk = client(servers[0].url, clerkTokens[0]);
 
   const random = seeded(seed);
-  const { ofBookings, ofSailings } = actionsWith(random);
+  const { ofBookings, ofSailings, repairs } = actionsWith(random);
   const seen = { customers: [...customers.keys()], bookings: [], sailings: [] };
   const [firstDates, causes] = [new Map(), new Set()];
 
@@ -83,13 +83,15 @@ export async function simulatePorts(t, { days, seed }) {
     const { chance, pick } = random;
     const kinds = chance(0.3)
       ? [ofSailings, ofBookings, ofBookings, ofBookings, chance(0.4) ? ofSailings : ofBookings]
-      : [chance(0.4) ? ofSailings : ofBookings];
+      : [chance(0.08) ? repairs : chance(0.4) ? ofSailings : ofBookings];
     const calls = kinds.map(pick).map(([name, action]) => ({ name, ...action(seen) }));
-    const possible = calls.filter(({ path }) => path);
+    const possible = calls.filter(({ path, write }) => path ?? write);
     return chance(0.5) ? possible : possible.reverse();
   }
 
-  async function send({ method = 'POST', path, body, by }, n) {
+  async function send({ method = 'POST', path, body, by, write }, n) {
+    if (write)
+      return db.transaction(write).catch((error) => assert.match(error.message, /later status/));
     const token = customers.get(by) ?? clerkTokens[n % clerkTokens.length];
     const answer = await client(servers[n % 2].url, token).call(method, path, body);
     assert.match(
@@ -104,7 +106,8 @@ export async function simulatePorts(t, { days, seed }) {
   }
 
   /** Looks at everything again, and resolves to the bookings that have news. */
-  async function check(actions) {
+  async function check(calls) {
+    const mayHaveHadOthers = calls.length > 1 || calls.some(({ write }) => write);
     const [listed, { sailings }, queued] = await Promise.all([
       activeBookings(desk),
       expect(desk.get('/sailings'), 200),
@@ -121,9 +124,9 @@ export async function simulatePorts(t, { days, seed }) {
         : { ...before, ...row };
       if (hasNews) withNews.push(booking);
       const mailed = queued.filter((mail) => mail.booking_id === id).map((mail) => mail.sequence);
-      checkShip(booking, before, sailings, { isRace: actions > 1 });
+      checkShip(booking, before, sailings, { mayHaveHadOthers });
       checkDates(booking, firstDates.get(id));
-      for (const cause of checkNews(booking, before, mailed, actions)) causes.add(cause);
+      for (const cause of checkNews(booking, before, mailed, calls.length)) causes.add(cause);
       return booking;
     });
     seen.bookings = (await Promise.all(now)).filter(({ id }) => rows.has(id));
@@ -135,7 +138,7 @@ export async function simulatePorts(t, { days, seed }) {
     const { reach } = calls.length === 1 ? calls[0] : {};
     const foretold = reach && (await desk.post('/sailings/reach', { ...reach, ...calls[0].body }));
     await Promise.all(calls.map((call, n) => send(call, turn + n)));
-    const told = await check(calls.length);
+    const told = await check(calls);
     if (foretold?.status !== 200) return;
     const owners = new Set(told.map(({ user_id }) => user_id));
     assert.deepEqual(foretold.body, { customers: owners.size, bookings: told.length });
