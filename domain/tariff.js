@@ -25,6 +25,14 @@ export const lowestFares = (tariff, routeId) =>
 
 export const takesBookings = (tariff, routeId) => lowestFares(tariff, routeId).length > 0;
 
+/** Whether the chosen route takes no vehicle at all. */
+export const isClosed = (tariff, { route_id }) =>
+  Boolean(tariff && route_id) && !takesBookings(tariff, route_id);
+
+/** Whether the route, or the class once there is one, cannot be booked. */
+export const isUnbookable = (tariff, { route_id, size_class }) =>
+  route_id && size_class ? !fareOf(tariff, route_id, size_class) : isClosed(tariff, { route_id });
+
 /** The tariff with one fare replaced, or removed when `price` is undefined. */
 export function withFare(tariff, { route_id, size_class }, price) {
   const others = tariff.fares.filter(

@@ -16,9 +16,11 @@ phoneTests({
     await asCustomer(scene);
     await user.tap('New shipment');
     await user.tap(/^Port Klang → Port Kuching/);
-    user.shiftClock(86_400_000);
+    // With the app closed, no answer can set its clock back between the two shifts.
+    await user.close();
     await scene.world.shiftClock(86_400_000);
-    await user.restart();
+    user.shiftClock(86_400_000);
+    await user.open();
     await user.tap('Continue booking');
     await user.see('must be tomorrow or later');
     await user.pickDate();

@@ -1,17 +1,10 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  asCustomer,
-  card,
-  OFFLINE,
-  seeStatus,
-  signIn,
-  signOut,
-  toReview,
-} from '../support/steps.js';
+import { asCustomer, card, seeStatus, signIn, signOut, toReview } from '../support/steps.js';
 import { eventually } from '../support/user.js';
 
 const EVERY_API_CALL = '^\\w+ /(auth|me|routes|fares|bookings|deletion|device|health)';
+const OUT_OF_REACH = "We can't reach Seberang";
 const SERVER_FAULT = { status: 500, body: '{"error":{"code":"internal","message":"x"}}' };
 
 export default {
@@ -22,17 +15,36 @@ export default {
     await user.see('Timeline');
     await world.spoil({ call: EVERY_API_CALL, reply: 'refused' });
     await user.refresh();
-    await user.see(OFFLINE);
+    await user.see(OUT_OF_REACH);
+    await user.seeNo('offline');
     await eventually(async () => assert.match(await user.storage(), /unreachable/));
 
     await user.restart();
-    await user.see(new RegExp(`${OFFLINE}.*Last updated.*${booking.booking_code}`, 's'));
+    await user.see(new RegExp(`${OUT_OF_REACH}.*Last updated.*${booking.booking_code}`, 's'));
     await user.tap(card(booking));
     await user.seeParts('timeline-entry', [/^Confirmed/]);
     await world.move(booking, ['received_at_port']);
     await world.mend();
     await seeStatus(user, 'Received at Port');
-    await user.seeNo(/offline|Last updated/);
+    await user.seeNo(/can't reach|Last updated/);
+  },
+
+  async '"You\'re offline" is said only while the phone is'(scene) {
+    const { user, world } = scene;
+    await asCustomer(scene);
+    await toReview(user);
+    await user.setAirplaneMode(true);
+    await user.see("You're offline, connect to confirm");
+    await user.setAirplaneMode(false);
+    await user.seeEnabled('Confirm booking');
+    await world.spoil({ call: EVERY_API_CALL, reply: 'refused' });
+    await user.tap('Edit vehicle');
+    await user.see(OUT_OF_REACH);
+    await user.tap('Review booking');
+    await user.seeDisabled('Confirm booking');
+    await user.seeNo('offline');
+    await world.mend();
+    await user.seeEnabled('Confirm booking');
   },
 
   async 'a failed list says so and offers a retry; it never looks empty'(scene) {
@@ -104,7 +116,7 @@ export default {
     await toReview(user);
     await world.spoil({ call: EVERY_API_CALL, reply: 'never' });
     await user.tap('Confirm booking');
-    await user.see(/You're offline, connect to confirm.*may have gone through/s, 25_000);
+    await user.see(/We can't reach Seberang.*may have gone through/s, 25_000);
     await user.seeDisabled('Confirm booking');
   },
 };

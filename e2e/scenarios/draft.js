@@ -83,12 +83,15 @@ export default {
 
   async 'a date that lapsed overnight is flagged before Confirm'(scene) {
     const { user, world } = scene;
+    await world.addSailing();
     await asCustomer(scene);
     await toReview(user);
+    await user.seeParts('expected-sailing', [/./]);
     await world.shiftClock(DAY_MS);
     await user.restart();
     await user.tap('Continue booking');
     await user.see('The drop-off date must be tomorrow or later');
+    await user.seeParts('expected-sailing', []);
   },
 
   async "the server's refusal of a field leads to that field"(scene) {
@@ -114,6 +117,34 @@ export default {
     await user.tap('Back');
     await user.seeValue('Registration plate', 'ABC1234');
     await user.seeNo('already has an active shipment');
+  },
+
+  async 'a plate that the server refused as active is cleared once it is freed elsewhere'(scene) {
+    const { user, world } = scene;
+    const { customer } = await asCustomer(scene);
+    await toReview(user);
+    await user.seeEnabled('Confirm booking');
+    const booking = await world.book(customer, { plate: 'ABC1234' });
+    await user.tap('Confirm booking');
+    await user.see('already has an active shipment');
+    await world.move(booking, ['cancelled']);
+    await user.seeNo('already has an active shipment');
+    await user.seeValue('Registration plate', 'ABC1234');
+  },
+
+  async 'a note goes with its car when an earlier vehicle is picked'(scene) {
+    const { user, world } = scene;
+    const { booking } = await asCustomer(scene, {});
+    await world.move(booking, ['cancelled']);
+    await toVehicleStep(user);
+    await fillVehicle(user);
+    await user.type('Note (optional)', 'The City has a flat battery');
+    await user.tap('Saga · WXY1234');
+    await user.seeValue('Note (optional)', '');
+    await user.type('Note (optional)', 'Roof box');
+    await user.tap('Saga · WXY1234');
+    await user.tap('Review booking');
+    await user.see(/Proton Saga.*Roof box/s);
   },
 
   async 'New shipment says that a draft is waiting, and offers a fresh start'(scene) {

@@ -1,6 +1,6 @@
 // Signing out, expiry and deletion: what leaves the device, and what the server is told.
 import assert from 'node:assert/strict';
-import { asCustomer, OFFLINE, signIn, signOut, toVehicleStep } from '../support/steps.js';
+import { asCustomer, signIn, signOut, toVehicleStep } from '../support/steps.js';
 import { eventually } from '../support/user.js';
 
 const seeNotStored = (user, ...personal) =>
@@ -34,7 +34,7 @@ export default {
     await signOut(user);
     await user.seeEnabled('Create account');
     await user.restart();
-    await user.see(OFFLINE);
+    await user.see("We can't reach Seberang");
     await world.mend();
     await eventually(async () => assert.equal((await world.calls('/logout')).at(-1).status, 204));
     await seeStored(user, JSON.stringify('"tokens":[]').slice(1, -1));

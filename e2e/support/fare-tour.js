@@ -1,4 +1,5 @@
 import { KLANG_TO_KK } from './steps.js';
+import { troubleTour } from './trouble-tour.js';
 
 /** Check a fare, from Welcome and back to it. */
 export async function fareTour(user, world, stop) {
@@ -9,13 +10,21 @@ export async function fareTour(user, world, stop) {
   await user.tap(KLANG_TO_KK);
   await user.type('Model', 'al');
   await stop('fare-suggestions');
+  await user.type('Model', 'Corolla');
+  await stop('fare-recognised');
+  await user.tap('Not this one');
+  await stop('fare-not-this');
+  await user.type('Make', '');
   await user.type('Model', 'Bukanmodel');
   await user.see('Which shape');
   await stop('fare-shape');
   await user.tap(/^Pickup/);
   await stop('fare-result');
   await user.tap('Motorcycle');
+  await user.type('Model', 'Myvi');
+  await stop('fare-other-type');
   await user.type('Model', 'Bukanmodel');
   await stop('fare-engine');
   await user.tap('Back');
+  await troubleTour(user, world, stop);
 }

@@ -1,5 +1,6 @@
 import { isActive } from '@seberang/domain/status';
-import { holdsFields } from '../draft/edit';
+import { allMissed, withAttempt } from '../draft/attempts';
+import { bookingFields, holdsFields } from '../draft/edit';
 import { discardDraft, savedDraft, saveDraft } from '../stores/draft';
 import { newId } from '../stores/newId';
 import { currentUserId } from '../stores/session';
@@ -8,8 +9,7 @@ import { storeBooking } from './bookingCache';
 import { call } from './client';
 
 // Confirming a draft, and finding out how an unanswered Confirm ended. Each resolves with
-// `{ booking, asShown, draftKept }`. `asShown` means that the booking is under way and is exactly
-// what was on screen, price included.
+// `{ booking, draftKept }`.
 
 /** Changes the draft that `requestId` belongs to, whoever is signed in by now. */
 function record(userId, requestId, change) {
@@ -17,57 +17,66 @@ function record(userId, requestId, change) {
   return draft?.requestId === requestId && saveDraft(userId, { ...draft, ...change });
 }
 
-const SETTLED = { sentPrice: null, missed: false };
-
 /** A draft goes only when all of it is in a booking that is under way. Otherwise it starts anew. */
-async function finish(cache, booking, { requestId, fields, price }) {
+async function finish(cache, booking, requestId) {
   const userId = booking.user_id;
-  const active = isActive(booking.status);
   if (userId === currentUserId()) await storeBooking(cache, booking);
 
   const draft = savedDraft(userId);
   if (draft?.requestId === requestId) {
-    if (active && holdsFields(booking, draft.fields)) discardDraft(userId);
-    else record(userId, requestId, { ...SETTLED, requestId: newId(), bookedAs: booking.id });
+    if (isActive(booking.status) && holdsFields(booking, draft.fields)) discardDraft(userId);
+    else record(userId, requestId, { attempts: [], requestId: newId(), bookedAs: booking.id });
   }
-  return {
-    booking,
-    asShown: active && holdsFields(booking, fields) && booking.quoted_price_myr === price,
-    draftKept: Boolean(savedDraft(userId)),
-  };
+  return { booking, draftKept: Boolean(savedDraft(userId)) };
 }
 
-/** Books the draft's `fields` at `price`, both as they stand on screen. */
-export async function confirmDraft(cache, { fields, price }) {
+/**
+ * Books the `fields` and `price` that were `shown`. Its ending also has `asShown`, when the booking
+ * is under way and is exactly that, and `earlier`, another vehicle that turned out to be booked.
+ */
+export async function confirmDraft(cache, shown) {
+  const { price } = shown;
+  const fields = bookingFields(shown.fields);
   const userId = currentUserId();
   const before = savedDraft(userId);
   const requestId = before.requestId ?? newId();
-  await saveDraft(userId, { ...before, requestId, sentPrice: price, missed: false });
+  await saveDraft(userId, {
+    ...before,
+    requestId,
+    attempts: withAttempt(before.attempts, { fields, price }),
+  });
 
   const body = { ...fields, request_id: requestId, expected_price_myr: price };
   const { booking, error: repeated } = await call('post', '/bookings', { body }).catch((error) => {
     if (error.code === 'duplicate_request') return error.body;
-    // The id stays, since an earlier attempt may still be on its way to the server.
-    record(userId, requestId, { sentPrice: error.leavesDoubt ? price : before.sentPrice });
+    // The id and the earlier attempts stay, since one may still be on its way to the server.
+    if (!error.leavesDoubt) record(userId, requestId, { attempts: before.attempts });
     throw error;
   });
-  const ending = await finish(cache, booking, { requestId, fields, price });
+  const ending = await finish(cache, booking, requestId);
+  const active = isActive(booking.status);
 
   // The id was spent on another vehicle, or on a booking that has ended, so this one is still to do.
-  const spent = repeated && !(isActive(booking.status) && booking.plate === fields.plate);
-  const stillWanted = ending.draftKept && userId === currentUserId();
-  return spent && stillWanted ? confirmDraft(cache, { fields, price }) : ending;
+  const spent = repeated && !(active && booking.plate === fields.plate);
+  if (spent && ending.draftKept && userId === currentUserId()) {
+    return { ...(await confirmDraft(cache, shown)), earlier: active ? booking : undefined };
+  }
+  const asShown = active && holdsFields(booking, fields) && booking.quoted_price_myr === price;
+  return { ...ending, asShown };
 }
 
-/** Asks what became of the draft's unanswered attempt. Resolves with nothing if it booked nothing. */
+/** Asks what became of the draft's attempts. Resolves with nothing if they have booked nothing. */
 export async function settleDraft(cache, wanted) {
   const userId = currentUserId();
-  const { requestId, fields, sentPrice: price } = savedDraft(userId);
+  const { requestId, attempts } = savedDraft(userId);
   const check = async () => (await call('get', `/booking-requests/${requestId}`)).booking;
   const asked = await askUntilAnswered(check, wanted);
   if (!asked || !wanted()) return undefined;
 
-  if (asked.reply) return finish(cache, asked.reply, { requestId, fields, price });
-  record(userId, requestId, { ...SETTLED, missed: true });
+  if (asked.reply) return finish(cache, asked.reply, requestId);
+  // Another tab may have sent one since, of which this answer says nothing.
+  if (JSON.stringify(savedDraft(userId)?.attempts) === JSON.stringify(attempts)) {
+    record(userId, requestId, { attempts: allMissed(attempts) });
+  }
   return undefined;
 }

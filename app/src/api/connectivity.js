@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { apiAddress } from '../config/address';
 import { PROBE_MS } from '../config/timing';
-import { setOffline, useConnection } from '../stores/connection';
+import { setNoNetwork, setOffline, useConnection } from '../stores/connection';
 import { call } from './client';
 import { sendDeferred, watchDeferred } from './deferred';
 
@@ -22,9 +22,11 @@ export function watchConnectivity() {
   onlineManager.setEventListener((setOnline) =>
     useConnection.subscribe(({ offline }) => setOnline(!offline)),
   );
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
-    isConnected === false ? setOffline(true) : probe(),
-  );
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    setNoNetwork(isConnected === false);
+    if (isConnected === false) setOffline(true);
+    else probe();
+  });
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state !== 'active') return;

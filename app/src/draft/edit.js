@@ -1,5 +1,6 @@
 import { bookingForm, vehicleForm } from '@seberang/domain/booking';
 import { dropoffWindow } from '@seberang/domain/dates';
+import { tidyPlate } from '@seberang/domain/plate';
 import { checkForm } from '@seberang/domain/rule';
 import { blankEntry, editEntry } from './vehicleEntry';
 
@@ -32,8 +33,20 @@ export function editedDraft(before, edit) {
   return withEntry(draft, editEntry(entryOf(draft), edit));
 }
 
+/** The draft with a whole `vehicle` filled in. A note that was typed for another goes with that one. */
+export function withVehicle(before, vehicle) {
+  const draft = switchType(before, vehicle.vehicle_type);
+  const { plate, model, note } = draft.fields;
+  const another = plate ? tidyPlate(plate) !== vehicle.plate : model && model !== vehicle.model;
+  return editedDraft(draft, { ...vehicle, note: another ? '' : note });
+}
+
 /** The fields as the server will store them. */
 export const tidyFields = (fields) => ({ ...fields, ...checkForm(vehicleForm, fields).values });
+
+/** Only the fields that a booking has, without what the draft keeps beside them. */
+export const bookingFields = (fields) =>
+  Object.fromEntries(Object.keys(bookingForm).map((name) => [name, fields[name]]));
 
 /** Whether `booking` holds every one of these fields. */
 export function holdsFields(booking, fields) {

@@ -1,5 +1,6 @@
 import { bookingForm, routeForm, vehicleForm } from '@seberang/domain/booking';
 import { checkForm } from '@seberang/domain/rule';
+import { inDoubt } from './attempts';
 
 /** The screens of a new shipment, in order. */
 export const STEPS = ['Route', 'Vehicle', 'Review'];
@@ -13,8 +14,10 @@ export function stepHolding(errors) {
 
 /** The steps up to the one at which a saved draft needs the customer next. */
 export function stepsToResume(draft) {
-  const unfinished = stepHolding(checkForm(bookingForm, draft.fields).errors);
-  const last = draft.sentPrice || !unfinished ? 'Review' : unfinished;
+  const errors = { ...checkForm(bookingForm, draft.fields).errors };
+  // A date that has lapsed needs no change if it turns out to be booked already.
+  if (inDoubt(draft.attempts).length) delete errors.dropoff_date;
+  const last = stepHolding(errors) ?? 'Review';
   return STEPS.slice(0, STEPS.indexOf(last) + 1);
 }
 

@@ -1,9 +1,15 @@
 import { create } from 'zustand';
 
-/** Offline means that there is no network, or that the server did not answer. */
-export const useConnection = create(() => ({ offline: false }));
+/** `offline` means that the server is out of reach. `noNetwork` means that the phone is the cause. */
+export const useConnection = create(() => ({ offline: false, noNetwork: false }));
 
 export const useOffline = () => useConnection((connection) => connection.offline);
+
+export const useNoNetwork = () => useConnection((connection) => connection.noNetwork);
+
+export function setNoNetwork(noNetwork) {
+  if (noNetwork !== useConnection.getState().noNetwork) useConnection.setState({ noNetwork });
+}
 
 export function setOffline(offline) {
   if (offline !== useConnection.getState().offline) useConnection.setState({ offline });

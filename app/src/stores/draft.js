@@ -1,5 +1,6 @@
+import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { blankDraft, editedDraft } from '../draft/edit';
+import { blankDraft, editedDraft, withVehicle } from '../draft/edit';
 import { newId } from './newId';
 import { savedStore } from './savedStore';
 import { currentUserId, useProfile } from './session';
@@ -8,9 +9,10 @@ import { currentUserId, useProfile } from './session';
  * Drafts by user id, so that one left by an expired session returns to its owner only. Beside what
  * draft/edit.js puts in one, Confirm keeps:
  * - `requestId`: sent with every attempt. It is saved with the first edit, long before it is needed.
- * - `sentPrice`: the price in an attempt whose outcome is not known yet
- * - `missed`: whether the last attempt turned out not to have reached the server
+ * - `attempts`: what was sent under that id, until a booking turns up (see draft/attempts.js)
  * - `bookedAs`: the id of the booking that an attempt made, when the draft was edited since
+ *
+ * One that began as a visitor's checked fare has that fare as `checked`.
  */
 const useDrafts = savedStore('drafts', {});
 
@@ -20,21 +22,31 @@ export function useDraft(select = (draft) => draft) {
   return useDrafts(useShallow((drafts) => drafts[userId] && select(drafts[userId])));
 }
 
+/** Whether a Confirm is on its way. It outlasts Review, which the customer may leave meanwhile. */
+export const useConfirming = create(() => false);
+
 export const useHasDraft = () => Boolean(useDraft(() => true));
 
 /** The fields being edited, or the part of them that `select` picks. Blank until the first edit. */
-export const useDraftFields = (select = (fields) => fields) =>
-  useDraft((draft) => select(draft.fields)) ?? select(blankDraft().fields);
+export function useDraftFields(select = (fields) => fields) {
+  const userId = useProfile()?.id;
+  return useDrafts(useShallow((drafts) => select((drafts[userId] ?? blankDraft()).fields)));
+}
 
 export const savedDraft = (userId = currentUserId()) => useDrafts.getState()[userId];
 
 /** Resolves once the draft is in storage, or has been refused there. */
 export const saveDraft = (userId, draft) => useDrafts.setState({ [userId]: draft });
 
-export function editDraft(edit) {
-  const draft = savedDraft() ?? { ...blankDraft(), requestId: newId() };
-  saveDraft(currentUserId(), editedDraft(draft, edit));
-}
+const newDraft = () => ({ ...blankDraft(), requestId: newId() });
+const changeDraft = (change) => void saveDraft(currentUserId(), change(savedDraft() ?? newDraft()));
+
+export const editDraft = (edit) => changeDraft((draft) => editedDraft(draft, edit));
+export const fillVehicle = (vehicle) => changeDraft((draft) => withVehicle(draft, vehicle));
+
+/** Replaces any draft with a new one that holds `fields`. */
+export const startDraft = (fields, checked) =>
+  saveDraft(currentUserId(), { ...editedDraft(newDraft(), fields), checked });
 
 export const discardDraft = (userId = currentUserId()) => saveDraft(userId, undefined);
 

@@ -1,13 +1,19 @@
 import { savedStore } from './savedStore';
+import { useSession } from './session';
 
-/** What a visitor chose to book from Check a fare, while they sign up or sign in. */
-const useCheckedFare = savedStore('fareCheck', { fields: null });
+const NONE = { fields: null, price: null };
 
-export const keepCheckedFare = (fields) => useCheckedFare.setState({ fields });
+/** What a visitor chose to book from Check a fare, until it becomes a draft or they remove it. */
+const useStore = savedStore('fareCheck', NONE);
 
-/** Resolves with the visitor's choice, or null, and forgets it. */
-export async function takeCheckedFare() {
-  const { fields } = useCheckedFare.getState();
-  if (fields) await keepCheckedFare(null);
-  return fields;
-}
+const ifAny = (checked) => (checked.fields ? checked : undefined);
+
+export const useCheckedFare = () => useStore(ifAny);
+export const checkedFare = () => ifAny(useStore.getState());
+export const keepCheckedFare = (fields, price) => useStore.setState({ fields, price });
+export const forgetCheckedFare = () => useStore.setState(NONE);
+
+// Whoever signed in has made it theirs, so it leaves with them.
+useSession.subscribe(({ profile }, before) => {
+  if (before.profile && !profile && checkedFare()) forgetCheckedFare();
+});

@@ -7,7 +7,7 @@ const origin = (routeId) => ports[originOf(routeId)];
 const destination = (routeId) => ports[destinationOf(routeId)];
 
 export const common = {
-  language: { tag: 'en-MY', name: 'English', label: 'Language' },
+  language: { tag: 'en-MY', name: 'English', mark: 'EN', label: 'Language' },
   ...dateFormats('en'),
   brand: 'Seberang',
   back: 'Back',
@@ -23,6 +23,7 @@ export const common = {
   counter: (length, most) => `${length}/${most}`,
   lastUpdated: (instant) => `Last updated ${common.instant(instant)}`,
   offline: "You're offline. Trying to reconnect…",
+  outOfReach: "We can't reach Seberang. Trying again…",
   tabs: {
     Home: 'Home',
     History: 'History',

@@ -1,5 +1,12 @@
+import { formatPrice } from '../../money.js';
+import { unbroken } from '../../text.js';
+
 export const fareCheck = {
   title: 'Check a fare',
   whereTo: 'Where is it going?',
   book: 'Book this',
+  carried: 'Your checked fare',
+  remove: 'Remove this fare',
+  moved: (was) => `This fare has changed. It was ${unbroken(formatPrice(was))}.`,
+  closed: 'Route closed',
 };

@@ -1,4 +1,6 @@
 import { formatPrice } from '../../money.js';
+import { unbroken } from '../../text.js';
+import { common } from './common.js';
 
 export const review = {
   heading: 'Check your booking',
@@ -16,12 +18,17 @@ export const review = {
   unsure:
     "We didn't get an answer, and will find out as soon as we can. You won't be booked twice.",
   missedTitle: 'Not booked yet',
-  missed: "Your booking didn't reach us. Confirm again; you won't be booked twice.",
+  missed: "This booking didn't reach us. It is safe to confirm again; you won't be booked twice.",
+  sentVehicle: (fields) => `${common.vehicleName(fields)} · ${fields.plate}`,
+  sentTrip: ({ route_id, dropoff_date }, price) =>
+    `${common.route(route_id)}\n${common.date(dropoff_date)} · ${unbroken(formatPrice(price))}`,
   earlierTitle: 'Your earlier booking went through',
   earlier: ({ plate, booking_code }) =>
     `${plate} is booked as ${booking_code}. What you changed after confirming is not part of it, and is kept in this draft.`,
   viewEarlier: 'View that booking',
   bookedFor: (booking) => `${booking.plate} is booked for ${formatPrice(booking.quoted_price_myr)}`,
+  bothBooked: (booking, earlier) =>
+    `${review.bookedFor(booking)}. Your earlier booking for ${earlier.plate} went through too.`,
   subject: (plate) => `the booking for ${plate}`,
   fareChanged: 'The fare has changed',
   fareChangedBody: 'Nothing has been booked yet. Would you like to book at the new fare?',

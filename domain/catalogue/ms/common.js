@@ -17,7 +17,7 @@ const origin = (routeId) => ports[originOf(routeId)];
 const destination = (routeId) => ports[destinationOf(routeId)];
 
 export const common = {
-  language: { tag: 'ms-MY', name: 'Bahasa Melayu', label: 'Bahasa' },
+  language: { tag: 'ms-MY', name: 'Bahasa Melayu', mark: 'BM', label: 'Bahasa' },
   ...dateFormats(malay.name),
   brand: 'Seberang',
   back: 'Kembali',
@@ -33,6 +33,7 @@ export const common = {
   counter: (length, most) => `${length}/${most}`,
   lastUpdated: (instant) => `Kali terakhir dikemas kini ${common.instant(instant)}`,
   offline: 'Anda di luar talian. Sedang menyambung semula…',
+  outOfReach: 'Seberang tidak dapat dihubungi. Sedang mencuba lagi…',
 
   tabs: {
     Home: 'Utama',

@@ -1,4 +1,6 @@
 import { formatPrice } from '../../money.js';
+import { unbroken } from '../../text.js';
+import { common } from './common.js';
 
 export const review = {
   heading: 'Semak tempahan anda',
@@ -17,19 +19,24 @@ export const review = {
     'Tiada respons diterima. Kami akan menyemaknya secepat mungkin. Tempahan tidak akan dibuat dua kali.',
   missedTitle: 'Belum ditempah',
   missed:
-    'Tempahan anda tidak sampai kepada kami. Sahkan sekali lagi; tempahan tidak akan dibuat dua kali.',
+    'Tempahan ini tidak sampai kepada kami. Anda boleh mengesahkan sekali lagi; tempahan tidak akan dibuat dua kali.',
+  sentVehicle: (fields) => `${common.vehicleName(fields)} · ${fields.plate}`,
+  sentTrip: ({ route_id, dropoff_date }, price) =>
+    `${common.route(route_id)}\n${common.date(dropoff_date)} · ${unbroken(formatPrice(price))}`,
   earlierTitle: 'Tempahan anda sebelum ini telah berjaya',
   earlier: ({ plate, booking_code }) =>
     `${plate} telah ditempah dengan ID ${booking_code}. Perubahan selepas pengesahan tidak termasuk dalam tempahan itu, dan disimpan dalam draf ini.`,
   viewEarlier: 'Lihat tempahan itu',
   bookedFor: (booking) =>
     `${booking.plate} telah ditempah dengan tambang ${formatPrice(booking.quoted_price_myr)}`,
+  bothBooked: (booking, earlier) =>
+    `${review.bookedFor(booking)}. Tempahan anda sebelum ini untuk ${earlier.plate} juga berjaya.`,
   subject: (plate) => `tempahan untuk ${plate}`,
   fareChanged: 'Tambang telah berubah',
   fareChangedBody: 'Belum ada tempahan dibuat. Mahu menempah dengan tambang baharu?',
   oldFare: 'Tambang lama',
   newFare: 'Tambang baharu',
-  confirmAt: (price) => `Terima tambang ${formatPrice(price)}`,
+  confirmAt: (price) => `Tempah pada harga ${formatPrice(price)}`,
   notNow: 'Bukan sekarang',
   booked: 'Tempahan disahkan',
 };

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { expectedSailing } from '@seberang/domain/sailing';
+import { expectedSailing } from '@seberang/domain/expected-sailing';
 import { useDropoffWindow } from '../../hooks/useDropoffWindow';
 import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
@@ -12,7 +12,7 @@ const { ink, ground } = tones.info;
 
 /**
  * The sailing that a vehicle dropped off on `dropoffDate` should go on; with no date, the next one
- * that can still be booked for. Nothing when none is known.
+ * that can still be booked for. Nothing when none is known, or while the date is half typed.
  */
 export function ExpectedSailing({ routeId, dropoffDate, sailings = [] }) {
   const text = useText();
@@ -20,7 +20,7 @@ export function ExpectedSailing({ routeId, dropoffDate, sailings = [] }) {
   const { earliest } = useDropoffWindow();
   const dropoff_date = dropoffDate ?? earliest;
   const sailing = expectedSailing(sailings, { route_id: routeId, dropoff_date }, today);
-  if (!sailing) return null;
+  if (!sailing || !dropoff_date) return null;
   return (
     <View testID="expected-sailing" aria-live="polite" style={styles.line}>
       <Icon name="ferry" colour={ink} />

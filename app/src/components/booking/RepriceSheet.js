@@ -3,8 +3,8 @@ import { useText } from '../../stores/language';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Rows } from '../kit/Rows';
 
-/** Shows both fares before `booking` is changed to `sizeClass` at `price`. */
-export function RepriceSheet({ booking, sizeClass, price, ...sheet }) {
+/** Shows both fares before `booking` is changed to `sizeClass` at `price`, which `onConfirm` is given. */
+export function RepriceSheet({ booking, sizeClass, price, onConfirm, ...sheet }) {
   const words = useText().change.reprice;
   return (
     <ConfirmSheet
@@ -12,6 +12,7 @@ export function RepriceSheet({ booking, sizeClass, price, ...sheet }) {
       title={words.title}
       body={words.body(booking)}
       confirm={words.confirm(price)}
+      onConfirm={() => onConfirm(price)}
       keep={words.keep}
       {...sheet}
     >

@@ -8,14 +8,18 @@ import { WriteError } from '../../components/kit/Banner';
 import { Screen } from '../../components/kit/Screen';
 import { ScrollArea } from '../../components/kit/ScrollArea';
 import { Text } from '../../components/kit/Text';
+import { LanguageButton } from '../../components/account/LanguageButton';
 
 export const TitleRule = () => <View style={styles.rule} />;
 
-/** One card on a white-to-peach page, with the button that sends `write` pinned below. */
-export const AuthFrame = ({ title, intro, write, label, onSubmit, children }) => (
+/**
+ * One card on a white-to-peach page, with the button that sends `write` pinned below. `above` stands
+ * over the card.
+ */
+export const AuthFrame = ({ above, title, intro, write, label, onSubmit, children }) => (
   <Screen
     ground="dawn"
-    header={<BackHeader />}
+    header={<BackHeader action={<LanguageButton />} />}
     footer={
       <>
         <WriteError error={write.error} />
@@ -24,6 +28,7 @@ export const AuthFrame = ({ title, intro, write, label, onSubmit, children }) =>
     }
   >
     <ScrollArea>
+      {above}
       <Card style={styles.card}>
         <View style={styles.heading}>
           <Text variant="title" heading={1} style={layout.centreText}>

@@ -9,7 +9,8 @@ import { ScrollArea } from '../../components/kit/ScrollArea';
 import { Segmented } from '../../components/kit/Segmented';
 import { Text } from '../../components/kit/Text';
 import { OperatorContact } from './OperatorContact';
-import { useLanguage, useText } from '../../stores/language';
+import { chooseLanguage, useLanguage, useText } from '../../stores/language';
+import { useProfile } from '../../stores/session';
 import { layout } from '../../styles/layout';
 import { colours } from '../../styles/theme';
 
@@ -18,6 +19,8 @@ export function PrivacyScreen() {
   const text = useText();
   const inUse = useLanguage();
   const [language = inUse, setLanguage] = useState();
+  // For a visitor this is the app's own switch. An account's language is chosen in Profile.
+  const signedIn = useProfile();
   const operator = useOperator().data;
   const notice = catalogueOf(language).privacy;
   return (
@@ -27,7 +30,7 @@ export function PrivacyScreen() {
           label={text.language.label}
           options={LANGUAGE_NAMES}
           value={language}
-          onChange={setLanguage}
+          onChange={signedIn ? setLanguage : chooseLanguage}
         />
         <Card lang={language}>
           {operator?.name && (

@@ -2,6 +2,8 @@ import { View } from 'react-native';
 import { signInForm } from '@seberang/domain/account';
 import { useSignIn } from '../../api/auth';
 import { forgetPastUsers } from '../../api/session';
+import { useCarriedFare } from '../../api/tariff';
+import { CheckedFare } from '../../components/draft/CheckedFare';
 import { AuthFrame } from './AuthFrame';
 import { EmailField } from '../../components/account/fields';
 import { ForgetDevice } from './ForgetDevice';
@@ -16,6 +18,7 @@ import { layout } from '../../styles/layout';
 
 export function SignInScreen({ navigation, route }) {
   const text = useText();
+  const carried = useCarriedFare();
   const expiredEmail = useSession((session) => session.expiredEmail);
   const form = useForm(signInForm, { email: route.params?.email ?? expiredEmail ?? '' });
   const signIn = useSignIn();
@@ -40,6 +43,7 @@ export function SignInScreen({ navigation, route }) {
 
   return (
     <AuthFrame
+      above={<CheckedFare {...carried} />}
       title={text.auth.signInGreeting}
       label={text.auth.signIn}
       write={signIn}

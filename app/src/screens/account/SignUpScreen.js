@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { signUpForm } from '@seberang/domain/account';
 import { useSignUp } from '../../api/auth';
+import { useCarriedFare } from '../../api/tariff';
+import { CheckedFare } from '../../components/draft/CheckedFare';
 import { AuthFrame } from './AuthFrame';
 import { EmailField, NameField, PhoneField } from '../../components/account/fields';
 import { Banner } from '../../components/kit/Banner';
@@ -12,6 +14,7 @@ import { layout } from '../../styles/layout';
 
 export function SignUpScreen({ navigation, route }) {
   const text = useText();
+  const carried = useCarriedFare();
   const form = useForm(signUpForm, { email: route.params?.email ?? '' });
   const signUp = useSignUp();
   const submit = form.sender(signUp);
@@ -19,6 +22,7 @@ export function SignUpScreen({ navigation, route }) {
 
   return (
     <AuthFrame
+      above={<CheckedFare {...carried} />}
       title={text.auth.signUpGreeting}
       label={text.auth.signUp}
       write={signUp}

@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTariff } from '../../api/tariff';
+import { useCarriedFare, useTariff } from '../../api/tariff';
+import { CheckedFare } from '../../components/draft/CheckedFare';
 import { TitleRule } from './AuthFrame';
 import { DeletedBanner } from './DeletedBanner';
 import { Harbour } from './Harbour';
@@ -13,7 +12,6 @@ import { useTextColumn } from '../../components/kit/measures';
 import { Screen } from '../../components/kit/Screen';
 import { ScrollArea } from '../../components/kit/ScrollArea';
 import { Text } from '../../components/kit/Text';
-import { takeCheckedFare } from '../../stores/fareCheck';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
@@ -24,8 +22,7 @@ export function WelcomeScreen({ navigation }) {
   const paddingTop = useSafeAreaInsets().top + space.l;
   const half = useTextColumn(150);
   useTariff(); // Loaded ahead, so that Check a fare opens at once.
-  // A visitor who comes back here has given up signing up, so their checked fare is dropped.
-  useFocusEffect(useCallback(() => void takeCheckedFare(), []));
+  const { checked, tariff } = useCarriedFare();
   return (
     <Screen
       ground="dawn"
@@ -66,8 +63,11 @@ export function WelcomeScreen({ navigation }) {
       <ScrollArea>
         <LanguageSwitch />
         <DeletedBanner />
+        <CheckedFare checked={checked} tariff={tariff} />
         <View style={styles.pitch}>
-          {height >= 640 && <Harbour height={Math.min(280, height * 0.3)} />}
+          {height >= (checked ? 840 : 640) && (
+            <Harbour height={Math.min(280, height * (checked ? 0.15 : 0.3))} />
+          )}
           <Text variant="title" heading={2} style={layout.centreText}>
             {text.welcome.title}
           </Text>

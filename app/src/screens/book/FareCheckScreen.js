@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useSailings } from '../../api/sailings';
-import { useTariff } from '../../api/tariff';
 import { ExpectedSailing } from '../../components/booking/ExpectedSailing';
 import { Button, TextButton } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
@@ -10,6 +9,9 @@ import { LastUpdated } from '../../components/kit/LastUpdated';
 import { Screen } from '../../components/kit/Screen';
 import { ScrollArea } from '../../components/kit/ScrollArea';
 import { Text } from '../../components/kit/Text';
+import { LanguageButton } from '../../components/account/LanguageButton';
+import { ClosedRoute } from './ClosedRoute';
+import { isClosed } from '@seberang/domain/tariff';
 import { RouteCards } from './RouteCards';
 import { RoutePorts } from './RoutePorts';
 import { RunningFare } from './RunningFare';
@@ -26,19 +28,19 @@ import { colours } from '../../styles/theme';
 export function FareCheckScreen({ navigation }) {
   const text = useText();
   const words = text.fareCheck;
-  const tariff = useTariff();
   const sailings = useSailings().data;
-  const { form, price, book } = useFareCheck(tariff.data, navigation);
+  const { tariff, form, price, checked, book } = useFareCheck(navigation);
   const { values: fields, change } = form;
+  const changeRoute = () => change({ route_id: null });
 
   return (
     <Screen
       ground="backdrop"
-      header={<BackHeader dark title={words.title} />}
+      header={<BackHeader dark title={words.title} action={<LanguageButton dark />} />}
       footer={
         price && (
           <>
-            <RunningFare tariff={tariff.data} fields={fields} />
+            <RunningFare tariff={tariff.data} fields={fields} checked={checked} />
             <Button label={words.book} onPress={book} />
           </>
         )
@@ -54,19 +56,22 @@ export function FareCheckScreen({ navigation }) {
             <RouteCards tariff={tariff.data} onChoose={(route_id) => change({ route_id })} />
           </>
         )}
-        {fields.route_id && (
+        {tariff.data && fields.route_id && (
           <>
+            <ClosedRoute tariff={tariff.data} fields={fields} onChange={changeRoute} />
             <Card>
               <View style={layout.row}>
                 <RoutePorts routeId={fields.route_id} />
                 <TextButton
                   icon="pencil"
                   spoken={text.review.editRoute}
-                  onPress={() => change({ route_id: null })}
+                  onPress={changeRoute}
                   style={layout.centre}
                 />
               </View>
-              <ExpectedSailing routeId={fields.route_id} sailings={sailings} />
+              {!isClosed(tariff.data, fields) && (
+                <ExpectedSailing routeId={fields.route_id} sailings={sailings} />
+              )}
             </Card>
             <Card>
               <VehicleTypeField form={form} />

@@ -3,11 +3,12 @@ import { useOperator } from '../../api/operator';
 import { useSailings } from '../../api/sailings';
 import { Banner } from '../../components/kit/Banner';
 import { ClassAdvice } from '../../components/vehicle/ClassAdvice';
-import { EarlierAttempt } from '../../components/draft/EarlierAttempt';
+import { Attempts } from '../../components/draft/Attempts';
+import { ClosedRoute } from './ClosedRoute';
 import { FareChangedSheet } from './FareChangedSheet';
 import { ReviewTicket } from './ReviewTicket';
 import { StepFrame } from './StepFrame';
-import { takesBookings } from '@seberang/domain/tariff';
+import { isClosed } from '@seberang/domain/tariff';
 import { editDraft } from '../../stores/draft';
 import { useText } from '../../stores/language';
 import { useReview } from './useReview';
@@ -15,7 +16,8 @@ import { useReview } from './useReview';
 export function ReviewScreen({ navigation }) {
   const text = useText();
   const review = useReview(navigation);
-  const { tariff, fields, price, button, confirm } = review;
+  const { tariff, fields, held, button, confirm } = review;
+  const { price } = held;
   const sailings = useSailings().data;
   const operator = useOperator().data;
   const active = useActiveBookings();
@@ -26,20 +28,11 @@ export function ReviewScreen({ navigation }) {
       step="Review"
       tariff={tariff}
       fields={fields}
+      was={held.was}
       offlineText={text.review.offline}
-      button={{ ...button, label: text.review.confirm, onPress: confirm }}
+      button={{ ...button, label: text.review.confirm, onPress: () => confirm(price) }}
     >
-      {review.unsure && (
-        <Banner
-          urgent
-          tone="warning"
-          title={text.review.unsureTitle}
-          message={text.review.unsure}
-        />
-      )}
-      {review.missed && (
-        <Banner urgent tone="danger" title={text.review.missedTitle} message={text.review.missed} />
-      )}
+      <Attempts urgent active={active.data} />
       {review.refusal && <Banner urgent tone="danger" message={review.refusal} />}
       {review.dateError && (
         <Banner
@@ -49,33 +42,34 @@ export function ReviewScreen({ navigation }) {
           action={toStep('Route', text.review.changeDate)}
         />
       )}
-      {tariff.data && !price && (
+      <ClosedRoute
+        tariff={tariff.data}
+        fields={fields}
+        onChange={() => navigation.popTo('Route')}
+      />
+      {!price && !isClosed(tariff.data, fields) && (
         <Banner
           urgent
           tone="danger"
           message={text.messages.noFare}
-          action={
-            takesBookings(tariff.data, fields.route_id)
-              ? toStep('Vehicle', text.review.changeClass)
-              : toStep('Route', text.review.changeRoute)
-          }
+          action={toStep('Vehicle', text.review.changeClass)}
         />
       )}
-      <EarlierAttempt active={active.data} />
-      <ClassAdvice tariff={tariff.data} fields={fields} onChange={editDraft} />
+      <ClassAdvice tariff={tariff.data} fields={fields} locked={button.busy} onChange={editDraft} />
       <ReviewTicket
         fields={fields}
         locked={button.busy}
-        sailings={sailings}
+        sailings={review.dateError ? [] : sailings}
         operator={operator}
         onEdit={navigation.popTo}
       />
-      {review.fareChange && (
+      {held.asking && (
         <FareChangedSheet
-          {...review.fareChange}
+          was={held.was}
+          price={price}
           write={{ button }}
           onConfirm={confirm}
-          onClose={review.dismissFareChange}
+          onClose={held.stopAsking}
         />
       )}
     </StepFrame>

@@ -61,7 +61,7 @@ export function ReviewTicket({ fields, locked, sailings, operator, onEdit }) {
       <View style={layout.row}>
         <RoutePorts routeId={fields.route_id} />
       </View>
-      <Rows rows={[[text.labels.dropoff, text.date(fields.dropoff_date)]]} />
+      <Rows rows={[[text.labels.dropoff, fields.dropoff_date && text.date(fields.dropoff_date)]]} />
       <ExpectedSailing
         routeId={fields.route_id}
         dropoffDate={fields.dropoff_date}

@@ -28,7 +28,7 @@ function RouteCard({ tariff, routeId, chosen, onChoose }) {
       {...state}
     >
       <View style={layout.row}>
-        <RoutePorts routeId={routeId} muted={disabled} />
+        <RoutePorts routeId={routeId} />
         <ChoiceMark {...state} />
       </View>
       <View style={styles.fares}>

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { routeForm } from '@seberang/domain/booking';
 import { useActiveBookings } from '../../api/bookings';
@@ -8,7 +10,7 @@ import { Card } from '../../components/kit/Card';
 import { DateField } from '../../components/kit/DateField';
 import { Banner } from '../../components/kit/Banner';
 import { ScrollTarget } from '../../components/kit/ScrollArea';
-import { EarlierAttempt } from '../../components/draft/EarlierAttempt';
+import { Attempts } from '../../components/draft/Attempts';
 import { RouteCards } from './RouteCards';
 import { StepFrame } from './StepFrame';
 import { useText } from '../../stores/language';
@@ -16,7 +18,7 @@ import { useDropoffWindow } from '../../hooks/useDropoffWindow';
 import { useFields } from '../../hooks/useForm';
 import { useRefusal } from './useRefusal';
 import { bookableRoute } from './rules';
-import { takesBookings } from '@seberang/domain/tariff';
+import { isUnbookable } from '@seberang/domain/tariff';
 import { editDraft, useDraftFields } from '../../stores/draft';
 import { space } from '../../styles/theme';
 
@@ -26,10 +28,21 @@ const shownHere = ({ route_id, dropoff_date, size_class }) => ({
   size_class,
 });
 
+/** Calls `run` once this has been laid out on the screen in front. */
+function WhenInFront({ run }) {
+  const inFront = useIsFocused();
+  const onFrame = useEffectEvent(run);
+  useEffect(() => {
+    const frame = inFront && requestAnimationFrame(() => onFrame());
+    return () => cancelAnimationFrame(frame);
+  }, [inFront]);
+  return null;
+}
+
 export function RouteScreen({ navigation }) {
   const text = useText();
   const fields = useDraftFields(shownHere);
-  const tariff = useTariff((latest) => fields.route_id && !takesBookings(latest, fields.route_id));
+  const tariff = useTariff((latest) => isUnbookable(latest, fields));
   const sailings = useSailings().data;
   const active = useActiveBookings();
   const days = useDropoffWindow();
@@ -40,6 +53,7 @@ export function RouteScreen({ navigation }) {
     eager: ['route_id', 'dropoff_date'],
   });
   const routeError = form.errorOf('route_id');
+  const dateError = form.errorOf('dropoff_date');
   const next = () => form.submit(() => navigation.navigate('Vehicle'));
 
   function choose(route_id) {
@@ -54,7 +68,7 @@ export function RouteScreen({ navigation }) {
       fields={fields}
       button={{ label: text.steps.next, onPress: next }}
     >
-      <EarlierAttempt active={active.data} />
+      <Attempts active={active.data} />
       <ScrollTarget ref={form.anchor('route_id')}>
         {routeError && <Banner tone="danger" message={routeError} />}
         <RouteCards tariff={tariff.data} value={fields.route_id} onChoose={choose} />
@@ -65,17 +79,20 @@ export function RouteScreen({ navigation }) {
             label={text.routeStep.date}
             hint={text.routeStep.dateHint}
             value={fields.dropoff_date}
-            error={form.errorOf('dropoff_date')}
+            error={dateError}
             onChange={(dropoff_date) => editDraft({ dropoff_date })}
             {...days}
           />
-          <ExpectedSailing
-            routeId={fields.route_id}
-            dropoffDate={fields.dropoff_date}
-            sailings={sailings}
-          />
+          {!dateError && (
+            <ExpectedSailing
+              routeId={fields.route_id}
+              dropoffDate={fields.dropoff_date}
+              sailings={sailings}
+            />
+          )}
         </Card>
       </ScrollTarget>
+      {dateError && !routeError && <WhenInFront run={() => form.focus('dropoff_date')} />}
     </StepFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useText } from '../../stores/language';
-import { useHasDraft } from '../../stores/draft';
+import { useDraft, useHasDraft } from '../../stores/draft';
 import { Button, IconButton } from '../../components/kit/Button';
 import { DeferredOffscreen } from '../../components/kit/DeferredOffscreen';
 import { Placeholder } from '../../components/kit/EmptyState';
@@ -14,10 +14,11 @@ import { RunningFare } from './RunningFare';
 import { Steps } from './Steps';
 
 /** The frame of a booking step. Its content shows once the tariff, a resource, has loaded. */
-export function StepFrame({ step, tariff, fields, button, offlineText, children }) {
+export function StepFrame({ step, tariff, fields, was, button, offlineText, children }) {
   const text = useText();
   const navigation = useNavigation();
   const hasDraft = useHasDraft();
+  const checked = useDraft((draft) => draft.checked);
   const [discarding, setDiscarding] = useState(false);
   const discard = hasDraft && (
     <IconButton
@@ -40,7 +41,7 @@ export function StepFrame({ step, tariff, fields, button, offlineText, children 
         }
         footer={
           <>
-            <RunningFare tariff={tariff.data} fields={fields} />
+            <RunningFare tariff={tariff.data} fields={fields} checked={checked} was={was} />
             <Button {...button} disabled={button.disabled || !tariff.data} />
           </>
         }

@@ -4,7 +4,8 @@ import { useActiveBookings } from '../../api/bookings';
 import { useTariff } from '../../api/tariff';
 import { Card } from '../../components/kit/Card';
 import { TextField } from '../../components/kit/TextField';
-import { EarlierAttempt } from '../../components/draft/EarlierAttempt';
+import { Attempts } from '../../components/draft/Attempts';
+import { ClosedRoute } from './ClosedRoute';
 import { EarlierVehicles } from './EarlierVehicles';
 import { StepFrame } from './StepFrame';
 import { VehicleFields } from '../../components/vehicle/VehicleFields';
@@ -13,15 +14,13 @@ import { useText } from '../../stores/language';
 import { useFields } from '../../hooks/useForm';
 import { useRefusal } from './useRefusal';
 import { bookableClass, bookablePlate } from './rules';
-import { fareOf } from '@seberang/domain/tariff';
-import { editDraft, useDraftFields } from '../../stores/draft';
+import { isClosed, isUnbookable } from '@seberang/domain/tariff';
+import { editDraft, fillVehicle, useDraftFields } from '../../stores/draft';
 
 export function VehicleScreen({ navigation }) {
   const text = useText();
   const fields = useDraftFields();
-  const tariff = useTariff(
-    (latest) => fields.size_class && !fareOf(latest, fields.route_id, fields.size_class),
-  );
+  const tariff = useTariff((latest) => isUnbookable(latest, fields));
   const active = useActiveBookings();
   const past = useBookingList({ status: 'past' });
   const rules = {
@@ -33,7 +32,10 @@ export function VehicleScreen({ navigation }) {
     refusal: useRefusal(),
     eager: ['size_class', 'note'],
   });
-  const next = () => form.submit(() => navigation.navigate('Review'));
+  const next = () =>
+    isClosed(tariff.data, fields)
+      ? navigation.popTo('Route')
+      : form.submit(() => navigation.navigate('Review'));
 
   return (
     <StepFrame
@@ -42,13 +44,18 @@ export function VehicleScreen({ navigation }) {
       fields={fields}
       button={{ label: text.vehicleStep.next, onPress: next }}
     >
-      <EarlierAttempt active={active.data} />
+      <ClosedRoute
+        tariff={tariff.data}
+        fields={fields}
+        onChange={() => navigation.popTo('Route')}
+      />
+      <Attempts active={active.data} />
       <Card>
         <EarlierVehicles
           past={past.data}
           active={active.data}
           plate={fields.plate}
-          onPick={editDraft}
+          onPick={fillVehicle}
         />
         <VehicleTypeField form={form} />
         <VehicleFields form={form} tariff={tariff.data} active={active.data} />

@@ -1,19 +1,19 @@
 import { routeForm, vehicleForm } from '@seberang/domain/booking';
 import { refuse } from '@seberang/domain/rule';
-import { fareOf, takesBookings } from '@seberang/domain/tariff';
+import { fareOf, isClosed } from '@seberang/domain/tariff';
 
 // The shared rules for route, class and plate, narrowed to what the app knows can be booked.
 
-export const bookableRoute = (tariff) => (routeId) => {
-  const result = routeForm.route_id(routeId);
-  const gone = result.value && tariff && !takesBookings(tariff, routeId);
-  return gone ? refuse('routeUnavailable') : result;
+export const bookableRoute = (tariff) => (route_id) => {
+  const result = routeForm.route_id(route_id);
+  return result.value && isClosed(tariff, { route_id }) ? refuse('routeUnavailable') : result;
 };
 
+/** A closed route is not the vehicle's fault. */
 export const bookableClass = (tariff) => (sizeClass, fields) => {
   const result = vehicleForm.size_class(sizeClass, fields);
   const gone = result.value && tariff && !fareOf(tariff, fields.route_id, sizeClass);
-  return gone ? refuse('noFare') : result;
+  return gone && !isClosed(tariff, fields) ? refuse('noFare') : result;
 };
 
 /** The server has the last word on a plate that is on none of the `active` bookings. */

@@ -3,22 +3,20 @@ import { isActive } from '@seberang/domain/status';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useContext, useEffect } from 'react';
-import { create } from 'zustand';
+import { useNewestActiveId } from '../../api/bookings';
 import { confirmDraft, settleDraft } from '../../api/confirm';
 import { correctFare } from '../../api/tariff';
 import { useWriteWithoutId } from '../../api/useWrite';
 import { askAfterBooking } from '../../notifier/permission';
+import { inDoubt } from '../../draft/attempts';
 import { isInSteps } from '../../draft/steps';
-import { useDraft } from '../../stores/draft';
+import { useConfirming, useDraft } from '../../stores/draft';
 import { currentText } from '../../stores/language';
 import { currentUserId } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 
-/** Whether a Confirm is on its way. It outlasts Review, which the customer may leave meanwhile. */
-export const useConfirming = create(() => false);
-
 /** Tells the customer of their booking, and opens it if they are still in the steps of its draft. */
-function announce(navigation, { booking, asShown, draftKept }) {
+function announce(navigation, { booking, earlier, asShown, draftKept }) {
   if (booking.user_id !== currentUserId()) return;
   const words = currentText().review;
   const opening = !draftKept && isInSteps(navigation);
@@ -28,7 +26,8 @@ function announce(navigation, { booking, asShown, draftKept }) {
     });
   }
   if (!isActive(booking.status)) return;
-  showToast(opening && asShown ? words.booked : words.bookedFor(booking));
+  if (earlier) showToast(words.bothBooked(booking, earlier));
+  else showToast(opening && asShown ? words.booked : words.bookedFor(booking));
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   askAfterBooking();
 }
@@ -55,16 +54,21 @@ export function useConfirm() {
   });
 }
 
-/** Finds out by itself how an unanswered Confirm ended, on any screen and after a restart. */
+/**
+ * Finds out by itself how an unanswered Confirm ended, on any screen. One that was missed can still
+ * arrive, so it asks again at each start, and whenever a new booking shows among the customer's.
+ */
 export function useSettleDraft(navigation) {
   const cache = useQueryClient();
   const restoring = useIsRestoring();
   const confirming = useConfirming();
-  const unsure = useDraft((draft) => draft.sentPrice && draft.requestId);
+  const unsettled = useDraft((draft) => draft.attempts?.length > 0 && draft.requestId);
+  const doubts = useDraft((draft) => inDoubt(draft.attempts).length);
+  const newest = useNewestActiveId();
   useEffect(() => {
-    if (!unsure || confirming || restoring) return undefined;
+    if (!unsettled || confirming || restoring) return undefined;
     let wanted = true;
     settleDraft(cache, () => wanted).then((ending) => ending && announce(navigation, ending));
     return () => void (wanted = false);
-  }, [cache, navigation, unsure, confirming, restoring]);
+  }, [cache, navigation, unsettled, doubts, newest, confirming, restoring]);
 }

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { isInSteps } from '../../draft/steps';
-import { onDraftsChangedElsewhere, savedDraft } from '../../stores/draft';
-import { useConfirming } from './useConfirm';
+import { onDraftsChangedElsewhere, savedDraft, useConfirming } from '../../stores/draft';
 
 /** Closes the steps of a draft that another tab has booked or discarded. */
 export function useLeaveGoneDraft(navigation) {

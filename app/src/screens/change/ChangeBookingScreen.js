@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { NOTE_LIMIT } from '@seberang/domain/booking';
+import { fareOf } from '@seberang/domain/tariff';
+import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
 import { useBooking } from '../../api/bookings';
 import { useSailings } from '../../api/sailings';
 import { useTariff } from '../../api/tariff';
@@ -30,7 +32,9 @@ function ChangeForm({ resource, part }) {
   const words = text.change;
   const booking = resource.data;
   const sailings = useSailings().data;
-  const tariff = useTariff();
+  const tariff = useTariff((latest) =>
+    CLASSES_BY_TYPE[booking.vehicle_type].some((one) => !fareOf(latest, booking.route_id, one)),
+  );
   const change = useChangeForm(booking, tariff.data);
   const { form, fields, write, meanwhile, offer, guard } = change;
   const shows = (name) => fields.includes(PARTS[name]) && (!PARTS[part] || part === name);
@@ -70,7 +74,7 @@ function ChangeForm({ resource, part }) {
             {shows('vehicle') && !tariff.data && <Placeholder resource={tariff} cards={1} />}
             {shows('vehicle') && tariff.data && (
               <Card>
-                <VehicleFields form={form} tariff={change.tariff} />
+                <VehicleFields form={form} tariff={change.tariff} typeFixed />
                 {fields.includes('note') && (
                   <TextField
                     {...form.field('note')}

@@ -62,6 +62,7 @@ export function useChangeForm(booking, tariff) {
   const write = useChangeBooking(booking);
   // The booking as it stood before the edits, or when its later changes were acknowledged.
   const [seen, setSeen] = useState(booking);
+  // The price in the sheet that asks about a new class. No refresh moves it.
   const [offer, setOffer] = useState(null);
 
   const locked = write.pending || write.outcome === 'done';
@@ -82,25 +83,28 @@ export function useChangeForm(booking, tariff) {
   const overtaken = !locked && Object.keys(meanwhile).length > 0;
   const newClass = checked.values.size_class;
   const newPrice = newClass && fareOf(tariff, booking.route_id, newClass);
+  if (offer && !newPrice && !locked) setOffer(null);
 
   function onSaved(changes) {
     guard.finish();
     showToast(text.change.saved({ ...booking, ...changes }));
   }
-  const save = form.sender(write, onSaved, {
-    toBody: (changes) => (newClass ? { ...changes, expected_price_myr: offer } : changes),
-    onError(error) {
-      if (error.code === 'fare_changed') setOffer(error.body.price_myr);
-      else if (error.kind === 'refused') setOffer(null);
-    },
-  });
+  function onError(error) {
+    if (error.code === 'fare_changed') setOffer(error.body.price_myr);
+    else if (error.kind === 'refused') setOffer(null);
+  }
+  /** A new class is saved at `price`, the one on the button that was pressed. */
+  function save(price) {
+    const toBody = (changes) => ({ ...changes, expected_price_myr: price });
+    form.sender(write, onSaved, { toBody, onError })();
+  }
 
   return {
     form,
     fields,
     write,
     locked,
-    newPrice,
+    newPrice: offer ?? newPrice,
     /** Today's fares, but with the quoted one for the class that is booked. */
     tariff: tariff && withFare(tariff, booking, booking.quoted_price_myr),
     unsaved,
@@ -116,7 +120,7 @@ export function useChangeForm(booking, tariff) {
     },
     /** A new class is first offered at a price, and then saved at that price or not at all. */
     offer: overtaken ? null : offer,
-    submit: newPrice ? () => form.submit(() => setOffer(newPrice)) : save,
+    submit: () => (newPrice ? form.submit(() => setOffer(newPrice)) : save()),
     acceptOffer: save,
     declineOffer: () => setOffer(null),
   };

@@ -1,19 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { stepsToResume } from '../../draft/steps';
-import { discardDraft, editDraft, savedDraft } from '../../stores/draft';
-import { takeCheckedFare } from '../../stores/fareCheck';
+import { discardDraft, savedDraft, startDraft } from '../../stores/draft';
+import { checkedFare, forgetCheckedFare } from '../../stores/fareCheck';
+
+function open(navigation, fields, checked) {
+  if (fields) startDraft(fields, checked);
+  else if (savedDraft()) discardDraft();
+  if (checked) forgetCheckedFare();
+  navigation.navigate('Route');
+}
 
 /** Ways into the booking steps. Nothing replaces a waiting draft, or opens it, without asking. */
 export function useNewShipment() {
   const navigation = useNavigation();
-  const [pending, setPending] = useState(null);
+  const onHome = useRoute().name === 'Home';
+  // A fare that was checked before signing in is taken up as soon as Home opens.
+  const [arrival] = useState(() => onHome && checkedFare());
+  const [pending, setPending] = useState(() =>
+    arrival && savedDraft() ? { fields: arrival.fields, checked: arrival } : null,
+  );
 
-  function begin(fields) {
+  function begin({ fields, checked }) {
     setPending(null);
-    if (savedDraft()) discardDraft();
-    if (fields) editDraft(fields);
-    navigation.navigate('Route');
+    open(navigation, fields, checked);
   }
 
   function resume() {
@@ -21,20 +31,29 @@ export function useNewShipment() {
     stepsToResume(savedDraft()).forEach((step) => navigation.navigate(step));
   }
 
-  const start = (fields) => (savedDraft() ? setPending({ fields }) : begin(fields));
+  /** Starts a draft that holds `fields`, or else the checked fare if one is waiting. */
+  function start(fields) {
+    const checked = fields ? undefined : checkedFare();
+    const wanted = { fields: fields ?? checked?.fields, checked };
+    if (savedDraft()) setPending(wanted);
+    else begin(wanted);
+  }
 
-  const startFromFareCheck = useEffectEvent(() =>
-    takeCheckedFare().then((fields) => fields && start(fields)),
-  );
-  useEffect(() => void startFromFareCheck(), []);
+  useEffect(() => {
+    if (arrival && !savedDraft()) open(navigation, arrival.fields, arrival);
+  }, [navigation, arrival]);
 
   return {
-    start: () => start(),
+    start,
     resume,
     /** While the customer is being asked, the props of the sheet that asks. */
     question: pending && {
-      onResume: resume,
-      onStartAfresh: () => begin(pending.fields),
+      checked: pending.checked,
+      onResume() {
+        if (pending.checked) forgetCheckedFare();
+        resume();
+      },
+      onStartAfresh: () => begin(pending),
       onClose: () => setPending(null),
     },
   };

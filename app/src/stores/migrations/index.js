@@ -1,4 +1,5 @@
 import { cacheToFormat2 } from './cache';
+import { draftsToFormat2 } from './drafts';
 import { noticesToFormat2 } from './notices';
 
 /**
@@ -8,6 +9,7 @@ import { noticesToFormat2 } from './notices';
  */
 const STEPS = {
   cache: { 2: cacheToFormat2 },
+  drafts: { 2: draftsToFormat2 },
   notices: { 2: noticesToFormat2 },
 };
 
