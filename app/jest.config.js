@@ -3,6 +3,7 @@ const ONLY = {
   ios: [
     'flows/account',
     'flows/confirm',
+    'flows/corrections',
     'flows/counter',
     'flows/draft',
     'flows/leaving',
@@ -21,6 +22,7 @@ const ONLY = {
     'flows/malay',
     'flows/offline',
     'flows/sailings',
+    'flows/ship-dates',
     'flows/ship-list',
     'flows/staff',
     'flows/tracking',
