@@ -2,6 +2,7 @@
 const ONLY = {
   ios: [
     'flows/account',
+    'flows/checked-fare',
     'flows/confirm',
     'flows/corrections',
     'flows/counter',
@@ -26,6 +27,7 @@ const ONLY = {
     'flows/ship-list',
     'flows/staff',
     'flows/tracking',
+    'reviewSequences',
   ],
 };
 

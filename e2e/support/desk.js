@@ -1,5 +1,7 @@
 // Stretches of the staff screens that many scenarios pass through.
+import assert from 'node:assert/strict';
 import { signIn } from './steps.js';
+import { eventually, matches } from './user.js';
 
 export const SEARCH = 'Search by ID, plate, name or mobile number';
 export const NOTE = 'Note (optional)';
@@ -21,14 +23,24 @@ export const seeRows = (user, ...bookings) =>
   );
 
 /** Types `code` as a scanner does, wherever the focus is. */
-export const scan = (user, code, { prefix = '', suffix = '\n' } = {}) =>
-  user.platform === 'web'
-    ? user.page().keyboard.type(prefix + code + suffix)
-    : user.pressKeys(prefix + code + suffix);
+export async function scan(user, code, { prefix = '', suffix = '\n' } = {}) {
+  if (user.platform !== 'web') return user.pressKeys(prefix + code + suffix);
+  const { keyboard } = user.page();
+  await keyboard.type(prefix + code);
+  // Sent together, as a scanner's are, however busy the machine is.
+  await Promise.all([...suffix].map((key) => keyboard.press(key === '\t' ? 'Tab' : key)));
+}
 
 /** This booking is the one that is open. */
 export const seeOpen = (user, { booking_code }) =>
   user.seeParts('booking-code', [new RegExp([...booking_code].join('\\s?'))]);
+
+/** In a browser, the keyboard's focus is on the control with this name. */
+export const seeFocus = (user, name) =>
+  eventually(async () => {
+    const focused = await user.page().evaluate(() => document.activeElement.ariaLabel);
+    assert.ok(matches(name, focused), `${name} should have the focus, not ${focused}`);
+  });
 
 export async function saveUpdate(user) {
   await user.tap('Save update');

@@ -27,10 +27,8 @@ const LOOKS = {
 export function Button({ label, icon, look = 'primary', busy, disabled, autoFocus, onPress }) {
   const button = useRef(null);
   useEffect(() => {
-    if (!autoFocus) return undefined;
-    // A frame later, once a sheet has noted where the focus came from.
-    const frame = requestAnimationFrame(() => button.current?.focus({ preventScroll: true }));
-    return () => cancelAnimationFrame(frame);
+    // After a sheet has noted where the focus came from, but before the next key can reach its Close.
+    if (autoFocus) queueMicrotask(() => button.current?.focus({ preventScroll: true }));
   }, [autoFocus]);
   const { ink, box } = LOOKS[disabled ? 'disabled' : look];
   return (

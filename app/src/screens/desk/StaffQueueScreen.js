@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DeskHeader } from '../../components/desk/DeskHeader';
 import { QueueControls } from './QueueControls';
@@ -6,13 +7,12 @@ import { EmptyPanel } from './UpdateFrames';
 import { List } from '../../components/kit/List';
 import { useWide } from '../../components/kit/measures';
 import { Screen } from '../../components/kit/Screen';
-import { SearchField } from '../../components/kit/SearchField';
 import { useQueue } from './useQueue';
 import { finishBooking, noteOpening, useScanCount } from '../../stores/desk';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
-import { hasFinePointer } from './pointer';
+import { DeskSearch } from './DeskSearch';
 import { UpdatePanel } from './UpdatePanel';
 
 const ROOMY_WIDTH = 1440;
@@ -36,9 +36,11 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
     finishBooking();
   }
 
-  const { filter, search, box, list, counts } = useQueue(params, show);
+  const box = useRef(null);
+  const [search, setSearch] = useState('');
+  const { filter, list, counts } = useQueue(params, search);
   function narrow(edit) {
-    box.onChangeText('');
+    box.current.clear();
     navigation.setParams(edit);
   }
 
@@ -64,12 +66,7 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
     />
   );
   const searchBox = (
-    <SearchField
-      {...box}
-      autoFocus={wide && !opened && hasFinePointer()}
-      label={words.search}
-      placeholder={words.searchExample}
-    />
+    <DeskSearch ref={box} autoFocus={wide && !opened} onSearch={setSearch} show={show} />
   );
   const empty = {
     icon: 'magnify',

@@ -4,7 +4,6 @@ import { STATUSES } from '@seberang/domain/status';
 import { useState } from 'react';
 import { useBookingList } from '../../api/bookingList';
 import { usePort } from '../../stores/desk';
-import { useDeskSearch } from './useDeskSearch';
 
 /** An address can hold anything, and a list means nothing without a port. */
 function filterIn(params = {}, port) {
@@ -22,13 +21,12 @@ function useCounts(scope, page) {
   return held.scope === scope ? held.counts : undefined;
 }
 
-/** The desk's list for the screen's `params`, or for its search. `show` opens and closes bookings. */
-export function useQueue(params, show) {
+/** The desk's list for the screen's `params`, or for its `search`. */
+export function useQueue(params, search) {
   const port = usePort();
   const filter = filterIn(params, port);
-  const { search, box } = useDeskSearch(show);
   const asked = search ? { search } : { ...filter, port: filter.list && port };
   const list = useBookingList({ ...asked, counts: port });
   const counts = useCounts(`${port} ${filter.route}`, list.page);
-  return { filter, search, box, list, counts };
+  return { filter, list, counts };
 }

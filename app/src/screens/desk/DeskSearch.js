@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { wholeCode } from '@seberang/domain/booking-search';
 import { checkPlate } from '@seberang/domain/plate';
 import { tidy } from '@seberang/domain/text';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useFindByPlate } from '../../api/bookingLookup';
 import { SEARCH_PAUSE_MS } from '../../config/timing';
 import { onBookingFinished, onScanned } from '../../stores/desk';
+import { useText } from '../../stores/language';
+import { SearchField } from '../../components/kit/SearchField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { hasFinePointer } from './pointer';
 import { useTypeAnywhere } from './useTypeAnywhere';
@@ -16,11 +18,12 @@ const LONGEST_NAME = 80;
 const searchOf = (typed) => Array.from(tidy(typed)).slice(0, LONGEST_NAME).join('');
 
 /**
- * The desk's search box. `search` is its text once typing has paused. Enter does not wait, and
- * calls `show` with a whole ID, or with the id of the active booking that has exactly that plate.
- * Whatever else is typed is only listed, and `show()` closes the booking that was open.
+ * The desk's search box. `onSearch` gets its text once typing has paused, so that a key draws only
+ * the box. Enter does not wait, and calls `show` with a whole ID, or with the id of the active booking
+ * that has exactly that plate. Anything else is only listed, and `show()` closes what was open.
  */
-export function useDeskSearch(show) {
+export function DeskSearch({ ref, autoFocus, onSearch, show }) {
+  const words = useText().queue;
   const navigation = useNavigation();
   const findByPlate = useFindByPlate();
   const input = useRef(null);
@@ -49,6 +52,9 @@ export function useDeskSearch(show) {
     if (booking && latest.current === asked && navigation.isFocused()) show(booking.id);
   }
 
+  const search = searchOf(!typed || typed === entered ? typed : paused);
+  useEffect(() => void onSearch(search), [onSearch, search]);
+  useImperativeHandle(ref, () => ({ clear: () => onChangeText('') }));
   useEffect(() => onScanned(() => onChangeText('')), []);
   useEffect(
     () =>
@@ -65,16 +71,18 @@ export function useDeskSearch(show) {
     return () => cancelAnimationFrame(frame);
   }, [finished]);
 
-  return {
-    search: searchOf(!typed || typed === entered ? typed : paused),
-    box: {
-      ref: input,
-      value: typed,
-      onChangeText,
-      onSubmitEditing,
-      blurOnSubmit: false,
+  return (
+    <SearchField
+      ref={input}
+      label={words.search}
+      placeholder={words.searchExample}
+      autoFocus={autoFocus && hasFinePointer()}
+      value={typed}
+      onChangeText={onChangeText}
+      onSubmitEditing={onSubmitEditing}
+      blurOnSubmit={false}
       // A browser would select a moment late, and with it the start of a scan.
-      selectTextOnFocus: Platform.OS !== 'web',
-    },
-  };
+      selectTextOnFocus={Platform.OS !== 'web'}
+    />
+  );
 }
