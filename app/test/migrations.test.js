@@ -122,6 +122,20 @@ test('notices that hold the marks of both releases keep each', () => {
   expect(migrate('notices', { seen: {} }, 1).started).toBe(false);
 });
 
+test("a format 1 draft's unanswered Confirm becomes an attempt that names no vehicle", () => {
+  const rest = { fields: { plate: 'QAA1' }, requestId: 'r', bookedAs: 'b' };
+  const saved = {
+    doubted: { ...rest, sentPrice: '1850.00', missed: false },
+    missed: { ...rest, sentPrice: null, missed: true },
+    unsent: rest,
+  };
+  expect(migrate('drafts', saved, 1)).toEqual({
+    doubted: { ...rest, attempts: [{ fields: null, price: '1850.00', missed: false }] },
+    missed: { ...rest, attempts: [{ fields: null, price: null, missed: true }] },
+    unsent: { ...rest, attempts: [] },
+  });
+});
+
 phoneTests({
   async 'what 0.1.0 saved opens whole'({ user }) {
     await openOffline(user, savedBy010);
@@ -175,11 +189,11 @@ phoneTests({
     save(user, savedBy020.visitor);
     user.setDeviceLanguage('ms-MY');
     await user.startHeadless();
-    const { takeCheckedFare } = require('../src/stores/fareCheck');
+    const { checkedFare } = require('../src/stores/fareCheck');
     await require('../src/stores/savedStore').loadSavedStores();
-    expect(await takeCheckedFare()).toMatchObject({ route_id: 'KLG-BKI', model: 'Hilux' });
+    expect(checkedFare().fields).toMatchObject({ route_id: 'KLG-BKI', model: 'Hilux' });
     await user.restart();
-    await user.seeEnabled('Check a fare');
+    await user.seeParts('checked-fare', [/Toyota Hilux.*Kota Kinabalu.*RM 3,100$/s]);
   },
 
   async "a timeline that 0.1.0 saved shows offline, and gives way to the server's"(scene) {
