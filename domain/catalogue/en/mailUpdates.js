@@ -23,7 +23,7 @@ export const mailUpdates = {
     keep: 'Keep them on',
   },
   inThisLanguage: 'Get e-mails in English',
-  languageNow: (language) => `They now come in ${language}.`,
+  languageNow: 'They now come in Malay.',
   nowOn: 'E-mail updates are on',
   nowOff: 'E-mail updates are off',
   codeSubject: 'your request for a code',

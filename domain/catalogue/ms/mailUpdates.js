@@ -24,7 +24,7 @@ export const mailUpdates = {
     keep: 'Jangan matikan',
   },
   inThisLanguage: 'Terima e-mel dalam Bahasa Melayu',
-  languageNow: (language) => `Bahasa e-mel anda sekarang: ${language}`,
+  languageNow: 'E-mel anda kini dalam bahasa Inggeris.',
   nowOn: 'Kemas kini melalui e-mel dihidupkan',
   nowOff: 'Kemas kini melalui e-mel dimatikan',
   codeSubject: 'permintaan kod anda',

@@ -1,4 +1,3 @@
-import { LANGUAGE_NAMES } from '@seberang/domain/language';
 import { useState } from 'react';
 import { chooseLanguage, useLanguage, useText } from '../../stores/language';
 import { useProfile, useSession } from '../../stores/session';
@@ -38,7 +37,7 @@ function useMailSwitch(writes) {
   return { isOn, open, sheet: sheets[turning] };
 }
 
-/** Shown while the account's mail is in another language than the app. */
+/** Shown while the account's mail and the app are in different languages. */
 function MailLanguageRow() {
   const words = useText().mailUpdates;
   const language = useLanguage();
@@ -48,7 +47,7 @@ function MailLanguageRow() {
     <MenuRow
       icon="translate"
       label={words.inThisLanguage}
-      detail={words.languageNow(LANGUAGE_NAMES[ofMail])}
+      detail={words.languageNow}
       onPress={() => chooseLanguage(language)}
     />
   );
