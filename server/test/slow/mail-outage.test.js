@@ -6,6 +6,7 @@ import { openDatabase } from '../../db/open.js';
 import { LEASE_MS } from '../../mail/lease.js';
 import { atOnce, expect } from '../support/client.js';
 import { queueEmptied, turnOnUpdates } from '../support/mail-updates.js';
+import { HANG, mailWorld } from '../support/mail-world.js';
 import { startMailbox } from '../support/mailbox.js';
 import { signIn, signUp } from '../support/people.js';
 import { spawnServe } from '../support/processes.js';
@@ -97,4 +98,14 @@ test('a mail server that confirms late gets an update once, and its reset code w
   assert.equal(delivered.length, 2);
   const [, code] = /Your code is (\d+)/.exec(delivered.join());
   await expect(user.post('/auth/reset', { email, code, password: 'a new password' }), 204);
+});
+
+test('more hanging addresses than go at a time do not stop the rest, nor a shutdown', async (t) => {
+  const world = await mailWorld(t);
+  const users = await atOnce(7, () => world.customer());
+  for (const user of users.slice(0, -1)) world.replies.set(user.profile.email, HANG);
+  for (const user of users) await world.clerk.advance(await user.book(), 'cancelled');
+  assert.equal((await eventually(() => world.mails[0])).to, users.at(-1).profile.email);
+  await world.close();
+  assert.deepEqual([world.mails.length, world.logged('update mail given up')], [1, []]);
 });

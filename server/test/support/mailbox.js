@@ -37,6 +37,7 @@ export async function startMailbox({ port = 0, screen, onSocket, ...options } = 
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     async onData(stream, { envelope }, done) {
       // A sender may break off before the end, and then nothing is delivered.
