@@ -75,8 +75,8 @@ function columnsOf(text, roomy) {
   const { labels, queue } = text;
   const columns = [
     [labels.plate, 72, ({ plate }) => plate, PlateCell],
-    [labels.vehicle, 74, text.vehicleName],
-    [queue.customer, roomy ? 116 : 84, ({ customer }) => customer?.full_name],
+    [labels.vehicle, roomy ? 86 : 74, text.vehicleName],
+    [queue.customer, roomy ? 106 : 84, ({ customer }) => customer?.full_name],
     [labels.bookingId, 100, ({ booking_code }) => booking_code],
     [labels.status, 92, ({ status }) => text.statuses[status], StatusCell],
     [labels.route, 64, ({ route_id }) => route_id],

@@ -1,18 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
+import { createRef, useEffect, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { typingHandlers } from '../kit/typing';
 
 const CHECK_MS = 300;
+const input = createRef();
+
+/** Leaves the focus where the rest of a scan can press nothing. */
+export const takeFocus = () => input.current?.focus();
 
 /**
  * A phone gives a scanner's keys only to a focused field. This one is unseen, opens no keyboard, and
  * has the focus whenever no other does. Its scans are taken out of it like any field's.
  */
 export function ScannerKeys() {
-  const input = useRef(null);
   const [value, setValue] = useState('');
   useEffect(() => {
-    const hold = () => TextInput.State.currentlyFocusedInput() || input.current?.focus();
+    const hold = () => TextInput.State.currentlyFocusedInput() || takeFocus();
     const timer = setInterval(hold, CHECK_MS);
     return () => clearInterval(timer);
   }, []);

@@ -5,6 +5,9 @@ const MODIFIERS = ['Shift', 'CapsLock', 'Control', 'Alt', 'AltGraph'];
 /** More than an ID with any prefix. */
 const KEYS_KEPT = 32;
 
+/** Leaves the focus where the rest of a scan can press nothing. */
+export const takeFocus = () => document.activeElement.blur();
+
 function swallow(event) {
   event.preventDefault();
   event.stopImmediatePropagation();
@@ -31,7 +34,7 @@ function watchKeys(onScan) {
     untype(keys.slice(start));
     keys = [];
     suffixDue = true;
-    document.activeElement.blur();
+    takeFocus();
     onScan(code);
   }
   function startAfresh() {

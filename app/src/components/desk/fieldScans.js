@@ -1,6 +1,6 @@
 import { findScan } from '@seberang/domain/scan';
-import { Keyboard } from 'react-native';
 import { watchTyping } from '../kit/typing';
+import { takeFocus } from './ScannerKeys';
 import { scanReader } from './scanReader';
 
 const holdsId = (text) => findScan(text)?.unsure === false;
@@ -17,11 +17,13 @@ export function watchFields(onScan) {
 
   return watchTyping(({ value = '', enterKeyHint, onChangeText, onSubmitEditing }) => ({
     onChangeText(text) {
+      const isSuffix = justScanned && text !== value && text.replace(/[\r\n\t]+$/, '') === value;
       justScanned = false;
+      if (isSuffix) return;
       function take({ code, start, end }) {
         justScanned = true;
         onChangeText(text.slice(0, start) + text.slice(end));
-        Keyboard.dismiss();
+        takeFocus();
         onScan(code);
       }
       // An ID that is pasted into a search box is a search.

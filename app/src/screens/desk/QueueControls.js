@@ -5,7 +5,7 @@ import { usePort } from '../../stores/desk';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { space, TOUCH_TARGET } from '../../styles/theme';
-import { useWide } from '../../components/kit/measures';
+import { useTextColumn, useWide } from '../../components/kit/measures';
 import { SelectField } from '../../components/kit/SelectField';
 import { Hint } from '../../components/kit/Text';
 import { PortQuestion } from '../../components/desk/PortChoice';
@@ -41,9 +41,10 @@ export function QueueControls({ filter, counts, searching, onChange }) {
   const text = useText();
   const wide = useWide();
   const port = usePort();
+  const listsColumn = useTextColumn(440);
   return (
     <View style={wide ? layout.spread : layout.tightStack}>
-      <View style={wide && styles.lists}>
+      <View style={wide && [listsColumn, styles.lists]}>
         {port ? (
           <PortLists
             counts={counts}
@@ -66,6 +67,6 @@ export function QueueControls({ filter, counts, searching, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  lists: { width: 440 },
+  lists: { flexGrow: 0 },
   searching: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.xs },
 });

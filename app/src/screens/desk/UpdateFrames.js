@@ -8,6 +8,7 @@ import { Placeholder } from '../../components/kit/EmptyState';
 import { onDark } from '../../components/kit/Header';
 import { IconDisc } from '../../components/kit/Icon';
 import { LastUpdated } from '../../components/kit/LastUpdated';
+import { useTextColumn } from '../../components/kit/measures';
 import { ScrollArea } from '../../components/kit/ScrollArea';
 import { Text } from '../../components/kit/Text';
 
@@ -31,6 +32,8 @@ export const PageFrame = ({ resource, footer, record, children }) => (
 export function PanelFrame({ resource, footer, record, onClose, children }) {
   const text = useText();
   const twoColumns = useTwoColumns();
+  const formColumn = useTextColumn(290);
+  const recordColumn = useTextColumn(230);
   return (
     <View
       role="region"
@@ -46,10 +49,10 @@ export function PanelFrame({ resource, footer, record, onClose, children }) {
       <ScrollArea>
         <LastUpdated resource={resource} />
         <View style={twoColumns ? styles.columns : styles.stack}>
-          <View style={[styles.stack, twoColumns && styles.form]}>
+          <View style={[styles.stack, twoColumns && formColumn]}>
             {children ?? <Placeholder resource={resource} />}
           </View>
-          {record && <View style={[styles.stack, twoColumns && styles.record]}>{record}</View>}
+          {record && <View style={[styles.stack, twoColumns && recordColumn]}>{record}</View>}
         </View>
       </ScrollArea>
       {footer && <View style={styles.bar}>{footer}</View>}
@@ -78,10 +81,8 @@ const styles = StyleSheet.create({
     backgroundColor: colours.navy,
   },
   wide: { width: '48%', maxWidth: 860 },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.m },
   stack: { gap: space.m },
-  form: { flex: 6 },
-  record: { flex: 5 },
   bar: { paddingHorizontal: space.gutter, paddingVertical: space.s },
   empty: { gap: space.m, padding: 32, backgroundColor: colours.track },
 });

@@ -1,4 +1,3 @@
-import { unbroken } from '@seberang/domain/text';
 import { wordChanges } from '@seberang/domain/timeline';
 import { useText } from '../../stores/language';
 import { Banner } from '../../components/kit/Banner';
@@ -6,7 +5,7 @@ import { Banner } from '../../components/kit/Banner';
 /** Who entered the booking's status and when, as `[time, clerk]`, once its timeline has loaded. */
 function entered(text, { events, status }) {
   const event = events?.findLast((one) => one.status === status);
-  return [event && unbroken(text.instant(event.created_at)), event?.actor_name];
+  return [event && text.instant(event.created_at), event?.actor_name];
 }
 
 /** The words for each outcome of `counterWork` that is no work for this desk. */
