@@ -160,7 +160,6 @@ export default {
     await user.tap('Back');
     await user.tap('Ship another vehicle');
     await user.tap('Continue booking');
-    await user.tap('Continue');
     await fillVehicle(user);
     await user.tap('Review booking');
     await user.tap('Confirm booking');
