@@ -74,7 +74,8 @@ const byCustomer = ({ isMatch, values }) => ({
 
 /** A strategy that finds bookings by who is named to collect them. */
 const byCollector = ({ isMatch, values }) => ({
-  isMatch,
+  // Bare, it looks so rare to PostgreSQL that it would read the whole table to sort the matches.
+  isMatch: ($) => sql`coalesce(${isMatch($)}, false)`,
   isMatchAmong: ($, { idIn }) => idIn('id', $.candidates),
   values,
   findCandidates: idsIfFew(
