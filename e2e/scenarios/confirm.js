@@ -51,9 +51,10 @@ export default {
   async 'after a lost reply and a restart, the app finds the booking without booking again'(scene) {
     const { user, world } = scene;
     await confirmUnanswered(scene);
-    await user.close();
+    await user.restart();
+    // The answer waits until the app is up, so that a slow start cannot outlast the toast.
+    await user.see(UNSURE);
     await world.mend();
-    await user.open();
     await user.see('ABC1234 is booked for RM 1,850');
     await user.seeNo(/may have|unfinished/);
     assert.equal((await world.calls(CONFIRM)).length, 1);

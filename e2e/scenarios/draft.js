@@ -53,11 +53,11 @@ export default {
     await user.tap('New shipment');
     await user.tap(KLANG_TO_KUCHING);
     await user.pickDate(latest);
-    await user.see(english.date(latest));
     await user.tap('Continue');
     await fillVehicle(user);
     await user.type('Note (optional)', note);
     await user.tap('Review booking');
+    await user.see(`Drop-off\n${english.date(latest)}`);
     await user.tap('Confirm booking');
     await seeStatus(user, 'Confirmed');
     await user.see(note);
