@@ -38,7 +38,7 @@ export default {
     await user.tap("I've checked, carry on");
     await user.tap('Save sailing');
     await user.see('MV Lain saved');
-    assert.doesNotMatch(await user.text(), /MV Contoh/);
+    await user.seeNo('MV Contoh');
     assert.equal((await world.sailings())[0].arrives_on, daysFromToday(18));
 
     await user.setAirplaneMode(true);

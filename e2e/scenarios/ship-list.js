@@ -115,7 +115,7 @@ export default {
     await user.tap('Arrive with 0 vehicles');
     await user.see(/listed to arrive on .*, not today/);
     await user.tap('Yes, arrive');
-    await user.see('arrived with');
+    await user.see('Sample Ship arrived with');
     assert.deepEqual(datesOf((await world.sailings())[0]), listed(-2, 0));
   },
 

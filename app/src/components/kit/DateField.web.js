@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Input } from './Input';
 import { Hint } from './Text';
 
-// A finger opens the calendar from anywhere on the field, and a mouse from its arrow.
+// A finger opens the calendar from anywhere on the field, and a mouse from its icon.
 const unseen = {
   position: 'absolute',
   top: 0,
@@ -45,8 +45,8 @@ export function DateField({ value, earliest, latest, onChange, error, ...field }
 
   const calendar = (
     <>
-      <View style={styles.arrow}>
-        <Icon name="chevron-down" size={24} colour={colours.secondary} />
+      <View style={styles.icon}>
+        <Icon name="calendar-month" size={24} />
       </View>
       <input
         type="date"
@@ -78,7 +78,6 @@ export function DateField({ value, earliest, latest, onChange, error, ...field }
     >
       <Input
         ref={input}
-        icon="calendar-month"
         aria-label={field.label}
         aria-describedby={problem || field.hint ? messageId : undefined}
         autoComplete="off"
@@ -96,5 +95,5 @@ export function DateField({ value, earliest, latest, onChange, error, ...field }
 }
 
 const styles = StyleSheet.create({
-  arrow: { paddingRight: space.s },
+  icon: { marginLeft: -space.m, paddingRight: space.m },
 });

@@ -1,5 +1,5 @@
 import { troubleWith } from '@seberang/domain/sailing-desk';
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
@@ -27,33 +27,43 @@ export function useSailingMarks(sailing) {
   ].filter(Boolean);
 }
 
-/** A sailing's ticket: its vessel on an orange band, over its ports and their dates. */
-export function SailingTicket({ sailing, marksId }) {
+/**
+ * A sailing's ticket: its vessel on an orange band, over its ports and their dates, and its marks.
+ * With `button`, a Touchable's props, all but the marks can be tapped.
+ */
+export function SailingTicket({ sailing, button }) {
   const text = useText();
   const { vessel, state } = sailing;
   const marks = useSailingMarks(sailing);
+  const Face = button ? Touchable : View;
   return (
     <View style={styles.ticket}>
-      <Gradient name="action" style={[layout.spread, styles.band]}>
-        <Text variant="lead" colour={colours.onDark} style={layout.shrink}>
-          {vessel}
-        </Text>
-        <Pill label={text.sailings.states[state]} ground={colours.card} {...sailingLooks[state]} />
-      </Gradient>
-      <View style={styles.body}>
-        <RouteLine routeId={sailing.route_id} />
-        <View style={layout.spread}>
-          <Pill label={text.date(sailing.departs_on)} />
-          <Pill label={text.date(sailing.arrives_on)} tone="success" />
-        </View>
-        {marks.length > 0 && (
-          <View id={marksId} style={layout.wrap}>
-            {marks.map((mark) => (
-              <Pill key={mark.label} {...mark} />
-            ))}
+      <Face style={styles.face} {...button}>
+        <Gradient name="action" style={[layout.spread, styles.band]}>
+          <Text variant="lead" colour={colours.onDark} style={layout.shrink}>
+            {vessel}
+          </Text>
+          <Pill
+            label={text.sailings.states[state]}
+            ground={colours.card}
+            {...sailingLooks[state]}
+          />
+        </Gradient>
+        <View style={styles.body}>
+          <RouteLine routeId={sailing.route_id} />
+          <View style={layout.spread}>
+            <Pill label={text.date(sailing.departs_on)} />
+            <Pill label={text.date(sailing.arrives_on)} tone="success" />
           </View>
-        )}
-      </View>
+        </View>
+      </Face>
+      {marks.length > 0 && (
+        <View style={[layout.wrap, styles.marks]}>
+          {marks.map((mark) => (
+            <Pill key={mark.label} {...mark} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -70,25 +80,13 @@ export const SailingCard = memo(function SailingCard({ sailing, onOpen }) {
     text.date(sailing.departs_on),
     text.date(sailing.arrives_on),
   ];
-  // They change as bookings come and go, so they describe the card and do not name it.
-  const marks = useSailingMarks(sailing).map(({ label }) => label);
-  const marksId = useId();
-  return (
-    <Touchable
-      aria-label={spoken.join(', ')}
-      aria-describedby={marks.length ? marksId : undefined}
-      accessibilityHint={marks.join(', ')}
-      onPress={() => onOpen(sailing)}
-      style={styles.card}
-    >
-      <SailingTicket sailing={sailing} marksId={marksId} />
-    </Touchable>
-  );
+  const button = { 'aria-label': spoken.join(', '), onPress: () => onOpen(sailing) };
+  return <SailingTicket sailing={sailing} button={button} />;
 });
 
 const styles = StyleSheet.create({
   // The keyboard's ring is drawn beneath the ticket, so it has to stand clear of it.
-  card: { borderRadius: radius.card, outlineOffset: 2 },
+  face: { borderRadius: radius.card, outlineOffset: 2 },
   ticket: { borderRadius: radius.card, backgroundColor: colours.card, ...shadows.card },
   band: {
     paddingHorizontal: space.l,
@@ -96,5 +94,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  marks: { paddingHorizontal: space.l, paddingBottom: space.m },
   body: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
 });
