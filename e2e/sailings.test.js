@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { daysFromToday } from '../domain/dates.js';
 import { LAYOUTS } from './support/browser.js';
-import { openSailing, tickRow } from './support/desk.js';
+import { NOTE, openSailing, scan, tickRow } from './support/desk.js';
 import { browserTest } from './support/inChromium.js';
 import { atShip, REASON, RIGHT_SHIP } from './support/sailings.js';
 import { signIn } from './support/steps.js';
@@ -93,6 +93,12 @@ browserTest(
     await user.seeValue('Find by plate, ID or name', '');
     await user.seeNo('Yes, depart');
     for (const car of cars.slice(0, 9)) await user.seeChosen(tickRow(car));
+
+    await user.tap('Depart with 9 vehicles');
+    await user.type(NOTE, 'Left at dusk');
+    await scan(user, cars[9].booking_code);
+    await user.tap('Depart with 10 vehicles');
+    await user.seeValue(NOTE, 'Left at dusk');
   },
 );
 

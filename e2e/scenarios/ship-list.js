@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { daysFromToday, today } from '../../domain/dates.js';
-import { NOTE, openSailing, scan, tickRow } from '../support/desk.js';
+import { openSailing, scan, tickRow } from '../support/desk.js';
 import { atShip, failRefreshes, RIGHT_SHIP, statusesOf } from '../support/sailings.js';
 import { signIn } from '../support/steps.js';
 import { eventually } from '../support/user.js';
@@ -86,10 +86,9 @@ export default {
     await user.tap('Got it');
 
     await user.tap('Depart with 3 vehicles');
-    await user.type(NOTE, 'Left at dusk');
+    await user.seeEnabled('Yes, depart');
     await scan(user, third.booking_code);
     await user.tap('Depart with 4 vehicles');
-    await user.seeValue(NOTE, 'Left at dusk');
     await world.spoil({ call: '/depart', delay: 2000 });
     await user.tap('Yes, depart');
     await scan(user, due.booking_code);
