@@ -67,7 +67,7 @@ browserTest(
     await user.type('Registration plate', 'wxy 1243');
     await user.seeNo(/drop-off date|Note \(optional\)|Collector/);
     await user.tap('Save changes');
-    await user.see('By the port\nPlate: WXY1234 → WXY1243');
+    await user.see('By Trial Staff\nPlate: WXY1234 → WXY1243');
 
     await user.switchTo('customer');
     const { booking: own } = await asCustomer(scene, {});
@@ -175,7 +175,8 @@ browserTest(
         assert.ok((await paper.innerText('body')).includes(MARKUP));
         assert.equal(await paper.locator('img, #injected').count(), 0);
         await paper.close();
-        await user.tap(/^(Back|Kembali)$/);
+        // Chromium ignores a second print that follows soon in the same tab.
+        await user.restart();
       }
     }
   },

@@ -230,6 +230,7 @@ phoneTests({
       [['bookings', 'detail', booking.id], detail],
       [['sailings', 'list'], [{ ...ship, ...days(3) }]],
     );
+    for (const { state } of cache.clientState.queries) state.dataUpdatedAt = Date.now();
     await openOffline(user, { [`seberang.cache.${customer.profile.id}`]: cache });
     await user.tap(card(booking));
     await user.see(`Expected arrival\n${long(11)}`);
