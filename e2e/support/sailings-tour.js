@@ -4,7 +4,7 @@ import { failRefreshes } from './sailings.js';
 
 async function form(user, stop, sailing) {
   await user.tap('Add sailing');
-  await user.see('No customer needs to be told');
+  await user.seeEnabled('Save sailing');
   await stop('sailing-form');
   await user.tap('Back');
   await openSailing(user, sailing);
