@@ -252,7 +252,7 @@ phoneTests({
   async 'in random sequences, Review books the price pressed and names the vehicle sent'(scene) {
     const { play, seen } = await start(scene);
     // A failed run leaves the app where it stopped, so there is nothing to shrink from.
-    await fc.assert(fc.asyncProperty(steps, play), { seed: 18, numRuns: 5, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(steps, play), { seed: 18, numRuns: 10, endOnFailure: true });
     expect([...seen]).toEqual(expect.arrayContaining(['confirmed', 'pressed in the sheet']));
   },
 });

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { daysFromToday } from '../../domain/dates.js';
-import { asCustomer, card, chooseClass, slowRefreshes } from '../support/steps.js';
+import { atDesk } from '../support/desk.js';
+import { reconnectToSee } from '../support/reconnect.js';
+import { asCustomer, card, chooseClass, NO_FARE, slowRefreshes } from '../support/steps.js';
 
 const PLATE = 'Registration plate';
 const sent = async (world) =>
@@ -64,6 +66,42 @@ export default {
     await user.tap('Change at RM 2,650');
     await user.see('Size class: Sedan → Big Car\nFare: RM 1,850 → RM 2,650');
     await user.seeParts('ticket-total', [/RM 2,650$/]);
+  },
+
+  async 'an offer ends when its fare is withdrawn, and the next is at the fare that returned'(
+    scene,
+  ) {
+    const { user, world } = scene;
+    const { booking } = await openChange(scene);
+    await chooseClass(user, 'Big Car');
+    await user.tap('Save changes');
+    await user.seeEnabled('Change at RM 2,500');
+    await world.unsetFare('KLG-KCH', 'big_car');
+    await reconnectToSee(user, NO_FARE);
+    await world.setFare('KLG-KCH', 'big_car', 2900);
+    await reconnectToSee(user, 'RM 2,900');
+    await user.seeNo('Change at');
+    await user.tap('Save changes');
+    await user.tap('Change at RM 2,900');
+    await user.seeParts('ticket-total', [/RM 2,900$/]);
+    assert.equal((await world.read(booking)).quoted_price_myr, '2900.00');
+  },
+
+  async "a clerk's correction is at the price on its button, after the fare went and returned"(
+    scene,
+  ) {
+    const { user, world } = scene;
+    const { booking } = await atDesk(scene, { make: 'Perodua', model: 'Alza' });
+    await user.tap(card(booking));
+    await user.tap('Correct to Big Car');
+    await user.seeEnabled('Change at RM 2,500');
+    await world.unsetFare('KLG-KCH', 'big_car');
+    await user.tap('Change at RM 2,500');
+    await user.seeNo('Change at');
+    await world.setFare('KLG-KCH', 'big_car', 2900);
+    await user.tap('Change at RM 2,900');
+    await user.see('WXY1234 is now booked as Big Car');
+    assert.equal((await world.read(booking)).quoted_price_myr, '2900.00');
   },
 
   async "a refusal keeps what was typed, and another's change is shown, not overwritten"(scene) {
