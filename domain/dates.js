@@ -18,6 +18,8 @@ const calendarDate = (clock) => clock.toISOString().slice(0, 10);
 export const daysFromToday = (days, now = currentTime()) =>
   calendarDate(malaysianClock(now + days * DAY_MS));
 
+export const addDays = (date, days) => daysFromToday(days, Date.parse(date));
+
 export const today = (now) => daysFromToday(0, now);
 
 /** The first and last day on which a vehicle booked at `now` may be dropped off. */
@@ -44,6 +46,8 @@ export function checkDropoffDate(date, now = currentTime()) {
 export const dateFormats = (locale) => ({
   /** "Thu, 7 Jan 2027" */
   date: (date) => dayjs.utc(date).locale(locale).format('ddd, D MMM YYYY'),
+  /** "Thu, 7 Jan", which breaks only after the weekday. */
+  day: (date) => dayjs.utc(date).locale(locale).format('ddd, D\u00a0MMM'),
   /** "7 Jan" */
   shortDate: (date) => dayjs.utc(date).locale(locale).format('D MMM'),
   /** "7 Jan 2027, 3:05 pm", in Malaysian time. */

@@ -1,13 +1,16 @@
 import { isAlias, isMap, isScalar, isSeq, LineCounter, parseDocument, stringify } from 'yaml';
 import { checkEmail } from '../../domain/account.js';
+import { WEEKDAYS } from '../../domain/closed-days.js';
 import { LANGUAGES } from '../../domain/language.js';
 import { PORT_IDS } from '../../domain/routes.js';
 import { characterCount, tidy, tidyLines } from '../../domain/text.js';
+import { readDays } from './typed-days.js';
 
 // The operator's YAML file. A reader is `(node, place)`, and returns undefined for what is empty.
 // It reports a mistake with `place.refuse` and carries on, so that all are listed together.
 
 const LIST_LIMIT = 20;
+const CLOSED_LIMIT = 200;
 const USE_QUOTES = 'Put the whole text in "quotes"';
 
 const isBlank = (node) => !node || (isScalar(node) && !tidy(node.value));
@@ -43,6 +46,30 @@ const list = (item) => (node, place) => {
   return items.length > 0 ? items : undefined;
 };
 
+function days(node, { refuse }) {
+  if (!isScalar(node)) return refuse(node, 'must be a list of days, like [Sat, Sun, 2027-02-08]');
+  return (
+    readDays(node.value, CLOSED_LIMIT) ??
+    refuse(
+      node,
+      `takes weekdays, and dates with their year and the day first, like Sun or 8/2/2027, not "${tidy(node.value)}"`,
+    )
+  );
+}
+
+/** Gives the weekdays in their order, and then the dates in theirs. */
+function closed(node, place) {
+  const items = isSeq(node) ? node.items : [node];
+  const given = new Set(items.flatMap((item) => place.read(days, item) ?? []));
+  if (given.size > CLOSED_LIMIT) return place.refuse(node, `has over ${CLOSED_LIMIT} days`);
+  const weekdays = WEEKDAYS.filter((weekday) => given.delete(weekday));
+  if (weekdays.length === WEEKDAYS.length) {
+    return place.refuse(node, 'leaves no day open. To stop bookings, use "routes close"');
+  }
+  const all = [...weekdays, ...[...given].sort()];
+  return all.length > 0 ? all : undefined;
+}
+
 const section = (readers) => (node, place) => {
   const keys = Object.keys(readers);
   const takes = `takes the keys ${keys.join(', ')}`;
@@ -68,7 +95,10 @@ const operator = section({
   name: text(100),
   phone,
   email,
-  ports: each(PORT_IDS, section({ terminal: text(100), address: lines, hours: lines, phone })),
+  ports: each(
+    PORT_IDS,
+    section({ terminal: text(100), address: lines, hours: lines, closed, phone }),
+  ),
   dropoff: whatToBring,
   collection: whatToBring,
 });

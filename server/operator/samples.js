@@ -4,6 +4,7 @@ const samplePort = (town, phone) => ({
   terminal: `Sample terminal, ${town}`,
   address: `1 Sample Road, ${town}`,
   hours: 'Mon to Fri, 9 am to 4 pm (sample)',
+  closed: ['Sat', 'Sun'],
   phone,
 });
 

@@ -5,6 +5,7 @@ const templatePort = (id) => `  ${id}:
     terminal:
     address:
     hours:
+    closed:
     phone:`;
 const portNames = PORT_IDS.map((id) => `${id} is ${catalogueOf('en').ports[id]}`).join(', ');
 const templateLists = LANGUAGES.map((language) => `  ${language}:\n    -`).join('\n');
@@ -18,6 +19,7 @@ phone:
 email:
 
 # Where to go: ${portNames}.
+# "closed" lists the weekdays and dates on which a port is shut, like [Sat, Sun, 2027-02-08].
 ports:
 ${PORT_IDS.map(templatePort).join('\n')}
 

@@ -9,19 +9,27 @@ import { addition, saveEdits } from './sailing-edits.js';
 const SAMPLES = {
   'KLG-BKI': { vessel: 'Sample Ship 1', weekday: 2, days: 10 },
   'BKI-KLG': { vessel: 'Sample Ship 2', weekday: 5, days: 10 },
-  'KLG-KCH': { vessel: 'Sample Ship 3', weekday: 4, days: 8 },
+  'KLG-KCH': { vessel: 'Sample Ship 3', weekday: 4, days: 8, fullInWeek: 2 },
   'KCH-KLG': { vessel: 'Sample Ship 4', weekday: 1, days: 8 },
 };
 
 /** Far enough for a ship to follow the latest drop-off date. */
 const DAYS_AHEAD = 98;
+const CUTOFF_DAYS_BEFORE = 2;
 
 function* additionsAfter(last, route_id) {
-  const { vessel, weekday, days } = SAMPLES[route_id];
+  const { vessel, weekday, days, fullInWeek } = SAMPLES[route_id];
   for (let ahead = 1; ahead <= DAYS_AHEAD; ahead++) {
     const departs_on = daysFromToday(ahead);
     if (new Date(departs_on).getUTCDay() !== weekday || departs_on <= last?.departs_on) continue;
-    yield addition({ route_id, vessel, departs_on, arrives_on: daysFromToday(ahead + days) });
+    const { after } = addition({
+      route_id,
+      vessel,
+      departs_on,
+      arrives_on: daysFromToday(ahead + days),
+      cutoff_on: daysFromToday(ahead - CUTOFF_DAYS_BEFORE),
+    });
+    yield { after: { ...after, full: Math.ceil(ahead / 7) === fullInWeek } };
   }
 }
 

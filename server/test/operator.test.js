@@ -17,6 +17,7 @@ ports:
     hours: |
       Mon to Fri: 9 to 4
       Sat: 9 to 12
+    closed: [Ahad, 8/2/2027]
 dropoff:
   en:
     - Your MyKad # or a passport
@@ -25,7 +26,13 @@ dropoff:
 const DETAILS = {
   name: 'Kapal Contoh Sdn Bhd',
   phone: '0300000000',
-  ports: { KLG: { address: 'Lot #1, Jalan Contoh', hours: 'Mon to Fri: 9 to 4\nSat: 9 to 12' } },
+  ports: {
+    KLG: {
+      address: 'Lot #1, Jalan Contoh',
+      hours: 'Mon to Fri: 9 to 4\nSat: 9 to 12',
+      closed: ['Sun', '2027-02-08'],
+    },
+  },
   dropoff: { en: ['Your MyKad', 'No'] },
 };
 
@@ -68,6 +75,10 @@ test('a trial has samples that the file can also give', async (t) => {
   t.after(() => trial.stop());
   const samples = await operatorAt(trial.url);
   assert.match(samples.name, /^Sample/);
+  for (const { hours, closed } of Object.values(samples.ports)) {
+    assert.match(hours, /^Mon to Fri/);
+    assert.deepEqual(closed, ['Sat', 'Sun']);
+  }
   assert.deepEqual(readOperatorFile(writeOperatorFile(samples)).details, SAMPLE_OPERATOR);
 });
 
@@ -110,5 +121,47 @@ test('a mistake is told with its line and its cause', () => {
   };
   for (const [source, told] of Object.entries(mistakes)) {
     assert.match(readOperatorFile(source).mistakes.join('\n'), told);
+  }
+});
+
+const closedOf = (typed) => readOperatorFile(`ports:\n  KLG:\n    closed: ${typed}\n`);
+
+test('closed days read the same however they are typed', () => {
+  const closed = ['Sat', 'Sun', '2027-02-08', '2027-02-09'];
+  for (const typed of [
+    '[Sat, Sun, 2027-02-08, 2027-02-09]',
+    '[9/2/2027, SUNDAY, saturdays, 8 Feb 2027, Sun.]',
+    '[Sabtu, hari Ahad, 8hb Februari 2027, 9-2-27]',
+    '[Sab & Minggu, "Feb 8, 2027", "Feb 9, 2027"]',
+    'Sat, Sun, 8.2.2027; 9.2.2027',
+    'Sabtu dan Ahad, 8/2/2027 hingga 9/2/2027',
+    '[Sat-Sun, 2027-02-08 - 2027-02-09]',
+    '[weekends, 8 Feb 2027 to 9 Feb 2027]',
+    '\n      - hujung minggu\n      - Feb 8, 2027 #CNY\n      -\n      - 2027-02-09',
+  ]) {
+    assert.deepEqual(closedOf(typed), { details: { ports: { KLG: { closed } } }, mistakes: [] });
+  }
+  const weekdays = (typed) => closedOf(typed).details.ports.KLG.closed.join(' ');
+  assert.equal(weekdays("[Isnin, Selasa, Rabu, Khamis, Juma'at]"), 'Mon Tue Wed Thu Fri');
+  assert.equal(weekdays('[Tues, Weds, Thurs, Jumaat, Ahd]'), 'Tue Wed Thu Fri Sun');
+  assert.equal(weekdays('Sat to Mon'), 'Mon Sat Sun');
+  assert.equal(weekdays('Sat/Sun'), 'Sat Sun');
+  assert.equal(closedOf('[]').details, null);
+});
+
+test('a closed day that cannot be read is told by its line, and so is a port that never opens', () => {
+  const mistakes = {
+    '\n      - Sat\n      - Sundya\n      - 30/2/2027':
+      /^Line 5: ports.KLG.closed takes weekdays.*"Sundya".\nLine 6: .*"30\/2\/2027".$/,
+    '[8 Feb]': /^Line 3: .*with their year.*"8 Feb"/,
+    '[2/13/2027]': /^Line 3: .*the day first/,
+    '[S]': /^Line 3: .*not "S"/,
+    '[9/2/2027 to 8/2/2027]': /^Line 3: /,
+    '[1/1/2027 to 1/1/9027]': /^Line 3: .*over 200 days/,
+    '{ Sat: yes }': /^Line 3: .*must be a list of days/,
+    '[Mon to Fri, Sabtu, Ahad]': /^Line 3: ports.KLG.closed leaves no day open/,
+  };
+  for (const [typed, told] of Object.entries(mistakes)) {
+    assert.match(closedOf(typed).mistakes.join('\n'), told);
   }
 });

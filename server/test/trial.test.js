@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { addDays } from '../../domain/dates.js';
 import { openDatabase } from '../db/open.js';
 import { client, expect } from './support/client.js';
 import { dump, newDatabase, newFolder, sqliteOnly } from './support/databases.js';
@@ -19,7 +20,10 @@ test(
     t.after(() => trial.stop());
     assert.match(trial.url, /^http:\/\/127\.0\.0\.1:/);
     assert.match(trial.output(), /fares and sailings are samples/);
-    assert.equal((await expect(client(trial.url).get('/sailings'), 200)).sailings.length, 56);
+    const { sailings } = await expect(client(trial.url).get('/sailings'), 200);
+    assert.equal(sailings.length, 56);
+    assert.equal(sailings.filter(({ full }) => full).length, 1);
+    assert.ok(sailings.every(({ cutoff_on, departs_on }) => addDays(cutoff_on, 2) === departs_on));
 
     const user = await signUp(trial.url);
     await (await signIn(trial.url, trial.staff)).advance(await user.book(), 'dispatched');

@@ -8,12 +8,16 @@ const text = z.string();
 const someOf = (fields) => response(fields).partial();
 const byKey = (keys, shape) => someOf(Object.fromEntries(keys.map((key) => [key, shape])));
 const whatToBring = byKey(LANGUAGES, z.array(text));
+const closed = z.array(text).describe('When the port is shut: weekdays, Mon to Sun, and dates');
 
 const operator = someOf({
   name: text,
   phone: text,
   email: text,
-  ports: byKey(PORT_IDS, someOf({ terminal: text, address: text, hours: text, phone: text })),
+  ports: byKey(
+    PORT_IDS,
+    someOf({ terminal: text, address: text, hours: text, closed, phone: text }),
+  ),
   dropoff: whatToBring,
   collection: whatToBring,
 });

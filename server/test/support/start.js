@@ -10,6 +10,10 @@ import { setOperator } from '../../operator/queries.js';
 import { SAMPLE_OPERATOR } from '../../operator/samples.js';
 import { startMailbox } from './mailbox.js';
 
+/** With the samples' closed days, a test that books tomorrow would depend on the weekday. */
+const NEVER_SHUT = structuredClone(SAMPLE_OPERATOR);
+for (const port of Object.values(NEVER_SHUT.ports)) delete port.closed;
+
 /**
  * The real server, in this process, on a free loopback port, with the trial's fares and staff
  * account. Logs and per-address limits are off. Other options are those of `listen`.
@@ -33,7 +37,7 @@ export async function startServer({ databaseUrl = 'sqlite::memory:', smtp, ...op
     unsetFare: (route_id, size_class) => unsetFare(db, { route_id, size_class }),
     setRouteOpen: (routeId, open) => setRouteOpen(db, routeId, open),
     /** There is none until this is called. Resolves to the details, the trial's by default. */
-    setOperator: (details = SAMPLE_OPERATOR) => setOperator(db, details).then(() => details),
+    setOperator: (details = NEVER_SHUT) => setOperator(db, details).then(() => details),
     async endSessions(email) {
       const { id } = await findAccount(db, { email });
       await endAllSessions(db, { user_id: id });
