@@ -31,6 +31,7 @@ export * from './routeStep.js';
 export * from './sailingVehicles.js';
 export * from './sailings.js';
 export * from './shape.js';
+export * from './shipChoice.js';
 export * from './size.js';
 export * from './staffUpdate.js';
 export * from './steps.js';
