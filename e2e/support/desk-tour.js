@@ -25,8 +25,8 @@ async function queue(user, world, stop, longest) {
   await user.see('saved as');
 
   await scan(user, longest.booking_code);
-  await user.see(/Already received on/);
-  await stop('staff-already-received');
+  await user.see('This one is waiting for its ship');
+  await stop('staff-other-port');
   await user.tap(/^Withdraw note/);
   await stop('staff-withdraw-sheet');
   await user.tap('Go back');

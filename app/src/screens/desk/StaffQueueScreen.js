@@ -13,6 +13,7 @@ import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
 import { DeskSearch } from './DeskSearch';
+import { useWarmUp } from './useWarmUp';
 import { UpdatePanel } from './UpdatePanel';
 
 const ROOMY_WIDTH = 1440;
@@ -39,6 +40,7 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
   const box = useRef(null);
   const [search, setSearch] = useState('');
   const { filter, list, counts } = useQueue(params, search);
+  useWarmUp(list.data?.[0]);
   function narrow(edit) {
     box.current.clear();
     navigation.setParams(edit);

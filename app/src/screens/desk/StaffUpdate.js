@@ -37,10 +37,11 @@ function SaveButton({ update: { form, write, propose }, takesEnter }) {
 
 function Loaded({ resource, Frame, onSaved, onClose }) {
   const update = useStatusUpdate(resource.data, onSaved);
-  const [typing, setTyping] = useState(false);
+  // Once the clerk has put the focus in the form, Save must not take it from under their keys.
+  const [inForm, setInForm] = useState(false);
   const { booking, form } = update;
   const footer = update.choices.length > 0 && (
-    <SaveButton update={update} takesEnter={update.byEnter && !typing} />
+    <SaveButton update={update} takesEnter={update.byEnter && !inForm} />
   );
   const record = (
     <>
@@ -56,10 +57,10 @@ function Loaded({ resource, Frame, onSaved, onClose }) {
   return (
     <Frame resource={resource} footer={footer} record={record} onClose={onClose}>
       <Warnings urgent update={update} />
-      <Card>
+      <Card onFocus={() => setInForm(true)}>
         <BookingSummary booking={booking} />
         {booking.customer && <CustomerContact customer={booking.customer} />}
-        <UpdateForm update={update} onNoteFocus={() => setTyping(true)}>
+        <UpdateForm update={update}>
           <EarlyNotice update={update} />
           <ClassCorrection booking={booking} />
           {booking.status === 'arrived' && booking.collector_name && (

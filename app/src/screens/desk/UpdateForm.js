@@ -38,7 +38,7 @@ function NextStatuses({ choices, form }) {
 }
 
 /** The allowed next statuses and a note, with `children` between. `update` is `useStatusUpdate`'s. */
-export function UpdateForm({ update: { choices, form, note }, onNoteFocus, children }) {
+export function UpdateForm({ update: { choices, form, note }, children }) {
   const text = useText();
   const words = text.staffUpdate;
   if (!choices.length) return null;
@@ -51,7 +51,6 @@ export function UpdateForm({ update: { choices, form, note }, onNoteFocus, child
         multiline
         label={text.labels.optionalNote}
         hint={form.values.status === 'received_at_port' ? words.damageHint : words.noteHint}
-        onFocus={onNoteFocus}
         limit={NOTE_LIMIT}
       />
       {note.ready && (
