@@ -23,7 +23,7 @@ export const SAILING = [
 export const RECENT_DAYS = 14;
 
 /** Like `query`, for rows with `full`, which is stored as 0 or 1. */
-function querySailings(build) {
+export function querySailings(build) {
   const run = query(build);
   return async (db, values) =>
     (await run(db, values)).map((sailing) => ({ ...sailing, full: Boolean(sailing.full) }));
@@ -72,23 +72,6 @@ const distinct = (values) => JSON.stringify([...new Set(values)].filter(Boolean)
 /** Those planned on some routes, and those with `ids`, in no order. */
 export const listPlannedAnd = (db, { routeIds, ids = [] }) =>
   selectPlannedAnd(db, { routeIds: distinct(routeIds), ids: distinct(ids) });
-
-const selectTimetable = querySailings((qb, $) =>
-  qb
-    .selectFrom('routes')
-    .leftJoin('sailings', (join) =>
-      join.onRef('route_id', '=', 'routes.id').on('state', '=', 'planned'),
-    )
-    .select(['timetable_revision', 'sailings.id', 'route_id', 'state', 'full'])
-    .select(['departs_on', 'arrives_on', 'cutoff_on'])
-    .where('routes.id', '=', $.route_id),
-);
-
-/** A route's planned `sailings`, and the `revision` of its timetable that they belong to. */
-export async function readTimetable(db, route_id) {
-  const rows = await selectTimetable(db, { route_id });
-  return { revision: rows[0].timetable_revision, sailings: rows.filter(({ id }) => id) };
-}
 
 export async function readSailing(db, id) {
   const [sailing] = await selectSailing(db, { id });

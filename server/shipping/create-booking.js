@@ -12,7 +12,7 @@ import { queryOne } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
 import { offeredFare } from '../fares/queries.js';
 import { conflict, invalid } from '../http/errors.js';
-import { readTimetable } from '../sailings/queries.js';
+import { readTimetable } from '../sailings/timetable.js';
 import { requireFare, requireFreePlate } from './refusals.js';
 
 export const MAX_ACTIVE_BOOKINGS = 100;
