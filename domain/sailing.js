@@ -73,13 +73,3 @@ export const sailingChangeForm = {
   full: ifGiven(accept),
   note: optionalText(NOTE_LIMIT),
 };
-
-/**
- * The ship that a vehicle not yet dispatched is expected on, or undefined: its route's first
- * planned sailing that leaves after the drop-off date, and not before today.
- */
-export const expectedSailing = (sailings, { route_id, dropoff_date }, today) =>
-  sailings
-    .filter((sailing) => sailing.route_id === route_id && sailing.state === 'planned')
-    .filter(({ departs_on }) => departs_on > dropoff_date && departs_on >= today)
-    .sort((a, b) => a.departs_on.localeCompare(b.departs_on))[0];
