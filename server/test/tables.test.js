@@ -9,7 +9,7 @@ import { DESK_LISTS } from '../../domain/desk-lists.js';
 import { catalogueOf, LANGUAGES } from '../../domain/language.js';
 import { PORT_IDS, ROUTE_IDS } from '../../domain/routes.js';
 import { SAILING_FIELDS, SAILING_STATES } from '../../domain/sailing.js';
-import { STATUSES } from '../../domain/status.js';
+import { ACTIVE_STATUSES, STATUSES } from '../../domain/status.js';
 import { UPDATE_KINDS, wordChanges, wordEntry } from '../../domain/timeline.js';
 import { SIZE_CLASSES, VEHICLE_TYPES } from '../../domain/vehicles.js';
 import { changeBody, confirmBody } from '../api/shapes/bookings.js';
@@ -151,9 +151,12 @@ test('a route that the database lacks is not said to be open', async () => {
 test("every status, state, type, class and desk's list has its words and its look", () => {
   assertKnown(STATUSES, {
     ...inEachLanguage('statuses', (text) => text.statuses),
-    ...inEachLanguage('detail.next', (text) => text.detail.next),
     statusLooks: symbols.statusLooks,
   });
+  assertKnown(
+    ACTIVE_STATUSES,
+    inEachLanguage('detail.next', (text) => text.detail.next),
+  );
   assertKnown(SAILING_STATES, {
     ...inEachLanguage('sailings.states', (text) => text.sailings.states),
     sailingLooks: symbols.sailingLooks,

@@ -16,10 +16,10 @@ import { fillYard } from '../support/yard.js';
 
 const CARS = 200;
 
-// A depart's last statement changes the sailing. A trigger stalls it there, with every car moved.
+// A depart changes the sailing's state once every car is moved. A trigger stalls it there.
 const SQLITE_STALL = {
   start: [
-    `create trigger stall after update on sailings begin
+    `create trigger stall after update of state on sailings begin
       select count(*) from bookings a, bookings b, bookings c, bookings d, bookings e;
     end`,
   ],
@@ -41,7 +41,7 @@ const POSTGRES_STALL = {
   start: [
     `create function stall() returns trigger language plpgsql as
       $$ begin perform pg_sleep(2); return null; end $$`,
-    'create trigger stall after update on sailings execute function stall()',
+    'create trigger stall after update of state on sailings execute function stall()',
   ],
   end: 'drop trigger stall on sailings',
   isReached: async (run) =>

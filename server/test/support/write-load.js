@@ -36,25 +36,29 @@ export function startWriteLoad(customer, clerk, acknowledged, ending = /fetch fa
 /** Nothing acknowledged is missing, and each booking's status is that of its last event. */
 export async function assertIntact(db, acknowledged) {
   const timelines = new Map(
-    (await rowsOf(db, 'bookings')).map((row) => [row.id, { row, events: [] }]),
+    (await rowsOf(db, 'bookings')).map((row) => [row.id, { row, entries: [] }]),
   );
-  for (const event of await rowsOf(db, 'status_events')) {
-    timelines.get(event.booking_id).events[event.sequence - 1] = event;
+  for (const table of ['status_events', 'booking_updates']) {
+    for (const entry of await rowsOf(db, table)) {
+      timelines.get(entry.booking_id).entries[entry.sequence - 1] = entry;
+    }
   }
-  for (const { row, events } of timelines.values()) {
+  for (const { row, entries } of timelines.values()) {
     const expected =
       row.status === 'cancelled'
         ? [STAGES[0], row.status]
         : STAGES.slice(0, STAGES.indexOf(row.status) + 1);
     assert.deepEqual(
-      Array.from(events, (event) => event?.status),
+      Array.from(entries)
+        .filter((entry) => !entry?.kind)
+        .map((event) => event?.status),
       expected,
     );
   }
   for (const { id, booking_code, events } of acknowledged) {
     assert.equal(timelines.get(id)?.row.booking_code, booking_code, 'a booking was lost');
     assert.equal(
-      timelines.get(id).events[events.length - 1]?.id,
+      timelines.get(id).entries[events.at(-1).sequence - 1]?.id,
       events.at(-1).id,
       'an event was lost',
     );
