@@ -12,8 +12,9 @@ import { Hint, Text } from '../kit/Text';
 
 const DISC = 32;
 
-/** A date, a time, a price or a phone number stays on one line: a space beside a figure holds. */
-const wholeFigures = (words) => words.replace(/RM \d|\d (?=[\dA-Za-z])| \d{4}\b/g, unbroken);
+/** A date, a time, a price or a phone number stays on one line. U+2060 holds a hyphen. */
+const wholeFigures = (words) =>
+  words.replace(/RM \d|\d (?=[\dA-Za-z])| \d{4}\b/g, unbroken).replace(/\b01\d-/g, '$&\u2060');
 
 function Entry({ entry, author, newest, last, noteAction }) {
   const text = useText();

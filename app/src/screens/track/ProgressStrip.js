@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     marginTop: space.xs,
     marginHorizontal: -space.s,
   },
-  name: { flexGrow: 1, minWidth: 56, textAlign: 'center' },
+  name: { flexGrow: 1, textAlign: 'center' },
 });
