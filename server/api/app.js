@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { notFound } from '../http/errors.js';
+import { ignoreForwardedPorts } from '../http/forwarded.js';
 import { readJsonBodies } from '../http/input.js';
 import { BODY_LIMIT_KB, rateLimiter, REQUEST_TIMEOUT_MS } from '../http/limits.js';
 import { api } from './endpoints/index.js';
@@ -36,6 +37,7 @@ export async function buildApp({
     clientErrorHandler: handleConnectionError,
   });
 
+  if (trustProxy) ignoreForwardedPorts(app);
   readJsonBodies(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
