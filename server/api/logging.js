@@ -1,4 +1,26 @@
 import { LogController } from 'fastify';
+import pino from 'pino';
+
+const UNREAD_LOG_BYTES = 4 * 2 ** 20;
+
+/**
+ * A log that the server never waits for. Lines that cannot be written are held, up to a limit, and
+ * later ones are dropped. After `stopWaiting()`, those that are held no longer keep the process.
+ */
+export function standardOutputLog() {
+  let waiting = true;
+  const stream = pino.destination({
+    sync: false,
+    maxLength: UNREAD_LOG_BYTES,
+    retryEAGAIN: () => waiting,
+  });
+  stream.on('error', () => {});
+  // After a failure, such as a full disk, only a line that fits makes it try again.
+  stream.on('drop', () => stream.write(''));
+  // pino would try to write what is held at exit, for ever.
+  process.prependListener('exit', () => stream.destroy());
+  return { stream, stopWaiting: () => setTimeout(() => (waiting = false), 1000).unref() };
+}
 
 /** Messages from drivers and mail servers quote what they were given, so only the rest is kept. */
 const describeError = (error) => ({

@@ -8,5 +8,5 @@ export async function serve() {
   const sendMail = smtpMailer(smtpUrl, mailFrom);
   const db = await openForServing(databaseUrl, 'live');
   await claim(db, 'live');
-  await runServer({ ...settings, db, sendMail, logStream: process.stdout });
+  await runServer({ ...settings, db, sendMail });
 }

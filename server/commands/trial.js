@@ -29,8 +29,7 @@ export async function trial({ lan }) {
   await topUpSampleSailings(db);
   await setSampleOperator(db);
   const host = lan ? '0.0.0.0' : '127.0.0.1';
-  const logs = { logStream: process.stdout, logLevel: 'error' };
-  const port = await runServer({ ...settings, ...logs, host, db, sendMail: printMail });
+  const port = await runServer({ ...settings, logLevel: 'error', host, db, sendMail: printMail });
   // Only now: a second trial that finds the port taken must not change the first one's password.
   const staff = await renewTrialStaff(db);
 

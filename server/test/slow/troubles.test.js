@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, openSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
-import { client, expect } from '../support/client.js';
-import { sqliteOnly } from '../support/databases.js';
+import { atOnce, client, expect } from '../support/client.js';
+import { newFolder, sqliteOnly } from '../support/databases.js';
 import { installation } from '../support/files.js';
 import { bookingDetails, signIn, signUp } from '../support/people.js';
 import { freePort } from '../support/postgres-cluster.js';
@@ -39,6 +40,47 @@ for (const [trouble, openLog, skip] of [
     assert.deepEqual(await once(server, 'exit'), [0, null]);
   });
 }
+
+test('the server serves on, and stops when told, while its log is not read', async (t) => {
+  const { env, staff } = await stockedDatabase();
+  const PORT = await freePort();
+  const pipe = join(newFolder(), 'log');
+  execFileSync('mkfifo', [pipe]);
+  const server = spawn(process.execPath, [CLI, 'serve'], {
+    env: { ...env, ...MAIL_SETTINGS, PORT },
+    stdio: ['ignore', openSync(pipe, 'r+'), 'inherit'],
+  });
+  t.after(() => server.kill('SIGKILL'));
+  const url = `http://127.0.0.1:${PORT}`;
+  await eventually(() =>
+    client(url)
+      .get('/health')
+      .catch(() => server.exitCode !== null),
+  );
+
+  // Each note is logged, and together they would fill the pipe twice.
+  const [clerk, user] = [await signIn(url, staff), await signUp(url)];
+  await atOnce(25, async () => {
+    const booking = await user.book();
+    for (let n = 0; n < 25; n++) await expect(clerk.addNote(booking, `Note ${n}`), 201);
+  });
+  server.kill();
+  assert.deepEqual(await once(server, 'exit'), [0, null]);
+});
+
+test('a log that is not read holds a few megabytes, and goes on when it is', async (t) => {
+  const program = `import { standardOutputLog } from '${new URL('../../api/logging.js', import.meta.url)}';
+    const { stream } = standardOutputLog();
+    for (let n = 0; n < 50_000; n++) stream.write('x'.repeat(1000));
+    stream.once('drain', () => stream.write('Later'));
+    console.error('Written');`;
+  const child = spawn(process.execPath, ['--input-type=module', '--eval', program]);
+  t.after(() => child.kill('SIGKILL'));
+  await once(child.stderr, 'data');
+  const log = (await child.stdout.toArray()).join('');
+  assert.ok(log.length > 1e6 && log.length < 5e6, `${log.length} bytes were held`);
+  assert.ok(log.endsWith('Later'));
+});
 
 test(
   "while another process holds SQLite's write lock, reads go on and writes get 503",
