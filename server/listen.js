@@ -29,7 +29,9 @@ export async function listen({ host, port, sendMail, publicUrl, ...options }) {
   const sweep = () => {
     sweeping = sweepExpired(db).catch((err) => app.log.error({ err }, 'sweep failed'));
     // Not waited for at the end: closing the database cuts it short.
-    sweeping.then(db.finishErasing).catch((err) => app.log.error({ err }, 'erasure failed'));
+    sweeping
+      .then(() => db.finishErasing(app.log))
+      .catch((err) => app.log.error({ err }, 'erasure failed'));
   };
   const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
   sweep();

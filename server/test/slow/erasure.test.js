@@ -31,7 +31,7 @@ async function leaveStrayNote(db) {
 }
 
 describe('what a deletion leaves in a SQLite file', sqliteOnly, () => {
-  test('goes from a large one the next night, while calls are answered', async (t) => {
+  test('goes from a large one only by night, while calls are answered', async (t) => {
     const pass = stopClock(t, '2027-01-06T17:00:00+08:00');
     const databaseUrl = await newDatabase();
     const path = sqlitePath(databaseUrl);
@@ -45,11 +45,19 @@ describe('what a deletion leaves in a SQLite file', sqliteOnly, () => {
     await db.finishErasing();
     assert.ok(onDisk(path, 'A stray note'), 'it was rewritten before 3 a.m.');
 
-    pass(2 * HOUR);
+    // The night is missed, and the server is back by day.
+    pass(8 * HOUR);
+    await db.finishErasing();
+    assert.ok(onDisk(path, 'A stray note'), 'it was rewritten at 10 a.m.');
+
+    pass(18 * HOUR);
+    const logged = [];
+    const log = { info: (fields, message) => logged.push(message) };
     let [done, rounds] = [false, 0];
-    const erasing = db.finishErasing().finally(() => (done = true));
+    const erasing = db.finishErasing(log).finally(() => (done = true));
     for (; !done; rounds++) await staying.cancel(await staying.book());
     await erasing;
+    assert.deepEqual(logged, ['rewrite started', 'rewrite finished']);
     assert.ok(rounds > 1, 'calls waited for all of it');
     assert.ok(!onDisk(path, 'A stray note'));
     assert.equal((await staying.list('limit=100')).length, Math.min(rounds, 100));
@@ -78,7 +86,8 @@ describe('what a deletion leaves in a SQLite file', sqliteOnly, () => {
     assert.match(String(report), /^Removed/);
     assert.ok(onDisk(path, 'A stray note'));
 
-    await serve();
+    const next = await serve();
+    await eventually(() => next.output().includes('rewrite finished'));
     await eventually(() => !onDisk(path, 'A stray note') && !onDisk(path, 'Test Clerk'));
   });
 });
