@@ -4,9 +4,13 @@ import { kyselyOf } from './bare.js';
 import { format1 } from './migrations/format-1.js';
 import { format2 } from './migrations/format-2/index.js';
 import { format3 } from './migrations/format-3/index.js';
+import { lockTables } from './tables.js';
+import { guardWrites } from './write-guard.js';
 
 /** A released migration never changes. Add the next one here, and a fixture for the tests. */
 const MIGRATIONS = { '0001': format1, '0002': format2, '0003': format3 };
+
+export const FORMAT = Object.keys(MIGRATIONS).length;
 
 /** The storage formats that the database has been through; none when it is new. */
 async function appliedFormats(kysely) {
@@ -16,9 +20,15 @@ async function appliedFormats(kysely) {
   return rows.map(({ name }) => name);
 }
 
-async function migrateToLatest(kysely, dialect) {
+/** All the steps share one transaction. In an upgrade, an older server may still be writing. */
+async function migrateToLatest(kysely, dialect, isUpgrade) {
+  const step = (name) => async (tx) => {
+    if (isUpgrade && dialect === 'postgres') await lockTables(tx);
+    await MIGRATIONS[name](tx, dialect);
+    if (isUpgrade && Number(name) === FORMAT) await guardWrites(tx, dialect, FORMAT);
+  };
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, up]) => [name, { up: (qb) => up(qb, dialect.name) }]),
+    Object.keys(MIGRATIONS).map((name) => [name, { up: step(name) }]),
   );
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db: kysely, provider }).migrateToLatest();
@@ -37,8 +47,11 @@ export async function migrate(db, { inspect, beforeCreating }) {
     );
   }
   await (applied.length > 0 ? inspect?.(db) : beforeCreating?.());
-  if (applied.length < Object.keys(MIGRATIONS).length) {
-    await db.whileMigrating(() => migrateToLatest(kyselyOf(db), db.dialect));
+  const wasCurrent = applied.length === FORMAT;
+  if (!wasCurrent) {
+    await db.whileMigrating(() =>
+      migrateToLatest(kyselyOf(db), db.dialect.name, applied.length > 0),
+    );
   }
-  await db.afterMigrating();
+  await db.afterMigrating({ wasCurrent });
 }

@@ -4,7 +4,9 @@ import { isLoopback } from '../addresses.js';
 import { BARE } from './bare.js';
 import { postgres as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';
+import { FORMAT } from './migrate.js';
 import { MINUTE } from './values.js';
+import { FORMAT_NAME, OLDER_FORMAT } from './write-guard.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 // A frozen process would otherwise keep its rows locked until the calls that wait for them fail.
@@ -52,7 +54,8 @@ function createPool(url, options) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     types,
     // Dates are passed on as the database writes them.
-    onConnect: (client) => client.query('set datestyle = ISO'),
+    onConnect: (client) =>
+      client.query(`set datestyle = ISO; set ${FORMAT_NAME.postgres} = ${FORMAT}`),
     ...options,
   });
   // A lost connection fails the query that uses it and is then replaced. With no listener, these
@@ -62,9 +65,9 @@ function createPool(url, options) {
 }
 
 export function connectPostgres(url, { queryTimeoutMs } = {}) {
-  let diskFullAt = 0;
+  let refusedAt = 0;
   function fail(error) {
-    if (error.code === DISK_FULL) diskFullAt = Date.now();
+    if ([DISK_FULL, OLDER_FORMAT].includes(error.code)) refusedAt = Date.now();
     rethrow(error);
   }
   const executeOn =
@@ -102,7 +105,7 @@ export function connectPostgres(url, { queryTimeoutMs } = {}) {
 
   async function isWritable() {
     const [setting] = await executeOn(pool)({ text: 'show transaction_read_only' });
-    return setting.transaction_read_only === 'off' && Date.now() - diskFullAt > MINUTE;
+    return setting.transaction_read_only === 'off' && Date.now() - refusedAt > MINUTE;
   }
 
   return {

@@ -1,12 +1,14 @@
-import { existsSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { BARE } from './bare.js';
 import { sqlite as dialect } from './dialects.js';
 import { BrokenReference, DatabaseUnavailable } from './errors.js';
 import { groupCommit } from './group-commit.js';
+import { FORMAT } from './migrate.js';
 import { eraser } from './sqlite-erasure.js';
 import * as file from './sqlite-file.js';
+import { FORMAT_NAME, GUARD_DROPS } from './write-guard.js';
 
 export const IN_MEMORY = ':memory:';
 
@@ -23,16 +25,19 @@ const ROOM_TO_WRITE_BYTES = 4 * 2 ** 20;
 /** A check of this much takes about a second. A larger file gets one only if it was left open. */
 const ALWAYS_CHECKED_BYTES = 200 * 2 ** 20;
 
+// The last is write-guard.js refusing this release.
+const OUTAGE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|PROTOCOL|CONSTRAINT_TRIGGER)/;
+
 function translate(error) {
   if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return new BrokenReference(error);
-  const outage = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|PROTOCOL)/.test(error.code);
-  return outage ? new DatabaseUnavailable(error) : error;
+  return OUTAGE.test(error.code) ? new DatabaseUnavailable(error) : error;
 }
 
 /** All that a database needs, wherever it is kept. */
 function connect(path, checkFiles) {
   const connection = new Database(path);
   for (const pragma of PRAGMAS) connection.pragma(pragma);
+  connection.function(FORMAT_NAME.sqlite, { deterministic: true }, () => FORMAT);
 
   const statements = new Map();
   function run(text, parameters = []) {
@@ -72,13 +77,17 @@ function connect(path, checkFiles) {
     finishErasing: nothingToDo,
     close: () => whenFree(() => connection.close()),
   };
-  return { db, pragma: (text) => whenFree(() => run(`pragma ${text}`)) };
+  async function dropGuard() {
+    const drops = await whenFree(() => run(GUARD_DROPS));
+    if (drops.length > 0) await write(() => drops.forEach(({ statement }) => run(statement)));
+  }
+  return { db, dropGuard, pragma: (text) => whenFree(() => run(`pragma ${text}`)) };
 }
 
 function connectFile(path) {
   if (!existsSync(path)) file.createPrivately(path);
   file.requireOwnLog(path);
-  const wasClosed = !existsSync(`${path}-wal`);
+  const wasClosed = !existsSync(`${realpathSync(path)}-wal`);
   let wereReplaced = () => false;
   function checkFiles() {
     if (!wereReplaced()) return;
@@ -86,7 +95,7 @@ function connectFile(path) {
     throw new DatabaseUnavailable({ code: 'FILES_REPLACED', message });
   }
 
-  const { db, pragma } = connect(path, checkFiles);
+  const { db, dropGuard, pragma } = connect(path, checkFiles);
   // A running backup keeps the log from being emptied, and then the next try does it.
   const erasure = eraser(db, path, () => {
     checkFiles();
@@ -95,7 +104,9 @@ function connectFile(path) {
 
   return {
     ...db,
-    async afterMigrating() {
+    async afterMigrating({ wasCurrent }) {
+      // Nobody has the file open, and an older release will refuse to open it.
+      if (wasCurrent && wasClosed) await dropGuard();
       file.keepPrivate(path);
       await pragma('journal_mode = WAL');
       // Any read creates the log.
