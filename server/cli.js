@@ -44,7 +44,9 @@ program
   .action(backup);
 program
   .command('restore')
-  .description('replace a SQLite database with a backup, while the server is stopped')
+  .description(
+    'put a SQLite backup in place of a stopped SQLite database, or into an empty PostgreSQL one',
+  )
   .argument('<file>', 'the backup, which is left as it is')
   .action(restore);
 

@@ -6,22 +6,25 @@ import { OperatorError } from '../operator-error.js';
 
 // The database that a restore replaces. It may be damaged, or in any format.
 
-function readRemovals(connection) {
-  try {
-    // A file that "init" has just made has no record of the removals in the one that was lost.
-    const known = 'select 1 from users union all select 1 from removed_users';
-    if (!connection.prepare(known).get()) return undefined;
-    const rowsOf = (table) => connection.prepare(`select * from ${table}`).all();
-    return { users: rowsOf('removed_users'), sessions: rowsOf('deleted_sessions') };
-  } catch {
-    return undefined;
+/**
+ * `read(sql, ...values)` gives the rows, or undefined if they are damaged or the file's format has no
+ * such table. `isSound()` is true until it has met damage.
+ */
+export function readerOf(connection) {
+  const statements = new Map();
+  let sound = true;
+  function read(text, ...values) {
+    try {
+      if (!statements.has(text)) statements.set(text, connection.prepare(text));
+      return statements.get(text).all(values);
+    } catch (error) {
+      if (!error.message.startsWith('no such')) sound = false;
+    }
   }
+  return { read, isSound: () => sound };
 }
 
-/**
- * Keeps every other process out of the file until `release()`. `removals` is undefined when they
- * cannot be read.
- */
+/** Keeps every other process out of the file until `release()`, and gives its reader. */
 export function takeOver(path) {
   const connection = new Database(path, { fileMustExist: true, timeout: 1000 });
   try {
@@ -33,7 +36,7 @@ export function takeOver(path) {
     }
     if (!/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) throw error;
   }
-  return { removals: readRemovals(connection), release: () => connection.close() };
+  return { ...readerOf(connection), release: () => connection.close() };
 }
 
 /** Moves the file aside, with any log of its own. Returns its new path. */

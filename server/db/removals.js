@@ -4,7 +4,7 @@ import { fingerprint, instant } from './values.js';
 // A record of each account that was removed, which names nobody. By it a restore removes the
 // account again, and SQLite's file is cleared of what the account left.
 
-export const insertRemoval = query((qb) =>
+const insertRemoval = query((qb) =>
   qb
     .insertInto('removed_users')
     .values(slotsFor(['id_hash', 'removed_at']))
