@@ -1,4 +1,5 @@
 import { bySubject } from '../by-subject.js';
+import { accounts } from './accounts.js';
 import { lineage } from './lineage.js';
 import { mail } from './mail.js';
 import { mend } from './mend.js';
@@ -7,4 +8,13 @@ import { requests } from './requests.js';
 import { sailings } from './sailings.js';
 import { timeline } from './timeline.js';
 
-export const format3 = bySubject(3, { mend, lineage, requests, timeline, sailings, mail, names });
+export const format3 = bySubject(3, {
+  mend,
+  lineage,
+  requests,
+  timeline,
+  sailings,
+  mail,
+  names,
+  accounts,
+});
