@@ -36,8 +36,7 @@ export function readCodeOrPlate(typed) {
  * form, so changing it needs a migration.
  */
 export const foldName = (name) =>
-  name
-    .replace(/['‘’`´ʼ]/g, '')
+  tidy(name.replace(/['‘’`´ʼ＇]/g, ''))
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();

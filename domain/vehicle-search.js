@@ -1,4 +1,4 @@
-import { tidy } from './text.js';
+import { asWritten, tidy } from './text.js';
 import { bikesTyped } from './vehicle-list/capacity.js';
 import { doubtAbout } from './vehicle-list/doubt.js';
 import { beginning, readFields } from './vehicle-list/find.js';
@@ -44,7 +44,7 @@ export function recogniseVehicle(fields) {
   if (reading.match || fields.vehicle_type !== 'motorcycle') return listedVehicle(reading);
   const bikes = bikesTyped(reading);
   if (!bikes.length || !sharedClass(bikes) || recogniseOtherType(fields)) return undefined;
-  const vehicle = { make: tidy(fields.make), model: tidy(fields.model), ...bikes[0] };
+  const vehicle = { make: asWritten(fields.make), model: asWritten(fields.model), ...bikes[0] };
   return { ...vehicle, options: [vehicle], unlisted: true };
 }
 
@@ -52,7 +52,7 @@ const LONGEST_MAKE = 3;
 
 /** `{make, model}` for one text that holds a listed make and more, such as "kia carstar". */
 export function splitName(typed) {
-  const words = tidy(typed).split(' ');
+  const words = asWritten(typed).split(' ');
   const makes = VEHICLE_TYPES.flatMap((type) => listOf(type).makes);
   for (let count = Math.min(words.length, LONGEST_MAKE); count > 0; count -= 1) {
     const [make, model] = [words.slice(0, count), words.slice(count)].map((part) => part.join(' '));

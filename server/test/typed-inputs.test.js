@@ -41,3 +41,11 @@ test('text that looks like code is kept as text', async () => {
   const { note, cancelled_reason, events } = await user.read(booking);
   assert.deepEqual([note, cancelled_reason, events[1].note], [text, text, text]);
 });
+
+test('a name and a note keep their characters, and the name is still found', async () => {
+  const [full_name, note] = [`Ｚａｒｉｔｈ 👩‍🔬 ${'ﷺ'.repeat(69)}`, 'Box of 3 ㎡ ❤️'];
+  const writer = await world.signUp({ full_name });
+  const { id } = await writer.book({ note });
+  const [found] = await world.clerk.list('search=zarith');
+  assert.deepEqual([found.id, found.customer.full_name, found.note], [id, full_name, note]);
+});
