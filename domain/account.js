@@ -1,6 +1,6 @@
 import { checkPhone } from './phone.js';
 import { accept, ifGiven, refuse } from './rule.js';
-import { characterCount, optionalText, tidy, withinLimit } from './text.js';
+import { asWritten, characterCount, normalized, optionalText, tidy, withinLimit } from './text.js';
 
 const NAME_LENGTH = { least: 2, most: 80 };
 export const PASSWORD_LENGTH = { least: 8, most: 128 };
@@ -13,12 +13,14 @@ export const CODES_A_DAY = 5;
 /** A reset mail's second code, which still works when the tries or the day's codes are used up. */
 export const LONG_CODE_LENGTH = 20;
 export const LONG_CODE_HOURS = 24;
+/** How many accounts one call can ask about. */
+export const MOST_ACCOUNT_IDS = 300;
 
 /** A long code in groups of four, for copying by eye. */
 export const spacedCode = (code) => code.replace(/\d{4}(?=\d)/g, '$& ');
 
 export function checkName(typed) {
-  const name = tidy(typed);
+  const name = asWritten(typed);
   const { least, most } = NAME_LENGTH;
   if (characterCount(name) < least) return refuse('nameTooShort', { least });
   if (!/\p{L}/u.test(name)) return refuse('nameNeedsLetter');
@@ -37,7 +39,7 @@ export function checkEmail(typed) {
 /** Spaces in a password count. NFKC lets different keyboards type the same one. */
 function checkPassword(typed) {
   if (typeof typed !== 'string' || !typed) return refuse('passwordMissing');
-  return withinLimit(typed.normalize('NFKC'), PASSWORD_LENGTH.most);
+  return withinLimit(normalized(typed, 'NFKC'), PASSWORD_LENGTH.most);
 }
 
 function checkNewPassword(typed) {
@@ -46,6 +48,12 @@ function checkNewPassword(typed) {
     return refuse('passwordTooShort', { least });
   }
   return checkPassword(typed);
+}
+
+function checkOtherPassword(typed, { current_password }) {
+  const checked = checkNewPassword(typed);
+  const isSame = checked.value && checked.value === checkPassword(current_password).value;
+  return isSame ? refuse('samePassword') : checked;
 }
 
 const codeOfLength =
@@ -71,7 +79,7 @@ export const resetForm = {
   code: codeOfLength(RESET_CODE_LENGTH, LONG_CODE_LENGTH),
   password: checkNewPassword,
 };
-export const passwordForm = { current_password: checkPassword, password: checkNewPassword };
+export const passwordForm = { current_password: checkPassword, password: checkOtherPassword };
 export const mailCodeForm = { code: codeOfLength(RESET_CODE_LENGTH) };
 export const profileForm = { full_name: ifGiven(checkName), phone: ifGiven(checkPhone) };
 export const deletionForm = { reason: optionalText(REASON_LIMIT) };

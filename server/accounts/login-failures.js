@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { keepNewest } from '../db/newest.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { DAY, fingerprint, instant, MINUTE } from '../db/values.js';
 import { rateLimited } from '../http/errors.js';
@@ -11,6 +12,7 @@ const FAILURES_FROM_ONE = 10;
 const FAILURES_FROM_ALL = 30;
 const WINDOW = 15 * MINUTE;
 const KNOWN_FOR = 90 * DAY;
+export const MOST_ADDRESSES = 100;
 
 /** Who is trying whose password. `source` is a network address, or a session's token hash. */
 export const attemptOn = (email, source) => ({
@@ -49,8 +51,13 @@ const selectAddress = queryOne((qb, $) =>
     .where('expires_at', '>', $.now),
 );
 
-export const rememberAddress = (tx, { id, email }, address) =>
-  upsertAddress(tx, { ...attemptOn(email, address), user_id: id, expires_at: instant(KNOWN_FOR) });
+const forgetOldest = keepNewest('known_addresses', MOST_ADDRESSES);
+
+export async function rememberAddress(tx, { id, email }, address) {
+  const known = { ...attemptOn(email, address), user_id: id, expires_at: instant(KNOWN_FOR) };
+  await upsertAddress(tx, known);
+  await forgetOldest(tx, known);
+}
 
 export const isKnownAddress = async (db, email, address) =>
   Boolean(await selectAddress(db, { ...attemptOn(email, address), email, now: instant() }));

@@ -17,13 +17,13 @@ export async function completeSignIn(tx, profile, address) {
 }
 
 /**
- * Resolves to whether one of the `guesses` is the password. The lock-out is checked again after
- * the slow hash, so guessing in parallel gains no tries.
+ * Resolves to whether one of the `guesses`, each a hash and a secret, is right. The lock-out is
+ * checked again after the slow hash, so guessing in parallel gains no tries.
  */
-export async function tryPassword(db, attempt, password_hash, guesses) {
+export async function tryPassword(db, attempt, guesses) {
   await refuseIfLockedOut(db, attempt);
   let right = false;
-  for (const guess of guesses) right ||= await matchesSecret(password_hash, guess);
+  for (const [hash, secret] of guesses) right ||= await matchesSecret(hash, secret);
   if (!right) await recordFailure(db, attempt);
   await refuseIfLockedOut(db, attempt, right ? 0 : 1);
   return right;
@@ -33,7 +33,7 @@ export async function logIn(db, { email, password }, address) {
   const trusted = await isKnownAddress(db, email, address);
   const attempt = { ...attemptOn(email, address), trusted };
   const { password_hash, ...profile } = (await findAccount(db, { email })) ?? {};
-  if (!(await tryPassword(db, attempt, password_hash, [password]))) throw badCredentials();
+  if (!(await tryPassword(db, attempt, [[password_hash, password]]))) throw badCredentials();
 
   return db.transaction(async (tx) => {
     await refuseIfLockedOut(tx, attempt);

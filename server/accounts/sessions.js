@@ -1,20 +1,25 @@
 import { sql } from 'kysely';
 import { batch } from '../db/batch.js';
+import { keepNewest } from '../db/newest.js';
 import { query, queryOne, slotsFor } from '../db/query.js';
 import { DAY, fingerprint, HOUR, instant } from '../db/values.js';
 import { newToken } from './secrets.js';
 
 const LIFETIME = { customer: 90 * DAY, staff: 12 * HOUR };
+export const MOST_SESSIONS = 50;
 
 // A user's role never changes, so the session keeps a copy and a call needs no join.
 const insertSession = query((qb) =>
   qb.insertInto('sessions').values(slotsFor(['token_hash', 'user_id', 'role', 'expires_at'])),
 );
 
+const endOldest = keepNewest('sessions', MOST_SESSIONS - 1);
+
 /** Resolves to the token, of which only a fingerprint is stored. */
 export async function startSession(db, { id, role }) {
   const token = newToken();
   const expires_at = instant(LIFETIME[role]);
+  await endOldest(db, { user_id: id });
   await insertSession(db, { token_hash: fingerprint(token), user_id: id, role, expires_at });
   return token;
 }
@@ -48,6 +53,18 @@ export const endSession = query((qb, $) =>
 
 export const sessionExists = queryOne((qb, $) =>
   qb.selectFrom('sessions').select('user_id').where('token_hash', '=', $.token_hash),
+);
+
+/** The `change_hash` of the last change of password that a session made. */
+export const findLastChange = queryOne((qb, $) =>
+  qb.selectFrom('sessions').select('change_hash').where('token_hash', '=', $.token_hash),
+);
+
+export const recordChange = query((qb, $) =>
+  qb
+    .updateTable('sessions')
+    .set(slotsFor(['change_hash']))
+    .where('token_hash', '=', $.token_hash),
 );
 
 const deleteSessions = query((qb, $) =>

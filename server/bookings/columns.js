@@ -38,23 +38,23 @@ export const EXPECTED_SAILING_ID = sql`case when bookings.status in ${literals(W
   then bookings.given_sailing_id end`;
 
 /** A `customer` column of JSON, for a query on `bookings`. */
-export const customerColumn = (qb, { jsonObject }) =>
+export const customerColumn = (qb, { jsonObject }, more = []) =>
   jsonObject(
     qb
       .selectFrom('users')
-      .select(['full_name', 'phone'])
+      .select(['full_name', 'phone', ...more])
       .whereRef('users.id', '=', 'bookings.user_id'),
   ).as('customer');
 
-/** The columns of JSON that `role` is shown beside a booking's own. */
-export function relatedColumns(qb, dialect, role) {
+/** The columns of JSON that `role` is shown beside a booking's own, with `more` of its customer. */
+export function relatedColumns(qb, dialect, role, more) {
   const sailing = (id) =>
     dialect.jsonWithFlag(qb.selectFrom('sailings').where('sailings.id', '=', id), SAILING, 'full');
   const columns = [
     sailing(sql.ref('bookings.sailing_id')).as('sailing'),
     sailing(EXPECTED_SAILING_ID).as('expected_sailing'),
   ];
-  return role === 'staff' ? [...columns, customerColumn(qb, dialect)] : columns;
+  return role === 'staff' ? [...columns, customerColumn(qb, dialect, more)] : columns;
 }
 
 export function parseJsonColumns(row) {

@@ -32,7 +32,7 @@ const selectAs = (role) =>
       .selectFrom('bookings')
       .select([
         ...BOOKING,
-        ...relatedColumns(qb, dialect, role),
+        ...relatedColumns(qb, dialect, role, ['email']),
         dialect.jsonRows(entries(qb, role, EVENTS)).as('events'),
         dialect.jsonRows(entries(qb, role, UPDATES)).as('updates'),
       ])

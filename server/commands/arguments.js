@@ -74,6 +74,10 @@ export function booking(typed) {
   };
 }
 
+/** `{ email }`, or a booking as above. */
+export const emailOrBooking = (typed) =>
+  tidy(typed).includes('@') ? { email: email(typed) } : booking(typed);
+
 export const sailingId = (typed) =>
   orAdvice(uuidIn(typed), 'Give the whole id, as "sailings list" shows it.');
 

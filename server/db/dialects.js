@@ -32,6 +32,9 @@ export const sqlite = {
   locked: (rows) => rows,
   activeBookings: (userId) => sql`(select count(*) from bookings
     where user_id = ${userId} and status not in ('collected', 'cancelled'))`,
+  // When the booking was made that has so many `newer` ones from the same customer.
+  bookedAt: (userId, newer) => sql`(select created_at from bookings
+    where user_id = ${userId} order by serial desc limit 1 offset ${newer})`,
   holdTimetable: () => sql`null`,
   shareTimetable: (routeId) => sql`(select timetable_revision from routes where id = ${routeId})`,
   insertsInWith: false,
@@ -59,6 +62,7 @@ export const postgres = {
   locked: (rows) => rows.forNoKeyUpdate(),
   // Locks the customer and then counts afresh. A subquery would miss what was booked meanwhile.
   activeBookings: (userId) => sql`active_bookings(${userId})`,
+  bookedAt: (userId, newer) => sql`booked_at(${userId}, ${newer})`,
   holdTimetable: (routeId) => sql`hold_timetable(${routeId})`,
   // Waits for whoever holds the timetable, and then gives its revision afresh.
   shareTimetable: (routeId) => sql`share_timetable(${routeId})`,

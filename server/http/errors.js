@@ -50,9 +50,9 @@ export function invalid(fields) {
 
 export const noFare = () => new ApiError(422, 'no_fare', message('noFare'));
 
-export function rateLimited(messageCode, waitMs) {
+export function rateLimited(messageCode, waitMs, values) {
   const minutes = Math.max(1, Math.ceil(waitMs / 60_000));
-  return new ApiError(429, 'rate_limited', message(messageCode, { minutes }), {
+  return new ApiError(429, 'rate_limited', message(messageCode, { ...values, minutes }), {
     retryAfter: Math.max(1, Math.ceil(waitMs / 1000)),
   });
 }

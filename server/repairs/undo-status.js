@@ -3,22 +3,16 @@ import { isActive, STAGES } from '../../domain/status.js';
 import { lockUser } from '../accounts/users.js';
 import { readBooking } from '../bookings/detail.js';
 import { lockBooking } from '../bookings/locks.js';
-import { queryOne } from '../db/query.js';
 import { OperatorError } from '../operator-error.js';
 import { listPlannedAnd } from '../sailings/queries.js';
 import { assignShips } from '../shipping/assign-ships.js';
 import { requireFreePlate } from '../shipping/refusals.js';
+import { findBooking } from './find-booking.js';
 import { changesWithEvents, formerShips } from './former-ships.js';
 import { strikeOut } from './strike-out.js';
 
 const { statuses } = catalogueOf('en');
 const AS_STAFF = { role: 'staff' };
-
-const findBy = (column) =>
-  queryOne((qb, $) =>
-    qb.selectFrom('bookings').select(['id', 'user_id']).where(column, '=', $[column]),
-  );
-const [findById, findByCode] = [findBy('id'), findBy('booking_code')];
 
 /** Why the booking's newest event may not be struck out, if there is a reason. */
 function objectionTo({ status, user_id, events, updates }, meant) {
@@ -38,7 +32,7 @@ function objectionTo({ status, user_id, events, updates }, meant) {
  * the struck `event` and the `booking` as it now stands.
  */
 export async function undoStatus(tx, which, { reason, status }) {
-  const found = await (which.id ? findById : findByCode)(tx, which);
+  const found = await findBooking(tx, which);
   // The customer is locked so that no other booking of theirs takes the plate meanwhile.
   if (!found || !(await lockUser(tx, { id: found.user_id }))) {
     throw new OperatorError(`There is no booking ${which.id ?? which.booking_code}.`);

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { message } from '../../domain/rule.js';
 import { lockUser } from '../accounts/users.js';
+import { keepNewest } from '../db/newest.js';
 import { query, slotsFor } from '../db/query.js';
 import { DAY, HOUR, instant } from '../db/values.js';
 import { conflict } from '../http/errors.js';
@@ -9,6 +11,8 @@ import { conflict } from '../http/errors.js';
 // the id is closed: its user has been told that it saved nothing.
 
 const KEPT = { made: 7 * DAY, closed: HOUR };
+/** Past these an account's oldest ids are forgotten. A refusal could keep it from cancelling. */
+export const MOST_IDS = { made: 2000, closed: 200 };
 const CLOSED = { call: '', target: '', ids: '{}' };
 
 const selectUses = query((qb, $) =>
@@ -24,6 +28,16 @@ const insertUse = query((qb) =>
     .insertInto('requests')
     .values(slotsFor(['user_id', 'request_id', 'call', 'target', 'ids', 'expires_at'])),
 );
+
+const MAKE_ROOM = {
+  made: keepNewest('requests', MOST_IDS.made - 1, sql`call <> ''`),
+  closed: keepNewest('requests', MOST_IDS.closed - 1, sql`call = ''`),
+};
+
+async function record(tx, kind, use) {
+  await MAKE_ROOM[kind](tx, use);
+  await insertUse(tx, { ...use, expires_at: instant(KEPT[kind]) });
+}
 
 const isClosed = ({ call }) => call === CLOSED.call;
 
@@ -47,7 +61,7 @@ export async function once(tx, request, write) {
   const kept = await findRepeat(tx, request);
   if (kept) return kept;
   const ids = await write();
-  await insertUse(tx, { ...request, ids: JSON.stringify(ids), expires_at: instant(KEPT.made) });
+  await record(tx, 'made', { ...request, ids: JSON.stringify(ids) });
   return ids;
 }
 
@@ -56,6 +70,6 @@ export const settle = (db, request) =>
   db.transaction(async (tx) => {
     await lockUser(tx, { id: request.user_id });
     const [use] = await selectUses(tx, request);
-    if (!use) await insertUse(tx, { ...request, ...CLOSED, expires_at: instant(KEPT.closed) });
+    if (!use) await record(tx, 'closed', { ...request, ...CLOSED });
     else if (!isClosed(use)) return { ...use, ids: JSON.parse(use.ids) };
   });

@@ -17,6 +17,7 @@ import { ApiError, conflict, invalid } from '../http/errors.js';
 import { accepted } from '../http/input.js';
 import { requireBoardable } from '../sailings/queries.js';
 import { assignShips } from './assign-ships.js';
+import { requireRoomForChange } from './caps.js';
 import { requireFare, requireFreePlate, staleBooking } from './refusals.js';
 
 const FIXED_FIELDS = ['route_id', 'vehicle_type'];
@@ -61,6 +62,10 @@ function acceptedChanges(session, booking, input) {
   return values;
 }
 
+/** A customer can always withdraw someone's right to take their vehicle. */
+const onlyRemovesCollector = ({ collector_name, collector_phone, ...rest }) =>
+  collector_name === null && collector_phone === null && Object.keys(rest).length === 0;
+
 /** Changes a booking and adds the update that says so. With nothing to change, it writes nothing. */
 export async function changeBooking(tx, session, id, input) {
   const { expected_price_myr } = accepted(expectedPriceForm, input);
@@ -70,6 +75,7 @@ export async function changeBooking(tx, session, id, input) {
   const before = await readBooking(tx, session, id);
   const { sailing_id, ...details } = acceptedChanges(session, before, input);
   if (!sailing_id && Object.keys(details).length === 0) return;
+  if (!onlyRemovesCollector(details)) requireRoomForChange(session, before);
 
   const after = { ...before, ...details, sailing_id: sailing_id ?? before.sailing?.id ?? null };
   if (sailing_id) await requireBoardable(tx, sailing_id, before);

@@ -9,13 +9,14 @@ import { readBooking } from '../bookings/detail.js';
 import { termsOfBooking } from '../bookings/search-terms.js';
 import { withFirstEvent } from '../bookings/timeline.js';
 import { queryOne } from '../db/query.js';
-import { instant, newId } from '../db/values.js';
+import { DAY, instant, newId } from '../db/values.js';
 import { offeredFare } from '../fares/queries.js';
-import { conflict, invalid } from '../http/errors.js';
+import { conflict, invalid, rateLimited } from '../http/errors.js';
 import { readTimetable } from '../sailings/timetable.js';
 import { requireFare, requireFreePlate } from './refusals.js';
 
 export const MAX_ACTIVE_BOOKINGS = 100;
+export const BOOKINGS_A_DAY = 300;
 const ATTEMPTS = 5;
 
 const confirmForm = { ...bookingForm, ...expectedPriceForm };
@@ -26,12 +27,19 @@ const GIVEN = [
   ...['created_at', 'updated_at', 'search_terms', 'given_sailing_id', 'given_arrives_on'],
 ];
 
-const countActive = queryOne((qb, $, { activeBookings }) =>
-  qb.selectNoFrom(activeBookings($.user_id).as('count')),
+/** The oldest of the customer's last `$.daily` bookings, which must be a day old for another. */
+const oldestCounted = ($, { bookedAt }) =>
+  sql`coalesce(${bookedAt($.user_id, sql`${$.daily} - 1`)}, '')`;
+
+const selectUsage = queryOne((qb, $, dialect) =>
+  qb.selectNoFrom([
+    dialect.activeBookings($.user_id).as('active'),
+    oldestCounted($, dialect).as('oldest'),
+  ]),
 );
 
 // One statement applies every rule. Why it inserted nothing is worked out only when it did.
-const insertBooking = withFirstEvent((qb, $, { activeBookings, shareTimetable }) =>
+const insertBooking = withFirstEvent((qb, $, dialect) =>
   qb
     .insertInto('bookings')
     .columns([...GIVEN, 'quoted_price_myr'])
@@ -41,7 +49,9 @@ const insertBooking = withFirstEvent((qb, $, { activeBookings, shareTimetable })
         .where('price_myr', '=', sql`coalesce(${$.expected_price_myr}, price_myr)`)
         // The ship was chosen from this revision of the timetable. CASE takes the locks in order.
         .where(
-          sql`case when ${activeBookings($.user_id)} < ${$.most} then ${shareTimetable($.route_id)} end`,
+          sql`case when ${dialect.activeBookings($.user_id)} >= ${$.most} then null
+            when ${oldestCounted($, dialect)} > ${$.dayAgo} then null
+            else ${dialect.shareTimetable($.route_id)} end`,
           '=',
           $.timetable_revision,
         ),
@@ -74,9 +84,11 @@ export async function refuseRepeat(db, session, request_id) {
 async function explainRefusal(db, session, entry) {
   await refuseRepeat(db, session, entry.request_id);
   await requireFreePlate(db, entry);
-  const { most } = entry;
-  if ((await countActive(db, entry)).count >= most) {
-    throw conflict('too_many_bookings', message('tooManyBookings', { most }));
+  const { most, daily, dayAgo } = entry;
+  const { active, oldest } = await selectUsage(db, entry);
+  if (active >= most) throw conflict('too_many_bookings', message('tooManyBookings', { most }));
+  if (oldest > dayAgo) {
+    throw rateLimited('tooManyToday', Date.parse(oldest) - Date.parse(dayAgo), { most: daily });
   }
   await requireFare(db, entry);
 }
@@ -96,6 +108,8 @@ function newEntry(details, booking_code, timetable) {
     given_sailing_id: ship?.id ?? null,
     given_arrives_on: ship?.arrives_on ?? null,
     timetable_revision: timetable.revision,
+    daily: Math.max(BOOKINGS_A_DAY, details.most),
+    dayAgo: instant(-DAY),
   };
 }
 

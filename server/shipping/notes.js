@@ -7,11 +7,13 @@ import { addUpdate } from '../bookings/timeline.js';
 import { query } from '../db/query.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { accepted } from '../http/input.js';
+import { requireRoomForNote } from './caps.js';
 
-/** Adds a note from the port to a booking's timeline, if there is such a booking. */
+/** Adds a note from the port to a booking's timeline. */
 export async function addNote(tx, session, id, input) {
   const { note } = accepted(staffNoteForm, input);
   await lockBookings(tx, [id]);
+  requireRoomForNote(await readBooking(tx, session, id));
   await addUpdate(tx, [id], { kind: 'note', note, actor_id: session.user_id });
 }
 

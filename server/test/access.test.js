@@ -16,6 +16,7 @@ const ACCESS = {
   'POST /auth/forgot': [202, 202, 202, 202],
   'POST /auth/reset': [422, 422, 422, 422],
   'POST /auth/logout': [401, 204, 204, 204],
+  'POST /accounts/removed': [200, 200, 200, 200],
   'GET /me': [401, 200, 200, 200],
   'PATCH /me': [401, 200, 200, 200],
   'POST /me/password': [401, 422, 422, 422],

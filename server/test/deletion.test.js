@@ -200,3 +200,13 @@ test('a foreign key that fails is a 401 only where the account has gone', async 
   assert.equal(lines.find(({ status }) => status === 500).err.type, 'BrokenReference');
   await expect(stayer.get('/me'), 200);
 });
+
+test('a device with no session learns which of the accounts it knows have been removed', async (t) => {
+  const { signUp, clerk, stranger } = await worldFor(t);
+  const [leaver, stayer] = [await signUp(), await signUp()];
+  await clerk.complete(await leaver.askForDeletion());
+  const ask = (ids) => stranger.post('/accounts/removed', { ids });
+  const ids = [stayer.profile.id, leaver.profile.id];
+  assert.deepEqual(await expect(ask(ids), 200), { removed: [leaver.profile.id] });
+  assert.match((await expect(ask(Array(301).fill(ids[0])), '422 invalid')).error.message, /300/);
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { addStaff } from '../accounts/staff.js';
 import { atOnce, expect, refusedFields, tally } from './support/client.js';
 import { issueCode } from './support/codes.js';
 import { PASSWORD } from './support/people.js';
@@ -53,4 +54,31 @@ test('a wrong current password is refused at its field, ten times at most', asyn
   }
   await expect(change(user), '429 rate_limited');
   await expect(change(await world.signIn(user.profile)), 204);
+});
+
+test('swapped fields, or the same password in both, change nothing', async () => {
+  const user = await world.signUp();
+  assert.ok((await refusedFields(change(user, NEW_PASSWORD, PASSWORD))).current_password);
+  assert.match((await refusedFields(change(user, PASSWORD, PASSWORD))).password, /differs/);
+  await world.signIn(user.profile);
+
+  await expect(change(user), 204);
+  // Only the very same change counts as a repeat.
+  assert.ok((await refusedFields(change(user, 'a third password', NEW_PASSWORD))).current_password);
+  assert.ok((await refusedFields(change(user, PASSWORD, 'a third password'))).current_password);
+});
+
+test('staff are refused a common password in a change and in a reset, and customers are not', async () => {
+  const email = 'second.clerk@example.com';
+  const password = await addStaff(world.db, { email, full_name: 'A Clerk', phone: '+60123456789' });
+  const clerk = await world.signIn({ email, password });
+  assert.match((await refusedFields(change(clerk, password, 'Password123'))).password, /common/);
+
+  const { code } = await issueCode(world.db, clerk.profile.id, 'reset');
+  const reset = (body) => stranger.post('/auth/reset', { email, password: 'password123', ...body });
+  assert.deepEqual(Object.keys(await refusedFields(reset({ code: '0'.repeat(20) }))), ['code']);
+  assert.match((await refusedFields(reset({ code }))).password, /common/);
+  await expect(reset({ code, password: NEW_PASSWORD }), 204);
+
+  await expect(change(await world.signUp(), PASSWORD, 'password123'), 204);
 });

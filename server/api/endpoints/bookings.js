@@ -40,7 +40,7 @@ const notCreated = conflictResponse(
   bookingOrFare,
 );
 const notChanged = conflictResponse(
-  'stale or invalid_transition, with the current booking; duplicate_plate; or fare_changed, with price_myr',
+  'stale or invalid_transition, with the current booking; duplicate_plate; too_many_changes; or fare_changed, with price_myr',
   bookingOrFare,
 );
 
@@ -122,7 +122,7 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
       summary: "Add a note to a booking's timeline",
       params: idParams,
       body: noteBody,
-      response: { 201: one },
+      response: { 201: one, 409: conflictResponse('too_many_notes') },
     },
     write: (tx, { session, params, body }) => addNote(tx, session, params.id, body),
     answer,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { deletionForm } from '../../../domain/account.js';
+import { deletionForm, MOST_ACCOUNT_IDS } from '../../../domain/account.js';
+import { findRemoved } from '../../accounts/removed.js';
 import { findProfile } from '../../accounts/users.js';
 import { completeRequest } from '../../deletion/complete.js';
 import {
@@ -9,11 +10,12 @@ import {
   withdrawRequest,
 } from '../../deletion/requests.js';
 import { accountDeleted, notFound } from '../../http/errors.js';
-import { accepted, idParams, text } from '../../http/input.js';
+import { accepted, idParams, issue, text, uuid } from '../../http/input.js';
 import { logStaffAction } from '../logging.js';
 import { response, conflictResponse, deletionRequest, nothing } from '../shapes/responses.js';
 
 const one = response({ deletion_request: deletionRequest });
+const idsIssue = issue('accountIds', { most: MOST_ACCOUNT_IDS });
 
 async function answer(db, session, { id }) {
   const deletion_request = await findRequest(db, id);
@@ -82,5 +84,16 @@ export function deletionEndpoints(app, { db }) {
       if (user_id) logStaffAction(request, 'complete_deletion', ids);
       await db.eraseDeleted();
     },
+  });
+
+  app.post('/accounts/removed', {
+    // A device whose session has ended asks too. An id cannot be guessed, and names nobody.
+    config: { access: 'public' },
+    schema: {
+      summary: 'Find out which of some accounts have been removed, to clear copies of their data',
+      body: z.object({ ids: z.array(uuid, idsIssue).max(MOST_ACCOUNT_IDS, idsIssue) }),
+      response: { 200: response({ removed: z.array(z.guid()) }) },
+    },
+    handler: async ({ body }) => ({ removed: await findRemoved(db, body.ids) }),
   });
 }

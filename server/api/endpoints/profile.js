@@ -62,7 +62,7 @@ export function profileEndpoints(app, { db, wakeMail }) {
       response: { 204: nothing },
     },
     check: ({ session, body }) => checkNewPassword(db, session, accepted(passwordForm, body)),
-    write: (tx, { session }, password_hash) => changePassword(tx, session, password_hash),
+    write: (tx, { session }, hashes) => changePassword(tx, session, hashes),
   });
 
   app.post('/me/mail-code', {

@@ -125,6 +125,9 @@ const update = record('Update', {
 
 export const booking = record('Booking', {
   ...listedBooking.shape,
+  customer: response({ full_name: text, phone: text, email: text })
+    .optional()
+    .describe('For staff only'),
   events: z.array(event).min(1).describe('Oldest first'),
   updates: z.array(update).describe('Oldest first'),
 });

@@ -12,6 +12,7 @@ function everyCall({ email, booking, request, sailing }) {
     'POST /auth/login': { email, password: PASSWORD },
     'POST /auth/forgot': { email: `${randomUUID()}@example.com` },
     'POST /auth/reset': { email, code: '00000000', password: PASSWORD },
+    'POST /accounts/removed': { ids: [randomUUID()] },
     'GET /me': undefined,
     'PATCH /me': { full_name: 'New Name', phone: '0123456789', language: 'en' },
     'POST /me/password': { current_password: 'a wrong guess', password: 'a new password' },
