@@ -27,7 +27,7 @@ const JOURNEYS = {
       ['Profile', 'Sign out'],
       ['Sign out', 'Sign out?', (user) => user.tap('Close')],
       ['Home', 'New shipment'],
-      ['New shipment', 'afresh', (user) => user.tap('Close')],
+      ['New shipment', 'start again', (user) => user.tap('Close')],
       ['Continue booking', 'Check your booking'],
       ['Confirm booking', 'Timeline'],
     ],
@@ -36,7 +36,7 @@ const JOURNEYS = {
     start: (scene) => asCustomer(scene, {}),
     rows: ({ booking }) => [
       [card(booking), 'Timeline'],
-      [/^Who collects/, "Collector's full name", (user) => user.tap('Back')],
+      [/^Who collects/, "Representative's full name", (user) => user.tap('Back')],
       ['Change booking', 'Save changes', (user) => chooseClass(user, 'Big Car')],
       ['Save changes', 'New fare', (user) => user.tap('Close')],
       ['Back', 'Yes, leave'],

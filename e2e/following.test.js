@@ -65,7 +65,7 @@ browserTest(
     await signIn(user, await world.staff());
     await user.page().goto(`${world.url}/app/queue/${booking.id}/change`);
     await user.type('Registration plate', 'wxy 1243');
-    await user.seeNo(/drop-off date|Note \(optional\)|Collector/);
+    await user.seeNo(/drop-off date|Note \(optional\)|Representative/);
     await user.tap('Save changes');
     await user.see('By Trial Staff\nPlate: WXY1234 → WXY1243');
 

@@ -56,7 +56,7 @@ browserTest('a car is booked by keyboard alone', async (scene) => {
   await seeFocus(/^Booking for ABC1234$/);
 
   await use(/^Who collects/, 'Enter');
-  await use("Collector's full name");
+  await use("Representative's full name");
   await page.keyboard.type('Ali bin Contoh\n019 876 5432\n');
   await seeFocus(/^Who collects, You or Ali bin Contoh$/);
 });

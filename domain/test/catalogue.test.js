@@ -87,7 +87,7 @@ test('the first language that has a catalogue is picked, and English failing tha
 
 test('Malay dates name their days, months and parts of the day in Malay', () => {
   const { date, instant } = catalogueOf('ms');
-  assert.equal(date('2027-08-05'), 'Kha, 5 Ogs 2027');
+  assert.equal(date('2027-08-05'), 'Khamis, 5 Ogos 2027');
   assert.equal(instant('2027-03-09T07:05:00.000Z'), '9 Mac 2027, 3:05 petang');
   assert.equal(instant('2027-03-09T12:00:00.000Z'), '9 Mac 2027, 8:00 malam');
 });

@@ -53,19 +53,22 @@ test('a value that was added or removed is not shown as a change from or to noth
     collector_phone: change(null, '+60123456789'),
   };
   assert.deepEqual(said({ kind: 'amended', changes }), [
-    'Collector removed',
-    'Collector: removed',
-    "Collector's number: 012-345 6789",
+    'Representative removed',
+    'Representative: removed',
+    "Representative's number: 012-345 6789",
   ]);
 });
 
 test('a first collector is named, and another name or number is a change', () => {
   const title = (changes) => said({ kind: 'amended', changes })[0];
-  assert.equal(title({ collector_name: change(null, 'Ali Contoh') }), 'Collector named');
-  assert.equal(title({ collector_name: change('Ali Contoh', 'Siti Contoh') }), 'Collector changed');
+  assert.equal(title({ collector_name: change(null, 'Ali Contoh') }), 'Representative named');
+  assert.equal(
+    title({ collector_name: change('Ali Contoh', 'Siti Contoh') }),
+    'Representative changed',
+  );
   assert.equal(
     title({ collector_phone: change('+60123456789', '+60198765432') }),
-    'Collector changed',
+    'Representative changed',
   );
 });
 

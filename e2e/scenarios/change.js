@@ -155,10 +155,10 @@ export default {
     await user.tap(card(booking, 'Arrived'));
     await user.seeNo('Change booking');
     await user.tap(/^Who collects/);
-    await user.type("Collector's full name", 'Ali bin Contoh');
+    await user.type("Representative's full name", 'Ali bin Contoh');
     await user.tap('Save changes');
-    await user.see("Enter the collector's mobile number");
-    await user.type("Collector's mobile number", '019 876 5432');
+    await user.see("Enter the representative's mobile number");
+    await user.type("Representative's mobile number", '019 876 5432');
     await world.spoil({ call: '^PATCH', times: 1, reply: 'lost' });
     await user.tap('Save changes');
     await user.see('you or Ali bin Contoh can collect the vehicle at Port Kuching');
@@ -166,9 +166,9 @@ export default {
 
     await user.tap(/^Who collects/);
     await user.seeDisabled('Save changes');
-    await user.tap('Remove collector');
+    await user.tap('Remove representative');
     await user.tap('Save changes');
-    await user.see('Collector: removed');
+    await user.see('Representative: removed');
     assert.equal((await world.read(booking)).updates.length, 2);
   },
 

@@ -154,7 +154,7 @@ export default {
     await backToHome(user, 3);
     await user.tap('New shipment');
     await user.see('You have a booking that is not finished');
-    await user.tap('Start afresh');
+    await user.tap('Start again');
     await user.tap(KLANG_TO_KUCHING);
     await user.tap('Continue');
     await user.seeValue('Make', '');

@@ -51,7 +51,7 @@ export default {
     await world.arrive(ship);
     await user.refresh();
     await seeArrival(user, 'Ready to collect', `Arrived on ${long(0)}`);
-    await user.see('in person, or name someone to collect it');
+    await user.see('in person, or name a representative');
   },
 
   async 'with no sailings and no details there is no date and no empty frame'(scene) {

@@ -37,7 +37,7 @@ export default {
     const sailing = await world.addSailing();
     const [car] = await world.fillYard(3);
     await atShip(scene, sailing);
-    await user.tap('Edit sailing');
+    await user.tap('Change sailing');
     await user.seeDisabled('Save sailing');
     await user.pickDate(daysFromToday(5), 'Departure date');
     await user.tap('Back');

@@ -26,7 +26,7 @@ export default {
     assert.deepEqual([sailing.departs_on, others], [daysFromToday(9), []]);
 
     await user.tap(/^MV Contoh, Planned/);
-    await user.tap('Edit sailing');
+    await user.tap('Change sailing');
     await user.type('Vessel', 'MV Lain');
     await failRefreshes(world);
     await user.seeEnabled('Save sailing');
@@ -42,7 +42,7 @@ export default {
     assert.equal((await world.sailings())[0].arrives_on, daysFromToday(18));
 
     await user.setAirplaneMode(true);
-    for (const write of ['Edit sailing', 'Remove', /^Depart/]) await user.seeDisabled(write);
+    for (const write of ['Change sailing', 'Remove', /^Depart/]) await user.seeDisabled(write);
     await user.setAirplaneMode(false);
     await user.tap('Remove');
     await user.tap('Yes, remove it');

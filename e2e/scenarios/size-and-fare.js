@@ -97,7 +97,7 @@ export default {
     await user.tap('Close');
     await user.seeNo(NO_FARE);
     await user.type('Model', 'alza');
-    await user.tap('Perodua Alza, Big Car, No fare');
+    await user.tap('Perodua Alza, Big Car, Not offered');
     await user.see(NO_FARE);
   },
 

@@ -26,7 +26,7 @@ const TYPED = [
 
 const SHARED = `
   Seberang English Bahasa Melayu Klang Kota Kinabalu Kuching Devi Jelani anak Siti Pelanggan al
-  Model Status Sedan bank geran data digit tab spam folder hatchback wagon van cc Versys
+  Model Status Sedan bank geran data digit tab hash spam folder hatchback station wagon van cc Versys
   Jan Feb Apr Jun Jul Sep Nov`;
 
 const wordsIn = (line) => (line.match(/\b[A-Z]?[a-z]+\b/g) ?? []).map((word) => word.toLowerCase());

@@ -17,8 +17,8 @@ async function changing(user, world, stop, booking) {
   await stop('leave-sheet');
   await user.tap('Yes, leave');
   await user.tap(/^Who collects/);
-  await user.type("Collector's full name", 'Ali bin Contoh');
-  await user.type("Collector's mobile number", '019-876 5432');
+  await user.type("Representative's full name", 'Ali bin Contoh');
+  await user.type("Representative's mobile number", '019-876 5432');
   await stop('collector');
   await user.tap('Save changes');
   await user.see('You or Ali bin Contoh');

@@ -8,7 +8,7 @@ async function form(user, stop, sailing) {
   await stop('sailing-form');
   await user.tap('Back');
   await openSailing(user, sailing);
-  await user.tap('Edit sailing');
+  await user.tap('Change sailing');
   await user.pickDate(daysFromToday(5), 'Departure date');
   await user.see('customers will be told');
   await stop('sailing-edit');

@@ -12,6 +12,8 @@ export const auth = {
   emailExample: 'name@example.com',
   passwordHint: `At least ${PASSWORD_LENGTH.least} characters`,
   signUpSubject: (email) => `the new account for ${email}`,
+  didYouMean: (email) => `Did you mean ${email}?`,
+  useSpelling: 'Use this address',
   alreadyYours: 'If that account is yours, sign in to it.',
   expired: 'Your session has ended. Sign in again to pick up where you left off.',
 };

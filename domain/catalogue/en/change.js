@@ -35,12 +35,12 @@ export const change = {
   },
   collector: {
     title: 'Who collects',
-    you: 'You. Tap to name someone else.',
+    you: 'You. Tap to name a representative.',
     youOr: (name) => `You or ${name}`,
     intro:
-      'The port hands the vehicle to you, or to the person you name here. Let them know that you have given us their name and number.',
-    name: "Collector's full name",
-    phone: "Collector's mobile number",
-    remove: 'Remove collector',
+      'The port hands the vehicle to you, or to the representative you name here. Let them know that you have given us their name and number.',
+    name: "Representative's full name",
+    phone: "Representative's mobile number",
+    remove: 'Remove representative',
   },
 };

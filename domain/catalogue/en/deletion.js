@@ -25,6 +25,8 @@ export const deletion = {
   withdrawalSubject: 'the withdrawal of your deletion request',
   done: 'Your data has been deleted',
   doneBody: 'Your account is closed, and nothing of yours is left on this device.',
+  accessRemoved: 'Your access has been removed',
+  accessRemovedBody: 'Your staff account is closed. If that is a mistake, ask the operator.',
   pending: 'Your request is pending',
   pendingSince: (instant) => `Sent ${common.instant(instant)}. Our staff will complete it.`,
   heldUp: 'You have an active shipment. Deletion waits until it has been collected or cancelled.',

@@ -8,7 +8,7 @@ export const deletions = {
   reason: 'Reason',
   heldUp: 'This customer has an active shipment, so the request has to wait.',
   complete: 'Complete deletion',
-  confirmTitle: 'Delete this customer?',
+  confirmTitle: "Delete this customer's data?",
   confirmBody: (name) => `The account and bookings of ${name} will be removed for good.`,
   confirm: 'Yes, delete',
   keep: 'Not now',

@@ -16,7 +16,7 @@ export const detail = {
   },
   quoted: 'Quoted price',
   particulars: ({ size_class, colour }) =>
-    `${common.sizeClasses[size_class]} · ${common.colour(colour)}`,
+    `${common.sizeClasses[size_class]} · ${common.paint(colour)}`,
   ownNote: (note) => `Your note: ${note}`,
   timeline: 'Timeline',
   timeZone: 'Malaysian time',
@@ -40,7 +40,7 @@ export const detail = {
     arrived: ({ route_id, collector_name }) =>
       collector_name
         ? `Next: you or ${collector_name} can collect the vehicle at ${destination(route_id)}.`
-        : `Next: collect your vehicle at ${destination(route_id)} in person, or name someone to collect it for you.`,
+        : `Next: collect your vehicle at ${destination(route_id)} in person, or name a representative.`,
   },
   ended: {
     collected: {

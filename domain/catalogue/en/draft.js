@@ -7,8 +7,8 @@ export const draft = {
   title: 'Your unfinished booking',
   resume: 'Continue booking',
   waiting:
-    'You have a booking that is not finished. Carry on with it, or remove it and start afresh.',
-  afresh: 'Start afresh',
+    'You have a booking that is not finished. Carry on with it, or remove it and start again.',
+  afresh: 'Start again',
   /** The best name there is for a vehicle that may be only partly entered. */
   vehicle: (fields) =>
     common.vehicleName(fields) || fields.plate || common.vehicleTypes[fields.vehicle_type],

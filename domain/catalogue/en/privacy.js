@@ -12,7 +12,7 @@ export const privacy = {
     ],
     [
       'Who sees it',
-      "Our port staff see your name, mobile number and bookings, the representative you name, and your e-mail address if you ask for deletion. They can find a booking by your name or number, or your representative's. We may copy bookings, with your name and e-mail address, into our accounts. Our mail provider handles the e-mails with your codes and, if you turn them on, your updates. We do not sell your data or use it for marketing.",
+      "Our port staff see your name, mobile number, e-mail address and bookings, and the representative you name. They can find a booking by your name or number, or your representative's. We may copy bookings, with your name and e-mail address, into our accounts. Our mail provider handles the e-mails with your codes and, if you turn them on, your updates. We do not sell your data or use it for marketing.",
     ],
     [
       'How we keep it',

@@ -3,6 +3,7 @@ export const profile = {
   roles: { customer: 'Customer', staff: 'Port staff' },
   details: 'Your details',
   emailFixed: 'You sign in with this address. It cannot be changed.',
+  emailByUs: 'You sign in with this address. If it is wrong, contact us to correct it.',
   save: 'Save changes',
   saved: 'Profile saved',
   subject: 'the changes to your profile',

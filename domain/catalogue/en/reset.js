@@ -5,7 +5,7 @@ export const reset = {
   body: (email) =>
     `If ${email} has an account, its code comes by e-mail and works for ${RESET_CODE_MINUTES} minutes.`,
   code: 'Code from the e-mail',
-  limits: `A code allows ${CODE_TRIES} wrong tries. We send at most one code a minute and ${CODES_A_DAY} a day. Past those limits, enter the long code from an e-mail of the last ${LONG_CODE_HOURS} hours.`,
+  limits: `Code not working? Use the long code in our e-mail, which works for ${LONG_CODE_HOURS} hours.\nA code allows ${CODE_TRIES} wrong tries. We send at most one a minute and ${CODES_A_DAY} a day.`,
   alreadySet: 'If you have already saved a new password, sign in with it.',
   resend: 'Send a new code',
   resendIn: (seconds) => `Send a new code in ${seconds} s`,

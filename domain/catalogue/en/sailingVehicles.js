@@ -28,7 +28,7 @@ export const sailingVehicles = {
       empty: 'No vehicles in the yard',
       emptyBody: 'Vehicles for this route are listed here once they are received.',
       button: (count) => `Depart with ${vehicles(count)}`,
-      title: (vessel, count) => `Depart ${vessel} with ${vehicles(count)}?`,
+      title: (vessel, count) => `Mark ${vessel} as departed with ${vehicles(count)}?`,
       left: (count) => `Staying in the yard: ${vehicles(count)}`,
       confirm: 'Yes, depart',
       subject: (vessel) => `the departure of ${vessel}`,

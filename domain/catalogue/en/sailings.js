@@ -16,7 +16,7 @@ export const sailings = {
   noteHint: 'Each customer who is told reads this.',
   keep: 'Go back',
 
-  cutoffOn: (date) => `Drop-off by ${common.shortDate(date)}`,
+  cutoffOn: (date) => `Drop off by ${common.shortDate(date)}`,
   waiting: (count) => `${count} waiting`,
   aboard: (count) => `${count} aboard`,
   troubles: {
@@ -45,7 +45,7 @@ export const sailings = {
   },
 
   add: 'Add sailing',
-  edit: 'Edit sailing',
+  edit: 'Change sailing',
   changeDate: 'Change date',
   save: 'Save sailing',
   subject: (vessel) => `the sailing of ${vessel}`,
@@ -55,8 +55,8 @@ export const sailings = {
   remove: 'Remove',
   removeTitle: (vessel) => `Remove this sailing of ${vessel}?`,
   removeBody: (sailing) =>
-    `It was to leave on ${common.date(sailing.departs_on)}. Bookings that wait for it get their next ship, if there is one.`,
+    `It was to leave on ${common.date(sailing.departs_on)}. Bookings waiting for it move to the next ship, if there is one.`,
   confirmRemove: 'Yes, remove it',
-  removeSubject: (vessel) => `the removal of ${vessel}`,
-  removed: (vessel) => `${vessel} removed`,
+  removeSubject: (vessel) => `removing the sailing of ${vessel}`,
+  removed: (vessel) => `Sailing of ${vessel} removed`,
 };

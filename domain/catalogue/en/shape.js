@@ -7,7 +7,7 @@ export const shape = {
   answers: {
     hatchback: 'Hatchback up to 4.2\u00a0m',
     long_hatchback: 'Longer hatchback',
-    saloon: 'Saloon or wagon',
+    saloon: 'Sedan or station wagon',
     suv: 'SUV',
     mpv: 'MPV or van',
     pickup: 'Pickup',

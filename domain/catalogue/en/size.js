@@ -16,7 +16,7 @@ export const size = {
   suggested: 'Suggested',
   rules: {
     small_car: 'Hatchbacks and two-door cars up to about 4.2\u00a0m',
-    sedan: 'Saloons, wagons, and longer hatchbacks and coupes',
+    sedan: 'Sedans, station wagons, and longer hatchbacks and coupes',
     big_car: 'SUVs, crossovers, MPVs, pickups and vans',
     small_bike: 'Up to 250 cc',
     big_bike: 'Above 250 cc',
@@ -37,6 +37,6 @@ export const size = {
   moveTo: { car: 'Move it to Car', motorcycle: 'Move it to Motorcycle' },
   usualUnavailable: 'That class is not available on this route.',
   switchTo: (sizeClass) => `Switch to ${common.sizeClasses[sizeClass]}`,
-  noFare: 'No fare',
+  noFare: 'Not offered',
   fareFor: (sizeClass) => `Fare for ${common.sizeClasses[sizeClass]}`,
 };

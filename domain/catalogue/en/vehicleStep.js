@@ -1,5 +1,5 @@
 export const vehicleStep = {
-  earlier: 'Ship one again',
+  earlier: 'Use a previous vehicle',
   plate: 'Registration plate',
   plateExample: 'e.g. ABC 1234',
   examples: {

@@ -10,12 +10,12 @@ export const arrival = {
     expected: ({ sailing }) =>
       `Dijangka berlepas ${wholeDate(sailing.departs_on)} dengan kapal ${sailing.vessel}, dan tiba ${wholeDate(sailing.arrives_on)}`,
     late_leaving: ({ sailing }) =>
-      `${sailing.vessel} sepatutnya berlepas pada ${wholeDate(sailing.departs_on)}. Kenderaan anda masih dijangka menaikinya.`,
+      `${sailing.vessel} sepatutnya berlepas pada ${wholeDate(sailing.departs_on)}. Kenderaan anda masih dijangka dibawa dengan kapal ini.`,
     no_ship: () => 'Tiada tarikh tiba buat masa ini. Kami akan memaklumkan anda apabila ada kapal.',
     aboard: ({ sailing }) =>
       `Di atas kapal ${sailing.vessel}, dijangka tiba ${wholeDate(sailing.arrives_on)}`,
     late: ({ sailing }) =>
-      `${sailing.vessel} sepatutnya tiba pada ${wholeDate(sailing.arrives_on)}. Pelabuhan belum memberikan tarikh baharu.`,
+      `${sailing.vessel} sepatutnya tiba pada ${wholeDate(sailing.arrives_on)}. Pihak pelabuhan belum memberikan tarikh baharu.`,
     ready: (arrival) => `Tiba pada ${date(arrival.date)}`,
   },
   headlines: {

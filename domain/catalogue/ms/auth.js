@@ -12,6 +12,8 @@ export const auth = {
   emailExample: 'nama@example.com',
   passwordHint: `Sekurang-kurangnya ${PASSWORD_LENGTH.least} aksara`,
   signUpSubject: (email) => `akaun baharu untuk ${email}`,
+  didYouMean: (email) => `Adakah maksud anda ${email}?`,
+  useSpelling: 'Gunakan alamat ini',
   alreadyYours: 'Jika akaun itu milik anda, sila log masuk.',
   expired: 'Sesi anda telah tamat. Log masuk semula untuk meneruskan.',
 };

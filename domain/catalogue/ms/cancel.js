@@ -8,7 +8,7 @@ export const cancel = {
   keep: 'Kekalkan tempahan',
   done: 'Tempahan dibatalkan',
   subject: (booking) => `pembatalan ${booking.plate}`,
-  byPort: 'Pelabuhan telah pun membatalkan tempahan ini.',
+  byPort: 'Pihak pelabuhan telah pun membatalkan tempahan ini.',
   elsewhere: 'Tempahan ini telah pun dibatalkan daripada akaun anda.',
   tooLate: (status) => `Tidak dibatalkan: status tempahan ini kini ${common.statuses[status]}.`,
 };

@@ -7,7 +7,7 @@ export const change = {
   intro: 'ID tempahan tidak berubah. Tambang juga kekal, kecuali jika kelas saiz diubah.',
   fixed: 'Laluan atau jenis kenderaan yang berbeza memerlukan tempahan baharu.',
   nothing: (status) =>
-    `Status tempahan ini ialah ${common.statuses[status]}, jadi tiada apa yang boleh diubah di sini.`,
+    `Status tempahan ini ialah ${common.statuses[status]}, jadi tiada apa-apa yang boleh diubah di sini.`,
   save: 'Simpan perubahan',
   saved: (booking) => `Perubahan pada ${booking.plate} disimpan`,
   subject: (booking) => `perubahan pada ${booking.plate}`,
@@ -19,7 +19,7 @@ export const change = {
     body: (booking) => `${booking.plate} akan dikenakan tambang semasa bagi kelas baharunya.`,
     was: (sizeClass) => `Lama: ${common.sizeClasses[sizeClass]}`,
     now: (sizeClass) => `Baharu: ${common.sizeClasses[sizeClass]}`,
-    confirm: (price) => `Terima tambang ${formatPrice(price)}`,
+    confirm: (price) => `Ubah dengan tambang ${formatPrice(price)}`,
     keep: 'Tidak jadi',
   },
 
@@ -45,6 +45,6 @@ export const change = {
       'Kenderaan boleh diambil oleh anda, atau oleh wakil yang anda namakan di sini. Maklumkan kepada wakil anda bahawa nama dan nombor telefonnya telah diberikan kepada kami.',
     name: 'Nama penuh wakil',
     phone: 'Nombor telefon bimbit wakil',
-    remove: 'Buang wakil pengambilan',
+    remove: 'Padam nama wakil',
   },
 };

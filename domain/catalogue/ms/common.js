@@ -10,7 +10,10 @@ function meridiem(hour) {
   if (hour < 14) return 'tengah hari';
   return hour < 19 ? 'petang' : 'malam';
 }
-dayjs.locale({ ...malay, meridiem }, null, true);
+// Its "Sel", "Kha" and "Ogs" are hard to read in a sentence.
+const weekdaysShort = malay.weekdays;
+const monthsShort = malay.monthsShort.map((month) => month.replace('Ogs', 'Ogos'));
+dayjs.locale({ ...malay, meridiem, weekdaysShort, monthsShort }, null, true);
 
 const ports = { KLG: 'Pelabuhan Klang', BKI: 'Pelabuhan Kota Kinabalu', KCH: 'Pelabuhan Kuching' };
 const origin = (routeId) => ports[originOf(routeId)];
@@ -73,6 +76,8 @@ export const common = {
     Black: 'Hitam',
     Blue: 'Biru',
   }),
+  // Alone, "Perak" reads as the state.
+  paint: (stored) => `Warna ${common.colour(stored).toLowerCase()}`,
   vehicleTypes: { car: 'Kereta', motorcycle: 'Motosikal' },
   sizeClasses: {
     small_car: 'Kecil',
@@ -94,7 +99,7 @@ export const common = {
     route: 'Laluan',
     from: 'Dari',
     to: 'Ke',
-    dropoff: 'Serahan',
+    dropoff: 'Tarikh serahan',
     vehicle: 'Kenderaan',
     vehicleType: 'Jenis kenderaan',
     sizeClass: 'Kelas saiz',

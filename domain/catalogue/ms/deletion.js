@@ -6,7 +6,7 @@ export const deletion = {
   removed: [
     'Nama, e-mel, nombor telefon bimbit dan kata laluan anda',
     'Tempahan terdahulu anda, berserta nombor plat, nota dan garis masanya',
-    'Nama dan nombor telefon setiap wakil pengambilan yang anda namakan, serta rekod kami tentang siapa yang mengambil kenderaan',
+    'Nama dan nombor telefon setiap wakil yang anda namakan, serta rekod kami tentang siapa yang mengambil kenderaan',
     'Tetapan bahasa dan e-mel anda, serta kemas kini yang belum dihantar',
   ],
   removedIntro: 'Kami akan memadam:',
@@ -25,7 +25,10 @@ export const deletion = {
   withdrawalSubject: 'penarikan balik permohonan pemadaman anda',
   done: 'Data anda telah dipadam',
   doneBody: 'Akaun anda telah ditutup, dan tiada data anda yang tinggal pada peranti ini.',
-  pending: 'Permohonan anda sedang diproses',
+  accessRemoved: 'Akses anda telah ditamatkan',
+  accessRemovedBody:
+    'Akaun kakitangan anda telah ditutup. Jika ini satu kesilapan, hubungi pengendali perkhidmatan.',
+  pending: 'Permohonan anda menunggu tindakan',
   pendingSince: (instant) =>
     `Dihantar pada ${common.instant(instant)}. Kakitangan kami akan menyelesaikannya.`,
   heldUp:

@@ -16,7 +16,7 @@ export const detail = {
   },
   quoted: 'Tambang dipersetujui',
   particulars: ({ size_class, colour }) =>
-    `${common.sizeClasses[size_class]} · Warna ${common.colour(colour)}`,
+    `${common.sizeClasses[size_class]} · ${common.paint(colour)}`,
   ownNote: (note) => `Nota anda: ${note}`,
   timeline: 'Garis masa',
   timeZone: 'Waktu Malaysia',
@@ -39,7 +39,7 @@ export const detail = {
     arrived: ({ route_id, collector_name }) =>
       collector_name
         ? `Seterusnya: anda atau ${collector_name} boleh mengambil kenderaan di ${destination(route_id)}.`
-        : `Seterusnya: ambil sendiri kenderaan anda di ${destination(route_id)}, atau namakan wakil pengambilan.`,
+        : `Seterusnya: ambil sendiri kenderaan anda di ${destination(route_id)}, atau namakan wakil.`,
   },
   ended: {
     collected: {
@@ -55,7 +55,7 @@ export const detail = {
   another: 'Hantar kenderaan lain',
   share: {
     action: 'Kongsi',
-    why: 'Dengan sesiapa yang ke pelabuhan',
+    why: 'Dengan orang yang pergi ke pelabuhan',
     copied: 'Butiran disalin. Tampalkannya dalam mesej.',
     failed: 'Butiran tidak dapat dikongsi. Sila cuba lagi.',
     fact: (label, value) => `${label}: ${value}`,

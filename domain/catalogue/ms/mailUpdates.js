@@ -6,7 +6,7 @@ export const mailUpdates = {
   off: 'Dimatikan. Hidupkan untuk menerima kemas kini dalam beberapa minit, walaupun aplikasi ditutup.',
   offer: 'Dapatkan kemas kini melalui e-mel',
   why: 'Ketahui kelewatan atau ketibaan walaupun aplikasi ditutup',
-  what: 'Kami menghantar e-mel bagi setiap perubahan status, pembetulan, nota atau tarikh baharu daripada pelabuhan, biasanya dalam beberapa minit. E-mel pertama menyatakan status tempahan aktif anda.',
+  what: 'Kami menghantar e-mel bagi setiap perubahan status, pembetulan, nota atau tarikh baharu daripada pihak pelabuhan, biasanya dalam beberapa minit. E-mel pertama menyatakan status tempahan aktif anda.',
   confirmFirst: (email) =>
     `Untuk mengesahkan alamat anda, kami akan menghantar kod ke ${email} terlebih dahulu.`,
   send: 'Hantar kod',

@@ -5,7 +5,7 @@ export const reset = {
   body: (email) =>
     `Jika ${email} mempunyai akaun, kodnya dihantar melalui e-mel dan sah selama ${RESET_CODE_MINUTES} minit.`,
   code: 'Kod daripada e-mel',
-  limits: `Setiap kod dihadkan kepada ${CODE_TRIES} cubaan yang salah. Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari. Jika melebihi had itu, masukkan kod panjang daripada e-mel yang diterima dalam ${LONG_CODE_HOURS} jam yang lalu.`,
+  limits: `Kod tidak diterima oleh aplikasi? Gunakan kod panjang dalam e-mel kami, yang sah selama ${LONG_CODE_HOURS} jam.\nSetiap kod boleh dicuba ${CODE_TRIES} kali. Kami menghantar paling banyak satu kod seminit dan ${CODES_A_DAY} kod sehari.`,
   alreadySet: 'Jika anda sudah menyimpan kata laluan baharu, gunakannya untuk log masuk.',
   resend: 'Hantar kod baharu',
   resendIn: (seconds) => `Hantar kod baharu dalam ${seconds} saat`,

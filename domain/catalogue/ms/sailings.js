@@ -10,14 +10,14 @@ export const sailings = {
   vessel: 'Kapal',
   departs: 'Tarikh berlepas',
   arrives: 'Tarikh tiba',
-  cutoff: 'Tarikh serahan terakhir',
+  cutoff: 'Tarikh akhir serahan',
   full: 'Penuh',
   fullHint: 'Tempahan sedia ada dikekalkan, dan tempahan lain tidak diterima.',
   reason: 'Sebab atau nota (jika ada)',
-  noteHint: 'Setiap pelanggan yang dimaklumkan dapat membacanya.',
+  noteHint: 'Setiap pelanggan yang dimaklumkan dapat membaca nota ini.',
   keep: 'Tidak jadi',
 
-  cutoffOn: (date) => `Serah selewatnya ${common.shortDate(date)}`,
+  cutoffOn: (date) => `Serah paling lewat ${common.shortDate(date)}`,
   waiting: (count) => `${count} menunggu`,
   aboard: (count) => `${count} di kapal`,
   troubles: {
@@ -58,6 +58,6 @@ export const sailings = {
   removeBody: (sailing) =>
     `Kapal ini dirancang berlepas pada ${common.date(sailing.departs_on)}. Tempahan yang menunggunya akan mendapat kapal seterusnya, jika ada.`,
   confirmRemove: 'Ya, padam',
-  removeSubject: (vessel) => `pemadaman ${vessel}`,
-  removed: (vessel) => `${vessel} dipadam`,
+  removeSubject: (vessel) => `pemadaman pelayaran ${vessel}`,
+  removed: (vessel) => `Pelayaran ${vessel} dipadam`,
 };

@@ -16,7 +16,7 @@ export const size = {
   suggested: 'Dicadangkan',
   rules: {
     small_car: 'Hatchback dan kereta dua pintu sehingga kira-kira 4.2\u00a0m',
-    sedan: 'Sedan, wagon, serta hatchback dan coupe yang lebih panjang',
+    sedan: 'Sedan, station wagon, serta hatchback dan coupe yang lebih panjang',
     big_car: 'SUV, crossover, MPV, pikap dan van',
     small_bike: 'Sehingga 250 cc',
     big_bike: 'Melebihi 250 cc',
@@ -37,6 +37,6 @@ export const size = {
   moveTo: { car: 'Pindahkan ke Kereta', motorcycle: 'Pindahkan ke Motosikal' },
   usualUnavailable: 'Kelas itu tidak tersedia di laluan ini.',
   switchTo: (sizeClass) => `Tukar kepada ${common.sizeClasses[sizeClass]}`,
-  noFare: 'Tiada tambang',
+  noFare: 'Tidak ditawarkan',
   fareFor: (sizeClass) => `Tambang kelas ${common.sizeClasses[sizeClass]}`,
 };

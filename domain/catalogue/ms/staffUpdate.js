@@ -36,12 +36,11 @@ export const staffUpdate = {
     'Tidak disimpan: tempahan ini baru sahaja diubah. Semak dahulu, kemudian pilih status seterusnya.',
   why: {
     alreadyReceived: (time, clerk) => `Sudah diterima${entered(time, clerk)}`,
-    alreadyCollected: (time, clerk) => `Sudah diserahkan${entered(time, clerk)}`,
+    alreadyCollected: (time, clerk) => `Sudah diambil${entered(time, clerk)}`,
     leavesElsewhere: (routeId) => `Kenderaan ini berlepas dari ${common.origin(routeId)}`,
     waitsElsewhere: (routeId) => `Kenderaan ini sedang menunggu kapal di ${common.origin(routeId)}`,
     arrivedElsewhere: (routeId) => `Kenderaan ini perlu diambil di ${common.destination(routeId)}`,
-    atSea: (date) =>
-      date ? `Dalam pelayaran hingga ${date}` : 'Dalam pelayaran, tanpa tarikh tiba',
+    atSea: (date) => (date ? `Di laut sehingga ${date}` : 'Di laut, tanpa tarikh tiba'),
     cancelled: 'Tempahan ini telah dibatalkan',
   },
   early: (date) => `Datang awal: tarikh serahannya ${date}.`,

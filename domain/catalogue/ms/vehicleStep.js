@@ -1,5 +1,5 @@
 export const vehicleStep = {
-  earlier: 'Pernah dihantar',
+  earlier: 'Pilih kenderaan terdahulu',
   plate: 'Nombor plat',
   plateExample: 'cth. ABC 1234',
   examples: {

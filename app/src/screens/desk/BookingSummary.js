@@ -13,7 +13,7 @@ export function BookingSummary({ booking }) {
   const text = useText();
   const vehicle = [
     text.vehicleName(booking),
-    text.colour(booking.colour),
+    text.paint(booking.colour),
     text.sizeClasses[booking.size_class],
   ];
   return (

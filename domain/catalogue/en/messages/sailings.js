@@ -19,6 +19,6 @@ export const sailings = {
   sailingDeparted: 'This ship has already departed',
   sailingArrived: 'This ship has already arrived',
   sailingHasVehicles: 'This sailing has vehicles on it. Move them to another ship first',
-  notIdList: 'Send a list of booking ids',
+  notIdList: 'Send a list of booking IDs',
   tooManyIds: ({ most }) => `Send at most ${most} vehicles at a time`,
 };

@@ -19,6 +19,6 @@ export const sailings = {
   sailingDeparted: 'Kapal ini telah pun berlepas',
   sailingArrived: 'Kapal ini telah pun tiba',
   sailingHasVehicles: 'Masih ada kenderaan dalam pelayaran ini. Pindahkan ke kapal lain dahulu',
-  notIdList: 'Hantar senarai id tempahan',
+  notIdList: 'Hantar senarai ID tempahan',
   tooManyIds: ({ most }) => `Hantar paling banyak ${most} kenderaan sekali gus`,
 };
