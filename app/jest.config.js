@@ -23,6 +23,7 @@ const ONLY = {
     'flows/malay',
     'flows/offline',
     'flows/sailings',
+    'flows/ship-choice',
     'flows/ship-dates',
     'flows/ship-list',
     'flows/staff',

@@ -1,5 +1,7 @@
+import { arrivalChange } from '@seberang/domain/ship-choice';
 import { isActive } from '@seberang/domain/status';
 import { allMissed, withAttempt } from '../draft/attempts';
+import { arrivalShownFor, shownOf } from '../draft/dropoff';
 import { bookingFields, holdsFields } from '../draft/edit';
 import { discardDraft, savedDraft, saveDraft } from '../stores/draft';
 import { newId } from '../stores/newId';
@@ -7,9 +9,10 @@ import { currentUserId } from '../stores/session';
 import { askUntilAnswered } from './askUntilAnswered';
 import { storeBooking } from './bookingCache';
 import { call } from './client';
+import { sailingKeys } from './sailings';
 
 // Confirming a draft, and finding out how an unanswered Confirm ended. Each resolves with
-// `{ booking, draftKept }`.
+// `{ booking, draftKept, moved }`. `moved` is how its arrival differs from the one shown, if it does.
 
 /** Changes the draft that `requestId` belongs to, whoever is signed in by now. */
 function record(userId, requestId, change) {
@@ -23,15 +26,18 @@ async function finish(cache, booking, requestId) {
   if (userId === currentUserId()) await storeBooking(cache, booking);
 
   const draft = savedDraft(userId);
+  const shown = booking.status === 'confirmed' && arrivalShownFor(draft?.shown, booking);
+  const moved = arrivalChange(shown, booking.expected_sailing);
+  if (moved) cache.invalidateQueries({ queryKey: sailingKeys.list });
   if (draft?.requestId === requestId) {
     if (isActive(booking.status) && holdsFields(booking, draft.fields)) discardDraft(userId);
     else record(userId, requestId, { attempts: [], requestId: newId(), bookedAs: booking.id });
   }
-  return { booking, draftKept: Boolean(savedDraft(userId)) };
+  return { booking, draftKept: Boolean(savedDraft(userId)), moved };
 }
 
 /**
- * Books the `fields` and `price` that were `shown`. Its ending also has `asShown`, when the booking
+ * Books the `fields` and `price` that were `shown` with `sailing`. Its ending also has `asShown`, when the booking
  * is under way and is exactly that, and `earlier`, another vehicle that turned out to be booked.
  */
 export async function confirmDraft(cache, shown) {
@@ -43,6 +49,7 @@ export async function confirmDraft(cache, shown) {
   await saveDraft(userId, {
     ...before,
     requestId,
+    shown: shownOf(fields, shown.sailing),
     attempts: withAttempt(before.attempts, { fields, price }),
   });
 

@@ -16,7 +16,7 @@ function entryOf({ fields: { route_id, dropoff_date, ...vehicle }, classChosen }
 
 export const blankDraft = () =>
   withEntry(
-    { fields: { route_id: null, dropoff_date: dropoffWindow().earliest } },
+    { fields: { route_id: null, dropoff_date: dropoffWindow().earliest }, dateSuggested: true },
     blankEntry('car'),
   );
 

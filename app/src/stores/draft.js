@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { shownOf, withDate } from '../draft/dropoff';
 import { blankDraft, editedDraft, withVehicle } from '../draft/edit';
 import { newId } from './newId';
 import { savedStore } from './savedStore';
@@ -7,7 +8,7 @@ import { currentUserId, useProfile } from './session';
 
 /**
  * Drafts by user id, so that one left by an expired session returns to its owner only. Beside what
- * draft/edit.js puts in one, Confirm keeps:
+ * draft/edit.js and draft/dropoff.js put in one, Confirm keeps:
  * - `requestId`: sent with every attempt. It is saved with the first edit, long before it is needed.
  * - `attempts`: what was sent under that id, until a booking turns up (see draft/attempts.js)
  * - `bookedAs`: the id of the booking that an attempt made, when the draft was edited since
@@ -43,6 +44,12 @@ const changeDraft = (change) => void saveDraft(currentUserId(), change(savedDraf
 
 export const editDraft = (edit) => changeDraft((draft) => editedDraft(draft, edit));
 export const fillVehicle = (vehicle) => changeDraft((draft) => withVehicle(draft, vehicle));
+export const enterDate = (date) => changeDraft((draft) => withDate(draft, date, false));
+export const suggestDate = (date) => changeDraft((draft) => withDate(draft, date, true));
+
+/** Notes that the customer went on with the draft's trip while `sailing` was shown for it. */
+export const noteShown = (sailing) =>
+  changeDraft((draft) => ({ ...draft, shown: shownOf(draft.fields, sailing) }));
 
 /** Replaces any draft with a new one that holds `fields`. */
 export const startDraft = (fields, checked) =>
@@ -55,3 +62,4 @@ export const onDraftsChangedElsewhere = useDrafts.persist.onFinishHydration;
 /** With nobody signed in, any draft is one that an expired session left. */
 export const useHasAnyDraft = () => useDrafts((drafts) => Object.values(drafts).some(Boolean));
 export const discardAllDrafts = () => useDrafts.setState({}, true);
+export const draftOwners = () => Object.keys(useDrafts.getState()).filter((id) => savedDraft(id));

@@ -3,7 +3,7 @@ import { formatPrice } from '../../money.js';
 
 export const routeStep = {
   from: (price) => `from ${price}`,
-  towards: (port) => `→\u00a0${port}`,
+  arrow: '→',
   lowest: ({ vehicleType, price }) =>
     `${vehicleType === 'car' ? 'Cars' : 'Motorcycles'} from ${formatPrice(price)}`,
   closed: 'Closed to new bookings',

@@ -14,6 +14,8 @@ export const shipChoice = {
   full: ({ departs_on }) => `The ship leaving ${wholeDate(departs_on)} is full.`,
   none: 'No ship takes this date yet. You can still book it, and we will tell you when one does.',
   shut: ({ route_id, dropoff_date }) => `${origin(route_id)} is shut on ${day(dropoff_date)}.`,
+  dueWhenShut: ({ route_id, dropoff_date }) =>
+    `${origin(route_id)} is shut on ${day(dropoff_date)}, your drop-off day.`,
   nearest: (date) => `Change to ${day(date)}`,
   changedTitle: 'The arrival has changed',
   changed: ({ was, now }) =>

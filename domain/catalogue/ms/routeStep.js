@@ -3,7 +3,7 @@ import { formatPrice } from '../../money.js';
 
 export const routeStep = {
   from: (price) => `dari ${price}`,
-  towards: (port) => `→\u00a0${port}`,
+  arrow: '→',
   lowest: ({ vehicleType, price }) =>
     `${vehicleType === 'car' ? 'Kereta' : 'Motosikal'} dari ${formatPrice(price)}`,
   closed: 'Ditutup untuk tempahan baharu',

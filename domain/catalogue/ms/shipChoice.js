@@ -5,7 +5,7 @@ const { day, origin } = common;
 const wholeDate = (date) => unbroken(common.shortDate(date));
 
 export const shipChoice = {
-  title: 'Atau pilih kapal ikut tarikh tiba',
+  title: 'Atau pilih kapal mengikut tarikh tiba',
   arrives: ({ arrives_on }) => `Dijangka tiba ${day(arrives_on)}`,
   dropOffBy: (date) => `Serah paling lewat ${day(date)}`,
   noDayLeft: 'Sudah tiada hari untuk serahan',
@@ -14,7 +14,9 @@ export const shipChoice = {
   full: ({ departs_on }) => `Kapal yang berlepas ${wholeDate(departs_on)} sudah penuh.`,
   none: 'Belum ada kapal untuk tarikh ini. Anda masih boleh menempah, dan kami akan memaklumkan anda apabila ada kapal.',
   shut: ({ route_id, dropoff_date }) => `${origin(route_id)} tutup pada ${day(dropoff_date)}.`,
-  nearest: (date) => `Tukar ke ${day(date)}`,
+  dueWhenShut: ({ route_id, dropoff_date }) =>
+    `${origin(route_id)} tutup pada tarikh serahan anda, ${day(dropoff_date)}.`,
+  nearest: (date) => `Tukar kepada ${day(date)}`,
   changedTitle: 'Tarikh tiba telah berubah',
   changed: ({ was, now }) =>
     now

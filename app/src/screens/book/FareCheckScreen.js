@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useSailings } from '../../api/sailings';
-import { ExpectedSailing } from '../../components/booking/ExpectedSailing';
+import { ExpectedSailing } from '../../components/dropoff/ExpectedSailing';
+import { useShipChoice } from '../../hooks/useShipChoice';
 import { Button, TextButton } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Placeholder } from '../../components/kit/EmptyState';
@@ -28,9 +28,9 @@ import { colours } from '../../styles/theme';
 export function FareCheckScreen({ navigation }) {
   const text = useText();
   const words = text.fareCheck;
-  const sailings = useSailings().data;
   const { tariff, form, price, checked, book } = useFareCheck(navigation);
   const { values: fields, change } = form;
+  const [nextShip] = useShipChoice(fields.route_id).ships;
   const changeRoute = () => change({ route_id: null });
 
   return (
@@ -69,9 +69,7 @@ export function FareCheckScreen({ navigation }) {
                   style={layout.centre}
                 />
               </View>
-              {!isClosed(tariff.data, fields) && (
-                <ExpectedSailing routeId={fields.route_id} sailings={sailings} />
-              )}
+              {!isClosed(tariff.data, fields) && <ExpectedSailing sailing={nextShip?.sailing} />}
             </Card>
             <Card>
               <VehicleTypeField form={form} />

@@ -1,10 +1,10 @@
 import { useActiveBookings } from '../../api/bookings';
 import { useOperator } from '../../api/operator';
-import { useSailings } from '../../api/sailings';
 import { Banner } from '../../components/kit/Banner';
 import { ClassAdvice } from '../../components/vehicle/ClassAdvice';
 import { Attempts } from '../../components/draft/Attempts';
 import { ClosedRoute } from './ClosedRoute';
+import { DropoffNews } from './DropoffNews';
 import { FareChangedSheet } from './FareChangedSheet';
 import { ReviewTicket } from './ReviewTicket';
 import { StepFrame } from './StepFrame';
@@ -16,9 +16,8 @@ import { useReview } from './useReview';
 export function ReviewScreen({ navigation }) {
   const text = useText();
   const review = useReview(navigation);
-  const { tariff, fields, held, button, confirm } = review;
+  const { tariff, fields, choice, held, button, confirm } = review;
   const { price } = held;
-  const sailings = useSailings().data;
   const operator = useOperator().data;
   const active = useActiveBookings();
   const toStep = (step, label) => ({ label, onPress: () => navigation.popTo(step) });
@@ -42,6 +41,13 @@ export function ReviewScreen({ navigation }) {
           action={toStep('Route', text.review.changeDate)}
         />
       )}
+      {!review.dateError && (
+        <DropoffNews
+          choice={choice}
+          locked={button.busy}
+          onChange={() => navigation.popTo('Route')}
+        />
+      )}
       <ClosedRoute
         tariff={tariff.data}
         fields={fields}
@@ -59,7 +65,7 @@ export function ReviewScreen({ navigation }) {
       <ReviewTicket
         fields={fields}
         locked={button.busy}
-        sailings={review.dateError ? [] : sailings}
+        sailing={choice.chosen}
         operator={operator}
         onEdit={navigation.popTo}
       />

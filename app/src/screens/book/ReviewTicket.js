@@ -3,7 +3,7 @@ import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { vehicleIcons } from '../../styles/symbols';
 import { colours, space } from '../../styles/theme';
-import { ExpectedSailing } from '../../components/booking/ExpectedSailing';
+import { ExpectedSailing } from '../../components/dropoff/ExpectedSailing';
 import { Ticket } from '../../components/booking/Ticket';
 import { TextButton } from '../../components/kit/Button';
 import { Pill } from '../../components/kit/Pill';
@@ -35,7 +35,7 @@ function SectionTitle({ title, spoken, locked, onEdit }) {
  * Every entry of the draft as it will be booked. `onEdit` is given the step to go back to. The fare
  * is not here but beside Confirm, where it cannot scroll out of view.
  */
-export function ReviewTicket({ fields, locked, sailings, operator, onEdit }) {
+export function ReviewTicket({ fields, locked, sailing, operator, onEdit }) {
   const text = useText();
   return (
     <Ticket
@@ -62,11 +62,7 @@ export function ReviewTicket({ fields, locked, sailings, operator, onEdit }) {
         <RoutePorts routeId={fields.route_id} />
       </View>
       <Rows rows={[[text.labels.dropoff, fields.dropoff_date && text.date(fields.dropoff_date)]]} />
-      <ExpectedSailing
-        routeId={fields.route_id}
-        dropoffDate={fields.dropoff_date}
-        sailings={sailings}
-      />
+      <ExpectedSailing sailing={sailing} />
       <SectionTitle
         title={text.labels.vehicle}
         spoken={text.review.editVehicle}

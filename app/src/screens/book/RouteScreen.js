@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
 import { routeForm } from '@seberang/domain/booking';
+import { openByDefault } from '@seberang/domain/closed-days';
 import { useActiveBookings } from '../../api/bookings';
-import { useSailings } from '../../api/sailings';
 import { useTariff } from '../../api/tariff';
-import { ExpectedSailing } from '../../components/booking/ExpectedSailing';
-import { Card } from '../../components/kit/Card';
-import { DateField } from '../../components/kit/DateField';
+import { DropoffCard } from '../../components/dropoff/DropoffCard';
+import { useClosedDays, useShipChoice } from '../../hooks/useShipChoice';
 import { Banner } from '../../components/kit/Banner';
 import { ScrollTarget } from '../../components/kit/ScrollArea';
 import { Attempts } from '../../components/draft/Attempts';
@@ -19,8 +17,14 @@ import { useFields } from '../../hooks/useForm';
 import { useRefusal } from './useRefusal';
 import { bookableRoute } from './rules';
 import { isUnbookable } from '@seberang/domain/tariff';
-import { editDraft, useDraftFields } from '../../stores/draft';
-import { space } from '../../styles/theme';
+import {
+  editDraft,
+  enterDate,
+  noteShown,
+  suggestDate,
+  useDraft,
+  useDraftFields,
+} from '../../stores/draft';
 
 const shownHere = ({ route_id, dropoff_date, size_class }) => ({
   route_id,
@@ -39,13 +43,21 @@ function WhenInFront({ run }) {
   return null;
 }
 
+/** The draft's date, or the nearest open day if it was only suggested and the port is shut. */
+function useDropoffDate({ route_id, dropoff_date }) {
+  const suggested = useDraft((draft) => Boolean(draft.dateSuggested)) ?? true;
+  const closed = useClosedDays(route_id);
+  const days = useDropoffWindow();
+  return suggested ? openByDefault(closed, dropoff_date, days) : dropoff_date;
+}
+
 export function RouteScreen({ navigation }) {
   const text = useText();
   const fields = useDraftFields(shownHere);
   const tariff = useTariff((latest) => isUnbookable(latest, fields));
-  const sailings = useSailings().data;
   const active = useActiveBookings();
-  const days = useDropoffWindow();
+  const date = useDropoffDate(fields);
+  const choice = useShipChoice(fields.route_id, date);
   const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };
   // A saved date can lapse and a saved route can close, so their errors show at once.
   const form = useFields(rules, fields, editDraft, {
@@ -54,11 +66,18 @@ export function RouteScreen({ navigation }) {
   });
   const routeError = form.errorOf('route_id');
   const dateError = form.errorOf('dropoff_date');
-  const next = () => form.submit(() => navigation.navigate('Vehicle'));
+  const dateMoved = fields.route_id && date !== fields.dropoff_date;
+
+  function next() {
+    if (dateMoved) suggestDate(date);
+    noteShown(choice.chosen);
+    navigation.navigate('Vehicle');
+  }
 
   function choose(route_id) {
     editDraft({ route_id });
-    form.focus('dropoff_date'); // On a short screen the date would otherwise pass unseen.
+    // The date and the ships would otherwise pass unseen. The ships must be laid out first.
+    requestAnimationFrame(() => form.focus('dropoff_date'));
   }
 
   return (
@@ -66,7 +85,7 @@ export function RouteScreen({ navigation }) {
       step="Route"
       tariff={tariff}
       fields={fields}
-      button={{ label: text.steps.next, onPress: next }}
+      button={{ label: text.steps.next, onPress: () => form.submit(next) }}
     >
       <Attempts active={active.data} />
       <ScrollTarget ref={form.anchor('route_id')}>
@@ -74,27 +93,16 @@ export function RouteScreen({ navigation }) {
         <RouteCards tariff={tariff.data} value={fields.route_id} onChoose={choose} />
       </ScrollTarget>
       <ScrollTarget ref={form.anchor('dropoff_date')}>
-        <Card style={styles.date}>
-          <DateField
-            label={text.routeStep.date}
-            hint={text.routeStep.dateHint}
-            value={fields.dropoff_date}
-            error={dateError}
-            onChange={(dropoff_date) => editDraft({ dropoff_date })}
-            {...days}
-          />
-          {!dateError && (
-            <ExpectedSailing
-              routeId={fields.route_id}
-              dropoffDate={fields.dropoff_date}
-              sailings={sailings}
-            />
-          )}
-        </Card>
+        <DropoffCard
+          title={choice.ships.length > 0 && text.route(fields.route_id)}
+          choice={choice}
+          error={dateError}
+          onChange={enterDate}
+          onPick={suggestDate}
+        />
       </ScrollTarget>
       {dateError && !routeError && <WhenInFront run={() => form.focus('dropoff_date')} />}
+      {dateMoved && <WhenInFront key={date} run={() => suggestDate(date)} />}
     </StepFrame>
   );
 }
-
-const styles = StyleSheet.create({ date: { padding: space.l } });

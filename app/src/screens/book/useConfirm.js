@@ -16,24 +16,26 @@ import { currentUserId } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 
 /** Tells the customer of their booking, and opens it if they are still in the steps of its draft. */
-function announce(navigation, { booking, earlier, asShown, draftKept }) {
+function announce(navigation, { booking, earlier, asShown, draftKept, moved }) {
   if (booking.user_id !== currentUserId()) return;
-  const words = currentText().review;
+  const { review: words, shipChoice } = currentText();
   const opening = !draftKept && isInSteps(navigation);
   if (opening) {
     navigation.reset({
-      routes: [{ name: 'Tabs' }, { name: 'BookingDetail', params: { id: booking.id } }],
+      routes: [{ name: 'Tabs' }, { name: 'BookingDetail', params: { id: booking.id, moved } }],
     });
   }
   if (!isActive(booking.status)) return;
   if (earlier) showToast(words.bothBooked(booking, earlier));
+  else if (moved && !opening)
+    showToast(`${words.bookedFor(booking)}. ${shipChoice.changed(moved)}`);
   else showToast(opening && asShown ? words.booked : words.bookedFor(booking));
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   askAfterBooking();
 }
 
 /**
- * The write that books `{ fields, price }`. Its ending is announced even if Review has gone.
+ * The write that books `{ fields, price, sailing }`. Its ending is announced even if Review has gone.
  * Its request id is kept in the draft, so that it can be settled after a restart too.
  */
 export function useConfirm() {

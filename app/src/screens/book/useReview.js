@@ -3,6 +3,7 @@ import { bookingForm } from '@seberang/domain/booking';
 import { checkForm } from '@seberang/domain/rule';
 import { useState } from 'react';
 import { isAboutFare, useTariff } from '../../api/tariff';
+import { useShipChoice } from '../../hooks/useShipChoice';
 import { tidyFields } from '../../draft/edit';
 import { stepHolding } from '../../draft/steps';
 import { fareOf, withFare } from '@seberang/domain/tariff';
@@ -28,6 +29,7 @@ export function useReview(navigation) {
   const fareIn = (tariff) => tariff && fareOf(tariff, fields.route_id, fields.size_class);
   const tariff = useTariff((latest) => !fareIn(latest));
   const held = useHeldPrice(fareIn(tariff.data), fields, useIsFocused());
+  const choice = useShipChoice(fields.route_id, fields.dropoff_date);
   const busy = useConfirming();
   const write = useConfirm();
 
@@ -46,7 +48,7 @@ export function useReview(navigation) {
     if (useConfirming.getState() || !savedDraft()) return;
     const { errors } = checkForm(bookingForm, fields);
     if (errors) leadTo(errors);
-    else write.send({ fields, price }, { onError });
+    else write.send({ fields, price, sailing: choice.chosen }, { onError });
   }
 
   const dateError = word(useDated(() => bookingForm.dropoff_date(fields.dropoff_date)).error);
@@ -54,6 +56,7 @@ export function useReview(navigation) {
   return {
     tariff: { ...tariff, data: tariff.data && withFare(tariff.data, fields, held.price) },
     fields,
+    choice,
     held,
     dateError,
     confirm,

@@ -3,19 +3,19 @@ import { NOTE_LIMIT } from '@seberang/domain/booking';
 import { fareOf } from '@seberang/domain/tariff';
 import { CLASSES_BY_TYPE } from '@seberang/domain/vehicles';
 import { useBooking } from '../../api/bookings';
-import { useSailings } from '../../api/sailings';
 import { useTariff } from '../../api/tariff';
 import { BookingFrame } from '../../components/booking/BookingFrame';
 import { ChangedFare } from './ChangedFare';
 import { CollectorFields } from './CollectorFields';
-import { DropoffFields } from './DropoffFields';
 import { MeanwhileBanner } from './MeanwhileBanner';
 import { RepriceSheet } from '../../components/booking/RepriceSheet';
+import { DropoffCard } from '../../components/dropoff/DropoffCard';
 import { Banner, WriteError } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { ConfirmSheet } from '../../components/kit/ConfirmSheet';
 import { Placeholder } from '../../components/kit/EmptyState';
+import { ScrollTarget } from '../../components/kit/ScrollArea';
 import { Hint, Text } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
 import { VehicleFields } from '../../components/vehicle/VehicleFields';
@@ -31,7 +31,6 @@ function ChangeForm({ resource, part }) {
   const text = useText();
   const words = text.change;
   const booking = resource.data;
-  const sailings = useSailings().data;
   const tariff = useTariff((latest) =>
     CLASSES_BY_TYPE[booking.vehicle_type].some((one) => !fareOf(latest, booking.route_id, one)),
   );
@@ -70,7 +69,15 @@ function ChangeForm({ resource, part }) {
           {meanwhile && <MeanwhileBanner changes={meanwhile} onAcknowledge={change.acknowledge} />}
           {!anything && <Banner tone="neutral" message={words.nothing(booking.status)} />}
           <View style={[layout.stack, change.locked && styles.locked]}>
-            {shows('date') && <DropoffFields form={form} sailings={sailings} />}
+            {shows('date') && (
+              <ScrollTarget ref={form.anchor('dropoff_date')}>
+                <DropoffCard
+                  choice={change.choice}
+                  error={form.errorOf('dropoff_date')}
+                  onChange={(dropoff_date) => form.change({ dropoff_date })}
+                />
+              </ScrollTarget>
+            )}
             {shows('vehicle') && !tariff.data && <Placeholder resource={tariff} cards={1} />}
             {shows('vehicle') && tariff.data && (
               <Card>

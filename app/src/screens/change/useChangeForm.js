@@ -7,9 +7,11 @@ import {
 } from '@seberang/domain/booking-change';
 import { formatPhone } from '@seberang/domain/phone';
 import { checkForm, refuse } from '@seberang/domain/rule';
+import { arrivalChange } from '@seberang/domain/ship-choice';
 import { recogniseVehicle } from '@seberang/domain/vehicle-search';
 import { useChangeBooking } from '../../api/bookingWrites';
 import { fareOf, withFare } from '@seberang/domain/tariff';
+import { useShipChoice } from '../../hooks/useShipChoice';
 import { editEntry } from '../../draft/vehicleEntry';
 import { useText } from '../../stores/language';
 import { useProfile } from '../../stores/session';
@@ -76,6 +78,7 @@ export function useChangeForm(booking, tariff) {
   if (!form.edited && seen !== booking) setSeen(booking);
 
   const { values } = form;
+  const choice = useShipChoice(booking.route_id, values.dropoff_date, booking);
   const checked = useDated(() => checkForm(rules, values));
   const unsaved = Object.keys(differencesIn(checked)).length > 0;
   const guard = useLeaveGuard(unsaved && !locked);
@@ -85,9 +88,12 @@ export function useChangeForm(booking, tariff) {
   const newPrice = newClass && fareOf(tariff, booking.route_id, newClass);
   if (offer && !newPrice && !locked) setOffer(null);
 
-  function onSaved(changes) {
+  function onSaved(changes, answer) {
     guard.finish();
-    showToast(text.change.saved({ ...booking, ...changes }));
+    const saved = text.change.saved({ ...booking, ...changes });
+    const shown = answer && changes.dropoff_date && choice.chosen?.arrives_on;
+    const moved = arrivalChange(shown, answer?.booking.expected_sailing);
+    showToast(moved ? `${saved}. ${text.shipChoice.changed(moved)}` : saved);
   }
   function onError(error) {
     if (error.code === 'fare_changed') setOffer(error.body.price_myr);
@@ -102,6 +108,7 @@ export function useChangeForm(booking, tariff) {
   return {
     form,
     fields,
+    choice,
     write,
     locked,
     newPrice: offer ?? newPrice,

@@ -1,7 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { expectedSailing } from '@seberang/domain/expected-sailing';
-import { useDropoffWindow } from '../../hooks/useDropoffWindow';
-import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
 import { layout } from '../../styles/layout';
 import { radius, space, tones } from '../../styles/theme';
@@ -10,17 +7,10 @@ import { Text } from '../kit/Text';
 
 const { ink, ground } = tones.info;
 
-/**
- * The sailing that a vehicle dropped off on `dropoffDate` should go on; with no date, the next one
- * that can still be booked for. Nothing when none is known, or while the date is half typed.
- */
-export function ExpectedSailing({ routeId, dropoffDate, sailings = [] }) {
+/** The `sailing` that a vehicle would go on, if there is one. */
+export function ExpectedSailing({ sailing }) {
   const text = useText();
-  const today = useToday();
-  const { earliest } = useDropoffWindow();
-  const dropoff_date = dropoffDate ?? earliest;
-  const sailing = expectedSailing(sailings, { route_id: routeId, dropoff_date }, today);
-  if (!sailing || !dropoff_date) return null;
+  if (!sailing) return null;
   return (
     <View testID="expected-sailing" aria-live="polite" style={styles.line}>
       <Icon name="ferry" colour={ink} />

@@ -1,0 +1,4 @@
+import scenarios from '../../../e2e/scenarios/ship-choice.js';
+import { phoneTests } from '../support/onPhone';
+
+phoneTests(scenarios);
