@@ -60,8 +60,6 @@ export const common = {
     Black: 'Black',
     Blue: 'Blue',
   }),
-  /** A colour with no label beside it. */
-  paint: (stored) => common.colour(stored),
   vehicleTypes: { car: 'Car', motorcycle: 'Motorcycle' },
   sizeClasses: {
     small_car: 'Small',

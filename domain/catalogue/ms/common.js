@@ -68,16 +68,11 @@ export const common = {
   destination,
   route: (routeId) => `${origin(routeId)} → ${destination(routeId)}`,
   vehicleName: ({ make, model }) => `${make} ${model}`.trim(),
-  ...colourWords({
-    White: 'Putih',
-    Grey: 'Kelabu',
-    Red: 'Merah',
-    Silver: 'Perak',
-    Black: 'Hitam',
-    Blue: 'Biru',
-  }),
-  // Alone, "Perak" reads as the state.
-  paint: (stored) => `Warna ${common.colour(stored).toLowerCase()}`,
+  ...colourWords(
+    { White: 'Putih', Grey: 'Kelabu', Red: 'Merah', Silver: 'Perak', Black: 'Hitam', Blue: 'Biru' },
+    // Alone, "Perak" reads as the state.
+    (name) => `Warna ${name.toLowerCase()}`,
+  ),
   vehicleTypes: { car: 'Kereta', motorcycle: 'Motosikal' },
   sizeClasses: {
     small_car: 'Kecil',
