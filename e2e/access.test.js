@@ -5,7 +5,7 @@ import { allThatIsSaid, axeFaults, layoutFaults } from './support/faults.js';
 import { browserTest } from './support/inChromium.js';
 import { lookAround, VIEWS } from './support/views.js';
 
-async function inspect(view, scene) {
+async function inspect(walk, language, scene) {
   const page = scene.user.page;
   const read = () => page().evaluate(allThatIsSaid);
   const faults = [];
@@ -17,7 +17,7 @@ async function inspect(view, scene) {
     ];
     faults.push(...found.map((fault) => `${name}: ${fault}`));
   }
-  await lookAround(view, scene, stop, read);
+  await lookAround(walk, language, scene, stop, read);
   assert.deepEqual(faults, []);
 }
 
@@ -25,8 +25,11 @@ describe(
   'every screen and sheet meets WCAG 2.1 AA, fits, and is in one language',
   { concurrency: 2 },
   () => {
-    for (const [name, view] of Object.entries(VIEWS)) {
-      browserTest(`${name}, in "${view.language}"`, (scene) => inspect(view, scene), view.layout);
+    for (const [view, { language, layout, parts }] of Object.entries(VIEWS)) {
+      for (const [part, walk] of Object.entries(parts)) {
+        const name = `${view}, in "${language}": ${part}`;
+        browserTest(name, (scene) => inspect(walk, language, scene), layout);
+      }
     }
   },
 );

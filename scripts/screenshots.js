@@ -14,16 +14,18 @@ const IN_README = {
 
 const browser = await launchChromium();
 
-async function photograph([folder, view]) {
-  const world = await startWorld();
-  const user = browserUser(browser, world.url, { ...view.layout, deviceScaleFactor: 2 });
-  await user.open();
-  await lookAround(view, { user, world }, async (name) => {
-    await user.page().getByTestId('toast').waitFor({ state: 'hidden' });
-    await user.page().screenshot({ path: inRoot(`screenshots/${folder}/${name}.png`) });
-  });
-  await user.finish();
-  await world.close();
+async function photograph([folder, { language, layout, parts }]) {
+  for (const walk of Object.values(parts)) {
+    const world = await startWorld();
+    const user = browserUser(browser, world.url, { ...layout, deviceScaleFactor: 2 });
+    await user.open();
+    await lookAround(walk, language, { user, world }, async (name) => {
+      await user.page().getByTestId('toast').waitFor({ state: 'hidden' });
+      await user.page().screenshot({ path: inRoot(`screenshots/${folder}/${name}.png`) });
+    });
+    await user.finish();
+    await world.close();
+  }
 }
 
 await Promise.all(Object.entries(VIEWS).map(photograph));

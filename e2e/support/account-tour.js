@@ -1,7 +1,6 @@
 // The tour's stops for an account that ends, and for its password.
 import { signIn, toVehicleStep } from './steps.js';
 
-/** Starts and ends at Welcome. */
 export async function accountTour(user, world, stop) {
   const customer = await world.customer();
   await signIn(user, customer);
@@ -27,5 +26,4 @@ export async function accountTour(user, world, stop) {
   await user.restart();
   await user.see('Your data has been deleted');
   await stop('welcome-deleted');
-  await user.tap('Close');
 }

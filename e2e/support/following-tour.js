@@ -25,7 +25,7 @@ async function changing(user, world, stop, booking) {
   await stop('detail-port');
 }
 
-/** A customer of an operator who has entered sailings and details, on a device of their own. */
+/** A customer of an operator who has entered sailings and details. */
 export async function followingTour(user, world, stop) {
   await world.setOperator();
   const route_id = 'KCH-KLG';
@@ -35,7 +35,6 @@ export async function followingTour(user, world, stop) {
   const missed = await world.book(customer, { route_id, plate: 'QAB88', model: 'Persona' });
   await world.setDropoff(missed, -1);
   const booking = await world.book(customer, { route_id, plate: 'QAA1234' });
-  await user.switchTo('following');
   await signIn(user, customer);
   await user.tap(card(missed));
   await user.see('Timeline');

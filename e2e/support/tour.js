@@ -12,6 +12,7 @@ import {
   signIn,
   signOut,
 } from './steps.js';
+import { troubleTour } from './trouble-tour.js';
 
 export const LONG_NAME =
   'Wan Nur Contoh Ujian Percubaan Panjang binti Wan Muhammad Contoh Ujian Percubaan';
@@ -24,7 +25,7 @@ export const LONGEST = {
   note: 'Spare key in the glovebox, please keep it dry. '.repeat(5).slice(0, 200),
 };
 
-async function visitor(user, stop) {
+async function visitorTour(user, world, stop) {
   await user.see('across the sea');
   await stop('welcome');
   await fillSignUp(user, '12345');
@@ -43,7 +44,6 @@ async function visitor(user, stop) {
   await user.tap('Send code');
   await user.see('Set a new password');
   await stop('reset');
-  await user.restart();
 }
 
 async function booking(user, world, stop) {
@@ -138,7 +138,6 @@ async function tracking(user, world, stop, customer) {
   await user.see(/Couldn't (load|refresh)/);
   await stop('history-failed');
   await world.mend();
-  return longest;
 }
 
 async function profile(user, world, stop, customer) {
@@ -156,10 +155,22 @@ async function profile(user, world, stop, customer) {
   await user.tap('Back');
   await signOut(user);
   await stop('sign-out-sheet');
-  await user.tap('Yes, sign out');
 }
 
-async function staff(user, world, stop, longest) {
+async function customerTour(user, world, stop) {
+  user.answerPermission('denied');
+  await user.restart();
+  const customer = await world.customer({ full_name: 'Devi a/p Contoh' });
+  await signIn(user, customer);
+  await booking(user, world, stop);
+  await tracking(user, world, stop, customer);
+  await profile(user, world, stop, customer);
+}
+
+async function staffTour(user, world, stop) {
+  const owner = await world.customer();
+  const longest = await world.book(owner, LONGEST);
+  await world.askDeletion(owner);
   await world.askDeletion(await world.customer({ full_name: LONG_NAME }), 'I have sold my car.');
   await signIn(user, await world.staff());
   await deskTour(user, world, stop, longest);
@@ -173,22 +184,16 @@ async function staff(user, world, stop, longest) {
   await stop('staff-profile');
 }
 
-/** The staff's part alone. */
-export const staffTour = async (user, world, stop) =>
-  staff(user, world, stop, await world.book(await world.customer(), LONGEST));
-
-/** Visits every screen and sheet, and calls `stop(name)` at each. */
-export async function tour(user, world, stop) {
-  user.answerPermission('denied');
-  await user.restart();
-  await fareTour(user, world, stop);
-  await visitor(user, stop);
-  await accountTour(user, world, stop);
-  const customer = await world.customer({ full_name: 'Devi a/p Contoh' });
-  await signIn(user, customer);
-  await booking(user, world, stop);
-  const longest = await tracking(user, world, stop, customer);
-  await profile(user, world, stop, customer);
-  await staff(user, world, stop, longest);
-  await followingTour(user, world, stop);
-}
+/**
+ * The tour's parts, which together visit every screen and sheet and call `stop(name)` at each. A
+ * part starts at Welcome with a server of its own.
+ */
+export const TOUR = {
+  visitor: visitorTour,
+  fare: fareTour,
+  trouble: troubleTour,
+  account: accountTour,
+  customer: customerTour,
+  following: followingTour,
+  staff: staffTour,
+};

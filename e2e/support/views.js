@@ -2,16 +2,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { catalogueOf } from '../../domain/language.js';
 import { LAYOUTS } from './browser.js';
-import { staffTour, tour } from './tour.js';
+import { TOUR } from './tour.js';
 
 const SHEET_OPENING_MS = 400;
 
 /** Malay has the longer words, so it takes the tight layouts. */
 export const VIEWS = {
-  phone: { language: 'en', layout: LAYOUTS.phone, walk: tour },
-  'small-phone': { language: 'ms', layout: LAYOUTS['small-phone'], walk: tour },
-  'large-text': { language: 'ms', layout: LAYOUTS['large-text'], walk: tour },
-  desk: { language: 'en', layout: LAYOUTS.desk, walk: staffTour },
+  phone: { language: 'en', layout: LAYOUTS.phone, parts: TOUR },
+  'small-phone': { language: 'ms', layout: LAYOUTS['small-phone'], parts: TOUR },
+  'large-text': { language: 'ms', layout: LAYOUTS['large-text'], parts: TOUR },
+  desk: { language: 'en', layout: LAYOUTS.desk, parts: { staff: TOUR.staff } },
 };
 
 /** Chooses a language as another tab would, so that this one stays where it is. */
@@ -28,10 +28,10 @@ async function switchTo(page, language) {
 }
 
 /**
- * Takes a view's tour, which is written in English, and calls `stop(name, before)` with each stop
- * in the view's language. `before` is what `readEnglish()` gave just before the switch.
+ * Takes a part of the tour, which is written in English, and calls `stop(name, before)` with each
+ * stop in `language`. `before` is what `readEnglish()` gave just before the switch.
  */
-export const lookAround = ({ language, walk }, { user, world }, stop, readEnglish) =>
+export const lookAround = (walk, language, { user, world }, stop, readEnglish) =>
   walk(user, world, async (name) => {
     if (name.includes('sheet')) await sleep(SHEET_OPENING_MS);
     if (language === 'en') return stop(name);
