@@ -4,6 +4,7 @@ import { useBooking } from '../../api/bookings';
 import { useOperator } from '../../api/operator';
 import { BookingFrame } from '../../components/booking/BookingFrame';
 import { Timeline } from '../../components/booking/Timeline';
+import { ArrivalChanged } from '../../components/dropoff/Notices';
 import { Placeholder } from '../../components/kit/EmptyState';
 import { ScrollTarget } from '../../components/kit/ScrollArea';
 import { useToday } from '../../hooks/useToday';
@@ -18,7 +19,8 @@ const Later = ({ children }) => useDeferredValue(true, false) && children;
 
 export function BookingDetailScreen({ route, navigation }) {
   const text = useText();
-  const { id } = route.params;
+  // `moved` comes from Confirm, when the arrival is not the one that Review showed.
+  const { id, moved } = route.params;
   const resource = useBooking(id);
   const operator = useOperator().data;
   const top = useRef(null);
@@ -31,6 +33,9 @@ export function BookingDetailScreen({ route, navigation }) {
     <BookingFrame title={title} resource={resource}>
       {(booking) => (
         <>
+          {moved && booking.status === 'confirmed' && moved.now === (arrival.date ?? null) && (
+            <ArrivalChanged change={moved} />
+          )}
           <ScrollTarget ref={top}>
             <StatusTicket {...{ booking, arrival, operator }} onNewDate={() => change('date')} />
           </ScrollTarget>

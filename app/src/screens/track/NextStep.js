@@ -1,7 +1,10 @@
+import { isDueWhenShut } from '@seberang/domain/closed-days';
 import { isVisitDue, lastVisit, nextVisit, portDetails } from '@seberang/domain/port-visit';
+import { PortShut } from '../../components/dropoff/Notices';
 import { Button } from '../../components/kit/Button';
 import { Text } from '../../components/kit/Text';
 import { PhoneLink } from '../../components/operator/ContactLinks';
+import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
 import { PortSummary } from './PortDetails';
 
@@ -24,6 +27,7 @@ function Ended({ booking, operator }) {
 /** The ticket's stub: what the customer must do next, and where. */
 export function NextStep({ booking, arrival, operator, onNewDate }) {
   const text = useText();
+  const shut = isDueWhenShut(operator, booking, useToday());
   const { status } = booking;
   if (!nextVisit(status)) return <Ended booking={booking} operator={operator} />;
   if (arrival.kind === 'missed') {
@@ -31,9 +35,17 @@ export function NextStep({ booking, arrival, operator, onNewDate }) {
   }
   return (
     <>
-      <Text testID="next-step" variant="label">
-        {text.detail.next[status](booking)}
-      </Text>
+      {shut ? (
+        <PortShut
+          booked
+          trip={booking}
+          action={{ label: text.arrival.newDate, onPress: onNewDate }}
+        />
+      ) : (
+        <Text testID="next-step" variant="label">
+          {text.detail.next[status](booking)}
+        </Text>
+      )}
       {isVisitDue(status) && <PortSummary booking={booking} operator={operator} />}
     </>
   );

@@ -1,5 +1,7 @@
 import { codeGroups } from '@seberang/domain/booking';
 import { currentTime } from '@seberang/domain/clock';
+import { isDueWhenShut } from '@seberang/domain/closed-days';
+import { today } from '@seberang/domain/dates';
 import { VISITS, portDetails, whatToBring } from '@seberang/domain/port-visit';
 import { catalogueOf } from '@seberang/domain/language';
 import { formatPrice } from '@seberang/domain/money';
@@ -40,7 +42,10 @@ const person = (name, phone) => name && `${name}\n${formatPhone(phone)}`;
 const oneLine = (lines) => lines?.replaceAll('\n', ', ');
 
 /** The booking's column and the vehicle's, each a title over `[label, value]` rows. */
-function factColumns(text, { booking, arrival, customer }) {
+function factColumns(text, { booking, arrival, customer, operator }) {
+  const shut = isDueWhenShut(operator, booking, today())
+    ? `\n${text.shipChoice.shut(booking)}`
+    : '';
   const { labels, confirmation: words } = text;
   const column = (title, rows) => ({ title, rows: rows.filter(([, value]) => value) });
   return [
@@ -52,7 +57,7 @@ function factColumns(text, { booking, arrival, customer }) {
       ],
       [words.status, text.statuses[booking.status]],
       [words.booked, text.instant(booking.created_at)],
-      [labels.dropoff, text.date(booking.dropoff_date)],
+      [labels.dropoff, text.date(booking.dropoff_date) + shut],
       [words.sailing, arrival.sailing && wordArrival(text, arrival)],
     ]),
     column(labels.vehicle, [

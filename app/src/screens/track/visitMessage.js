@@ -1,4 +1,6 @@
 import { wordArrival } from '@seberang/domain/arrival';
+import { isDueWhenShut } from '@seberang/domain/closed-days';
+import { today } from '@seberang/domain/dates';
 import { catalogueOf } from '@seberang/domain/language';
 import { nextVisit, portDetails, whatToBring } from '@seberang/domain/port-visit';
 
@@ -14,7 +16,10 @@ export function visitMessage({ booking, arrival, operator, language }) {
   const { where, bring } = text.visits[visit];
   const when =
     visit === 'dropoff'
-      ? dropOffOn(booking.dropoff_date)
+      ? lines(
+          dropOffOn(booking.dropoff_date),
+          isDueWhenShut(operator, booking, today()) && text.shipChoice.shut(booking),
+        )
       : lines(
           arrival.kind === 'ready' ? text.arrival.headlines.ready : notYet,
           wordArrival(text, arrival),
