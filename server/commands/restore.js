@@ -9,6 +9,7 @@ import { fillPostgres, requireEmpty } from '../db/fill-postgres.js';
 import { locationOf, openDatabase, requireFile, sqlitePath } from '../db/open.js';
 import { OperatorError } from '../operator-error.js';
 import { databaseUrl } from '../settings/read.js';
+import { keepHeapSmall } from './small-heap.js';
 
 const WARNING =
   'People who were removed may be back, and later passwords and choices may be undone. Check "staff list", repeat the deletions in the log with "customers delete", and confirm each pending deletion request with its customer.';
@@ -73,6 +74,7 @@ async function moveToPostgres(file, url) {
 export async function restore(name) {
   const url = databaseUrl(process.env);
   requireFile(url);
+  keepHeapSmall();
   const file = resolve(name);
   if (!existsSync(file)) throw new OperatorError(`There is no backup at ${file}.`);
   await (sqlitePath(url) ? replaceFile : moveToPostgres)(file, url).catch((error) => {

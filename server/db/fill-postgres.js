@@ -8,7 +8,7 @@ import { lockTables, tablesOf } from './tables.js';
 
 /** The tables that have rows after "init", or after "serve" has merely been started. */
 const PREFILLED = ['routes', 'mail_lease', 'lineage', 'installation'];
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 100;
 const ROWS_A_REPORT = 100_000;
 
 const rowsOf = async (qb, statement) => (await statement.execute(qb)).rows;
