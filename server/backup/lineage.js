@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { query } from '../db/query.js';
 
 // Where a file's data came from, by which a restore judges what the replaced file can vouch for.
 // The `lineage` table has one row:
@@ -40,3 +42,11 @@ export const freshLineage = (replaced, backup) => ({
   id: randomUUID(),
   rebuilt_from: latestOf([replaced.copied_at, replaced.rebuilt_from, momentOf(backup)]),
 });
+
+/** A backup that is served as it is, with no restore, starts a record of its own. */
+export const startOwnRecord = query((qb, $, { randomId }) =>
+  qb
+    .updateTable('lineage')
+    .set({ id: randomId, rebuilt_from: sql.ref('copied_at'), copied_at: null })
+    .where('copied_at', 'is not', null),
+);

@@ -1,3 +1,4 @@
+import { startOwnRecord } from '../backup/lineage.js';
 import { claim } from '../db/purpose.js';
 import { smtpMailer } from '../mail/mailers.js';
 import { serveSettings } from '../settings/read.js';
@@ -8,5 +9,6 @@ export async function serve() {
   const sendMail = smtpMailer(smtpUrl, mailFrom);
   const db = await openForServing(databaseUrl, 'live');
   await claim(db, 'live');
+  await startOwnRecord(db);
   await runServer({ ...settings, db, sendMail });
 }

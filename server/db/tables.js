@@ -19,7 +19,9 @@ export async function tablesOf(qb, dialect) {
 
 /** Keeps everyone else out of PostgreSQL's tables until the transaction ends. */
 export async function lockTables(tx) {
-  const tables = (await tablesOf(tx, 'postgres')).map((name) => sql.id(name));
+  // A server that starts meanwhile reads that one, and must then wait with no time limit.
+  const names = (await tablesOf(tx, 'postgres')).filter((name) => name !== 'installation');
+  const tables = names.map((name) => sql.id(name));
   await sql`savepoint locking`.execute(tx);
   for (;;) {
     try {

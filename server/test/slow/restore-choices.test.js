@@ -120,6 +120,21 @@ describe('what a restore knows of the time since the backup', sqliteOnly, () => 
     }
   });
 
+  test('a backup that was served as it is vouches for the backups taken from it', async (t) => {
+    const { env, path, server, user, backUp, serve } = await installation(t);
+    const first = await backUp();
+    await server.stop();
+    copyFileSync(first, path);
+    const served = await serve();
+    const second = await backUp();
+    await changePassword(await signIn(served.url, user.profile));
+    await served.stop();
+    const report = await restore(second, env);
+    assert.match(report, /accounts \(1\)/);
+    assert.doesNotMatch(report, /Warning/);
+    assert.match(await restore(first, env), /accounts \(1\).*Warning/s);
+  });
+
   test("an older release's file gives what it has, with a warning", async () => {
     const stored = gunzipSync(
       readFileSync(join(import.meta.dirname, '../fixtures/format-2/sqlite.gz')),
