@@ -1,8 +1,10 @@
 import { today } from '../../domain/dates.js';
+import { moveForm } from '../../domain/sailing-desk.js';
 import { findBookings, lockAboard } from '../bookings/locks.js';
 import { moveBookings } from '../bookings/timeline.js';
 import { query } from '../db/query.js';
 import { instant } from '../db/values.js';
+import { accepted } from '../http/input.js';
 import { lockSailingOrThrow } from '../sailings/locks.js';
 import { requireRevision, wrongState } from '../sailings/queries.js';
 import { changeOf, saveEdits } from './sailing-edits.js';
@@ -28,6 +30,7 @@ function rememberIn(column) {
 
 const DEPARTURE = {
   remember: rememberIn('before_departure'),
+  realDate: 'departs_on',
   state: 'departed',
   status: 'dispatched',
   refusals: { arrived: 'sailingArrived' },
@@ -40,6 +43,7 @@ const DEPARTURE = {
 
 const ARRIVAL = {
   remember: rememberIn('before_arrival'),
+  realDate: 'arrives_on',
   state: 'arrived',
   status: 'arrived',
   refusals: { planned: 'sailingNotDeparted' },
@@ -70,6 +74,7 @@ const moveSailing =
     if (refusal) throw wrongState(refusal, sailing);
     requireRevision(sailing, input);
     const after = { ...withRealDates(sailing, input), state: step.state };
+    if (input[step.realDate]) accepted(moveForm(step.realDate), after);
 
     const bookings = await (booking_ids ? findBookings(tx, booking_ids) : lockAboard(tx, id));
     const byId = new Map(bookings.map((booking) => [booking.id, booking]));

@@ -122,3 +122,20 @@ test('a ship that was departed ahead of its listed day can arrive today', async 
   const { cutoff_on, departs_on, arrives_on } = (await expect(arriving, 200)).sailing;
   assert.deepEqual([cutoff_on, departs_on, arrives_on], [5, 6, 6].map(january));
 });
+
+test('a ship cannot have left or arrived on a day that is still to come', async (t) => {
+  const { clerk, ships, db } = await worldWithShips(t);
+  const move = (name, dates) =>
+    clerk.post(`/sailings/${ships[0].id}/${name}`, { booking_ids: [], ...dates });
+  async function refuses(name, field) {
+    const stored = await dump(db);
+    assert.deepEqual(await refusedFields(move(name, { [field]: january(7) })), {
+      [field]: 'That day has not come yet',
+    });
+    assert.equal(await dump(db), stored);
+  }
+  await refuses('depart', 'departs_on');
+  await expect(move('depart', leavingOn(6)), 200);
+  await refuses('arrive', 'arrives_on');
+  await expect(move('arrive', { arrives_on: january(6) }), 200);
+});
