@@ -11,12 +11,16 @@ const STEPS = [
   deleteExpired('login_failures'),
   deleteExpired('known_addresses'),
   deleteExpired('requests'),
-  query((qb, $) => qb.deleteFrom('mailed_codes').where('created_at', '<=', $.dayAgo)),
+  // Only its count of failures gives up a code that waits to be mailed, so a fast clock loses none.
+  query((qb, $) =>
+    qb.deleteFrom('mailed_codes').where('created_at', '<=', $.dayAgo).where('due_at', 'is', null),
+  ),
   query((qb, $) =>
     qb
       .updateTable('mailed_codes')
       .set({ code_hash: null })
       .where('code_hash', 'is not', null)
+      .where('due_at', 'is', null)
       .where('created_at', '<=', $.oldestLiveCode),
   ),
 ];

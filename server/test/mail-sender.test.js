@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { kyselyOf } from '../db/bare.js';
 import { DAY, HOUR, MINUTE } from '../db/values.js';
 import { updates } from '../mail/updates.js';
+import { sweepExpired } from '../sweep.js';
 import { atOnce, expect } from './support/client.js';
 import { dump, newDatabase, rowsOf } from './support/databases.js';
 import { codesSent, mailsTo, queueEmptied, titleOf } from './support/mail-updates.js';
@@ -187,4 +188,22 @@ test('a clock that is four days fast for a moment loses and strands no mail', as
   t.mock.timers.setTime(now);
   await queueEmptied(world.db);
   assert.deepEqual(world.mails.map(titleOf), ['Received at Port', 'Dispatched']);
+});
+
+test('a sweep while the clock is fast leaves a code that is on its way good', async (t) => {
+  const now = Date.now();
+  stopClock(t, now);
+  const world = await mailWorld(t);
+  const user = await world.customer();
+  world.replies.set(user.profile.email, HANG);
+  await forgot(world, user);
+  await eventually(() => world.tried.length);
+
+  t.mock.timers.setTime(now + 4 * DAY);
+  await sweepExpired(world.db);
+  t.mock.timers.setTime(now);
+  world.replies.clear();
+  world.release();
+  await eventually(() => world.mails.length);
+  await reset(world, user, codeIn(world.mails[0]));
 });
