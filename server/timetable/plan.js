@@ -56,6 +56,13 @@ export function planRows(rows, stored) {
   const ids = new Set(rows.map(({ id }) => id.toLowerCase()));
   const byId = new Map(stored.map((sailing) => [sailing.id, sailing]));
   const byKey = new Map(stored.filter(({ id }) => !ids.has(id)).map((one) => [keyOf(one), one]));
+  const keys = new Set(rows.map((row) => keyOf(fieldsOf(row))));
+  // An older file still lists these on the day that they had. It must not add a second ship there.
+  const movedFrom = new Map(
+    [...byKey]
+      .filter(([key, one]) => one.previous_departs_on && !keys.has(key))
+      .map(([, one]) => [keyOf({ ...one, departs_on: one.previous_departs_on }), one]),
+  );
   const firstLines = new Map();
 
   function stepOf(row) {
@@ -74,6 +81,8 @@ export function planRows(rows, stored) {
       return refuse(`Line ${earlier} is the same sailing${row.id && '. A new one has no id'}`);
     }
     firstLines.set(keyOf(fields), row.line).set(before ?? row, row.line);
+    const moved = !before && movedFrom.get(keyOf(fields));
+    if (moved) return { leftOut: `its departure has been changed to ${moved.departs_on}` };
     // Only a row with an id can rename a ship, so a change of case tells nobody.
     if (before && !row.id) fields.vessel = before.vessel;
     try {
