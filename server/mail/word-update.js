@@ -1,5 +1,5 @@
 import { arrivalOf, wordArrival } from '../../domain/arrival.js';
-import { portOf, whatToBring } from '../../domain/port-visit.js';
+import { portDetails, whatToBring } from '../../domain/port-visit.js';
 import { wordNews } from '../../domain/timeline.js';
 
 const lines = (...parts) => parts.filter(Boolean).join('\n');
@@ -13,12 +13,15 @@ function wordOpening(text, booking, entries) {
 /** That the vehicle is ready, with as much of where, when and what to bring as the operator gave. */
 function wordCollection(text, { booking, operator, language }) {
   const { mail } = text;
-  const portId = portOf('collection', booking.route_id);
-  const { terminal, address, hours, phone } = operator?.ports?.[portId] ?? {};
+  const { id, terminal, address, hours, phone } = portDetails(
+    operator,
+    'collection',
+    booking.route_id,
+  );
   const bring = whatToBring(operator, 'collection', language).map((item) => `- ${item}`);
   return [
     lines(
-      mail.ready(text.ports[portId]),
+      mail.ready(text.ports[id]),
       terminal,
       address,
       hours && mail.detail(mail.hours, hours),
