@@ -1,4 +1,5 @@
 import { today } from './dates.js';
+import { hasMissedDropoff, isWaiting } from './expected-sailing.js';
 
 const NONE = { kind: 'none' };
 
@@ -38,8 +39,8 @@ export function dayOfStatus({ status, events }) {
  */
 export function arrivalOf(booking, day = today()) {
   const { status, sailing, dropoff_date } = booking;
-  if (status === 'confirmed' && dropoff_date < day) return { kind: 'missed', date: dropoff_date };
-  if (status === 'confirmed' || status === 'received_at_port') return whileWaiting(booking, day);
+  if (hasMissedDropoff(booking, day)) return { kind: 'missed', date: dropoff_date };
+  if (isWaiting(status)) return whileWaiting(booking, day);
   if (status === 'dispatched' && sailing) {
     return onSailing(booking, sailing, sailing.arrives_on < day ? 'late' : 'aboard');
   }
