@@ -17,11 +17,11 @@ const plannedOn = (sailings, route_id) =>
     .filter((sailing) => sailing.route_id === route_id && sailing.state === 'planned')
     .sort((one, other) => (order(one) < order(other) ? -1 : 1));
 
-const isOpen = ({ full, departs_on }, today) => !full && departs_on >= today;
+const takesNewBookings = ({ full, departs_on }, today) => !full && departs_on >= today;
 
 /** A route's sailings that take bookings, by departure: planned, and neither full nor late. */
 export const openSailings = (sailings, route_id, today) =>
-  plannedOn(sailings, route_id).filter((sailing) => isOpen(sailing, today));
+  plannedOn(sailings, route_id).filter((sailing) => takesNewBookings(sailing, today));
 
 /**
  * The ship that a waiting booking is expected on, or undefined: its route's first planned sailing
@@ -34,7 +34,7 @@ export const openSailings = (sailings, route_id, today) =>
 export function expectedSailing(sailings, booking, today) {
   const isOwn = ({ id }) => Boolean(id) && id === booking.expected_sailing?.id;
   const takesIt = (sailing) =>
-    isOwn(sailing) || (isOpen(sailing, today) && !hasMissedDropoff(booking, today));
+    isOwn(sailing) || (takesNewBookings(sailing, today) && !hasMissedDropoff(booking, today));
   return plannedOn(sailings, booking.route_id).find(
     (sailing) => sailing.cutoff_on >= dayAtPort(booking) && takesIt(sailing),
   );

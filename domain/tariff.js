@@ -23,7 +23,7 @@ export const lowestFares = (tariff, routeId) =>
     return price ? { vehicleType, price } : [];
   });
 
-export const takesBookings = (tariff, routeId) => lowestFares(tariff, routeId).length > 0;
+const takesBookings = (tariff, routeId) => lowestFares(tariff, routeId).length > 0;
 
 /** Whether the chosen route takes no vehicle at all. */
 export const isClosed = (tariff, { route_id }) =>
