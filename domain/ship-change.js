@@ -4,7 +4,7 @@ import { SAILING_FIELDS } from './sailing.js';
 // Why a booking's ship or date changed, and how. `from` is the ship as its customer knew it, and
 // `to` the one that it has now. Either may be undefined.
 
-/** Their update comes straight after the event or the `undone` update of the same action. */
+/** An update with one of these causes comes straight after the event or correction that led to it. */
 export const FOLLOWING_CAUSES = [
   'received',
   'received_early',
@@ -15,10 +15,13 @@ export const FOLLOWING_CAUSES = [
   'undone',
 ];
 
+/** The ship has sailed without the vehicle. */
+export const LEFT_CAUSES = ['left_behind', 'left_before_dropoff', 'missed_dropoff'];
+
 export const CAUSES = [
   ...['postponed', 'delayed', 'brought_forward', 'vessel_changed', 'cutoff_moved', 'called_off'],
-  ...['left_behind', 'left_before_dropoff', 'missed_dropoff', 'earlier_ship', 'ship_found'],
-  ...['new_dropoff', 'moved'],
+  ...LEFT_CAUSES,
+  ...['earlier_ship', 'ship_found', 'new_dropoff', 'moved'],
   ...FOLLOWING_CAUSES,
 ];
 

@@ -1,13 +1,11 @@
 import { sql } from 'kysely';
 import { WAITING_STATUSES } from '../../domain/expected-sailing.js';
-import { FOLLOWING_CAUSES } from '../../domain/ship-change.js';
+import { FOLLOWING_CAUSES, LEFT_CAUSES } from '../../domain/ship-change.js';
 import { literals } from '../bookings/columns.js';
 import { query } from '../db/query.js';
 
 // A full or late ship takes no new bookings, so the rule alone would not give back a place that a
 // slip took away. The update that told the customer says which ship that was.
-
-const LEFT_CAUSES = ['left_behind', 'left_before_dropoff', 'missed_dropoff'];
 
 const updates = (qb) => qb.selectFrom('booking_updates').select(['booking_id', 'changes']);
 
