@@ -3,7 +3,8 @@ import { readTypedDate } from './typed-date.js';
 
 const WEEKDAY = /^\s*(mon|tue|wed|thu|fri|sat|sun|isn|sel|rab|kha|jum|sab|ah[ad])\p{L}*/iu;
 const DIGITS_ALONE = /^\s*(\d\d)(\d\d)(\d\d|\d{4})?\s*$/;
-const HALF_A_YEAR = /^2020-/;
+/** While "2027" is being typed, its first two digits read as the year 2020. */
+const HALF_TYPED_YEAR = /^2020-/;
 /** A day with no year is its next one, unless it was as lately as this. */
 const RECENT_DAYS = 30;
 
@@ -20,5 +21,5 @@ export function readDateEntry(typed, now) {
   const year = Number(from.slice(0, 4));
   const withYears = [year, year + 1].map((each) => inEitherOrder(`${text} ${each}`));
   const date = inEitherOrder(text) ?? withYears.find((each) => each >= from);
-  return date?.startsWith('20') && !HALF_A_YEAR.test(date) ? date : undefined;
+  return date?.startsWith('20') && !HALF_TYPED_YEAR.test(date) ? date : undefined;
 }

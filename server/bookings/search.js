@@ -133,8 +133,8 @@ function readSearch(role, { q, customer, search }) {
 
 /**
  * Resolves to the searches whose results together answer the filters, each as
- * `{ strategy, candidates }` and the strategy's values. A
- * customer's bookings are few, and need no other index.
+ * `{ strategy, candidates }` and the strategy's values. Only staff get `candidates`, since a
+ * customer's own bookings are few.
  */
 export function planSearches(db, role, filters) {
   const reading = readSearch(role, filters);
