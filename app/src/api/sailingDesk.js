@@ -1,13 +1,12 @@
 // What staff do with sailings.
 import { useQuery } from '@tanstack/react-query';
+import { SEARCH_PAUSE_MS } from '../config/timing';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { bookingKeys } from './bookingCache';
 import { call } from './client';
 import { useLive, useResource } from './resource';
 import { sailingKeys } from './sailings';
 import { useWrite } from './useWrite';
-
-const TYPING_PAUSE_MS = 250;
 
 const pathOf = (id) => `/sailings/${encodeURIComponent(id)}`;
 
@@ -44,7 +43,7 @@ export const findBooking = async (code) =>
 /** How many `customers` an add, a change or a removal would tell. With no `proposal`, asks nothing. */
 export function useReach(proposal) {
   const wanted = JSON.stringify(proposal);
-  const asked = useDebouncedValue(wanted, TYPING_PAUSE_MS);
+  const asked = useDebouncedValue(wanted, SEARCH_PAUSE_MS);
   const { data, error, isPaused } = useQuery({
     queryKey: sailingKeys.reach(wanted),
     queryFn: () => call('post', '/sailings/reach', { body: proposal }),
