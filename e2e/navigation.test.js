@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { LAYOUTS } from './support/browser.js';
 import { browserTest } from './support/inChromium.js';
-import { asCustomer, card, seeStatus, toReview, toVehicleStep } from './support/steps.js';
+import {
+  asCustomer,
+  card,
+  enterPassword,
+  seeStatus,
+  signIn,
+  signOut,
+  toReview,
+  toVehicleStep,
+} from './support/steps.js';
 import { eventually } from './support/user.js';
 
 const seeAddress = (user, address) =>
@@ -50,6 +59,20 @@ browserTest('an address that cannot be opened leads to the nearest screen', asyn
   await seeStatus(user, 'Confirmed');
   await user.browserBack(); // To a step of the draft that is now gone.
   await user.seeEnabled('New shipment');
+  await seeAddress(user, '/');
+});
+
+browserTest("a mail's link leads through Sign in to its booking, once", async ({ user, world }) => {
+  const customer = await world.customer();
+  const { id } = await world.book(customer);
+  await visit(user, `/app/bookings/${id}?from=mail`);
+  await enterPassword(user, customer);
+  await seeStatus(user, 'Confirmed');
+  await seeAddress(user, `/app/bookings/${id}`);
+
+  await user.tap('Back');
+  await signOut(user);
+  await signIn(user, customer);
   await seeAddress(user, '/');
 });
 

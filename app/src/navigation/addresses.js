@@ -27,6 +27,18 @@ function stackOf(screens, screen, params) {
   return [...stackOf(screens, screens[screen.over] ?? first, params), route];
 }
 
+/** The booking that a mail's link opened this page at, until its reader has signed in. */
+let linked = globalThis.location?.pathname.match(/^\/app\/bookings\/[^/]+$/)?.[0];
+
+/** A visitor who followed that link is asked to sign in, and then gets there. */
+function pathToOpen({ SignIn }, path) {
+  if (SignIn) return linked && path.startsWith(linked) ? PREFIX + SignIn.path : path;
+  // A new account has no bookings.
+  const opened = linked && !path.includes('sign-up') ? linked : path;
+  linked = undefined;
+  return opened;
+}
+
 /** React Navigation's `linking` for one role's screens. Any other address opens the first of them. */
 export function linkingOf(screens) {
   const paths = Object.values(screens).map(({ name, path }) => [name, path && PREFIX + path]);
@@ -34,7 +46,9 @@ export function linkingOf(screens) {
   return {
     enabled: Platform.OS === 'web',
     getStateFromPath(path) {
-      const [{ name, params }] = getStateFromPath(path, config)?.routes ?? [{}];
+      const [{ name, params }] = getStateFromPath(pathToOpen(screens, path), config)?.routes ?? [
+        {},
+      ];
       const screen = screens[name] ?? Object.values(screens)[0];
       return { routes: usable(screens, stackOf(screens, screen, params)) };
     },
