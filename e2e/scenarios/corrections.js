@@ -108,6 +108,21 @@ export default {
     await seeSaved(user, SLIP, false);
   },
 
+  async 'a note that is withdrawn from a past booking leaves an open app when it reconnects'(
+    scene,
+  ) {
+    const { user, world } = scene;
+    const { booking } = await withNotifications(scene);
+    await world.move(booking, ['cancelled'], SLIP);
+    await user.refresh();
+    await seeSaved(user, SLIP);
+    await user.setAirplaneMode(true);
+    await user.see(OFFLINE);
+    await world.withdrawNote(booking, 2);
+    await user.setAirplaneMode(false);
+    await seeSaved(user, SLIP, false);
+  },
+
   async "staff read the clerk's name on an entry, and the customer reads the port"(scene) {
     const { user, world } = scene;
     const { booking } = await withNotifications(scene);

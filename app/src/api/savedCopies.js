@@ -6,8 +6,6 @@ import { bookingKeys, isNewer, knownBookings, LARGEST_PAGE } from './bookingCach
 import { detailQuery } from './bookings';
 import { call } from './client';
 
-const ENDED_CHECK_MS = 3_600_000;
-
 /** An earlier release's copy has these from its timetable, whatever its revision. */
 const datesOf = ({ expected_sailing: ship, previous_arrives_on }) =>
   [ship?.id, ship?.arrives_on, previous_arrives_on].join();
@@ -29,7 +27,10 @@ const endedWithNote = (booking) =>
   !isActive(booking.status) &&
   (booking.cancelled_reason || timelineOf(booking).some(({ by, note }) => by === 'port' && note));
 
-/** No list is polled for ended bookings, so one is read if they hold a note that may be withdrawn. */
+/**
+ * No list is polled for ended bookings. While one holds a note that may be withdrawn, theirs is read
+ * at each start, return to the app and reconnect.
+ */
 const endedQuery = {
   queryKey: ['ended-bookings'],
   async queryFn({ client }) {
@@ -41,7 +42,6 @@ const endedQuery = {
     reloadOutdated(client, bookings, copyOf);
     return null;
   },
-  staleTime: ENDED_CHECK_MS,
 };
 
 /** Reloads a saved timeline whenever a list shows that it is out of date. Returns a stop function. */
