@@ -32,6 +32,10 @@ export function newsOf(booking, revision = 0) {
   return actions;
 }
 
+/** Whether an entry held only a note, to one booking or to a ship, that has been withdrawn. */
+export const saysNothing = ({ kind, note, changes }) =>
+  (kind === 'note' || kind === 'schedule') && !note && Object.keys(changes).length === 0;
+
 const asTyped = (value) => value;
 const asDate = (date, text) => text.shortDate(date);
 

@@ -92,6 +92,23 @@ export default {
     await user.seeParts('timeline-entry', [/^The port withdrew a note/, /^Confirmed/]);
   },
 
+  async "a ship's note that is withdrawn leaves no empty entry, and no notice of one"(scene) {
+    const { user, world } = scene;
+    const ship = await world.addSailing();
+    const { booking } = await withNotifications(scene);
+    await user.close();
+    await world.changeSailing(ship, { note: SLIP });
+    await world.withdrawNote(booking, 2);
+    await user.open();
+    await user.tap(card(booking));
+    await user.seeParts('timeline-entry', [/^The port withdrew a note/, /^Confirmed/]);
+    await eventually(async () => {
+      const [notice, ...others] = await user.notifications();
+      assert.match(notice?.title, /The port withdrew a note$/);
+      assert.deepEqual(others, []);
+    });
+  },
+
   async "a note that is withdrawn from a past booking is gone at the app's next start"(scene) {
     const { user, world } = scene;
     const { booking } = await withNotifications(scene);

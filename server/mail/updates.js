@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { newsOf } from '../../domain/timeline.js';
+import { newsOf, saysNothing } from '../../domain/timeline.js';
 import { findProfile } from '../accounts/users.js';
 import { readBooking } from '../bookings/detail.js';
 import { nextUpdate, removeUpdate, updateRetries } from '../bookings/mail-queue.js';
@@ -13,9 +13,6 @@ import { wordUpdate } from './word-update.js';
 const MOST_REFERENCES = 10;
 
 const idOf = (...parts) => fingerprint(parts.join(' '));
-
-const saysNothing = ({ kind, note, changes }) =>
-  (kind === 'note' || kind === 'schedule') && !note && Object.keys(changes).length === 0;
 
 /** The entries that a row is about, unless they have been struck out or were a note, now withdrawn. */
 function entriesOf(booking, { sequence }) {

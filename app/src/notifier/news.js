@@ -1,6 +1,6 @@
 // What is news to this device: the entries of a timeline past the revision that it last saw.
 import { isActive } from '@seberang/domain/status';
-import { newsOf, timelineOf } from '@seberang/domain/timeline';
+import { newsOf, saysNothing, timelineOf } from '@seberang/domain/timeline';
 import { useNotifications } from '../stores/notifications';
 
 const ENDED_KEPT = 100;
@@ -60,7 +60,7 @@ function lastSeen({ revision, status }, booking) {
 }
 
 /** The customer knows what they did, and a note that has been withdrawn has nothing to say. */
-const isWorthTelling = ([{ by, kind, note }]) => by !== 'customer' && (kind !== 'note' || note);
+const isWorthTelling = ([entry]) => entry.by !== 'customer' && !saysNothing(entry);
 
 /**
  * Resolves with the port's unseen actions, each as the list of its entries. They are marked before

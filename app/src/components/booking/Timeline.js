@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { unbroken } from '@seberang/domain/text';
-import { timelineOf, wordEntry } from '@seberang/domain/timeline';
+import { saysNothing, timelineOf, wordEntry } from '@seberang/domain/timeline';
 import { useText } from '../../stores/language';
 import { useProfile } from '../../stores/session';
 import { layout } from '../../styles/layout';
@@ -48,9 +48,6 @@ function Entry({ entry, author, newest, last, noteAction }) {
   );
 }
 
-/** A note that was withdrawn leaves its own entry with nothing to say. */
-const saysSomething = ({ kind, note }) => kind !== 'note' || note;
-
 /**
  * What has happened, newest first: status events and updates, and who made each. Only staff are
  * sent a clerk's name. `noteAction(entry)` gives a control to put under each of the port's notes.
@@ -59,7 +56,9 @@ export function Timeline({ booking, noteAction }) {
   const text = useText();
   const { by } = text.timeline;
   const own = useProfile()?.id === booking.user_id;
-  const entries = timelineOf(booking).filter(saysSomething).reverse();
+  const entries = timelineOf(booking)
+    .filter((entry) => !saysNothing(entry))
+    .reverse();
   function authorOf({ by: side, actor_name }) {
     if (side === 'customer') return unbroken(own ? by.you : by.customer);
     return actor_name ? text.detail.byClerk(actor_name) : by.port;
