@@ -46,8 +46,8 @@ export function checkDropoffDate(date, now = currentTime()) {
 export const dateFormats = (locale) => ({
   /** "Thu, 7 Jan 2027" */
   date: (date) => dayjs.utc(date).locale(locale).format('ddd, D MMM YYYY'),
-  /** "Thu, 7 Jan", which breaks only after the weekday. */
-  day: (date) => dayjs.utc(date).locale(locale).format('ddd, D\u00a0MMM'),
+  /** "Thu, 7 Jan" */
+  day: (date) => dayjs.utc(date).locale(locale).format('ddd, D MMM'),
   /** "7 Jan" */
   shortDate: (date) => dayjs.utc(date).locale(locale).format('D MMM'),
   /** "7 Jan 2027, 3:05 pm", in Malaysian time. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { atDesk, openSailing } from './support/desk.js';
+import { daysFromToday } from '../domain/dates.js';
+import { atDesk, NOTE, openSailing } from './support/desk.js';
 import { browserTest } from './support/inChromium.js';
 import { asCustomer, card, chooseClass, fillVehicle, KLANG_TO_KUCHING } from './support/steps.js';
 
@@ -49,6 +50,20 @@ const JOURNEYS = {
       ['Submit request', 'Yes, request deletion'],
     ],
   },
+  'following a booking': {
+    async start(scene) {
+      await scene.world.setOperator();
+      return asCustomer(scene, {});
+    },
+    rows: ({ booking }) => [
+      [card(booking), 'Timeline'],
+      ['Show QR code', 'Show this at the desk'],
+      ['Close', 'Timeline'],
+      [/^Where to drop off/, 'What to bring to drop-off'],
+      ['Close', 'Timeline'],
+      [/^Ship another vehicle/, 'Registration plate'],
+    ],
+  },
   visiting: {
     start: async () => ({}),
     rows: () => [
@@ -63,25 +78,44 @@ const JOURNEYS = {
     async start(scene) {
       const { world } = scene;
       await world.askDeletion(await world.customer());
-      const sailing = await world.addSailing();
-      return { sailing, ...(await atDesk(scene, { make: 'Perodua', model: 'Alza' })) };
+      return atDesk(scene, { make: 'Perodua', model: 'Alza' });
     },
-    rows: ({ booking, sailing }) => [
+    rows: ({ booking }) => [
       [/^Status/, 'Received at Port', (user) => user.tap('Close')],
       [card(booking), 'Timeline'],
       ['Correct to Big Car', 'New fare'],
-      ['Go back', 'Timeline'],
+      ['Go back', 'Timeline', (user) => user.type(NOTE, 'Keys received.')],
       ['Save update', 'Yes, save'],
       ['Yes, save', 'Staff queue'],
-      ['Sailings', sailing.vessel],
-      ['Add sailing', 'Vessel', (user) => user.tap('Back')],
-      [new RegExp(`^${sailing.vessel}, `), 'Depart with'],
-      ['Remove', 'Go back', (user) => user.tap('Go back')],
-      [/^Depart with/, 'Yes, depart'],
-      ['Yes, depart', 'Add sailing', (user) => openSailing(user, sailing)],
-      [/^Arrive with/, 'Go back', (user) => user.tap('Go back').then(() => user.tap('Back'))],
+      [card(booking), 'Timeline'],
+      [/^Withdraw note/, 'Withdraw this note'],
+      ['Yes, withdraw', 'Note withdrawn', (user) => user.tap('Back')],
       ['Deletions', 'Complete deletion'],
       [/^Complete deletion/, 'Yes, delete'],
+    ],
+  },
+  'working on a sailing': {
+    async start(scene) {
+      const { world } = scene;
+      const spare = await world.addSailing({ vessel: 'MV Lain', departs_on: daysFromToday(9) });
+      const sailing = await world.addSailing({ departs_on: daysFromToday(0) });
+      await world.fillYard(2);
+      await atDesk(scene);
+      return { sailing, spare };
+    },
+    rows: ({ sailing, spare }) => [
+      ['Sailings', sailing.vessel],
+      ['Add sailing', 'Vessel', (user) => user.tap('Back')],
+      [new RegExp(`^${spare.vessel}, `), 'Change sailing'],
+      ['Change sailing', 'Save sailing', (user) => user.type('Vessel', 'MV Ganti')],
+      ['Back', 'Yes, leave'],
+      ['Keep editing', 'Save sailing'],
+      ['Save sailing', 'MV Ganti saved'],
+      ['Remove', 'Remove this sailing'],
+      ['Yes, remove it', 'MV Ganti removed', (user) => openSailing(user, sailing)],
+      [/^Depart with/, 'Yes, depart'],
+      ['Yes, depart', 'Add sailing', (user) => openSailing(user, sailing)],
+      [/^Arrive with/, 'Yes, arrive'],
     ],
   },
 };

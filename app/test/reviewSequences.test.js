@@ -3,7 +3,7 @@
 import { formatPrice } from '@seberang/domain/money';
 import fc from 'fast-check';
 import { signIn } from '../../e2e/support/steps.js';
-import { eventually } from '../../e2e/support/user.js';
+import { asRead, eventually } from '../../e2e/support/user.js';
 import { phoneTests } from './support/onPhone';
 
 jest.mock('../src/config/timing', () => ({
@@ -44,7 +44,7 @@ function runOf({ user, world }, customer, seen, nextVehicle) {
   let vehicle;
   let answering = true;
 
-  const text = () => user.text().replaceAll('\u00a0', ' ');
+  const text = () => asRead(user.text());
   const button = () => user.controls().findLast(({ label }) => /^Confirm (at|booking)/.test(label));
   const bookings = async () =>
     (await world.bookings()).filter(({ plate }) => pressed.some((one) => one.plate === plate));
@@ -87,7 +87,7 @@ function runOf({ user, world }, customer, seen, nextVehicle) {
     // The price is read and the button pressed within one frame, as a thumb would.
     const { label } = button();
     const beside = label === 'Confirm booking' ? user.parts('running-fare')[0] : label;
-    const [price] = beside.replaceAll('\u00a0', ' ').match(/RM [\d,.]+$/);
+    const [price] = asRead(beside).match(/RM [\d,.]+$/);
     pressed.push({ ...vehicle, price });
     user.press(label, 1);
     if (label !== 'Confirm booking') seen.add('pressed in the sheet');

@@ -11,7 +11,7 @@ const waiting = (status, more) => booking(status, { expected_sailing: SHIP, ...m
 const said = (...args) => wordArrival(catalogueOf('en'), arrivalOf(...args));
 
 test('before dispatch, the ship is the one that the server expects', () => {
-  const sentence = 'Expected on MV Satu, leaving 12\u00a0Jan, arriving about 20\u00a0Jan';
+  const sentence = 'Expected on MV Satu, leaving 12 Jan, arriving about 20 Jan';
   assert.equal(said(waiting('confirmed'), '2027-01-10'), sentence);
   assert.equal(said(waiting('received_at_port'), '2027-01-12'), sentence);
 });

@@ -34,7 +34,7 @@ test("the sheet's examples are in the class that they illustrate", () => {
 });
 
 for (const [make, model, sedanFare, advice] of [
-  ['Perodua', 'Myvi', '1850.00', 'A Perodua Myvi usually ships as Small (RM\u00a0399.90 less)'],
+  ['Perodua', 'Myvi', '1850.00', 'A Perodua Myvi usually ships as Small (RM 399.90 less)'],
   ['Perodua', 'Myvi', '1450.10', 'A Perodua Myvi usually ships as Small (same fare)'],
   ['Isuzu', 'D-Max', '1850.00', 'An Isuzu D-Max usually ships as Big Car'],
 ]) {

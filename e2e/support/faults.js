@@ -37,14 +37,12 @@ export function layoutFaults() {
     range.setEnd(node, word.index + word[0].length);
     return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
   };
-  // Plates and addresses, which can be longer than any line, are not words.
+  // Plates and addresses, which can be longer than any line, are not words. A figure is one word.
+  const words =
+    /(?<!\S)[A-Z]?[a-z]+(?![\w@])|RM\s[\d,.]+|\b\d\d?\s[A-Z][a-z]{2,3}\b|\b01\d-\S+\s\d+/g;
   const split = texts
     .flatMap((one) => [...one.childNodes].filter((node) => node instanceof Text))
-    .flatMap((node) =>
-      [...node.data.matchAll(/(?<!\S)[A-Z]?[a-z]+(?![\w@])/g)].filter((word) =>
-        isSplit(node, word),
-      ),
-    );
+    .flatMap((node) => [...node.data.matchAll(words)].filter((word) => isSplit(node, word)));
   return [
     ...[...spilling, ...small].map((one) => `does not fit: ${one.ariaLabel ?? one.textContent}`),
     ...split.map((word) => `"${word}" is split in: ${word.input}`),

@@ -2,6 +2,7 @@ import { accountTour } from './account-tour.js';
 import { fareTour } from './fare-tour.js';
 import { followingTour } from './following-tour.js';
 import { mailTour } from './news.js';
+import { shipChoiceTour } from './ship-choice-tour.js';
 import { deskTour } from './desk-tour.js';
 import {
   card,
@@ -194,6 +195,7 @@ export const TOUR = {
   trouble: troubleTour,
   account: accountTour,
   customer: customerTour,
+  ships: shipChoiceTour,
   following: followingTour,
   staff: staffTour,
 };

@@ -16,6 +16,9 @@ export async function eventually(check, patience = PATIENCE_MS) {
   }
 }
 
+/** A no-break space reads as any other, and a word joiner is not seen. */
+export const asRead = (text) => text.replaceAll('\u00a0', ' ').replaceAll('\u2060', '');
+
 export const matches = (wanted, actual) => (wanted.test ? wanted.test(actual) : wanted === actual);
 const contains = (text, wanted) => (wanted.test ? wanted.test(text) : text.includes(wanted));
 
@@ -24,8 +27,6 @@ const contains = (text, wanted) => (wanted.test ? wanted.test(text) : text.inclu
  * by their accessible name: a whole string, or a pattern.
  */
 export function userOf(driver) {
-  // A no-break space reads as any other.
-  const asRead = (text) => text.replaceAll('\u00a0', ' ');
   const shownText = async () => asRead(await driver.text());
 
   async function control(name) {

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { daysFromToday } from '../../domain/dates.js';
 import { catalogueOf } from '../../domain/language.js';
-import { unbroken } from '../../domain/text.js';
 import { MINUTE } from '../db/values.js';
 import { atOnce, expect, refusedFields, tally } from './support/client.js';
 import { issueCode } from './support/codes.js';
@@ -96,7 +95,7 @@ Plate: MEL1
 Vehicle: Proton Saga
 Route: Port Klang → Port Kuching
 Status now: Dispatched
-Aboard MV Contoh, expected on ${unbroken(shortDate(later))}
+Aboard MV Contoh, expected on ${shortDate(later)}
 
 The Seberang app has the whole timeline. To stop these e-mails, turn off e-mail updates on Profile.
 

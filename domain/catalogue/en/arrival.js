@@ -1,21 +1,19 @@
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 const { date, shortDate } = common;
-const wholeDate = (day) => unbroken(shortDate(day));
 
 export const arrival = {
   sentences: {
     missed: (arrival) => `Your vehicle was due at the port on ${date(arrival.date)}.`,
     expected: ({ sailing }) =>
-      `Expected on ${sailing.vessel}, leaving ${wholeDate(sailing.departs_on)}, arriving about ${wholeDate(sailing.arrives_on)}`,
+      `Expected on ${sailing.vessel}, leaving ${shortDate(sailing.departs_on)}, arriving about ${shortDate(sailing.arrives_on)}`,
     late_leaving: ({ sailing }) =>
-      `${sailing.vessel} was due to leave on ${wholeDate(sailing.departs_on)}. Your vehicle is still expected on it.`,
+      `${sailing.vessel} was due to leave on ${shortDate(sailing.departs_on)}. Your vehicle is still expected on it.`,
     no_ship: () => 'There is no arrival date for now. We will tell you when there is a ship.',
     aboard: ({ sailing }) =>
-      `Aboard ${sailing.vessel}, expected on ${wholeDate(sailing.arrives_on)}`,
+      `Aboard ${sailing.vessel}, expected on ${shortDate(sailing.arrives_on)}`,
     late: ({ sailing }) =>
-      `${sailing.vessel} was due on ${wholeDate(sailing.arrives_on)}. The port has not given a new date yet.`,
+      `${sailing.vessel} was due on ${shortDate(sailing.arrives_on)}. The port has not given a new date yet.`,
     ready: (arrival) => `Arrived on ${date(arrival.date)}`,
   },
   headlines: {
@@ -27,13 +25,13 @@ export const arrival = {
   },
   /** Under the expected date, which these do not repeat. */
   ship: {
-    expected: ({ vessel, departs_on }) => `On ${vessel}, leaving ${wholeDate(departs_on)}`,
+    expected: ({ vessel, departs_on }) => `On ${vessel}, leaving ${shortDate(departs_on)}`,
     aboard: ({ vessel }) => `Aboard ${vessel}`,
   },
   expected: 'Expected arrival',
   endedOn: { collected: 'Collected on', cancelled: 'Cancelled on' },
-  earlier: (day) => `was ${wholeDate(day)}`,
-  changed: (day, earlier) => `${wholeDate(day)} (was ${wholeDate(earlier)})`,
-  due: (day) => `due ${wholeDate(day)}`,
+  earlier: (day) => `was ${shortDate(day)}`,
+  changed: (day, earlier) => `${shortDate(day)} (was ${shortDate(earlier)})`,
+  due: (day) => `due ${shortDate(day)}`,
   newDate: 'Choose a new date',
 };

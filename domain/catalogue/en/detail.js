@@ -1,8 +1,6 @@
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 const { origin, destination } = common;
-const wholeDate = (day) => unbroken(common.date(day));
 
 export const detail = {
   title: 'Your booking',
@@ -33,7 +31,7 @@ export const detail = {
   progress: (number, count, stage) => `Stage ${number} of ${count}: ${stage}`,
   next: {
     confirmed: ({ route_id, dropoff_date }) =>
-      `Next: bring your vehicle to ${origin(route_id)} on ${wholeDate(dropoff_date)}. Show your booking ID.`,
+      `Next: bring your vehicle to ${origin(route_id)} on ${common.date(dropoff_date)}. Show your booking ID.`,
     received_at_port: ({ route_id }) =>
       `Next: we load your vehicle and sail for ${destination(route_id)}.`,
     dispatched: ({ route_id }) => `Next: the ship docks at ${destination(route_id)}.`,

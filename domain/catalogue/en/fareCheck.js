@@ -1,5 +1,4 @@
 import { formatPrice } from '../../money.js';
-import { unbroken } from '../../text.js';
 
 export const fareCheck = {
   title: 'Check a fare',
@@ -7,6 +6,6 @@ export const fareCheck = {
   book: 'Book this',
   carried: 'Your checked fare',
   remove: 'Remove this fare',
-  moved: (was) => `This fare has changed. It was ${unbroken(formatPrice(was))}.`,
+  moved: (was) => `This fare has changed. It was ${formatPrice(was)}.`,
   closed: 'Route closed',
 };

@@ -1,5 +1,4 @@
 import { formatPrice } from '../../money.js';
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 export const review = {
@@ -21,7 +20,7 @@ export const review = {
   missed: "This booking didn't reach us. It is safe to confirm again; you won't be booked twice.",
   sentVehicle: (fields) => `${common.vehicleName(fields)} · ${fields.plate}`,
   sentTrip: ({ route_id, dropoff_date }, price) =>
-    `${common.route(route_id)}\n${common.date(dropoff_date)} · ${unbroken(formatPrice(price))}`,
+    `${common.route(route_id)}\n${common.date(dropoff_date)} · ${formatPrice(price)}`,
   earlierTitle: 'Your earlier booking went through',
   earlier: ({ plate, booking_code }) =>
     `${plate} is booked as ${booking_code}. What you changed after confirming is not part of it, and is kept in this draft.`,

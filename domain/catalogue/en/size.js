@@ -1,11 +1,10 @@
 import { formatPrice, fromSen } from '../../money.js';
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 function difference(extraSen) {
   if (extraSen === undefined) return '';
   if (extraSen === 0) return ' (same fare)';
-  return ` (${unbroken(formatPrice(fromSen(Math.abs(extraSen))))} ${extraSen > 0 ? 'more' : 'less'})`;
+  return ` (${formatPrice(fromSen(Math.abs(extraSen)))} ${extraSen > 0 ? 'more' : 'less'})`;
 }
 
 export const size = {

@@ -1,8 +1,6 @@
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 const { origin, destination } = common;
-const wholeDate = (day) => unbroken(common.date(day));
 
 export const detail = {
   title: 'Tempahan anda',
@@ -32,7 +30,7 @@ export const detail = {
   progress: (number, count, stage) => `Peringkat ${number} daripada ${count}: ${stage}`,
   next: {
     confirmed: ({ route_id, dropoff_date }) =>
-      `Seterusnya: bawa kenderaan dan ID tempahan anda ke ${origin(route_id)} pada ${wholeDate(dropoff_date)}.`,
+      `Seterusnya: bawa kenderaan dan ID tempahan anda ke ${origin(route_id)} pada ${common.date(dropoff_date)}.`,
     received_at_port: ({ route_id }) =>
       `Seterusnya: kami memuatkan kenderaan anda dan belayar ke ${destination(route_id)}.`,
     dispatched: ({ route_id }) => `Seterusnya: kapal berlabuh di ${destination(route_id)}.`,

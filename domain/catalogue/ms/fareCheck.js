@@ -1,5 +1,4 @@
 import { formatPrice } from '../../money.js';
-import { unbroken } from '../../text.js';
 
 export const fareCheck = {
   title: 'Semak tambang',
@@ -7,6 +6,6 @@ export const fareCheck = {
   book: 'Tempah sekarang',
   carried: 'Tambang anda',
   remove: 'Buang tambang ini',
-  moved: (was) => `Tambang ini telah berubah. Sebelum ini ${unbroken(formatPrice(was))}.`,
+  moved: (was) => `Tambang ini telah berubah. Sebelum ini ${formatPrice(was)}.`,
   closed: 'Laluan ditutup',
 };

@@ -1,5 +1,4 @@
 import { formatPrice } from '../../money.js';
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 export const review = {
@@ -22,7 +21,7 @@ export const review = {
     'Tempahan ini tidak sampai kepada kami. Anda boleh mengesahkan sekali lagi; tempahan tidak akan dibuat dua kali.',
   sentVehicle: (fields) => `${common.vehicleName(fields)} · ${fields.plate}`,
   sentTrip: ({ route_id, dropoff_date }, price) =>
-    `${common.route(route_id)}\n${common.date(dropoff_date)} · ${unbroken(formatPrice(price))}`,
+    `${common.route(route_id)}\n${common.date(dropoff_date)} · ${formatPrice(price)}`,
   earlierTitle: 'Tempahan anda sebelum ini telah berjaya',
   earlier: ({ plate, booking_code }) =>
     `${plate} telah ditempah dengan ID ${booking_code}. Perubahan selepas pengesahan tidak termasuk dalam tempahan itu, dan disimpan dalam draf ini.`,

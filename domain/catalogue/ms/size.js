@@ -1,11 +1,10 @@
 import { formatPrice, fromSen } from '../../money.js';
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
 function difference(extraSen) {
   if (extraSen === undefined) return '';
   if (extraSen === 0) return ' (tambang sama)';
-  return ` (${unbroken(formatPrice(fromSen(Math.abs(extraSen))))} lebih ${extraSen > 0 ? 'mahal' : 'murah'})`;
+  return ` (${formatPrice(fromSen(Math.abs(extraSen)))} lebih ${extraSen > 0 ? 'mahal' : 'murah'})`;
 }
 
 export const size = {
