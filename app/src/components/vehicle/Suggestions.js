@@ -19,7 +19,7 @@ export function ClassOption({ name, sizeClass, body, price, large, style, ...pro
   return (
     <Touchable
       aria-label={[name, size, fare].join(', ')}
-      style={[layout.row, styles.option, large && styles.large, style]}
+      style={[layout.row, styles.option, large ? styles.large : styles.ruled, style]}
       {...props}
     >
       <VehicleDrawing sizeClass={sizeClass} body={body} width={large ? sheetWidth : rowWidth} />
@@ -102,7 +102,9 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: colours.tint },
   large: { flexWrap: 'wrap', paddingTop: space.m },
-  lead: { paddingHorizontal: space.m, paddingTop: space.s },
+  // A price that wraps would otherwise stand as near to the next name as to its own.
+  ruled: { borderTopWidth: 1, borderColor: colours.border },
+  lead: { paddingHorizontal: space.m, paddingVertical: space.s },
   fare: { marginLeft: 'auto' },
   option: { paddingHorizontal: space.m, paddingVertical: 6 },
 });
