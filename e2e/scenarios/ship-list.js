@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { daysFromToday, today } from '../../domain/dates.js';
-import { openSailing, scan, tickRow } from '../support/desk.js';
+import { NOTE, openSailing, scan, tickRow } from '../support/desk.js';
 import { atShip, failRefreshes, RIGHT_SHIP, statusesOf } from '../support/sailings.js';
 import { signIn } from '../support/steps.js';
 import { eventually } from '../support/user.js';
@@ -94,6 +94,20 @@ export default {
     await scan(user, due.booking_code);
     await user.see('departed with 4 vehicles');
     await user.see(`${due.booking_code}: scanned during a save`);
+  },
+
+  async 'a scan during a save stays out of the note in the sheet'(scene) {
+    const { user, world } = scene;
+    const sailing = await world.addSailing();
+    const [{ booking_code }] = await world.fillYard(1);
+    await atShip(scene, sailing);
+    await user.tap('Depart with 1 vehicle');
+    await user.type(NOTE, 'Deck 2 ');
+    await world.spoil({ call: '/depart', delay: 3000 });
+    await user.tap('Yes, depart');
+    await scan(user, booking_code);
+    await user.leave(NOTE);
+    await user.seeValue(NOTE, 'Deck 2 ');
   },
 
   async 'a move on another day says so, and records the real dates'(scene) {

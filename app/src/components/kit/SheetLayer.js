@@ -76,12 +76,25 @@ export function SheetLayer({ topInset, panelStyle, scrim, locked, onClose, child
 }
 
 /**
- * An input that lifts its sheet above the keyboard. It keeps its own text, because props reach a
- * portal one render late and would move the cursor.
+ * An input that lifts its sheet above the keyboard. While it is typed in it keeps its own text,
+ * because props reach a portal one render late and would move the cursor.
  */
-export function SheetInput({ value, ...props }) {
-  const [initial] = useState(value);
-  return <BottomSheetTextInput defaultValue={initial} {...props} />;
+export function SheetInput({ value, onChangeText, onBlur, ...props }) {
+  const [typed, setTyped] = useState();
+  return (
+    <BottomSheetTextInput
+      value={typed ?? value}
+      onChangeText={(text) => {
+        setTyped(text);
+        onChangeText(text);
+      }}
+      onBlur={() => {
+        setTyped(undefined);
+        onBlur();
+      }}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
