@@ -74,14 +74,5 @@ export function useSlowResource(options) {
   const query = useQuery(options);
   const refetch = () => cache.prefetchQuery(options);
   useRefreshOnFocus({ refetch, isEnabled: true });
-  return { data: query.data, refresh: query.refetch };
+  return { data: query.data };
 }
-
-/** `resource`, whose refresh by hand reloads a slow one too. Offline that waits, so it is not awaited. */
-export const alsoRefreshing = (resource, slow) => ({
-  ...resource,
-  refresh() {
-    slow.refresh();
-    return resource.refresh();
-  },
-});

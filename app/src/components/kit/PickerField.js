@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** What a picker shows: an `icon`, and its `value` or else its `placeholder`. */
-export const PickerFace = ({ icon, value, placeholder }) => (
+const PickerFace = ({ icon, value, placeholder }) => (
   <>
     {icon && <IconDisc name={icon} size={32} />}
     <Text
