@@ -20,7 +20,7 @@ const Fact = ({ icon, ...props }) => (
 );
 
 /** The next visit's port and papers, and a sheet of them. Nothing if the operator gave neither. */
-function usePort(booking, operator) {
+function useVisit(booking, operator) {
   const text = useText();
   const [shown, setShown] = useState(false);
   const visit = nextVisit(booking.status);
@@ -51,7 +51,7 @@ function usePort(booking, operator) {
 /** The port and what to bring, cut to a few lines so that the timeline stays in view. */
 export function PortSummary({ booking, operator }) {
   const text = useText();
-  const port = usePort(booking, operator);
+  const port = useVisit(booking, operator);
   if (!port) return null;
   const { title, place, hours, phone, items } = port;
   const papers = items.length > 0 && text.visits.papers(items);
@@ -85,7 +85,7 @@ export function PortSummary({ booking, operator }) {
 
 /** The same behind a row, for while the visit is not the next thing to do. */
 export function PortRow({ booking, operator }) {
-  const port = usePort(booking, operator);
+  const port = useVisit(booking, operator);
   if (!port) return null;
   return (
     <>
