@@ -18,8 +18,12 @@ const givenCutoff = (date, input) =>
 const notAhead = (rule) => (date, input) =>
   date > currentDay() ? refuse('sailingDateAhead') : rule(date, input);
 
-export const addForm = { ...sailingForm, cutoff_on: givenCutoff, note: sailingChangeForm.note };
-export const changeForm = { ...sailingChangeForm, cutoff_on: givenCutoff };
+export const addSailingForm = {
+  ...sailingForm,
+  cutoff_on: givenCutoff,
+  note: sailingChangeForm.note,
+};
+export const changeSailingForm = { ...sailingChangeForm, cutoff_on: givenCutoff };
 
 /** The rules for a move's note, and for the real date that it records in `field`, if any. */
 export function moveForm(field) {

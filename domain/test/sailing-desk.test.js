@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { daysFromToday } from '../dates.js';
 import { checkForm } from '../rule.js';
-import { changeForm, doubtAbout, moveForm, troubleWith, whyNotTicked } from '../sailing-desk.js';
+import {
+  changeSailingForm,
+  doubtAbout,
+  moveForm,
+  troubleWith,
+  whyNotTicked,
+} from '../sailing-desk.js';
 
 const SHIP = {
   id: 'ship',
@@ -45,7 +51,9 @@ test('a scan ticks only a vehicle that the move can take', () => {
 test('a half-typed cut-off is refused, and so is a real date that has not come yet', () => {
   const dates = { departs_on: daysFromToday(1), arrives_on: daysFromToday(9) };
   const refused = (form, fields) => Object.keys(checkForm(form, { ...dates, ...fields }).errors);
-  assert.deepEqual(refused(changeForm, { vessel: 'MV Contoh', cutoff_on: '' }), ['cutoff_on']);
+  assert.deepEqual(refused(changeSailingForm, { vessel: 'MV Contoh', cutoff_on: '' }), [
+    'cutoff_on',
+  ]);
   assert.deepEqual(refused(moveForm('departs_on')), ['departs_on']);
   assert.deepEqual(refused(moveForm('arrives_on')), ['arrives_on']);
 });

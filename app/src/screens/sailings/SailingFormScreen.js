@@ -1,5 +1,5 @@
 import { originOf, ROUTE_IDS } from '@seberang/domain/routes';
-import { addForm, changeForm, startingSailing } from '@seberang/domain/sailing-desk';
+import { addSailingForm, changeSailingForm, startingSailing } from '@seberang/domain/sailing-desk';
 import { useState } from 'react';
 import {
   useAddSailing,
@@ -28,7 +28,7 @@ export function AddSailingScreen() {
   const [sailings, setSailings] = useState(listed);
   if (listed && !sailings) setSailings(listed);
   const usualRoute = ROUTE_IDS.find((id) => originOf(id) === port) ?? ROUTE_IDS[0];
-  const form = useSailingFields(addForm, ({ route_id = usualRoute }) => ({
+  const form = useSailingFields(addSailingForm, ({ route_id = usualRoute }) => ({
     ...startingSailing(sailings ?? [], route_id, today),
     route_id: usualRoute,
   }));
@@ -38,7 +38,7 @@ export function AddSailingScreen() {
 function ChangeSailing({ sailing }) {
   const words = useText().sailings;
   const write = useChangeSailing(sailing);
-  const form = useSailingFields(changeForm, () => sailing);
+  const form = useSailingFields(changeSailingForm, () => sailing);
   const meanwhile = useMeanwhile(sailing, { saving: write.pending || write.outcome === 'done' });
   const title = sailing.state === 'planned' ? words.edit : words.changeDate;
   return <SailingForm {...{ title, sailing, form, write, meanwhile }} />;
