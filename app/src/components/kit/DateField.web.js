@@ -2,7 +2,7 @@ import { readDateEntry } from '@seberang/domain/date-entry';
 import { useId, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
-import { colours, space, TOUCH_TARGET } from '../../styles/theme';
+import { barType, colours, space, TOUCH_TARGET } from '../../styles/theme';
 import { isSecondTap } from './doubleTap';
 import { Field } from './Field';
 import { Icon } from './Icon';
@@ -86,6 +86,7 @@ export function DateField({ value, earliest, latest, onChange, error, ...field }
         value={typing?.typed ?? inWords}
         error={problem}
         after={calendar}
+        style={styles.date}
         onChangeText={type}
         onFocus={() => input.current.select()}
         onBlur={() => setEntry(value ? undefined : { typed: '', date: '', ...typing, left: true })}
@@ -95,5 +96,7 @@ export function DateField({ value, earliest, latest, onChange, error, ...field }
 }
 
 const styles = StyleSheet.create({
+  // An input cannot wrap, so text that grew freely would lose its year.
+  date: { fontSize: barType.body.fontSize },
   icon: { marginLeft: -space.m, paddingRight: space.m },
 });

@@ -16,7 +16,16 @@ const SELECTION_COLOURS = Platform.select({
 });
 
 /** A bordered text input, with an `icon` before it and a control `after` it. `as` replaces TextInput. */
-export function Input({ as: Control = TextInput, icon, after, error, onFocus, onBlur, ...props }) {
+export function Input({
+  as: Control = TextInput,
+  icon,
+  after,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}) {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[fieldBox({ error, focused }), props.readOnly && styles.readOnly]}>
@@ -24,7 +33,7 @@ export function Input({ as: Control = TextInput, icon, after, error, onFocus, on
       <Control
         aria-invalid={Boolean(error)}
         placeholderTextColor={colours.secondary}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, style]}
         onFocus={() => {
           setFocused(true);
           onFocus?.();

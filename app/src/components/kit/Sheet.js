@@ -47,12 +47,10 @@ export function Sheet({ title, subtitle, busy, onClose, children }) {
       <View style={[styles.content, gutter, { paddingBottom: insets.bottom + space.l }]}>
         <View style={[layout.row, styles.heading]}>
           <View style={layout.fill}>
-            <CappedText>
-              <Text variant="section" heading={2}>
-                {title}
-              </Text>
-              {subtitle && <Hint>{subtitle}</Hint>}
-            </CappedText>
+            <Text variant="section" heading={2}>
+              {title}
+            </Text>
+            <CappedText>{subtitle && <Hint>{subtitle}</Hint>}</CappedText>
           </View>
           {!busy && (
             <IconButton icon="close" label={text.close} ground={colours.track} onPress={onClose} />

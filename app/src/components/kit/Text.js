@@ -1,3 +1,4 @@
+import { wholeFigures } from '@seberang/domain/figures';
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { BAR_TEXT_GROWTH, barType, colours, type } from '../../styles/theme';
@@ -12,7 +13,14 @@ const IsCapped = createContext(false);
 export const CappedText = ({ children }) => <IsCapped value>{children}</IsCapped>;
 
 /** `variant` names a size in the theme's type scale, and `heading` is a heading's level. */
-export function Text({ variant = 'body', colour = colours.heading, heading, style, ...props }) {
+export function Text({
+  variant = 'body',
+  colour = colours.heading,
+  heading,
+  style,
+  children,
+  ...props
+}) {
   const capped = useContext(IsCapped);
   return (
     <NativeText
@@ -20,7 +28,9 @@ export function Text({ variant = 'body', colour = colours.heading, heading, styl
       maxFontSizeMultiplier={capped ? BAR_TEXT_GROWTH : undefined}
       style={[(capped ? inBar : free)[variant], inkOf(colour), style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? wholeFigures(children) : children}
+    </NativeText>
   );
 }
 

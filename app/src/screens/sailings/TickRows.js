@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useText } from '../../stores/language';
 import { tick, useMark } from '../../stores/ticks';
 import { layout } from '../../styles/layout';
@@ -7,24 +7,26 @@ import { statusLooks } from '../../styles/symbols';
 import { colours, tones } from '../../styles/theme';
 import { rowStyle } from '../../components/desk/QueueRow';
 import { Icon } from '../../components/kit/Icon';
+import { useTextColumn } from '../../components/kit/measures';
 import { Hint, Text } from '../../components/kit/Text';
 import { Touchable } from '../../components/kit/Touchable';
 
-/** A vehicle in two lines. A `remark` leads the second. */
+/** A vehicle in two lines, which wrap with large text. A `remark` leads the second. */
 function Particulars({ vehicle, remark }) {
   const text = useText();
+  const rest = useTextColumn(120);
   return (
     <View style={layout.fill}>
-      <Text variant="strong" numberOfLines={1}>
+      <Text variant="strong" numberOfLines={2}>
         {`${vehicle.plate} · ${text.vehicleName(vehicle)}`}
       </Text>
-      <View style={layout.tightRow}>
+      <View style={styles.details}>
         {remark && (
           <Text variant="label" colour={tones.warning.ink}>
             {remark}
           </Text>
         )}
-        <Hint numberOfLines={1} style={layout.fill}>
+        <Hint numberOfLines={2} style={rest}>
           {`${vehicle.booking_code} · ${vehicle.customer.full_name}`}
         </Hint>
       </View>
@@ -69,4 +71,8 @@ export const FixedRow = memo(function FixedRow({ vehicle }) {
       <Particulars vehicle={vehicle} remark={words.standing(status)} />
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -41,11 +41,17 @@ export function Arrival({ booking, arrival }) {
           {earlier && <Pill tone="warning" icon="history" label={text.arrival.earlier(earlier)} />}
         </View>
       )}
-      <CappedText>
-        <Text variant={headline ? 'section' : 'total'} colour={ink}>
-          {headline ?? text.date(day)}
+      {headline ? (
+        <Text variant="section" colour={ink}>
+          {headline}
         </Text>
-      </CappedText>
+      ) : (
+        <CappedText>
+          <Text variant="total" colour={ink}>
+            {text.date(day)}
+          </Text>
+        </CappedText>
+      )}
       {sentence && (
         <Text variant="small" colour={colours.label}>
           {sentence}

@@ -54,4 +54,4 @@ export function BookingActions({ booking, arrival, operator, onCollector }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.s, paddingVertical: space.m } });
+const styles = StyleSheet.create({ card: { gap: space.m, paddingVertical: space.m } });

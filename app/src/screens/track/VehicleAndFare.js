@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { mayChange } from '@seberang/domain/booking-change';
 import { formatPrice } from '@seberang/domain/money';
 import { isActive } from '@seberang/domain/status';
-import { unbroken } from '@seberang/domain/text';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Hint, Text } from '../../components/kit/Text';
@@ -29,7 +28,7 @@ export function VehicleAndFare({ booking, onChange }) {
           {isActive(status) && <Hint>{text.review.payAtPort}</Hint>}
         </View>
         <Text variant="total" colour={colours.accent}>
-          {unbroken(formatPrice(booking.quoted_price_myr))}
+          {formatPrice(booking.quoted_price_myr)}
         </Text>
       </View>
       {mayChange('customer', status, 'plate') && (
