@@ -13,7 +13,8 @@ import {
   toReview,
 } from '../support/steps.js';
 
-const DAY_MS = 86_400_000;
+/** Longer than the app trusts its copy of the timetable. */
+const LATER_MS = 35_000;
 const shut = (days) => new RegExp(`Port Klang is shut on ${day(days)}`);
 const row = (arrives, lastDay) =>
   new RegExp(`Expected ${day(arrives)}.*Drop off by ${day(lastDay)}`, 's');
@@ -166,7 +167,7 @@ export default {
     await onToReview(user);
     await world.changeSailing(ship, { arrives_on: daysFromToday(15) });
     await user.close();
-    await user.shiftClock(DAY_MS / 24);
+    await user.shiftClock(LATER_MS);
     await user.open();
     await user.tap('Continue booking');
     await user.see(new RegExp(`You were shown ${day(13)}.*now expected on ${day(15)}`));

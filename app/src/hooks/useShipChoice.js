@@ -5,16 +5,13 @@ import { useSailings } from '../api/sailings';
 import { useDropoffWindow } from './useDropoffWindow';
 import { useToday } from './useToday';
 
-/** The days on which a route's drop-off port is shut. */
-export const useClosedDays = (routeId) => closedDays(useOperator().data, routeId);
-
 /**
  * The `shipChoice` for a route and a date that are not saved yet, with the `trip` that they make.
  * `loaded` is false until the timetable has come.
  */
 export function useShipChoice(route_id, dropoff_date, booking) {
   const sailings = useSailings().data;
-  const closed = useClosedDays(route_id);
+  const closed = closedDays(useOperator().data, route_id);
   const today = useToday();
   const window = useDropoffWindow();
   const trip = { route_id, dropoff_date };

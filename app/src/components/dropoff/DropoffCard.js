@@ -7,7 +7,6 @@ import { space } from '../../styles/theme';
 import { Banner } from '../kit/Banner';
 import { Card } from '../kit/Card';
 import { DateField } from '../kit/DateField';
-import { Text } from '../kit/Text';
 import { PortShut } from './Notices';
 import { ShipList } from './ShipList';
 
@@ -30,7 +29,7 @@ function DateAdvice({ choice: { trip, closed, ships, chosen }, onPick }) {
  * The drop-off date of a `useShipChoice`, and its ships. `onChange` is given a date that was entered,
  * and `onPick` one that came with a ship or was offered.
  */
-export function DropoffCard({ title, choice, error, onChange, onPick = onChange }) {
+export function DropoffCard({ heading, choice, error, onChange, onPick = onChange }) {
   const text = useText();
   const days = useDropoffWindow();
   const today = useToday();
@@ -38,7 +37,7 @@ export function DropoffCard({ title, choice, error, onChange, onPick = onChange 
   const advisable = route_id && dropoff_date >= today && dropoff_date <= days.latest && !error;
   return (
     <Card style={styles.card}>
-      {title && <Text variant="strong">{title}</Text>}
+      {heading}
       <DateField
         {...days}
         label={text.routeStep.date}

@@ -8,10 +8,9 @@ import { Icon } from '../kit/Icon';
 import { Pill } from '../kit/Pill';
 import { Hint, Text } from '../kit/Text';
 
-function Ship({ ship: { sailing, lastDay, date }, chosen, own, onPick }) {
+function Ship({ ship: { sailing, lastDay, date }, chosen, own, late, onPick }) {
   const text = useText();
   const words = text.shipChoice;
-  const late = sailing.departs_on < useToday();
   const headline = late ? text.arrival.headlines.late_leaving : words.arrives(sailing);
   const deadline = lastDay ? words.dropOffBy(lastDay) : words.noDayLeft;
   const vessel = late ? sailing.vessel : words.ship(sailing);
@@ -52,6 +51,7 @@ function Ship({ ship: { sailing, lastDay, date }, chosen, own, onPick }) {
 /** The ships of a `useShipChoice`, or nothing if it has none. `onPick` is given a drop-off date. */
 export function ShipList({ choice: { ships, chosen, own, full }, onPick }) {
   const words = useText().shipChoice;
+  const today = useToday();
   if (ships.length + full.length === 0) return null;
   return (
     <View style={layout.tightStack}>
@@ -67,6 +67,7 @@ export function ShipList({ choice: { ships, chosen, own, full }, onPick }) {
                 ship={ship}
                 chosen={ship.sailing.id === chosen?.id}
                 own={ship.sailing.id === own?.id}
+                late={ship.sailing.departs_on < today}
                 onPick={onPick}
               />
             ))}

@@ -1,15 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
 import { routeForm } from '@seberang/domain/booking';
-import { openByDefault } from '@seberang/domain/closed-days';
+import { closedDays, openByDefault } from '@seberang/domain/closed-days';
 import { useActiveBookings } from '../../api/bookings';
+import { useOperator } from '../../api/operator';
 import { useTariff } from '../../api/tariff';
 import { DropoffCard } from '../../components/dropoff/DropoffCard';
-import { useClosedDays, useShipChoice } from '../../hooks/useShipChoice';
+import { useShipChoice } from '../../hooks/useShipChoice';
 import { Banner } from '../../components/kit/Banner';
 import { ScrollTarget } from '../../components/kit/ScrollArea';
 import { Attempts } from '../../components/draft/Attempts';
 import { RouteCards } from './RouteCards';
+import { RoutePorts } from './RoutePorts';
 import { StepFrame } from './StepFrame';
 import { useText } from '../../stores/language';
 import { useDropoffWindow } from '../../hooks/useDropoffWindow';
@@ -25,6 +28,7 @@ import {
   useDraft,
   useDraftFields,
 } from '../../stores/draft';
+import { layout } from '../../styles/layout';
 
 const shownHere = ({ route_id, dropoff_date, size_class }) => ({
   route_id,
@@ -43,12 +47,12 @@ function WhenInFront({ run }) {
   return null;
 }
 
-/** The draft's date, or the nearest open day if it was only suggested and the port is shut. */
-function useDropoffDate({ route_id, dropoff_date }) {
+/** Returns `dateOn(routeId)`: `date`, or the nearest open day if it was only suggested and is shut. */
+function useDateOn(date) {
   const suggested = useDraft((draft) => Boolean(draft.dateSuggested)) ?? true;
-  const closed = useClosedDays(route_id);
+  const operator = useOperator().data;
   const days = useDropoffWindow();
-  return suggested ? openByDefault(closed, dropoff_date, days) : dropoff_date;
+  return (routeId) => (suggested ? openByDefault(closedDays(operator, routeId), date, days) : date);
 }
 
 export function RouteScreen({ navigation }) {
@@ -56,7 +60,8 @@ export function RouteScreen({ navigation }) {
   const fields = useDraftFields(shownHere);
   const tariff = useTariff((latest) => isUnbookable(latest, fields));
   const active = useActiveBookings();
-  const date = useDropoffDate(fields);
+  const dateOn = useDateOn(fields.dropoff_date);
+  const date = dateOn(fields.route_id);
   const choice = useShipChoice(fields.route_id, date);
   const rules = { ...routeForm, route_id: bookableRoute(tariff.data) };
   // A saved date can lapse and a saved route can close, so their errors show at once.
@@ -66,6 +71,7 @@ export function RouteScreen({ navigation }) {
   });
   const routeError = form.errorOf('route_id');
   const dateError = form.errorOf('dropoff_date');
+  // A draft can start with its route, and the closed days can come after the route was chosen.
   const dateMoved = fields.route_id && date !== fields.dropoff_date;
 
   function next() {
@@ -76,6 +82,7 @@ export function RouteScreen({ navigation }) {
 
   function choose(route_id) {
     editDraft({ route_id });
+    if (dateOn(route_id) !== fields.dropoff_date) suggestDate(dateOn(route_id));
     // The date and the ships would otherwise pass unseen. The ships must be laid out first.
     requestAnimationFrame(() => form.focus('dropoff_date'));
   }
@@ -94,7 +101,13 @@ export function RouteScreen({ navigation }) {
       </ScrollTarget>
       <ScrollTarget ref={form.anchor('dropoff_date')}>
         <DropoffCard
-          title={choice.ships.length > 0 && text.route(fields.route_id)}
+          heading={
+            choice.ships.length > 0 && (
+              <View style={layout.row}>
+                <RoutePorts routeId={fields.route_id} />
+              </View>
+            )
+          }
           choice={choice}
           error={dateError}
           onChange={enterDate}
