@@ -1,17 +1,15 @@
-import { unbroken } from '../../text.js';
 import { common } from './common.js';
 
-const { day, origin } = common;
-const wholeDate = (date) => unbroken(common.shortDate(date));
+const { day, origin, shortDate } = common;
 
 export const shipChoice = {
   title: 'Or pick a ship by its arrival',
   arrives: ({ arrives_on }) => `Expected ${day(arrives_on)}`,
   dropOffBy: (date) => `Drop off by ${day(date)}`,
   noDayLeft: 'No drop-off day is left',
-  ship: ({ vessel, departs_on }) => `${vessel}, leaving ${wholeDate(departs_on)}`,
+  ship: ({ vessel, departs_on }) => `${vessel}, leaving ${shortDate(departs_on)}`,
   own: 'Current ship',
-  full: ({ departs_on }) => `The ship leaving ${wholeDate(departs_on)} is full.`,
+  full: ({ departs_on }) => `The ship leaving ${shortDate(departs_on)} is full.`,
   none: 'No ship takes this date yet. You can still book it, and we will tell you when one does.',
   shut: ({ route_id, dropoff_date }) => `${origin(route_id)} is shut on ${day(dropoff_date)}.`,
   dueWhenShut: ({ route_id, dropoff_date }) =>
