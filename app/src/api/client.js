@@ -2,7 +2,7 @@ import axios from 'axios';
 import { apiAddress } from '../config/address';
 import { REQUEST_LIMIT_MS } from '../config/timing';
 import { followServerClock } from '../stores/clock';
-import { setOffline } from '../stores/connection';
+import { setOffline, useConnection } from '../stores/connection';
 import { currentLanguage } from '../stores/language';
 import { useSession } from '../stores/session';
 import { ApiError, failureOf } from './ApiError';
@@ -17,6 +17,7 @@ export async function call(
   url,
   { body, params, type, token = useSession.getState().token } = {},
 ) {
+  const before = useConnection.getState();
   // axios's own timeout can fail to fire on Android.
   const limit = new AbortController();
   const timer = setTimeout(() => limit.abort(), REQUEST_LIMIT_MS);
@@ -35,7 +36,9 @@ export async function call(
   clearTimeout(timer);
 
   const failure = response ? failureOf(response, type) : new ApiError('unreachable');
-  setOffline(failure?.kind === 'unreachable');
+  // An answer that was on its way when the network went does not show that it is back.
+  const isCutOff = useConnection.getState().noNetwork && !before.noNetwork;
+  setOffline(isCutOff || failure?.kind === 'unreachable');
   if (!failure?.leavesDoubt) followServerClock(response.headers.date);
   if (failure?.code === 'unauthenticated') tokenRefused(token, failure.body);
   if (failure) throw failure;
