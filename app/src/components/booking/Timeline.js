@@ -12,10 +12,6 @@ import { Hint, Text } from '../kit/Text';
 
 const DISC = 32;
 
-/** A date, a time, a price or a phone number stays on one line. U+2060 holds a hyphen. */
-const wholeFigures = (words) =>
-  words.replace(/RM \d|\d (?=[\dA-Za-z])| \d{4}\b/g, unbroken).replace(/\b01\d-/g, '$&\u2060');
-
 function Entry({ entry, author, newest, last, noteAction }) {
   const text = useText();
   const { title, changes } = wordEntry(text, entry);
@@ -32,10 +28,10 @@ function Entry({ entry, author, newest, last, noteAction }) {
     >
       <IconDisc name={icon} size={DISC} colour={ink} ground={ground} style={styles.disc} />
       <Text variant="strong">{title}</Text>
-      <Hint>{`${wholeFigures(text.instant(entry.created_at))} · ${author}`}</Hint>
+      <Hint>{`${text.instant(entry.created_at)} · ${author}`}</Hint>
       {facts.length > 0 && (
         <Text variant="label" colour={colours.label} style={styles.change}>
-          {wholeFigures(facts.join('\n'))}
+          {facts.join('\n')}
         </Text>
       )}
       {entry.note && (
