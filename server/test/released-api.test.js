@@ -79,7 +79,7 @@ test('a program written to 0.1.0 works beside sailings, changes and notes', asyn
   );
   assert.deepEqual(
     [now.revision, now.customer],
-    [8, { full_name: 'Old Program', phone: '+60123456789' }],
+    [8, { full_name: 'Old Program', phone: '+60123456789', email: account.email }],
   );
   assert.deepEqual([...missing(FIELDS, now), ...missing(EVENT_FIELDS, now.events[0])], []);
   const late = await call(token, `${path}/cancel`, {});

@@ -237,7 +237,8 @@ test("a ship's lists hold its route's yard and all that sailed, until a customer
 
   const { yard, aboard } = await expect(clerk.get(`/sailings/${sailing.id}/vehicles`), 200);
   assert.deepEqual([ids(yard), ids(aboard)], [[waits.id], ids([theirs, sails])]);
-  assert.deepEqual(yard[0].customer, waits.customer);
+  const { full_name, phone } = waits.customer;
+  assert.deepEqual(yard[0].customer, { full_name, phone });
 
   const path = `/sailings/${sailing.id}/manifest`;
   const { headers, body } = await clerk.get(path);

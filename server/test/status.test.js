@@ -81,11 +81,12 @@ test('events keep their order even within one millisecond', async (t) => {
   assert.deepEqual([events[1].note, cancelled_reason], ['Bay 4', null]);
 });
 
-test("only staff are shown the customer's name and phone", async () => {
+test("only staff are shown the customer's name, phone and e-mail", async () => {
   const booking = await user.book();
   assert.deepEqual((await clerk.read(booking)).customer, {
     full_name: 'Test Customer',
     phone: '+60123456789',
+    email: user.profile.email,
   });
   assert.equal((await user.read(booking)).customer, undefined);
 });
