@@ -54,6 +54,53 @@ export default {
     await seeNotStored(user, customer.email, customer.profile.id, 'DRAF1');
   },
 
+  async 'a session that ended before its account was deleted loses its e-mail and draft'(scene) {
+    const { user, world } = scene;
+    const { customer } = await asCustomer(scene);
+    await startDraft(user);
+    const { deletion_request } = await world.askDeletion(customer);
+    await world.endSessions(customer.email);
+    await user.restart();
+    await user.see('Your session has ended');
+    await seeStored(user, 'DRAF1');
+
+    await world.completeDeletion(deletion_request);
+    await user.restart();
+    await user.see('Your data has been deleted');
+    await user.seeNo('Your session has ended');
+    await seeNotStored(user, customer.email, customer.profile.id, 'DRAF1');
+  },
+
+  async "a deleted customer leaves another clerk's device, though their booking is not opened"(
+    scene,
+  ) {
+    const { user, world } = scene;
+    const [leaver, stayer] = [await world.customer(), await world.customer()];
+    const gone = await world.book(leaver, { plate: 'PERGI1', note: 'Kunci di dalam' });
+    const kept = await world.book(stayer, { plate: 'KEKAL1' });
+    await signIn(user, await world.staff());
+    await user.tap(new RegExp(gone.booking_code));
+    await user.see(leaver.email);
+    await seeStored(user, 'actor_id');
+    await seeNotStored(user, leaver.email);
+    await user.tap('Back');
+
+    await world.move(gone, ['cancelled']);
+    await world.completeDeletion((await world.askDeletion(leaver)).deletion_request);
+    await user.restart();
+    await seeNotStored(user, gone.plate, gone.note, leaver.profile.id);
+    await seeStored(user, kept.plate);
+  },
+
+  async 'a clerk who is removed reads that their access was removed'({ user, world }) {
+    const clerk = await world.staff();
+    await signIn(user, clerk);
+    await world.removeStaff(clerk.email);
+    await user.restart();
+    await user.see('Your access has been removed');
+    await user.seeNo('Your data has been deleted');
+  },
+
   async 'a deletion request is sent and withdrawn, though the replies are lost'(scene) {
     const { user, world } = scene;
     await asCustomer(scene, {});

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { enterPassword, signIn, signOut } from '../support/steps.js';
+import { enterPassword, fillSignUp, signIn, signOut } from '../support/steps.js';
 import { eventually } from '../support/user.js';
 
 const CODE = 'Code from the e-mail';
@@ -16,6 +16,25 @@ const mailedCode = (world) =>
   eventually(async () => (await world.mails())[0].text.match(/\d{8}/)[0]);
 
 export default {
+  async 'a mistyped address is offered its usual spelling, and may be kept'({ user, world }) {
+    const { phone } = await world.setOperator();
+    await fillSignUp(user, '012-345 6789');
+    await user.type('E-mail', 'devi@gmial.con');
+    await user.see('Did you mean devi@gmail.com?');
+    await user.tap('Use this address');
+    await user.seeValue('E-mail', 'devi@gmail.com');
+    await user.seeNo('Did you mean');
+
+    await user.type('E-mail', 'devi@gmial.con');
+    await user.see('Did you mean');
+    await user.tap('Create account');
+    await user.tap('Profile');
+    await user.see('contact us to correct it');
+    await user.tap('Sign out');
+    await toForgot(user, 'devi@gmail.com');
+    await user.seeEnabled(`Call ${phone}`);
+  },
+
   async 'a mailed code outlasts a restart, and a lost reply to the reset ends signed in'(scene) {
     const { user, world } = scene;
     const { email } = await world.customer();
@@ -27,6 +46,7 @@ export default {
     await toForgot(user, email);
     await user.tap('I have a code');
     await user.see(/5 wrong tries.*5 a day/);
+    await user.seeValue('E-mail', email);
     await user.type(
       CODE,
       code.replace(/^./, (digit) => (Number(digit) + 1) % 10),
@@ -49,12 +69,18 @@ export default {
     await signIn(user, { email, password });
     await user.tap('Profile');
     await user.tap('Change password');
-    await user.type('Current password', 'not my password');
-    await user.type('New password', NEW_PASSWORD);
+    await user.seeValue('E-mail', email);
+    await user.type('Current password', NEW_PASSWORD);
+    await user.type('New password', password);
     await user.tap('Save password');
     await user.see(/Current password\nThat is not your current password/);
-
     await user.type('Current password', password);
+    await user.see('differs from your current one');
+    await user.type('New password', 'password123');
+    await user.tap('Save password');
+    await user.see('too common for a staff account');
+
+    await user.type('New password', NEW_PASSWORD);
     await world.spoil({ call: '/me/password', reply: 'lost' });
     await user.tap('Save password');
     await user.see('Password changed');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dropoffWindow } from '../../domain/dates.js';
+import { addStaff, removeStaff } from '../../server/accounts/staff.js';
 import { startServer } from '../../server/test/support/start.js';
 import { startRelay } from './relay.js';
 import { repairSteps } from './repairs.js';
@@ -51,6 +52,15 @@ export async function startWorld() {
     setRouteOpen: server.setRouteOpen,
     setOperator: server.setOperator,
     endSessions: server.endSessions,
+    async secondClerk() {
+      const details = {
+        email: 'kerani@example.com',
+        full_name: 'Kerani Contoh',
+        phone: '+60198765432',
+      };
+      return { ...details, password: await addStaff(server.db, details) };
+    },
+    removeStaff: (email) => removeStaff(server.db, email),
     mails: () => server.mails,
 
     async customer(details) {

@@ -1,13 +1,15 @@
 // Starting and ending a session on this device.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { forgetFiles } from '../documents/output';
-import { discardAllDrafts, discardDraft } from '../stores/draft';
+import { discardAllDrafts, discardDraft, draftOwners, savedDraft } from '../stores/draft';
 import { queueLogout } from '../stores/logouts';
 import { forgetSeen } from '../stores/notifications';
 import { SIGNED_OUT, useSession } from '../stores/session';
 import { hideToast } from '../stores/toast';
 
 export const cacheKey = (userId) => `seberang.cache.${userId}`;
+
+const NOT_EXPIRED = { expiredEmail: null, expiredId: null };
 
 /** A slow reply to an abandoned sign-in does not replace whoever has signed in since. */
 export function startSession({ token, profile }) {
@@ -22,8 +24,9 @@ function endSession(reason) {
   if (reason !== 'expired') discardDraft(profile.id);
   useSession.setState({
     ...SIGNED_OUT,
-    expiredEmail: reason === 'expired' ? profile.email : null,
+    ...(reason === 'expired' && { expiredEmail: profile.email, expiredId: profile.id }),
     deleted: reason === 'deleted',
+    pastRole: reason === 'signed_out' ? null : profile.role,
   });
   if (reason === 'signed_out') queueLogout(token);
 }
@@ -49,5 +52,18 @@ export function tokenRefused(token, { account_deleted }) {
 /** Clears what expired sessions left behind. */
 export function forgetPastUsers() {
   discardAllDrafts();
-  useSession.setState({ expiredEmail: null });
+  useSession.setState(NOT_EXPIRED);
+}
+
+/** The accounts of which expired sessions have left something here. */
+export function pastUserIds() {
+  const { expiredId, profile } = useSession.getState();
+  return [expiredId, ...draftOwners()].filter((id) => id && id !== profile?.id);
+}
+
+/** Clears what an account left here, now that it has turned out to be deleted. */
+export function forgetDeletedUser(id) {
+  if (savedDraft(id)) discardDraft(id);
+  if (id === useSession.getState().expiredId)
+    useSession.setState({ ...NOT_EXPIRED, deleted: true });
 }

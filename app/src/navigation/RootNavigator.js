@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useNewestActiveId } from '../api/bookings';
+import { useRemovedAccounts } from '../api/removedAccounts';
 import { useSettleDraft } from '../screens/book/useConfirm';
 import { useLeaveGoneDraft } from '../screens/book/useLeaveGoneDraft';
 import { DeskScans } from '../screens/desk/DeskScans';
@@ -62,6 +63,7 @@ export function RootNavigator({ role = 'visitor' }) {
       ready ? renderAhead(navigation, screens, { BookingDetail: id ? { id } : null }) : undefined,
     [navigation, ready, screens, id],
   );
+  useRemovedAccounts(role);
   const motion = useReducedMotion() ? { animation: 'none' } : {};
 
   return (

@@ -7,8 +7,12 @@ export const SIGNED_OUT = {
   languageToSave: null,
   /** Set when the server ended the session, to fill in the sign-in form. */
   expiredEmail: null,
+  /** Whose session that was, to ask later whether the account has been deleted since. */
+  expiredId: null,
   /** Set when the account turned out to be deleted, until the user has been told. */
   deleted: false,
+  /** The role of the account that expired or was deleted. */
+  pastRole: null,
 };
 
 /** The only place that holds the token. api/session.js starts and ends it. */

@@ -11,6 +11,7 @@ const UNSAVED = [
   ['device-token'],
   ['ended-bookings'],
   ['notification-permission'],
+  ['removed-accounts'],
 ];
 
 class QueryCache extends library.QueryCache {

@@ -45,6 +45,11 @@ export function EmailField(props) {
   );
 }
 
+/** Tells a password manager which of its entries the new password belongs to. */
+export const UsernameField = ({ email }) => (
+  <EmailField readOnly value={email} autoComplete="username" />
+);
+
 export function NewPasswordField(props) {
   const text = useText();
   return (

@@ -1,15 +1,17 @@
 import { passwordForm } from '@seberang/domain/account';
 import { useChangePassword } from '../../api/auth';
 import { AuthFrame } from './AuthFrame';
-import { NewPasswordField } from '../../components/account/fields';
+import { NewPasswordField, UsernameField } from '../../components/account/fields';
 import { PasswordField } from '../../components/kit/TextField';
 import { useForm } from '../../hooks/useForm';
 import { useText } from '../../stores/language';
+import { useProfile } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 
 export function ChangePasswordScreen({ navigation }) {
   const text = useText();
   const words = text.password;
+  const { email } = useProfile();
   const form = useForm(passwordForm);
   const write = useChangePassword(() => {
     if (navigation.isFocused()) navigation.goBack();
@@ -25,6 +27,7 @@ export function ChangePasswordScreen({ navigation }) {
       write={write}
       onSubmit={submit}
     >
+      <UsernameField email={email} />
       <PasswordField
         {...form.field('current_password')}
         label={words.current}

@@ -5,13 +5,14 @@ import { Banner } from '../../components/kit/Banner';
 /** Tells whoever last used this device that their account is gone. */
 export function DeletedBanner() {
   const text = useText();
-  if (!useSession(({ deleted }) => deleted)) return null;
+  const deleted = useSession((session) => session.deleted);
+  const wasStaff = useSession(({ pastRole }) => pastRole === 'staff');
+  if (!deleted) return null;
+  const words = text.deletion;
+  const news = wasStaff
+    ? { title: words.accessRemoved, message: words.accessRemovedBody }
+    : { tone: 'success', title: words.done, message: words.doneBody };
   return (
-    <Banner
-      tone="success"
-      title={text.deletion.done}
-      message={text.deletion.doneBody}
-      action={{ icon: 'close', label: text.close, onPress: dismissDeleted }}
-    />
+    <Banner {...news} action={{ icon: 'close', label: text.close, onPress: dismissDeleted }} />
   );
 }

@@ -1,9 +1,12 @@
 import { View } from 'react-native';
 import { forgotForm } from '@seberang/domain/account';
 import { useRequestCode } from '../../api/auth';
+import { useOperator } from '../../api/operator';
 import { AuthFrame } from './AuthFrame';
+import { OperatorLinks } from './OperatorContact';
 import { EmailField } from '../../components/account/fields';
 import { TextButton } from '../../components/kit/Button';
+import { Hint } from '../../components/kit/Text';
 import { useText } from '../../stores/language';
 import { useForm } from '../../hooks/useForm';
 import { layout } from '../../styles/layout';
@@ -12,6 +15,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
   const text = useText();
   const form = useForm(forgotForm, route.params);
   const requestCode = useRequestCode();
+  const operator = useOperator().data;
   const enterCode = ({ email }) => navigation.navigate('ResetPassword', { email });
   const submit = form.sender(requestCode, enterCode);
 
@@ -26,6 +30,10 @@ export function ForgotPasswordScreen({ navigation, route }) {
       <EmailField {...form.field('email')} onDone={submit} />
       <View style={layout.centre}>
         <TextButton label={text.forgot.haveCode} onPress={() => form.submit(enterCode)} />
+      </View>
+      <View style={layout.centre}>
+        <Hint style={layout.centreText}>{text.forgot.wrongAddress}</Hint>
+        <OperatorLinks operator={operator} />
       </View>
     </AuthFrame>
   );

@@ -12,6 +12,7 @@ export function IdentityCard({ profile }) {
       <IconDisc name={profile.role === 'staff' ? 'account-hard-hat' : 'account'} size={56} />
       <View style={layout.fill}>
         <Text variant="lead">{profile.full_name}</Text>
+        <Hint>{profile.email}</Hint>
         <Hint>{text.profile.roles[profile.role]}</Hint>
       </View>
     </Card>

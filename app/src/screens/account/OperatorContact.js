@@ -4,6 +4,13 @@ import { Card } from '../../components/kit/Card';
 import { Hint, Text } from '../../components/kit/Text';
 import { EmailLink, PhoneLink } from '../../components/operator/ContactLinks';
 
+export const OperatorLinks = ({ operator }) => (
+  <>
+    {operator?.phone && <PhoneLink phone={operator.phone} />}
+    {operator?.email && <EmailLink email={operator.email} />}
+  </>
+);
+
 /** How to reach the operator. Nothing when they have given no way. */
 export function OperatorContact({ operator }) {
   const text = useText();
@@ -16,8 +23,7 @@ export function OperatorContact({ operator }) {
           {text.contact.title}
         </Text>
         {name && <Hint>{name}</Hint>}
-        {phone && <PhoneLink phone={phone} />}
-        {email && <EmailLink email={email} />}
+        <OperatorLinks operator={operator} />
       </View>
     </Card>
   );

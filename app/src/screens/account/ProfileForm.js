@@ -14,6 +14,7 @@ export function ProfileForm({ profile, write }) {
   const saved = { full_name: profile.full_name, phone: formatPhone(profile.phone) };
   const form = useEditForm(profileForm, saved, { saving: write.pending });
   const { edited } = form;
+  const emailHint = profile.role === 'staff' ? text.profile.emailFixed : text.profile.emailByUs;
   const save = form.sender(write, () => {
     form.hideErrors();
     showToast(text.profile.saved);
@@ -26,7 +27,7 @@ export function ProfileForm({ profile, write }) {
       </Text>
       <NameField {...form.field('full_name')} onNext={() => form.focus('phone')} />
       <PhoneField {...form.field('phone')} onDone={() => edited && save()} />
-      <EmailField readOnly value={profile.email} hint={text.profile.emailFixed} />
+      <EmailField readOnly value={profile.email} hint={emailHint} />
       <WriteError error={edited && write.error} />
       {edited && <Button label={text.profile.save} onPress={save} {...write.button} />}
     </Card>

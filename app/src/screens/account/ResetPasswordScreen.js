@@ -1,7 +1,7 @@
 import { resetForm } from '@seberang/domain/account';
 import { useRequestCode, useResetPassword } from '../../api/auth';
 import { AuthFrame } from './AuthFrame';
-import { NewPasswordField } from '../../components/account/fields';
+import { NewPasswordField, UsernameField } from '../../components/account/fields';
 import { Banner, WriteError } from '../../components/kit/Banner';
 import { Hint } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
@@ -31,6 +31,7 @@ export function ResetPasswordScreen({ navigation, route }) {
       write={reset}
       onSubmit={submit}
     >
+      <UsernameField email={email} />
       <TextField
         {...form.field('code')}
         icon="numeric"

@@ -5,6 +5,7 @@ import { forgetPastUsers } from '../../api/session';
 import { useCarriedFare } from '../../api/tariff';
 import { CheckedFare } from '../../components/draft/CheckedFare';
 import { AuthFrame } from './AuthFrame';
+import { DeletedBanner } from './DeletedBanner';
 import { EmailField } from '../../components/account/fields';
 import { ForgetDevice } from './ForgetDevice';
 import { TextButton } from '../../components/kit/Button';
@@ -50,6 +51,7 @@ export function SignInScreen({ navigation, route }) {
       onSubmit={submit}
     >
       {expiredEmail && <Banner message={text.auth.expired} />}
+      <DeletedBanner />
       <EmailField {...form.field('email')} onNext={() => form.focus('password')} />
       <PasswordField
         {...form.field('password')}

@@ -4,6 +4,7 @@ import { useSignUp } from '../../api/auth';
 import { useCarriedFare } from '../../api/tariff';
 import { CheckedFare } from '../../components/draft/CheckedFare';
 import { AuthFrame } from './AuthFrame';
+import { SpellingHint } from './SpellingHint';
 import { EmailField, NameField, PhoneField } from '../../components/account/fields';
 import { Banner } from '../../components/kit/Banner';
 import { TextButton } from '../../components/kit/Button';
@@ -31,6 +32,7 @@ export function SignUpScreen({ navigation, route }) {
       <NameField {...form.field('full_name')} onNext={() => form.focus('phone')} />
       <PhoneField {...form.field('phone')} onNext={() => form.focus('email')} />
       <EmailField {...form.field('email')} onNext={() => form.focus('password')} />
+      <SpellingHint email={form.values.email} onUse={(email) => form.change({ email })} />
       {signUp.error?.fields?.email && form.errorOf('email') && (
         <Banner
           message={text.auth.alreadyYours}
