@@ -145,7 +145,7 @@ export default {
     await user.seeNo('is shut');
   },
 
-  async 'a ship that fills while Review is open is owned up to on the booking'(scene) {
+  async 'a ship that fills while Review is open is owned up to, though the reply is lost'(scene) {
     const { user, world } = scene;
     const [first] = await addShips(world, 5, 12);
     await asCustomer(scene);
@@ -153,6 +153,7 @@ export default {
     await user.see(`arriving about ${short(13)}`);
     await world.spoil({ call: '^GET /sailings', delay: 5000 });
     await world.changeSailing(first, { full: true });
+    await world.spoil({ call: '^POST /bookings$', times: 1, reply: 'lost' });
     await confirm(scene);
     await user.see(new RegExp(`You were shown ${day(13)}.*now expected on ${day(20)}`));
   },
