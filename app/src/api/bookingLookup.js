@@ -30,6 +30,12 @@ export function useBookingId(reference) {
 export const useIsRead = (id) =>
   useQuery({ ...detailQuery(id), enabled: false }).isFetchedAfterMount;
 
+/** The booking with this ID, or undefined. */
+export const findByCode = async (code) =>
+  (await call('get', '/bookings', { params: { q: code } })).bookings.find(
+    ({ booking_code }) => booking_code === code,
+  );
+
 /** Returns `find(plate)`: the active booking with exactly that plate. Offline, the device answers. */
 export function useFindByPlate() {
   const cache = useQueryClient();

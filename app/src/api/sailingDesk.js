@@ -34,12 +34,6 @@ export const useSailingVehicles = (id) =>
     }),
   );
 
-/** The booking with this ID, or undefined. */
-export const findBooking = async (code) =>
-  (await call('get', '/bookings', { params: { q: code } })).bookings.find(
-    ({ booking_code }) => booking_code === code,
-  );
-
 /** How many `customers` an add, a change or a removal would tell. With no `proposal`, asks nothing. */
 export function useReach(proposal) {
   const wanted = JSON.stringify(proposal);

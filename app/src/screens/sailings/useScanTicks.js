@@ -1,6 +1,6 @@
 import { whyNotTicked } from '@seberang/domain/sailing-desk';
 import { useState } from 'react';
-import { findBooking } from '../../api/sailingDesk';
+import { findByCode } from '../../api/bookingLookup';
 import { useScans } from '../../components/desk/scans';
 import { useText } from '../../stores/language';
 import { tick } from '../../stores/ticks';
@@ -37,7 +37,7 @@ export function useScanTicks({ resource, list, saving, onScan }) {
     const listed = list.vehicles.find(({ booking_code }) => booking_code === code);
     if (saving) return refuse(code, 'saving', listed);
     if (listed) return accept(listed);
-    return findBooking(code).then(
+    return findByCode(code).then(
       (booking) => judge(code, booking),
       () => refuse(code, 'unreachable'),
     );
