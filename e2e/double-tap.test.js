@@ -61,7 +61,7 @@ const JOURNEYS = {
       ['Close', 'Timeline'],
       [/^Where to drop off/, 'What to bring to drop-off'],
       ['Close', 'Timeline'],
-      [/^Ship another vehicle/, 'Registration plate'],
+      ['Ship another vehicle', 'Preferred drop-off date'],
     ],
   },
   visiting: {
