@@ -158,7 +158,7 @@ export default {
     await user.tap('Review booking');
     await user.tap('Confirm booking');
     await seeStatus(user, 'Confirmed');
-    await user.see(/Datsun 120Y.*Sedan.*WXY1234.*Silver/s);
+    await user.see(/Datsun 120Y.*WXY1234.*Sedan.*Silver/s);
   },
 
   async 'a motorcycle goes through the same three steps'(scene) {
