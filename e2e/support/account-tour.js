@@ -26,4 +26,18 @@ export async function accountTour(user, world, stop) {
   await user.restart();
   await user.see('Your data has been deleted');
   await stop('welcome-deleted');
+  await user.tap('Close');
+
+  const clerk = await world.secondClerk();
+  await signIn(user, clerk);
+  await world.removeStaff(clerk.email);
+  await user.restart();
+  await user.see('Your access has been removed');
+  await stop('welcome-removed');
+  await user.tap('Close');
+
+  await user.tap('Create account');
+  await user.type('E-mail', 'devi@gmial.con');
+  await user.see('Did you mean');
+  await stop('sign-up-spelling');
 }
