@@ -1,7 +1,6 @@
 import { daysFromToday } from './dates.js';
-import { readTypedDate } from './typed-date.js';
+import { readTypedDate, withoutWeekday } from './typed-date.js';
 
-const WEEKDAY = /^\s*(mon|tue|wed|thu|fri|sat|sun|isn|sel|rab|kha|jum|sab|ah[ad])\p{L}*/iu;
 const DIGITS_ALONE = /^\s*(\d\d)(\d\d)(\d\d|\d{4})?\s*$/;
 /** While "2027" is being typed, its first two digits read as the year 2020. */
 const HALF_TYPED_YEAR = /^2020-/;
@@ -16,7 +15,7 @@ const inEitherOrder = (text) => readTypedDate(text) ?? readTypedDate(text, { mon
  * comes first unless it can only be the month, since the field shows what it read in words.
  */
 export function readDateEntry(typed, now) {
-  const text = typed.normalize('NFKC').replace(WEEKDAY, '').replace(DIGITS_ALONE, '$1/$2/$3');
+  const text = withoutWeekday(typed.normalize('NFKC')).replace(DIGITS_ALONE, '$1/$2/$3');
   const from = daysFromToday(-RECENT_DAYS, now);
   const year = Number(from.slice(0, 4));
   const withYears = [year, year + 1].map((each) => inEitherOrder(`${text} ${each}`));

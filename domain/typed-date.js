@@ -1,3 +1,4 @@
+import { WEEKDAYS } from './closed-days.js';
 import { isCalendarDate } from './dates.js';
 import { tidy } from './text.js';
 
@@ -17,12 +18,32 @@ const MONTH_NAMES = [
   ['december', 'disember'],
 ];
 
-/** The month that a word names, from 1; 0 if it names none. */
-export function monthNamed(word) {
+/** The same for the weekdays, from Monday. */
+const WEEKDAY_NAMES = [
+  ['mondays', 'isnin'],
+  ['tuesdays', 'selasa'],
+  ['wednesdays', 'weds', 'rabu'],
+  ['thursdays', 'khamis', 'kamis'],
+  ['fridays', 'jumaat', 'jumat'],
+  ['saturdays', 'sabtu'],
+  ['sundays', 'ahad', 'ahd', 'minggu'],
+];
+
+function placeAmong(lists, word) {
   const start = word.toLowerCase();
-  if (start.length < 3) return 0;
-  return 1 + MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(start)));
+  if (start.length < 3) return -1;
+  return lists.findIndex((names) => names.some((name) => name.startsWith(start)));
 }
+
+/** The month that a word names, from 1; 0 if it names none. */
+export const monthNamed = (word) => 1 + placeAmong(MONTH_NAMES, word);
+
+/** The one of WEEKDAYS that a word names, if any. */
+export const weekdayNamed = (word) => WEEKDAYS[placeAmong(WEEKDAY_NAMES, word)];
+
+/** A typed date without the weekday that it starts with, if it does. */
+export const withoutWeekday = (text) =>
+  text.replace(/^\s*(\p{L}+)/u, (whole, word) => (weekdayNamed(word) ? '' : whole));
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 

@@ -1,28 +1,13 @@
 import { WEEKDAYS } from '../../domain/closed-days.js';
 import { addDays } from '../../domain/dates.js';
 import { tidy } from '../../domain/text.js';
-import { readTypedDate } from '../../domain/typed-date.js';
-
-/** Each weekday's names in English and Malay. Any start of one, from three letters, names it too. */
-const WEEKDAY_NAMES = [
-  ['mondays', 'isnin'],
-  ['tuesdays', 'selasa'],
-  ['wednesdays', 'weds', 'rabu'],
-  ['thursdays', 'khamis', 'kamis'],
-  ['fridays', 'jumaat', 'jumat'],
-  ['saturdays', 'sabtu'],
-  ['sundays', 'ahad', 'ahd', 'minggu'],
-];
+import { readTypedDate, weekdayNamed } from '../../domain/typed-date.js';
 
 const WEEKEND = /^(weekends?|hujung minggu)$/;
 const AND = /\s*[,;&]\s*|\s+(?:and|dan)\s+|(?<=[a-z]{3})\s*\/\s*(?=[a-z]{3})/;
 const UNTIL = /\s+(?:to|until|hingga|sehingga|\p{Pd})\s+|(?<=[a-z]{3})\p{Pd}(?=[a-z]{3})/u;
 
-function weekdayNamed(typed) {
-  const start = typed.replace(/^(?:(?:every|setiap|hari) )+|['’.]/g, '');
-  const index = WEEKDAY_NAMES.findIndex((names) => names.some((name) => name.startsWith(start)));
-  return start.length < 3 ? undefined : WEEKDAYS[index];
-}
+const weekdayIn = (typed) => weekdayNamed(typed.replace(/^(?:(?:every|setiap|hari) )+|['’.]/g, ''));
 
 const weekdayAfter = (weekday) => WEEKDAYS[(WEEKDAYS.indexOf(weekday) + 1) % WEEKDAYS.length];
 
@@ -37,7 +22,7 @@ function readSpan(typed, most) {
   if (WEEKEND.test(typed)) return WEEKDAYS.slice(-2);
   const [from, to = from, ...more] = typed.split(UNTIL);
   if (more.length > 0) return undefined;
-  const weekdays = [from, to].map(weekdayNamed);
+  const weekdays = [from, to].map(weekdayIn);
   if (weekdays.every(Boolean)) return span(...weekdays, weekdayAfter, most);
   const [first, last] = [from, to].map((end) => readTypedDate(end));
   return first <= last ? span(first, last, (date) => addDays(date, 1), most) : undefined;

@@ -1,4 +1,4 @@
-import { readTypedDate } from '../../domain/typed-date.js';
+import { readTypedDate, withoutWeekday } from '../../domain/typed-date.js';
 import { DAY } from '../db/values.js';
 
 // 4/2/2027 is in February or in April, by the settings of the spreadsheet that saved it. Read the
@@ -6,16 +6,11 @@ import { DAY } from '../db/values.js';
 
 const LONGEST_CROSSING_DAYS = 30;
 const DATE_COLUMNS = ['departs', 'arrives', 'cutoff'];
-const WEEKDAY = /^\p{L}+,? /u;
 const TIME = /[T ]\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m)?$/i;
 const SPELL_IT = 'Write the dates as 2027-02-04 or 4 Feb 2027';
 
-function readCell(cell, monthFirst) {
-  const text = cell.replace(TIME, '');
-  return (
-    readTypedDate(text, { monthFirst }) ?? readTypedDate(text.replace(WEEKDAY, ''), { monthFirst })
-  );
-}
+const readCell = (cell, monthFirst) =>
+  readTypedDate(withoutWeekday(cell.replace(TIME, '')), { monthFirst });
 
 const datesOf = (row, monthFirst) =>
   Object.fromEntries(DATE_COLUMNS.map((name) => [name, readCell(row[name], monthFirst)]));
