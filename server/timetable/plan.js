@@ -1,6 +1,7 @@
 import { today } from '../../domain/dates.js';
 import { catalogueOf, wordMessage } from '../../domain/language.js';
 import { ROUTE_IDS } from '../../domain/routes.js';
+import { tidy } from '../../domain/text.js';
 import { ApiError } from '../http/errors.js';
 import { addition, changeOf, changesSomething } from '../shipping/sailing-edits.js';
 import { csvLines } from '../spreadsheet.js';
@@ -22,7 +23,7 @@ function unguarded(cell) {
 }
 
 const fieldsOf = (row) => ({
-  route_id: routeNamed(row.route),
+  route_id: routeNamed(tidy(row.route)),
   vessel: unguarded(row.vessel),
   departs_on: row.departs,
   arrives_on: row.arrives,
@@ -30,7 +31,7 @@ const fieldsOf = (row) => ({
 });
 
 const keyOf = ({ route_id, vessel, departs_on }) =>
-  [route_id, departs_on, vessel.toLowerCase()].join(' ');
+  [route_id, departs_on, tidy(vessel).toLowerCase()].join(' ');
 
 /** `{ edit }`, `{ leftOut }` with the reason, or nothing if the row is already so. */
 function outcomeOf(before, fields) {

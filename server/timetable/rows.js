@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { tidy } from '../../domain/text.js';
+import { asWritten, tidy } from '../../domain/text.js';
 
 // Finds the table in a spreadsheet's CSV. Here and in this folder, a mistake is `{ line, problem }`.
 
@@ -17,7 +17,10 @@ const HEADINGS = {
 export const COLUMNS = Object.keys(HEADINGS);
 const REQUIRED = ['route', 'vessel', 'departs', 'arrives'];
 
-const letters = (text) => text.toLowerCase().replace(/[^a-z]/g, '');
+const letters = (text) =>
+  tidy(text)
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
 const columnOf = (heading) => COLUMNS.find((name) => HEADINGS[name].includes(letters(heading)));
 
 /** The index of the line that names the most columns. A title above it may name one or two. */
@@ -43,7 +46,7 @@ function recordsFrom(lines, first) {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }, parser) {
-      const cells = data.map(tidy);
+      const cells = data.map(asWritten);
       if (cells.some(Boolean)) records.push({ line, cells, isBroken: errors.length > 0 });
       line += source.slice(cursor, meta.cursor).split('\n').length - 1;
       cursor = meta.cursor;
