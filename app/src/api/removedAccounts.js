@@ -1,10 +1,11 @@
 // Clears a device of what it holds about other accounts, once they have been deleted.
 import { MOST_ACCOUNT_IDS } from '@seberang/domain/account';
 import { useQuery } from '@tanstack/react-query';
-import { REFRESH_MS } from '../config/timing';
 import { bookingKeys, dropBooking, knownBookings } from './bookingCache';
 import { call } from './client';
 import { forgetDeletedUser, pastUserIds } from './session';
+
+const CHECK_MS = 120_000;
 
 async function fetchRemoved(ids) {
   const removed = [];
@@ -34,7 +35,7 @@ export function useRemovedAccounts(role) {
   useQuery({
     queryKey: ['removed-accounts'],
     queryFn: ({ client }) => clearRemoved(client, role),
-    refetchInterval: role !== 'customer' && REFRESH_MS,
+    refetchInterval: CHECK_MS,
     notifyOnChangeProps: [],
   });
 }
