@@ -3,6 +3,7 @@ import { cancelForm, statusNoteForm } from '../../../domain/booking.js';
 import { readBooking } from '../../bookings/detail.js';
 import { listBookings } from '../../bookings/list.js';
 import { accepted, idParams, uuid } from '../../http/input.js';
+import { takingTurns } from '../../http/turns.js';
 import { changeBooking } from '../../shipping/change-booking.js';
 import { changeStatus } from '../../shipping/change-status.js';
 import { createBooking, findRequested, refuseRepeat } from '../../shipping/create-booking.js';
@@ -50,6 +51,8 @@ const logAction = (request, action, more) =>
   logStaffAction(request, action, { booking_id: request.params.id, ...more });
 
 export function bookingEndpoints(app, { db, maxActiveBookings }) {
+  const inTurn = takingTurns();
+
   app.post('/bookings', {
     // It knows a repeat by a unique index instead, so that a confirm stays one statement.
     config: { access: 'customer', once: false },
@@ -101,7 +104,7 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
       params: idParams,
       response: { 200: one },
     },
-    handler: ({ session, params }) => answer(db, session, params),
+    handler: ({ session, params }) => inTurn(session.user_id, () => answer(db, session, params)),
   });
 
   app.write('PATCH /bookings/:id', {
