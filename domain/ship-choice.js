@@ -7,7 +7,7 @@ const earlierOf = (one, other) => (one < other ? one : other);
 const byDeparture = (one, other) => one.sailing.departs_on.localeCompare(other.sailing.departs_on);
 
 /** The last open day on or before a ship's cut-off, unless that is before `today`. */
-export const lastDropoffDay = (closed, { cutoff_on }, today) =>
+const lastDropoffDay = (closed, { cutoff_on }, today) =>
   lastOpenDay(closed, { earliest: today, latest: cutoff_on });
 
 /**
