@@ -85,9 +85,9 @@ export default {
       'Yes, save',
       'WXY1234 saved as Received at Port',
     );
-    await world.move(booking, ['dispatched', 'arrived']);
     const collector = { collector_name: 'Siti Contoh', collector_phone: '019-876 5432' };
     await world.change(booking, collector, customer);
+    await world.move(booking, ['dispatched', 'arrived']);
     await serve(
       /Mark WXY1234 as Collected\?.*only to.*Jelani anak Contoh.*Siti Contoh, 019-876 5432/s,
       'Yes, Siti Contoh took it',

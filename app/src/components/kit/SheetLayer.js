@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useEffect, useState } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -27,6 +28,19 @@ export function SheetHost({ children }) {
   );
 }
 
+/** A portal passes no context on, and a sheet's hooks must know their screen. */
+function ScreenPortal({ children }) {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}
+
 // The library's own handle and background announce themselves as sliders.
 const Handle = () => <View style={styles.handle} />;
 const Ground = ({ style }) => <View style={[style, styles.ground]} />;
@@ -46,7 +60,7 @@ export function SheetLayer({ topInset, panelStyle, scrim, locked, onClose, child
   }, [onClose]);
 
   return (
-    <Portal>
+    <ScreenPortal>
       <Animated.View
         aria-modal
         exiting={FadeOut.duration(SHEET_MS)}
@@ -71,7 +85,7 @@ export function SheetLayer({ topInset, panelStyle, scrim, locked, onClose, child
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
-    </Portal>
+    </ScreenPortal>
   );
 }
 
