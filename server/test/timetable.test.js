@@ -176,3 +176,13 @@ test('a missing column, a stray quote or comma, and too many rows are each named
   assert.equal(read(rows(ROW_LIMIT)).rows.length, ROW_LIMIT);
   assert.match(problem(rows(ROW_LIMIT + 1)), /Over 5000 rows/);
 });
+
+test("a vessel's name keeps its characters, and is the same ship however it is typed", async (t) => {
+  const { load, stored } = await operator(t);
+  await load([HEADER, row('MV Contoh Ⅱ', 9)]);
+  await load([HEADER, row('mv contoh II', 9)]);
+  assert.deepEqual(
+    (await stored()).map(({ vessel }) => vessel),
+    ['MV Contoh Ⅱ'],
+  );
+});
