@@ -1,6 +1,6 @@
-// The rules behind the staff's Sailings screens.
+// The rules of the staff's work with sailings.
 import dayjs from 'dayjs';
-import { isCalendarDate, today as currentDay } from './dates.js';
+import { addDays, isCalendarDate, today as currentDay } from './dates.js';
 import { destinationOf, originOf } from './routes.js';
 import { refuse } from './rule.js';
 import { sailingChangeForm, sailingForm } from './sailing.js';
@@ -10,7 +10,6 @@ const EARLY_DAYS = 3;
 const USUAL_CROSSING_DAYS = 7;
 
 const daysBetween = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
-const plusDays = (date, days) => dayjs.utc(date).add(days, 'day').format('YYYY-MM-DD');
 
 // The API reads a blank cut-off as the usual one. In a form, it is a date half typed.
 const givenCutoff = (date, input) =>
@@ -37,8 +36,8 @@ export function datesFrom(sailing, departs_on) {
   const days = isCalendarDate(departs_on) ? daysBetween(sailing.departs_on, departs_on) : 0;
   return {
     departs_on,
-    arrives_on: plusDays(sailing.arrives_on, days),
-    cutoff_on: plusDays(sailing.cutoff_on, days),
+    arrives_on: addDays(sailing.arrives_on, days),
+    cutoff_on: addDays(sailing.cutoff_on, days),
   };
 }
 
@@ -50,8 +49,8 @@ export function startingSailing(sailings, route_id, today) {
     route_id,
     vessel: last?.vessel ?? '',
     cutoff_on: today,
-    departs_on: plusDays(today, 1),
-    arrives_on: plusDays(today, 1 + crossing),
+    departs_on: addDays(today, 1),
+    arrives_on: addDays(today, 1 + crossing),
   };
 }
 

@@ -1,5 +1,5 @@
 import { NOTE_LIMIT } from './booking.js';
-import { addDays, daysFromToday, isCalendarDate, today } from './dates.js';
+import { addDays, daysFromToday, isCalendarDate } from './dates.js';
 import { ROUTE_IDS } from './routes.js';
 import { accept, ifGiven, oneOf, refuse } from './rule.js';
 import { optionalText, requiredText } from './text.js';
@@ -36,12 +36,6 @@ function checkArrival(date, { departs_on }) {
   const isEarly = isCalendarDate(date) && isCalendarDate(departs_on) && date < departs_on;
   return isEarly ? refuse('arrivalBeforeDeparture') : checkSailingDate(date);
 }
-
-/** A sailing's cut-off once its departure has moved to `date`: as many days before it as now. */
-export const movedCutoff = ({ departs_on, cutoff_on }, date) =>
-  isCalendarDate(date)
-    ? today(Date.parse(cutoff_on) + Date.parse(date) - Date.parse(departs_on))
-    : cutoff_on;
 
 /** Left blank, it is the day before the departure. */
 function checkCutoff(date, { departs_on }) {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { statusNoteForm } from '../../domain/booking.js';
-import { movedCutoff, sailingChangeForm, sailingForm } from '../../domain/sailing.js';
+import { datesFrom } from '../../domain/sailing-desk.js';
+import { sailingChangeForm, sailingForm } from '../../domain/sailing.js';
 import { query, slotsFor } from '../db/query.js';
 import { instant, newId } from '../db/values.js';
 import { accepted } from '../http/input.js';
@@ -20,7 +21,7 @@ export const addition = (input) => ({
 /** What `input` leaves out stays, except that the cut-off moves with the departure. */
 export function changeOf(before, input) {
   const given = Object.fromEntries(Object.entries(input).filter(([, one]) => one !== undefined));
-  const cutoff_on = movedCutoff(before, given.departs_on);
+  const { cutoff_on } = datesFrom(before, given.departs_on);
   const { note, ...fields } = accepted(sailingChangeForm, { ...before, cutoff_on, ...given });
   return { before, after: { ...before, ...fields }, note };
 }
