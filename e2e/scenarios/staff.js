@@ -69,10 +69,11 @@ export default {
   async 'a car is received, and later handed over, in three taps from its ID'(scene) {
     const { user, world } = scene;
     const { booking, customer } = await atDesk(scene, {});
-    async function serve(question, answer, toast) {
+    async function serve(status, question, answer, toast) {
       await user.type(SEARCH, booking.booking_code);
       await user.enter(SEARCH);
       await user.see(/Jelani anak Contoh\n013-812 3456/);
+      await user.see(`Next status\n${status}`);
       await user.tap('Save update');
       await user.see(question);
       await user.doubleTap(answer);
@@ -81,6 +82,7 @@ export default {
     }
 
     await serve(
+      'Received at Port',
       'Mark WXY1234 as Received at Port?',
       'Yes, save',
       'WXY1234 saved as Received at Port',
@@ -89,6 +91,7 @@ export default {
     await world.change(booking, collector, customer);
     await world.move(booking, ['dispatched', 'arrived']);
     await serve(
+      'Collected',
       /Mark WXY1234 as Collected\?.*only to.*Jelani anak Contoh.*Siti Contoh, 019-876 5432/s,
       'Yes, Siti Contoh took it',
       'WXY1234 saved as Collected',
