@@ -11,6 +11,7 @@ import { STATUSES } from '../../domain/status.js';
 import { tidy } from '../../domain/text.js';
 import { readTypedDate } from '../../domain/typed-date.js';
 import { SIZE_CLASSES } from '../../domain/vehicles.js';
+import { routeNamed } from '../timetable/route-names.js';
 
 /** Turns a rule into one of commander's argument parsers. */
 const parser = (rule) => (typed) => {
@@ -24,7 +25,7 @@ const letters = (text) =>
     .toLowerCase()
     .replace(/[\s_/>→\p{Pd}]/gu, '');
 
-/** Ignores case and separators, so "klg-kch" and "Big Car" are understood. */
+/** Ignores case and separators, so "Big Car" is understood. */
 const looselyOneOf = (choices) => (typed) => {
   const choice = choices.find((each) => letters(each) === letters(typed));
   return choice ? accept(choice) : refuse('notAChoice', { choices });
@@ -35,7 +36,11 @@ export const name = parser(checkName);
 export const phone = parser(checkPhone);
 export const price = parser(checkPrice);
 export const oneOf = (choices) => parser(looselyOneOf(choices));
-export const route = oneOf(ROUTE_IDS);
+
+export const route = parser((typed) => {
+  const id = routeNamed(tidy(typed));
+  return id ? accept(id) : refuse('notAChoice', { choices: ROUTE_IDS });
+});
 
 // People say "Received" for short.
 export const status = (typed) =>

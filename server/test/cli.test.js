@@ -34,7 +34,7 @@ test('fares and routes, typed loosely, take effect in the running server at once
   const table = (await seberang('fares', 'list')).split('\n');
   assert.match(table[0], /small_car +sedan +big_car +small_bike +big_bike$/);
   assert.match(table[3], /^KLG-KCH \(closed\) +- +1850\.00 +2650\.50 /);
-  await seberang('routes', 'open', 'KLG-KCH');
+  await seberang('routes', 'open', 'Port Klang - Kuching');
   await user.book();
 });
 
