@@ -7,7 +7,7 @@ import { takingTurns } from '../../http/turns.js';
 import { changeBooking } from '../../shipping/change-booking.js';
 import { changeStatus } from '../../shipping/change-status.js';
 import { createBooking, findRequested, refuseRepeat } from '../../shipping/create-booking.js';
-import { addNote } from '../../shipping/notes.js';
+import { addNote, withdrawNote } from '../../shipping/notes.js';
 import { logStaffAction } from '../logging.js';
 import {
   changeBody,
@@ -163,5 +163,17 @@ export function bookingEndpoints(app, { db, maxActiveBookings }) {
       changeStatus(tx, session, params.id, { ...body, ...accepted(statusNoteForm, body) }),
     answer,
     after: (request) => logAction(request, 'change_status', { status: request.body.status }),
+  });
+
+  app.write('DELETE /bookings/:id/notes/:sequence', {
+    config: { access: 'staff' },
+    schema: {
+      summary: 'Withdraw a note that the port wrote on an event or an update',
+      params: idParams.extend({ sequence: z.coerce.number().int().positive() }),
+      response: { 200: one },
+    },
+    write: (tx, { session, params }) => withdrawNote(tx, session, params.id, params.sequence),
+    answer,
+    after: (request) => logAction(request, 'withdraw_note'),
   });
 }

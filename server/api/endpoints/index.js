@@ -9,7 +9,6 @@ import { bookingEndpoints } from './bookings.js';
 import { deletionEndpoints } from './deletion.js';
 import { deskEndpoints } from './desk.js';
 import { fareEndpoints } from './fares.js';
-import { noteEndpoints } from './notes.js';
 import { operatorEndpoints } from './operator.js';
 import { profileEndpoints } from './profile.js';
 import { requestEndpoints } from './requests.js';
@@ -58,7 +57,6 @@ export async function api(app, services) {
     profileEndpoints,
     fareEndpoints,
     bookingEndpoints,
-    noteEndpoints,
     sailingEndpoints,
     deskEndpoints,
     deletionEndpoints,
