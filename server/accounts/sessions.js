@@ -6,7 +6,7 @@ import { DAY, fingerprint, HOUR, instant } from '../db/values.js';
 import { newToken } from './secrets.js';
 
 const LIFETIME = { customer: 90 * DAY, staff: 12 * HOUR };
-export const MOST_SESSIONS = 50;
+const MOST_SESSIONS = 50;
 
 // A user's role never changes, so the session keeps a copy and a call needs no join.
 const insertSession = query((qb) =>

@@ -4,8 +4,8 @@ import { conflict } from '../http/errors.js';
 // What keeps a booking light enough to read. A customer and the port each have a share of their
 // own, so neither can use up the other's. No status, cancelling included, is ever held to these.
 
-export const MOST_CHANGES = 50;
-export const MOST_NOTES = 50;
+const MOST_CHANGES = 50;
+const MOST_NOTES = 50;
 /** Fifty changes of every field, in the widest characters, would come to over 200 KB. */
 const KILOBYTES_OF_CHANGES = { customer: 90, staff: 20 };
 

@@ -16,7 +16,7 @@ import { readTimetable } from '../sailings/timetable.js';
 import { requireFare, requireFreePlate } from './refusals.js';
 
 export const MAX_ACTIVE_BOOKINGS = 100;
-export const BOOKINGS_A_DAY = 300;
+const BOOKINGS_A_DAY = 300;
 const ATTEMPTS = 5;
 
 const confirmForm = { ...bookingForm, ...expectedPriceForm };
