@@ -5,7 +5,7 @@ import { tidy } from './text.js';
 const CODE_OR_PLATE = /^[A-Z0-9]{1,10}$/;
 // An ID by itself or in a sentence, in groups or not.
 const WHOLE_CODE = /(?<![A-Z0-9])RR(?:[ .\p{Pd}]?[A-Z0-9]){8}(?![A-Z0-9])/iu;
-const LONGEST_NAME = 80;
+export const LONGEST_NAME = 80;
 
 /** How many words of a name are looked for. */
 export const MOST_WORDS = 6;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { wholeCode } from '@seberang/domain/booking-search';
+import { LONGEST_NAME, wholeCode } from '@seberang/domain/booking-search';
 import { checkPlate } from '@seberang/domain/plate';
 import { tidy } from '@seberang/domain/text';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
@@ -14,7 +14,6 @@ import { hasFinePointer } from './pointer';
 import { useTypeAnywhere } from './useTypeAnywhere';
 
 // A pasted page of text would make too long a URL, so only its start is searched for.
-const LONGEST_NAME = 80;
 const searchOf = (typed) => Array.from(tidy(typed)).slice(0, LONGEST_NAME).join('');
 
 /**
