@@ -6,7 +6,7 @@ export const sailingKeys = {
   list: ['sailings', 'list'],
   deskList: ['sailings', 'list', 'desk'],
   vehicles: (id) => ['sailings', 'vehicles', id],
-  reach: (proposal) => ['sailings', 'vehicles', 'reach', proposal],
+  reach: (proposal) => ['sailings', 'reach', proposal],
 };
 
 const sailingsQuery = {

@@ -12,6 +12,7 @@ const UNSAVED = [
   ['ended-bookings'],
   ['notification-permission'],
   ['removed-accounts'],
+  ['sailings', 'reach'],
 ];
 
 class QueryCache extends library.QueryCache {
