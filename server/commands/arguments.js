@@ -38,7 +38,7 @@ export const price = parser(checkPrice);
 export const oneOf = (choices) => parser(looselyOneOf(choices));
 
 export const route = parser((typed) => {
-  const id = routeNamed(tidy(typed));
+  const id = routeNamed(typed);
   return id ? accept(id) : refuse('notAChoice', { choices: ROUTE_IDS });
 });
 

@@ -23,7 +23,7 @@ function unguarded(cell) {
 }
 
 const fieldsOf = (row) => ({
-  route_id: routeNamed(tidy(row.route)),
+  route_id: routeNamed(row.route),
   vessel: unguarded(row.vessel),
   departs_on: row.departs,
   arrives_on: row.arrives,

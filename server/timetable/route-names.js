@@ -1,8 +1,11 @@
 import { catalogueOf, LANGUAGES } from '../../domain/language.js';
 import { destinationOf, originOf, ROUTE_IDS } from '../../domain/routes.js';
+import { tidy } from '../../domain/text.js';
 
 const keyOf = (text) =>
-  text.toLowerCase().replace(/\b(?:port|pelabuhan|from|dari|to|ke)\b|[^a-z]/g, '');
+  tidy(text)
+    .toLowerCase()
+    .replace(/\b(?:port|pelabuhan|from|dari|to|ke)\b|[^a-z]/g, '');
 
 const namesOf = (port) => [port, ...LANGUAGES.map((language) => catalogueOf(language).ports[port])];
 
