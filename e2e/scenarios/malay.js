@@ -60,7 +60,7 @@ export default {
     await user.tap('Bahasa Melayu');
     await user.tap('Giliran');
     await user.tap(card(booking));
-    await user.see('Putih');
+    await user.see('Warna putih');
     await user.type('Nota (jika ada)', 'Kunci diterima');
     await user.tap('Simpan kemas kini');
     await user.tap('Ya, simpan');
