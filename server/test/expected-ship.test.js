@@ -39,7 +39,7 @@ test("a postponed ship, and then one called off, each tell the new date and the 
   await expect(remove(clerk, ships[0], { note: 'Engine trouble' }), 204);
   const moved = await user.read(booking);
   assert.deepEqual(lastNews(moved, 'ms'), [
-    'Ketibaan lewat',
+    'Dijangka tiba lewat',
     'Pelayaran dibatalkan.',
     'Kapal: Ship 14 → Ship 21',
     'Berlepas: 19 Jan → 21 Jan',
