@@ -79,7 +79,9 @@ export function useBookingList(asked) {
   const cache = useQueryClient();
   const filter = filterOf(asked);
   const query = useQuery({ ...listQuery(filter), ...useLive() });
-  const more = useMutation({ mutationFn: (cursor) => extendList(cache, filter, cursor) });
+  const { mutate, isPending } = useMutation({
+    mutationFn: (cursor) => extendList(cache, filter, cursor),
+  });
   const wanted = useOffline() && !query.data && JSON.stringify(filter);
   const restoring = useIsRestoring();
   const saved = useMemo(
@@ -92,7 +94,7 @@ export function useBookingList(asked) {
     /** The whole answer, for what it holds beside its rows. */
     page: query.data,
     hasMore: Boolean(cursor),
-    loadingMore: more.isPending,
-    loadMore: () => cursor && !more.isPending && more.mutate(cursor),
+    loadingMore: isPending,
+    loadMore: () => cursor && !isPending && mutate(cursor),
   };
 }

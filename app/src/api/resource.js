@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { message } from '@seberang/domain/rule';
 import { useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { REFRESH_MS } from '../config/timing';
 import { onServerClock } from '../stores/clock';
 import { useOffline } from '../stores/connection';
@@ -59,13 +59,13 @@ export function useResource(query, data = query.data, loadedAt = () => query.dat
   useRefreshOnFocus(query);
   const offline = useOffline();
   const failure = query.isPaused ? message('unreachable') : query.error?.reason;
-  return {
-    data,
-    failure,
-    // Not read while fresh, since that would render the screen again at every refresh.
-    staleSince: data && (offline || failure) ? onServerClock(loadedAt()) : undefined,
-    refresh: async () => (offline ? probe() : query.refetch()),
-  };
+  // Not read while fresh, since that would render the screen again at every refresh.
+  const staleSince = data && (offline || failure) ? onServerClock(loadedAt()) : undefined;
+  const { refetch } = query;
+  return useMemo(
+    () => ({ data, failure, staleSince, refresh: async () => (offline ? probe() : refetch()) }),
+    [data, failure, staleSince, offline, refetch],
+  );
 }
 
 /** A query that seldom changes. It is never polled, and the focus loads it only after its `staleTime`. */

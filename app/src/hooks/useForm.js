@@ -3,6 +3,10 @@ import { checkForm } from '@seberang/domain/rule';
 import { useWording } from '../stores/language';
 import { useDated } from './useToday';
 
+// React Compiler skips a hook that has a function written out as a parameter's default.
+const asIs = (values) => values;
+const editAlone = (_, edit) => edit;
+
 function focusFirst(inputs, errors) {
   const first = [...inputs].find(([name, input]) => input && errors[name]);
   first?.[1].focus();
@@ -63,7 +67,7 @@ export function useFields(form, values, change, { refusal, eager = [] } = {}) {
      * refusals at their fields.
      */
     sender:
-      (write, onSent, { toBody = (tidied) => tidied, onError } = {}) =>
+      (write, onSent, { toBody = asIs, onError } = {}) =>
       () =>
         submit((tidied) =>
           write.send(toBody(tidied), {
@@ -98,7 +102,7 @@ const only = (fields, test) =>
  * so it cannot undo someone else's change. `saving` is the write's `pending`. `widen(values, edit)`
  * gives an edit with all that follows from it. The other options are those of `useFields`.
  */
-export function useEditForm(rules, saved, { saving, widen = (_, edit) => edit, ...options }) {
+export function useEditForm(rules, saved, { saving, widen = editAlone, ...options }) {
   const [edits, setEdits] = useState({});
   const keepEdits = (test) => setEdits((before) => only(before, test));
 
@@ -109,7 +113,7 @@ export function useEditForm(rules, saved, { saving, widen = (_, edit) => edit, .
   }
   const form = useFields(rules, { ...saved, ...edits }, change, options);
 
-  const sender = (write, onSent, { toBody = (body) => body, onError } = {}) =>
+  const sender = (write, onSent, { toBody = asIs, onError } = {}) =>
     form.sender(
       write,
       (tidied, answer) => {
