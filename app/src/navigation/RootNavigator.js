@@ -59,8 +59,7 @@ export function RootNavigator({ role = 'visitor' }) {
   const { screens, stacked, linking, router } = useMemo(() => navigatorOf(role), [role]);
   const id = useNewestActiveId();
   useEffect(
-    () =>
-      ready ? renderAhead(navigation, screens, { BookingDetail: id ? { id } : null }) : undefined,
+    () => (ready ? renderAhead(navigation, screens, id) : undefined),
     [navigation, ready, screens, id],
   );
   useRemovedAccounts(role);

@@ -10,11 +10,18 @@ function restored(screens, state, { routes: asked, ...rest }) {
   return { ...rest, routes, index: routes.length - 1, preloadedRoutes: [] };
 }
 
-/** The stack's router, with that guard on a restored stack. */
+/** A screen is preloaded for one record at a time, or every booking that was read would leave one. */
+const withoutPreloaded = (state, { name }) => ({
+  ...state,
+  preloadedRoutes: state.preloadedRoutes.filter((route) => route.name !== name),
+});
+
+/** The stack's router, with those two guards. */
 export const routerOf = (screens) => (stack) => ({
   getStateForAction(state, action, options) {
     const payload =
       action.type === 'RESET' ? restored(screens, state, action.payload) : action.payload;
-    return stack.getStateForAction(state, { ...action, payload }, options);
+    const before = action.type === 'PRELOAD' ? withoutPreloaded(state, payload) : state;
+    return stack.getStateForAction(before, { ...action, payload }, options);
   },
 });

@@ -14,13 +14,13 @@ const reached = (step) => () => savedDraft() && stepsToResume(savedDraft()).incl
 
 // prettier-ignore
 export const screens = {
-  Home: [HomeScreen, '', { tab: 'home-variant', ahead: ['Route', 'BookingDetail'] }],
+  Home: [HomeScreen, '', { tab: 'home-variant', ahead: ['Route', 'BookingDetail', 'History', 'Profile'] }],
   History: [HistoryScreen, 'history', { tab: 'clipboard-text-clock', query: ['status'] }],
   ...profileScreens,
   Route: [RouteScreen, 'book/route', { ahead: ['Vehicle'] }],
   Vehicle: [VehicleScreen, 'book/vehicle', { over: 'Route', needs: reached('Vehicle'), ahead: ['Review'] }],
   Review: [ReviewScreen, 'book/review', { over: 'Vehicle', needs: reached('Review') }],
-  BookingDetail: [BookingDetailScreen, 'bookings/:id'],
+  BookingDetail: [BookingDetailScreen, 'bookings/:id', { ahead: ['ChangeBooking'] }],
   ChangeBooking: [ChangeBookingScreen, 'bookings/:id/change', { over: 'BookingDetail', query: ['part'] }],
   Deletion: [DeletionScreen, 'profile/deletion', { over: 'Profile' }],
 };

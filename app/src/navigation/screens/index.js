@@ -1,3 +1,4 @@
+import { DeferredOffscreen } from '../../components/kit/DeferredOffscreen';
 // What only one role's screens use is still read at the start, so that no screen shows it late.
 import '../../stores/desk';
 import '../../stores/fareCheck';
@@ -19,11 +20,21 @@ const TABLES = {
   staff: () => require('./staff').screens,
 };
 
+/** Rendered ahead, a screen is drawn in slices, so that a tap meanwhile does not wait for it. */
+const yielding = (Component) =>
+  function Yielding(props) {
+    return (
+      <DeferredOffscreen>
+        <Component {...props} />
+      </DeferredOffscreen>
+    );
+  };
+
 /** A role's rows of the table, by name, each as one object. */
 export const screensOf = (role) =>
   Object.fromEntries(
     Object.entries(TABLES[role]()).map(([name, [component, path, options]]) => [
       name,
-      { name, component, path, ...options },
+      { name, component: yielding(component), path, ...options },
     ]),
   );

@@ -9,7 +9,7 @@ import { profileScreens } from './profile';
 
 // prettier-ignore
 export const screens = {
-  Queue: [StaffQueueScreen, 'queue', { tab: 'clipboard-list', query: ['list', 'status', 'route', 'open'] }],
+  Queue: [StaffQueueScreen, 'queue', { tab: 'clipboard-list', query: ['list', 'status', 'route', 'open'], ahead: ['Sailings', 'Profile'] }],
   Sailings: [SailingsScreen, 'sailings', { tab: 'ferry' }],
   Deletions: [StaffDeletionsScreen, 'deletions', { tab: 'account-remove' }],
   ...profileScreens,

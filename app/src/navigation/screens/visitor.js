@@ -10,7 +10,7 @@ const hasEmail = (params) => params?.email;
 
 // prettier-ignore
 export const screens = {
-  Welcome: [WelcomeScreen, ''],
+  Welcome: [WelcomeScreen, '', { ahead: ['FareCheck'] }],
   FareCheck: [FareCheckScreen, 'fare'],
   SignIn: [SignInScreen, 'sign-in'],
   SignUp: [SignUpScreen, 'sign-up'],
