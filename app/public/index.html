@@ -54,10 +54,6 @@
       [role='heading'] {
         outline: none;
       }
-      /* The date input lies unseen over its tile. */
-      :has(> input[type='date']:focus) {
-        outline: auto;
-      }
     </style>
   </head>
   <body>

@@ -77,18 +77,23 @@ export function useBooking(id, { live = true } = {}) {
   return useResource(query, booking, detail ? undefined : listedAt);
 }
 
+/** Returns `loadAhead(row)`, which loads its timeline if the device lacks it, so that it opens whole. */
+export function useLoadAhead() {
+  const cache = useQueryClient();
+  return ({ id }) => {
+    if (!cache.getQueryState(bookingKeys.detail(id))) cache.prefetchQuery(detailQuery(id));
+  };
+}
+
 const LOADED_AHEAD = 4;
 
-/** Loads the timelines of a list's first `rows` that the device lacks, so that they open whole. */
+/** Does that for a list's first `rows`. */
 export function useTimelinesAhead(rows = []) {
-  const cache = useQueryClient();
+  const loadAhead = useLoadAhead();
   const restoring = useIsRestoring();
   useEffect(() => {
-    if (restoring) return;
-    for (const { id } of rows.slice(0, LOADED_AHEAD)) {
-      if (!cache.getQueryState(bookingKeys.detail(id))) cache.prefetchQuery(detailQuery(id));
-    }
-  }, [cache, restoring, rows]);
+    if (!restoring) rows.slice(0, LOADED_AHEAD).forEach(loadAhead);
+  }, [loadAhead, restoring, rows]);
 }
 
 /** The id on Home's first card, once that list has been loaded. */

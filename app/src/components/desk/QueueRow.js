@@ -5,19 +5,19 @@ import { layout } from '../../styles/layout';
 import { statusLooks } from '../../styles/symbols';
 import { colours, space, tones } from '../../styles/theme';
 import { Icon } from '../kit/Icon';
-import { useTextColumn } from '../kit/measures';
+import { useTextColumn, useTextColumns } from '../kit/measures';
 import { Text } from '../kit/Text';
-import { Touchable } from '../kit/Touchable';
+import { BookingButton } from '../booking/BookingButton';
 
 const Line = (props) => (
   <Text variant="small" colour={colours.label} numberOfLines={2} {...props} />
 );
 
-function Status({ status }) {
+function Status({ status, style }) {
   const text = useText();
   const { icon, tone } = statusLooks[status];
   return (
-    <View style={[layout.tightRow, layout.shrink]}>
+    <View style={[layout.tightRow, layout.shrink, style]}>
       <Icon name={icon} size={14} colour={tones[tone].ink} />
       <Line variant="caption" colour={tones[tone].ink} style={layout.shrink}>
         {text.statuses[status]}
@@ -27,29 +27,27 @@ function Status({ status }) {
 }
 
 /** `spoken` is the row's words in the order shown, so that voice control finds it by them. */
-function RowButton({ booking, spoken, open, onOpen, style, children }) {
+function RowButton({ spoken, open, style, ...props }) {
   return (
-    <Touchable
+    <BookingButton
       testID="queue-row"
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-current={open || undefined}
-      onPress={() => onOpen(booking)}
       style={[rowStyle, style, open && styles.open]}
-    >
-      {children}
-    </Touchable>
+      {...props}
+    />
   );
 }
 
 /** A booking in two lines, for a phone. */
-export const QueueRow = memo(function QueueRow({ booking, onOpen }) {
+export const QueueRow = memo(function QueueRow({ booking, onDown, onOpen }) {
   const text = useText();
   const rest = useTextColumn(90);
   const { plate, status, customer, booking_code } = booking;
   const name = text.vehicleName(booking);
   const spoken = [plate, name, text.statuses[status], customer?.full_name, booking_code];
   return (
-    <RowButton booking={booking} spoken={spoken} onOpen={onOpen}>
+    <RowButton booking={booking} spoken={spoken} onDown={onDown} onOpen={onOpen}>
       <View style={styles.line}>
         <Text variant="strong">{plate}</Text>
         <Line style={rest}>{name}</Line>
@@ -63,12 +61,13 @@ export const QueueRow = memo(function QueueRow({ booking, onOpen }) {
   );
 });
 
-const PlainCell = ({ words }) => <Line>{words}</Line>;
-const PlateCell = ({ words }) => <Text variant="label">{words}</Text>;
-const StatusCell = ({ booking }) => <Status status={booking.status} />;
-
-/** A table's cell. With large text a row wraps, where it would otherwise cut its words. */
-const Column = ({ width, children }) => <View style={useTextColumn(width)}>{children}</View>;
+const PlainCell = ({ words, style }) => <Line style={style}>{words}</Line>;
+const PlateCell = ({ words, style }) => (
+  <Text variant="label" style={style}>
+    {words}
+  </Text>
+);
+const StatusCell = ({ booking, style }) => <Status status={booking.status} style={style} />;
 
 /** Each column's title, least width, words and cell. The last two need a `roomy` table. */
 function columnsOf(text, roomy) {
@@ -86,27 +85,32 @@ function columnsOf(text, roomy) {
 }
 
 export function TableHead({ roomy }) {
+  const column = useTextColumns();
   return (
     <View style={[styles.cells, styles.head]}>
       {columnsOf(useText(), roomy).map(([title, width]) => (
-        <Column key={title} width={width}>
-          <Line variant="caption">{title}</Line>
-        </Column>
+        <Line key={title} variant="caption" style={[styles.cell, column(width)]}>
+          {title}
+        </Line>
       ))}
     </View>
   );
 }
 
-/** The same in one line of a table. */
+/** The same in one line of a table. With large text it wraps, where it would otherwise cut its words. */
 export const TableRow = memo(function TableRow({ roomy, ...props }) {
   const columns = columnsOf(useText(), roomy);
+  const column = useTextColumns();
   const spoken = columns.map(([, , wordsOf]) => wordsOf(props.booking));
   return (
     <RowButton {...props} spoken={spoken} style={styles.cells}>
       {columns.map(([title, width, , Cell = PlainCell], index) => (
-        <Column key={title} width={width}>
-          <Cell booking={props.booking} words={spoken[index]} />
-        </Column>
+        <Cell
+          key={title}
+          booking={props.booking}
+          words={spoken[index]}
+          style={[styles.cell, column(width)]}
+        />
       ))}
     </RowButton>
   );
@@ -125,6 +129,7 @@ export const { rowStyle } = StyleSheet.create({
 const styles = StyleSheet.create({
   open: { backgroundColor: colours.tint },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  cell: { minWidth: 0 },
   cells: {
     flexDirection: 'row',
     flexWrap: 'wrap',

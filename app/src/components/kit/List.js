@@ -5,7 +5,7 @@ import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
 import { Button } from './Button';
 import { EmptyState, Placeholder } from './EmptyState';
-import { useGutter } from './measures';
+import { useGutter, useWide } from './measures';
 import { LastUpdated } from './LastUpdated';
 import { usePullToRefresh } from './Refresh';
 
@@ -21,6 +21,7 @@ if (Platform.OS === 'web') InteractionManager.setDeadline(8);
 export function List({ resource, renderItem, header, empty, dense }) {
   const text = useText();
   const offline = useOffline();
+  const denseRowsInView = useWide() ? 16 : 10;
   // The space below a card is inside its row, so that the list measures it.
   const spaced = (row) => <View style={styles.spaced}>{renderItem(row)}</View>;
   return (
@@ -28,7 +29,7 @@ export function List({ resource, renderItem, header, empty, dense }) {
       data={resource.data}
       renderItem={dense ? renderItem : spaced}
       strictMode
-      initialNumToRender={dense ? 16 : 5}
+      initialNumToRender={dense ? denseRowsInView : 5}
       maxToRenderPerBatch={dense ? 4 : 1}
       updateCellsBatchingPeriod={20}
       windowSize={5}

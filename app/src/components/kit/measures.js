@@ -14,9 +14,13 @@ const gutters = StyleSheet.create({
 /** The side margins of a screen. The narrowest phones need the room for content. */
 export const useGutter = () => (useNarrow() ? gutters.narrow : gutters.usual);
 
-/** A flexible width that grows with the reader's text size, so that a row wraps before words break. */
-export function useTextColumn(points) {
+const columnOf = (flexBasis) => ({ flexGrow: 1, flexShrink: 1, flexBasis });
+
+/** Returns `column(points)`, for a component that has several of `useTextColumn`'s. */
+export function useTextColumns() {
   const { fontScale } = useWindowDimensions();
-  const flexBasis = Platform.OS === 'web' ? `${points / 16}rem` : points * fontScale;
-  return { flexGrow: 1, flexShrink: 1, flexBasis };
+  return (points) => columnOf(Platform.OS === 'web' ? `${points / 16}rem` : points * fontScale);
 }
+
+/** A flexible width that grows with the reader's text size, so that a row wraps before words break. */
+export const useTextColumn = (points) => useTextColumns()(points);

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLoadAhead } from '../../api/bookings';
 import { DeskHeader } from '../../components/desk/DeskHeader';
 import { QueueControls } from './QueueControls';
 import { QueueRow, TableHead, TableRow } from '../../components/desk/QueueRow';
@@ -31,6 +32,7 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
     if (wide) navigation.setParams({ open: reference });
     else if (reference) navigation.navigate('StaffUpdate', { id: reference });
   }
+  const loadAhead = useLoadAhead();
   const open = ({ id }) => show(id);
   function close() {
     show(undefined);
@@ -52,10 +54,11 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
         booking={item}
         roomy={roomy}
         open={[item.id, item.booking_code].includes(opened)}
+        onDown={loadAhead}
         onOpen={open}
       />
     ) : (
-      <QueueRow booking={item} onOpen={open} />
+      <QueueRow booking={item} onDown={loadAhead} onOpen={open} />
     );
   const controls = (
     // A scan closes any filter's sheet, which would cover the booking that it opens.

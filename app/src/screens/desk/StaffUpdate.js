@@ -43,19 +43,15 @@ function Loaded({ resource, Frame, onSaved, onClose }) {
   const footer = update.choices.length > 0 && (
     <SaveButton update={update} takesEnter={update.byEnter && !inForm} />
   );
-  const record = (
-    <>
-      {booking.events ? (
-        <DeskTimeline booking={booking} />
-      ) : (
-        <Placeholder resource={resource} cards={1} />
-      )}
-      <BookingParticulars booking={booking} />
-    </>
+  const timeline = booking.events ? (
+    <DeskTimeline booking={booking} />
+  ) : (
+    <Placeholder resource={resource} cards={1} />
   );
+  const particulars = <BookingParticulars booking={booking} />;
 
   return (
-    <Frame resource={resource} footer={footer} record={record} onClose={onClose}>
+    <Frame {...{ resource, footer, timeline, particulars, onClose }}>
       <Warnings urgent update={update} />
       <Card onFocus={() => setInForm(true)}>
         <BookingSummary booking={booking} />

@@ -8,6 +8,7 @@ import { Placeholder } from '../../components/kit/EmptyState';
 import { onDark } from '../../components/kit/Header';
 import { IconDisc } from '../../components/kit/Icon';
 import { LastUpdated } from '../../components/kit/LastUpdated';
+import { Later } from '../../components/kit/Later';
 import { useTextColumn } from '../../components/kit/measures';
 import { ScrollArea } from '../../components/kit/ScrollArea';
 import { Text } from '../../components/kit/Text';
@@ -16,20 +17,21 @@ import { Text } from '../../components/kit/Text';
 const TWO_COLUMNS_WIDTH = 1240;
 const useTwoColumns = () => useWindowDimensions().width >= TWO_COLUMNS_WIDTH;
 
-/** Staff Update as a screen of its own. `record` is the timeline and the particulars. */
-export const PageFrame = ({ resource, footer, record, children }) => (
+/** Staff Update as a screen of its own. */
+export const PageFrame = ({ resource, footer, timeline, particulars, children }) => (
   <BookingFrame title={useText().staffUpdate.title} resource={resource} footer={footer}>
     {() => (
       <>
         {children}
-        {record}
+        {timeline}
+        <Later>{particulars}</Later>
       </>
     )}
   </BookingFrame>
 );
 
 /** Staff Update beside the queue's table. */
-export function PanelFrame({ resource, footer, record, onClose, children }) {
+export function PanelFrame({ resource, footer, timeline, particulars, onClose, children }) {
   const text = useText();
   const twoColumns = useTwoColumns();
   const formColumn = useTextColumn(290);
@@ -52,7 +54,12 @@ export function PanelFrame({ resource, footer, record, onClose, children }) {
           <View style={[styles.stack, twoColumns && formColumn]}>
             {children ?? <Placeholder resource={resource} />}
           </View>
-          {record && <View style={[styles.stack, twoColumns && recordColumn]}>{record}</View>}
+          {timeline && (
+            <View style={[styles.stack, twoColumns && recordColumn]}>
+              {timeline}
+              {particulars}
+            </View>
+          )}
         </View>
       </ScrollArea>
       {footer && <View style={styles.bar}>{footer}</View>}

@@ -1,8 +1,10 @@
+import { wholeCode } from '@seberang/domain/booking-search';
 import { DESK_LISTS } from '@seberang/domain/desk-lists';
 import { ROUTE_IDS } from '@seberang/domain/routes';
 import { STATUSES } from '@seberang/domain/status';
 import { useState } from 'react';
 import { useBookingList } from '../../api/bookingList';
+import { useTimelinesAhead } from '../../api/bookings';
 import { usePort } from '../../stores/desk';
 
 /** An address can hold anything, and a list means nothing without a port. */
@@ -27,6 +29,8 @@ export function useQueue(params, search) {
   const filter = filterIn(params, port);
   const asked = search ? { search } : { ...filter, port: filter.list && port };
   const list = useBookingList({ ...asked, counts: port });
+  // A whole ID names one booking, which Enter is about to open.
+  useTimelinesAhead(wholeCode(search) ? list.data : undefined);
   const counts = useCounts(`${port} ${filter.route}`, list.page);
   return { filter, list, counts };
 }

@@ -10,7 +10,7 @@ import { groundOf } from '../../styles/variants';
 import { cardStyle } from '../../components/kit/Card';
 import { IconDisc } from '../../components/kit/Icon';
 import { Hint, Text } from '../../components/kit/Text';
-import { Touchable } from '../../components/kit/Touchable';
+import { BookingButton } from '../../components/booking/BookingButton';
 import { StatusPill } from '../../components/booking/StatusPill';
 import { ProgressBar } from './ProgressStrip';
 
@@ -49,7 +49,7 @@ const KeyDate = ({ line: [label, value], tone }) => (
   </View>
 );
 
-export const BookingCard = memo(function BookingCard({ booking, day, onOpen }) {
+export const BookingCard = memo(function BookingCard({ booking, day, onDown, onOpen }) {
   const text = useText();
   const { status, booking_code } = booking;
   const vehicle = `${text.vehicleName(booking)} · ${booking.plate}`;
@@ -64,9 +64,11 @@ export const BookingCard = memo(function BookingCard({ booking, day, onOpen }) {
     ...dates.map(({ line }) => line.join(' ')),
   ];
   return (
-    <Touchable
+    <BookingButton
       aria-label={spoken.join(', ')}
-      onPress={() => onOpen(booking)}
+      booking={booking}
+      onDown={onDown}
+      onOpen={onOpen}
       style={[cardStyle, styles.card]}
     >
       <View style={layout.row}>
@@ -89,7 +91,7 @@ export const BookingCard = memo(function BookingCard({ booking, day, onOpen }) {
       {dates.map((date) => (
         <KeyDate key={date.line[0]} {...date} />
       ))}
-    </Touchable>
+    </BookingButton>
   );
 });
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import { arrivalOf } from '@seberang/domain/arrival';
 import { useBooking } from '../../api/bookings';
 import { useOperator } from '../../api/operator';
@@ -6,6 +6,7 @@ import { BookingFrame } from '../../components/booking/BookingFrame';
 import { Timeline } from '../../components/booking/Timeline';
 import { ArrivalChanged } from '../../components/dropoff/Notices';
 import { Placeholder } from '../../components/kit/EmptyState';
+import { Later } from '../../components/kit/Later';
 import { ScrollTarget } from '../../components/kit/ScrollArea';
 import { useToday } from '../../hooks/useToday';
 import { useText } from '../../stores/language';
@@ -13,9 +14,6 @@ import { BookingActions } from './BookingActions';
 import { CancelBooking } from './CancelBooking';
 import { StatusTicket } from './StatusTicket';
 import { VehicleAndFare } from './VehicleAndFare';
-
-/** What lies below the fold is rendered once the rest has been shown. */
-const Later = ({ children }) => useDeferredValue(true, false) && children;
 
 export function BookingDetailScreen({ route, navigation }) {
   const text = useText();
@@ -44,8 +42,8 @@ export function BookingDetailScreen({ route, navigation }) {
           ) : (
             <Placeholder resource={resource} cards={1} />
           )}
+          <VehicleAndFare booking={booking} onChange={() => change()} />
           <Later>
-            <VehicleAndFare booking={booking} onChange={() => change()} />
             <BookingActions
               {...{ booking, arrival, operator }}
               onCollector={() => change('collector')}

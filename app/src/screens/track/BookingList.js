@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTimelinesAhead } from '../../api/bookings';
+import { useLoadAhead, useTimelinesAhead } from '../../api/bookings';
 import { useToday } from '../../hooks/useToday';
 import { List } from '../../components/kit/List';
 import { BookingCard } from './BookingCard';
@@ -9,7 +9,10 @@ export function BookingList(list) {
   const navigation = useNavigation();
   const day = useToday();
   useTimelinesAhead(list.resource.data);
+  const loadAhead = useLoadAhead();
   const open = ({ id }) => navigation.navigate('BookingDetail', { id });
-  const renderItem = ({ item }) => <BookingCard booking={item} day={day} onOpen={open} />;
+  const renderItem = ({ item }) => (
+    <BookingCard booking={item} day={day} onDown={loadAhead} onOpen={open} />
+  );
   return <List renderItem={renderItem} {...list} />;
 }
