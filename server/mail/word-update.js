@@ -1,5 +1,5 @@
 import { arrivalOf, wordArrival } from '../../domain/arrival.js';
-import { portDetails, whatToBring } from '../../domain/port-visit.js';
+import { isVisitDue, nextVisit, portDetails, whatToBring } from '../../domain/port-visit.js';
 import { wordNews } from '../../domain/timeline.js';
 
 const lines = (...parts) => parts.filter(Boolean).join('\n');
@@ -10,24 +10,21 @@ function wordOpening(text, booking, entries) {
   return { title, news: lines(title, text.instant(entries[0].created_at), ...details) };
 }
 
-/** That the vehicle is ready, with as much of where, when and what to bring as the operator gave. */
-function wordCollection(text, { booking, operator, language }) {
+/** The visit that is due, with as much of where, when and what to bring as the operator gave. */
+function wordVisit(text, { booking, operator, language }) {
   const { mail } = text;
-  const { id, terminal, address, hours, phone } = portDetails(
-    operator,
-    'collection',
-    booking.route_id,
-  );
-  const bring = whatToBring(operator, 'collection', language).map((item) => `- ${item}`);
+  const visit = nextVisit(booking.status);
+  const { id, terminal, address, hours, phone } = portDetails(operator, visit, booking.route_id);
+  const bring = whatToBring(operator, visit, language).map((item) => `- ${item}`);
   return [
     lines(
-      mail.ready(text.ports[id]),
+      visit === 'dropoff' ? text.detail.next.confirmed(booking) : mail.ready(text.ports[id]),
       terminal,
       address,
       hours && mail.detail(mail.hours, hours),
       phone && mail.detail(mail.phone, phone),
     ),
-    bring.length > 0 && lines(`${text.visits.collection.bring}:`, ...bring),
+    bring.length > 0 && lines(`${text.visits[visit].bring}:`, ...bring),
   ];
 }
 
@@ -39,17 +36,19 @@ export function wordUpdate(text, about) {
   const { booking, entries, link } = about;
   const { labels, mail } = text;
   const { title, news } = wordOpening(text, booking, entries);
+  const arrival = arrivalOf(booking);
+  const visitDue = isVisitDue(booking.status) && arrival.kind !== 'missed';
   const summary = lines(
     mail.detail(labels.bookingId, booking.booking_code),
     mail.detail(labels.plate, booking.plate),
     mail.detail(labels.vehicle, text.vehicleName(booking)),
     mail.detail(labels.route, text.route(booking.route_id)),
     mail.statusNow(text.statuses[booking.status]),
-    wordArrival(text, arrivalOf(booking)),
+    wordArrival(text, arrival),
   );
   const paragraphs = [
     news,
-    ...(booking.status === 'arrived' ? wordCollection(text, about) : []),
+    ...(visitDue ? wordVisit(text, about) : []),
     summary,
     link && mail.detail(mail.link, link),
     mail.howToStop,
