@@ -10,7 +10,7 @@ import {
   reconcile,
 } from './bookingCache';
 import { call } from './client';
-import { useLive, useResource } from './resource';
+import { afterPaint, useLive, useResource } from './resource';
 
 /** Every active booking of the customer, so that a missing one is known to have ended. */
 export async function fetchActiveBookings() {
@@ -87,12 +87,13 @@ export function useLoadAhead() {
 
 const LOADED_AHEAD = 4;
 
-/** Does that for a list's first `rows`. */
-export function useTimelinesAhead(rows = []) {
+/** Does that for a list's first `rows`, once they have been painted. */
+export function useTimelinesAhead(rows) {
   const loadAhead = useLoadAhead();
   const restoring = useIsRestoring();
   useEffect(() => {
-    if (!restoring) rows.slice(0, LOADED_AHEAD).forEach(loadAhead);
+    if (restoring || !rows) return undefined;
+    return afterPaint(() => rows.slice(0, LOADED_AHEAD).forEach(loadAhead));
   }, [loadAhead, restoring, rows]);
 }
 

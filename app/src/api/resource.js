@@ -20,7 +20,8 @@ export function useLive() {
   };
 }
 
-function afterPaint(work) {
+/** Does `work` once the next frame has been drawn. Returns a function that cancels it. */
+export function afterPaint(work) {
   let timer;
   const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
   return () => {
