@@ -73,13 +73,13 @@ export default {
     await user.type('Full name', 'Aminah binti Contoh');
     await user.see('Profile saved');
     await lateRefresh;
-    await user.see(/Aminah Contoh\nCustomer/);
+    await user.see(/Aminah Contoh\n\S+@example.com\nCustomer/);
     await user.seeValue('Full name', 'Aminah binti Contoh');
     await user.seeValue('Mobile number', '019-876 5432');
 
     await world.spoil({ call: '^PATCH /me', times: 1, reply: 'lost' });
     await user.tap('Save changes');
-    await user.see(/Aminah binti Contoh\nCustomer/);
+    await user.see(/Aminah binti Contoh\n\S+@example.com\nCustomer/);
     await user.seeNo('Save changes');
     const { full_name, phone } = await world.profile(customer);
     assert.deepEqual([full_name, phone], ['Aminah binti Contoh', '+60198765432']);
