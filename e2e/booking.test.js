@@ -1,14 +1,18 @@
 import assert from 'node:assert/strict';
 import { formatPrice } from '../domain/money.js';
 import { english } from '../domain/test/english.js';
+import { LAYOUTS } from './support/browser.js';
 import { browserTest } from './support/inChromium.js';
+import { addShips } from './support/ship-choice.js';
 import {
   asCustomer,
+  card,
   fillVehicle,
   KLANG_TO_KUCHING,
   seeStatus,
   toVehicleStep,
 } from './support/steps.js';
+import { eventually } from './support/user.js';
 
 const CAR_CLASSES = { small_car: 'Small', sedan: 'Sedan', big_car: 'Big Car' };
 
@@ -102,3 +106,48 @@ browserTest('a double tap on Review booking does not confirm it', async (scene) 
   await user.seeEnabled('Confirm booking');
   assert.deepEqual(await world.calls('^POST /bookings'), []);
 });
+
+browserTest(
+  'a draft that starts with its route opens on its date, on a small phone too',
+  async (scene) => {
+    const { user, world } = scene;
+    await addShips(world, 5, 12);
+    const { booking } = await asCustomer(scene, {});
+    await user.tap(card(booking));
+    await user.tap('Ship another vehicle');
+    const page = user.page();
+    await eventually(async () => {
+      const date = await page.getByLabel('Preferred drop-off date').first().boundingBox();
+      const button = await page.getByRole('button', { name: 'Continue' }).boundingBox();
+      assert.ok(date.y > 0 && date.y + date.height < button.y, 'the date is above the button');
+    });
+  },
+  LAYOUTS['small-phone'],
+);
+
+browserTest(
+  'in Malay with large text on a small phone, the steps fit and a typed colour is stored as if picked',
+  async (scene) => {
+    const { user, world } = scene;
+    await asCustomer(scene);
+    await user.tap('Profile');
+    await user.tap('Bahasa Melayu');
+    await user.tap('Utama');
+    await user.tap('Penghantaran baharu');
+    await user.tap(/^Pelabuhan Klang → Pelabuhan Kuching/);
+    await user.tap('Teruskan');
+    await user.type('Nombor plat', 'VAB 1');
+    await user.type('Jenama', 'perodua');
+    await user.tap(/^Perodua Myvi, Kecil/);
+    await user.type('Warna', 'biru ');
+    await user.seeValue('Warna', 'biru ');
+    await user.tap('Semak tempahan');
+    await user.seeEnabled('Sahkan tempahan');
+    const last = await user.page().getByText('Semak', { exact: true }).last().boundingBox();
+    assert.ok(last.x + last.width <= 320 - 8, `the last step ends at ${last.x + last.width}`);
+    await user.tap('Sahkan tempahan');
+    await seeStatus(user, 'Disahkan');
+    assert.equal((await world.bookings())[0].colour, 'Blue');
+  },
+  { ...LAYOUTS['small-phone'], textSize: '200%' },
+);

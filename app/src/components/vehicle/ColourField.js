@@ -32,16 +32,18 @@ export function ColourField({ form }) {
   const field = form.field('colour');
   const chosen = namedColour(text, field.value);
   // While it is being typed in, the field shows just what was typed.
-  const [typed, setTyped] = useState(null);
+  const [typed, setTyped] = useState('');
+  // A colour that can be picked is stored as if it was, so that a clerk reads it in their language.
+  const stored = (colour) => namedColour(text, colour) ?? colour;
 
   function type(colour) {
     setTyped(colour);
-    field.onChangeText(colour);
+    field.onChangeText(stored(colour));
   }
 
   const { change } = form;
   const pick = (colour) => {
-    setTyped(null);
+    setTyped('');
     change({ colour });
   };
 
@@ -49,7 +51,7 @@ export function ColourField({ form }) {
     <View style={layout.tightStack}>
       <TextField
         {...field}
-        value={typed === field.value ? typed : text.colour(field.value)}
+        value={stored(typed) === field.value ? typed : text.colour(field.value)}
         onChangeText={type}
         label={text.labels.colour}
         placeholder={text.vehicleStep.otherColour}

@@ -73,6 +73,9 @@ export function RouteScreen({ navigation }) {
   const dateError = form.errorOf('dropoff_date');
   // A draft can start with its route, and the closed days can come after the route was chosen.
   const dateMoved = fields.route_id && date !== fields.dropoff_date;
+  // Such a draft has had no tap on a route to bring its date and ships into view.
+  const dateUnseen = useDraft((draft) => Boolean(draft.fields.route_id) && !draft.shown);
+  const showDate = () => form.focus('dropoff_date');
 
   function next() {
     if (dateMoved) suggestDate(date);
@@ -84,7 +87,7 @@ export function RouteScreen({ navigation }) {
     editDraft({ route_id });
     if (dateOn(route_id) !== fields.dropoff_date) suggestDate(dateOn(route_id));
     // The date and the ships would otherwise pass unseen. The ships must be laid out first.
-    requestAnimationFrame(() => form.focus('dropoff_date'));
+    requestAnimationFrame(showDate);
   }
 
   return (
@@ -114,7 +117,8 @@ export function RouteScreen({ navigation }) {
           onPick={suggestDate}
         />
       </ScrollTarget>
-      {dateError && !routeError && <WhenInFront run={() => form.focus('dropoff_date')} />}
+      {dateError && !routeError && <WhenInFront run={showDate} />}
+      {dateUnseen && !routeError && <WhenInFront run={showDate} />}
       {dateMoved && <WhenInFront key={date} run={() => suggestDate(date)} />}
     </StepFrame>
   );

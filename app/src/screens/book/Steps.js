@@ -4,6 +4,7 @@ import { STEPS } from '../../draft/steps';
 import { layout } from '../../styles/layout';
 import { colours, space } from '../../styles/theme';
 import { Icon } from '../../components/kit/Icon';
+import { useNarrow } from '../../components/kit/measures';
 import { Text } from '../../components/kit/Text';
 
 const groundOf = (offset) =>
@@ -12,6 +13,7 @@ const groundOf = (offset) =>
 /** Numbered circles: a green tick behind, orange now, slate ahead. */
 export function Steps({ step }) {
   const text = useText();
+  const circle = useNarrow() ? styles.smallCircle : styles.circle;
   const now = STEPS.indexOf(step);
   const spoken = text.steps.position(now + 1, STEPS.length, text.steps.names[step]);
   return (
@@ -26,7 +28,7 @@ export function Steps({ step }) {
               ]}
             />
           )}
-          <View style={[layout.centre, styles.circle, { backgroundColor: groundOf(index - now) }]}>
+          <View style={[layout.centre, circle, { backgroundColor: groundOf(index - now) }]}>
             {index < now ? (
               <Icon name="check-bold" size={15} colour={colours.onDark} />
             ) : (
@@ -45,8 +47,9 @@ export function Steps({ step }) {
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: 6, paddingVertical: space.xs },
+  steps: { flexDirection: 'row', gap: space.xs, paddingVertical: space.xs },
   stretch: { flexGrow: 1 },
   link: { flex: 1, height: 2, borderRadius: 1 },
   circle: { width: 28, height: 28, borderRadius: 14 },
+  smallCircle: { width: 24, height: 24, borderRadius: 12 },
 });
