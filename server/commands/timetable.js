@@ -77,7 +77,7 @@ function printReport({ steps, order, told }, dryRun) {
   }
   for (const step of leftOut) console.log(`Line ${step.line} is left out: ${step.leftOut}.`);
   console.log(
-    `${dryRun ? 'Dry run, so nothing was saved. ' : ''}Sailings: ${edited.length - changed} added, ` +
+    `${dryRun ? 'Dry run, so nothing was saved. Loading would give' : 'Sailings'}: ${edited.length - changed} added, ` +
       `${changed} changed, ${same} unchanged. Customers told: ${told.customers}.`,
   );
 }

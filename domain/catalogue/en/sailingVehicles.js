@@ -1,6 +1,6 @@
 import { common } from './common.js';
 
-const STANDINGS = {
+const WHEREABOUTS = {
   confirmed: 'Not received yet',
   received_at_port: 'In yard',
   dispatched: 'Aboard',
@@ -18,7 +18,7 @@ export const sailingVehicles = {
   untickAll: 'Untick all',
   isNew: 'New',
   unexpected: 'Not expected',
-  standing: (status) => STANDINGS[status] ?? common.statuses[status],
+  whereabouts: (status) => WHEREABOUTS[status] ?? common.statuses[status],
   newcomers: (count) =>
     `${vehicles(count)} joined this list after you opened it, and will not move unless ticked.`,
   noMatch: 'No vehicle here matches',

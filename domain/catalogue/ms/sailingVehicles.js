@@ -1,6 +1,6 @@
 import { common } from './common.js';
 
-const STANDINGS = {
+const WHEREABOUTS = {
   confirmed: 'Belum diterima',
   received_at_port: 'Di yad',
   dispatched: 'Di kapal',
@@ -16,7 +16,7 @@ export const sailingVehicles = {
   untickAll: 'Nyahtanda semua',
   isNew: 'Baharu',
   unexpected: 'Tidak dijangka',
-  standing: (status) => STANDINGS[status] ?? common.statuses[status],
+  whereabouts: (status) => WHEREABOUTS[status] ?? common.statuses[status],
   newcomers: (count) =>
     `${count} kenderaan masuk ke senarai ini selepas anda membukanya, dan tidak akan dikemas kini kecuali ditanda.`,
   noMatch: 'Tiada kenderaan yang sepadan di sini',

@@ -68,7 +68,7 @@ export const FixedRow = memo(function FixedRow({ vehicle }) {
   return (
     <View accessible style={[rowStyle, layout.row]}>
       <Icon name={icon} size={26} colour={colours.secondary} />
-      <Particulars vehicle={vehicle} remark={words.standing(status)} />
+      <Particulars vehicle={vehicle} remark={words.whereabouts(status)} />
     </View>
   );
 });

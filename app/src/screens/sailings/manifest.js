@@ -11,9 +11,9 @@ const STYLE = `
   .box { width: 9pt; height: 9pt; border: 0.75pt solid }
   tr { break-inside: avoid }`;
 
-const row = (text, standing) => (vehicle, index) =>
+const row = (text, whereabouts) => (vehicle, index) =>
   html`<tr>
-    ${standing ? html`<td><div class="box"></div></td>` : ''}
+    ${whereabouts ? html`<td><div class="box"></div></td>` : ''}
     <td class="whole">${index + 1}</td>
     <td class="whole"><b>${vehicle.plate}</b></td>
     <td class="whole">${vehicle.booking_code}</td>
@@ -21,7 +21,7 @@ const row = (text, standing) => (vehicle, index) =>
     <td>${text.sizeClasses[vehicle.size_class]}</td>
     <td>${vehicle.customer.full_name}</td>
     <td class="whole">${formatPhone(vehicle.customer.phone)}</td>
-    ${standing ? html`<td>${standing(vehicle)}</td>` : ''}
+    ${whereabouts ? html`<td>${whereabouts(vehicle)}</td>` : ''}
   </tr>`;
 
 /**
@@ -32,7 +32,7 @@ export function manifestPage(text, sailing, vehicles) {
   const { labels, manifest, sailings } = text;
   const { plate, bookingId, vehicle, sizeClass, phone } = labels;
   const loading = sailing.state === 'planned';
-  const standing = loading && (({ status }) => text.sailingVehicles.standing(status));
+  const whereabouts = loading && (({ status }) => text.sailingVehicles.whereabouts(status));
   const usual = ['#', plate, bookingId, vehicle, sizeClass, text.queue.customer, phone];
   const titles = loading ? ['✓', ...usual, labels.status] : usual;
   const byPlate = [...vehicles].sort((one, other) => one.plate.localeCompare(other.plate));
@@ -48,7 +48,7 @@ export function manifestPage(text, sailing, vehicles) {
         </tr>
       </thead>
       <tbody>
-        ${byPlate.map(row(text, standing))}
+        ${byPlate.map(row(text, whereabouts))}
       </tbody>
     </table>
     <p><b>${manifest.total(vehicles.length)}</b></p>
