@@ -118,11 +118,14 @@ browserTest(
       await page.goto(address);
       await user.seeEnabled(button);
       for (const car of cars.slice(0, least)) {
-        const inView = await page.getByRole('checkbox', { name: tickRow(car) }).evaluate((row) => {
-          const { x, bottom } = row.getBoundingClientRect();
-          return row.contains(document.elementFromPoint(x + 20, bottom - 2));
-        });
-        assert.ok(inView, `${car.plate} is in view above ${button}`);
+        const inView = () =>
+          page.getByRole('checkbox', { name: tickRow(car) }).evaluate((row) => {
+            const { x, bottom } = row.getBoundingClientRect();
+            return row.contains(document.elementFromPoint(x + 20, bottom - 2));
+          });
+        await eventually(async () =>
+          assert.ok(await inView(), `${car.plate} is in view above ${button}`),
+        );
       }
     }
     await seeWholeRows(4, 'Berlepas: 8 kenderaan');

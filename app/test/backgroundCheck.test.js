@@ -31,7 +31,7 @@ phoneTests({
     await user.close();
     await world.addNote(booking, 'Kunci diterima');
     await user.open();
-    await seeNotifications(user, booking, ['Nota daripada pelabuhan']);
+    await seeNotifications(user, booking, ['Nota daripada pihak pelabuhan']);
   },
 
   async 'a booking whose end the task announced is kept for offline use too'(scene) {

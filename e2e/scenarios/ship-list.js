@@ -60,7 +60,7 @@ export default {
     await user.tap('Depart with 2 vehicles');
     await user.seeNo('not today');
     await user.tap('Yes, depart');
-    await user.see('departed with 2 vehicles');
+    await user.see('Sample Ship departed with 2 vehicles');
     assert.deepEqual(await statusesOf(world, going), Array(2).fill('dispatched'));
     assert.deepEqual(await statusesOf(world, staying), Array(3).fill('received_at_port'));
   },
@@ -92,7 +92,7 @@ export default {
     await world.spoil({ call: '/depart', delay: 2000 });
     await user.tap('Yes, depart');
     await scan(user, due.booking_code);
-    await user.see('departed with 4 vehicles');
+    await user.see('Sample Ship departed with 4 vehicles');
     await user.see(`${due.booking_code}: scanned during a save`);
   },
 
@@ -121,7 +121,7 @@ export default {
     await user.see(/listed to leave on .*, not today/);
     await user.pickDate(daysFromToday(-2), 'Departure date');
     await user.tap('Yes, depart');
-    await user.see('departed with');
+    await user.see('Sample Ship departed with');
     assert.deepEqual(datesOf((await world.sailings())[0]), listed(-2, 1));
 
     await user.tap(/^Sample Ship, At sea/);
