@@ -28,6 +28,7 @@ const ONLY = {
     'flows/ship-list',
     'flows/staff',
     'flows/tracking',
+    'migrations',
     'reviewSequences',
   ],
 };
