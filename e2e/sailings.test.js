@@ -103,11 +103,13 @@ browserTest(
 );
 
 browserTest(
-  'the smallest phone shows several vehicles in Malay, in port and at sea',
+  'the smallest phone shows several vehicles in Malay, in port and at sea, however long the names',
   async (scene) => {
     const { user, world } = scene;
     const sailing = await world.addSailing();
     const cars = await world.fillYard(8);
+    const full_name = 'Pelanggan Contoh Bernama Panjang binti Contoh';
+    for (const car of cars) await world.editProfile(car, { full_name, phone: car.customer.phone });
     await atShip(scene, sailing);
     await user.seeEnabled('Depart with 8 vehicles');
     const address = user.page().url();

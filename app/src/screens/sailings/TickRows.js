@@ -4,17 +4,20 @@ import { useText } from '../../stores/language';
 import { tick, useMark } from '../../stores/ticks';
 import { layout } from '../../styles/layout';
 import { statusLooks } from '../../styles/symbols';
-import { colours, tones } from '../../styles/theme';
+import { colours, space, tones } from '../../styles/theme';
 import { rowStyle } from '../../components/desk/QueueRow';
 import { Icon } from '../../components/kit/Icon';
 import { useTextColumn } from '../../components/kit/measures';
 import { Hint, Text } from '../../components/kit/Text';
 import { Touchable } from '../../components/kit/Touchable';
 
-/** A vehicle in two lines, which wrap with large text. A `remark` leads the second. */
+/**
+ * A vehicle in two lines, which wrap with large text. A `remark` leads the second. A customer's long
+ * name is cut short, so that it does not cost a small phone a row.
+ */
 function Particulars({ vehicle, remark }) {
   const text = useText();
-  const rest = useTextColumn(120);
+  const rest = useTextColumn(90);
   return (
     <View style={layout.fill}>
       <Text variant="strong" numberOfLines={2}>
@@ -26,8 +29,9 @@ function Particulars({ vehicle, remark }) {
             {remark}
           </Text>
         )}
-        <Hint numberOfLines={2} style={rest}>
-          {`${vehicle.booking_code} · ${vehicle.customer.full_name}`}
+        <Hint>{vehicle.booking_code}</Hint>
+        <Hint numberOfLines={1} style={rest}>
+          {vehicle.customer.full_name}
         </Hint>
       </View>
     </View>
@@ -74,5 +78,5 @@ export const FixedRow = memo(function FixedRow({ vehicle }) {
 });
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
 });
