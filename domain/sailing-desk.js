@@ -85,7 +85,7 @@ export function dateOfMove(action, { state }) {
 }
 
 /** Why a move looks like a slip: 'otherPort', 'early', or nothing. */
-export function doubtAbout(action, sailing, port, today) {
+export function doubtAboutMove(action, sailing, port, today) {
   if (port && port !== portOfMove(action, sailing)) return 'otherPort';
   const listed = sailing[dateOfMove(action, sailing)];
   return listed && daysBetween(today, listed) > EARLY_DAYS ? 'early' : undefined;

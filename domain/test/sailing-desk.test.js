@@ -4,7 +4,7 @@ import { daysFromToday } from '../dates.js';
 import { checkForm } from '../rule.js';
 import {
   changeSailingForm,
-  doubtAbout,
+  doubtAboutMove,
   moveForm,
   troubleWith,
   whyNotTicked,
@@ -20,13 +20,13 @@ const SHIP = {
 const AT_SEA = { ...SHIP, state: 'departed' };
 
 test('a move is in doubt at another port, or more than three days early, but not when late', () => {
-  assert.equal(doubtAbout('depart', SHIP, 'KLG', '2027-01-07'), undefined);
-  assert.equal(doubtAbout('depart', SHIP, 'KLG', '2027-01-06'), 'early');
-  assert.equal(doubtAbout('depart', SHIP, null, '2027-01-20'), undefined);
-  assert.equal(doubtAbout('depart', SHIP, 'KCH', '2027-01-10'), 'otherPort');
-  assert.equal(doubtAbout('add', AT_SEA, 'KLG', '2027-01-01'), undefined);
-  assert.equal(doubtAbout('arrive', AT_SEA, 'KCH', '2027-01-14'), 'early');
-  assert.equal(doubtAbout('arrive', AT_SEA, 'KLG', '2027-01-18'), 'otherPort');
+  assert.equal(doubtAboutMove('depart', SHIP, 'KLG', '2027-01-07'), undefined);
+  assert.equal(doubtAboutMove('depart', SHIP, 'KLG', '2027-01-06'), 'early');
+  assert.equal(doubtAboutMove('depart', SHIP, null, '2027-01-20'), undefined);
+  assert.equal(doubtAboutMove('depart', SHIP, 'KCH', '2027-01-10'), 'otherPort');
+  assert.equal(doubtAboutMove('add', AT_SEA, 'KLG', '2027-01-01'), undefined);
+  assert.equal(doubtAboutMove('arrive', AT_SEA, 'KCH', '2027-01-14'), 'early');
+  assert.equal(doubtAboutMove('arrive', AT_SEA, 'KLG', '2027-01-18'), 'otherPort');
 });
 
 test('a ship is late from the day after its date', () => {

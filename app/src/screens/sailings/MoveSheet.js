@@ -2,7 +2,7 @@ import { NOTE_LIMIT } from '@seberang/domain/booking';
 import {
   dateOfMove,
   datesFrom,
-  doubtAbout,
+  doubtAboutMove,
   moveForm,
   portOfMove,
 } from '@seberang/domain/sailing-desk';
@@ -36,7 +36,7 @@ export function MoveSheet({ sailing, move, write, onMoved, onClose }) {
   const text = useText();
   const words = text.sailingVehicles;
   const today = useToday();
-  const doubt = doubtAbout(action, sailing, usePort(), today);
+  const doubt = doubtAboutMove(action, sailing, usePort(), today);
   const [checked, setChecked] = useState(false);
 
   const dated = dateOfMove(action, sailing);

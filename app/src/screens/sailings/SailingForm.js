@@ -18,7 +18,7 @@ import { SelectField } from '../../components/kit/SelectField';
 import { TextField } from '../../components/kit/TextField';
 import { Toggle } from '../../components/kit/Toggle';
 import { holding } from './holding';
-import { MeanwhileBanner } from './Meanwhile';
+import { SailingChanges } from './SailingChanges';
 import { Reach } from './Reach';
 import { SailingDate } from './SailingDate';
 
@@ -49,7 +49,7 @@ export function SailingForm({ title, sailing, form, write, meanwhile }) {
   const footer = (
     <>
       {meanwhile?.unseen ? (
-        <MeanwhileBanner meanwhile={meanwhile} onSeen={write.reset} />
+        <SailingChanges meanwhile={meanwhile} onSeen={write.reset} />
       ) : (
         <WriteError error={write.error} />
       )}

@@ -11,7 +11,7 @@ import { Placeholder } from '../../components/kit/EmptyState';
 import { BackHeader } from '../../components/kit/Header';
 import { Screen } from '../../components/kit/Screen';
 import { ScrollArea } from '../../components/kit/ScrollArea';
-import { useMeanwhile } from './Meanwhile';
+import { useSeenSailing } from './SailingChanges';
 import { SailingForm } from './SailingForm';
 import { useSailingFields } from './useSailingFields';
 import { useToday } from '../../hooks/useToday';
@@ -39,7 +39,7 @@ function ChangeSailing({ sailing }) {
   const words = useText().sailings;
   const write = useChangeSailing(sailing);
   const form = useSailingFields(changeSailingForm, () => sailing);
-  const meanwhile = useMeanwhile(sailing, { saving: write.pending || write.outcome === 'done' });
+  const meanwhile = useSeenSailing(sailing, { saving: write.pending || write.outcome === 'done' });
   const title = sailing.state === 'planned' ? words.edit : words.changeDate;
   return <SailingForm {...{ title, sailing, form, write, meanwhile }} />;
 }

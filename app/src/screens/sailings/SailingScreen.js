@@ -9,7 +9,7 @@ import { ScrollArea } from '../../components/kit/ScrollArea';
 import { SearchField } from '../../components/kit/SearchField';
 import { Segmented } from '../../components/kit/Segmented';
 import { RefusedScans, SkippedVehicles } from './LeftOut';
-import { MeanwhileBanner, useMeanwhile } from './Meanwhile';
+import { SailingChanges, useSeenSailing } from './SailingChanges';
 import { MoveSheet } from './MoveSheet';
 import { RemoveSheet } from './RemoveSheet';
 import { SailingSummary } from './SailingSummary';
@@ -41,7 +41,7 @@ function Sailing({ resource }) {
   const saving = write.pending || removal.pending;
   // New dates just appear, unless the clerk is being asked about the old ones.
   const fields = move.proposal || removing ? undefined : ['state'];
-  const meanwhile = useMeanwhile(sailing, { saving, fields });
+  const meanwhile = useSeenSailing(sailing, { saving, fields });
   const { seen, unseen } = meanwhile;
 
   function stopAsking() {
@@ -66,7 +66,7 @@ function Sailing({ resource }) {
   const footer = (
     <>
       <RefusedScans scans={scans} />
-      <MeanwhileBanner meanwhile={meanwhile} onSeen={stopAsking} />
+      <SailingChanges meanwhile={meanwhile} onSeen={stopAsking} />
       {movable && (
         <TickFooter
           sailing={seen}

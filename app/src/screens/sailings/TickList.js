@@ -1,5 +1,5 @@
 import { MOVE_LIMIT } from '@seberang/domain/sailing';
-import { doubtAbout, portOfMove } from '@seberang/domain/sailing-desk';
+import { doubtAboutMove, portOfMove } from '@seberang/domain/sailing-desk';
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
@@ -59,7 +59,7 @@ export function TickList({ resource, list, header }) {
 export function TickFooter({ sailing, list: { action, key, vehicles, matches }, compact, onMove }) {
   const words = useText().sailingVehicles;
   const offline = useOffline();
-  const doubt = doubtAbout(action, sailing, usePort(), useToday());
+  const doubt = doubtAboutMove(action, sailing, usePort(), useToday());
   const marks = useMarks(key);
   const going = vehicles.filter(({ id }) => marks?.[id]);
   const staying = vehicles.filter(({ id }) => !marks?.[id]);

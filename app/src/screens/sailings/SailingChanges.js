@@ -9,7 +9,7 @@ const FIELDS = ['state', 'vessel', 'full', ...Object.keys(DATES)];
  * Keeps a sailing as the clerk has `seen` it, and lists which of `fields` have `changed` since.
  * Nothing has while `saving`, since the change may be the clerk's own.
  */
-export function useMeanwhile(sailing, { saving, fields = FIELDS }) {
+export function useSeenSailing(sailing, { saving, fields = FIELDS }) {
   const [seen, see] = useState(sailing);
   const changed = saving ? [] : fields.filter((field) => sailing[field] !== seen[field]);
   return { sailing, seen, see, changed, unseen: changed.length > 0 };
@@ -24,8 +24,8 @@ function lineOf(text, field, from, to) {
   return words.meanwhile.changed(words[DATES[field]], was, now);
 }
 
-/** What a colleague changed, from `useMeanwhile`. Nothing is saved until it is acknowledged. */
-export function MeanwhileBanner({ meanwhile: { sailing, seen, see, changed }, onSeen }) {
+/** What a colleague changed, from `useSeenSailing`. Nothing is saved until it is acknowledged. */
+export function SailingChanges({ meanwhile: { sailing, seen, see, changed }, onSeen }) {
   const text = useText();
   const words = text.sailings.meanwhile;
   if (!changed.length) return null;
