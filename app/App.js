@@ -1,3 +1,4 @@
+import { catalogueOf } from '@seberang/domain/language';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -11,7 +12,7 @@ import { apiAddress } from './src/config/address';
 import { fontFiles } from './src/config/fonts';
 import { usePageLanguage } from './src/hooks/usePageLanguage';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { useText } from './src/stores/language';
+import { Language, useCurrentLanguage } from './src/stores/language';
 import { loadSavedStores } from './src/stores/savedStore';
 import { useSession } from './src/stores/session';
 
@@ -44,15 +45,18 @@ function Account() {
 }
 
 export default function App() {
-  const text = useText();
+  const language = useCurrentLanguage();
+  const text = catalogueOf(language);
   const staff = useSession(({ profile }) => profile?.role === 'staff');
   usePageLanguage(text.language.tag);
   if (!useStartUp()) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Column widens={staff}>
-        {apiAddress() ? <Account /> : <ErrorScreen {...text.insecureBuild} />}
-      </Column>
+      <Language value={language}>
+        <Column widens={staff}>
+          {apiAddress() ? <Account /> : <ErrorScreen {...text.insecureBuild} />}
+        </Column>
+      </Language>
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { catalogueOf, pickLanguage, wordMessage } from '@seberang/domain/language';
+import { createContext, useContext } from 'react';
 import { deviceLanguages } from '../config/deviceLanguages';
 import { savedStore } from './savedStore';
 import { useSession } from './session';
@@ -9,7 +10,11 @@ const useLanguageChoice = savedStore('language', { chosen: null });
 const phoneLanguage = pickLanguage(deviceLanguages());
 const inUse = ({ chosen }) => chosen ?? phoneLanguage;
 
-export const useLanguage = () => useLanguageChoice(inUse);
+/** The language that a part of the app is drawn in. A screen that is out of sight follows it late. */
+export const Language = createContext(phoneLanguage);
+export const useLanguage = () => useContext(Language);
+
+export const useCurrentLanguage = () => useLanguageChoice(inUse);
 export const currentLanguage = () => inUse(useLanguageChoice.getState());
 
 /** Only a choice made while signed in is known to be that user's, and changes their mail too. */

@@ -1,4 +1,5 @@
 import { DeferredOffscreen } from '../../components/kit/DeferredOffscreen';
+import { Language, useLanguage } from '../../stores/language';
 // What only one role's screens use is still read at the start, so that no screen shows it late.
 import '../../stores/desk';
 import '../../stores/fareCheck';
@@ -20,12 +21,14 @@ const TABLES = {
   staff: () => require('./staff').screens,
 };
 
-/** Rendered ahead, a screen is drawn in slices, so that a tap meanwhile does not wait for it. */
+/** Out of sight, a screen is drawn or translated in slices, so that a tap does not wait for it. */
 const yielding = (Component) =>
   function Yielding(props) {
     return (
       <DeferredOffscreen>
-        <Component {...props} />
+        <Language value={useLanguage()}>
+          <Component {...props} />
+        </Language>
       </DeferredOffscreen>
     );
   };
