@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
   cells: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: space.s,
     paddingVertical: 2,
