@@ -1,5 +1,6 @@
-// Screens that are rendered ahead, and timelines that are loaded ahead.
+// Screens that are rendered ahead, and data that is loaded ahead.
 import assert from 'node:assert/strict';
+import { atDesk } from './support/desk.js';
 import { browserTest } from './support/inChromium.js';
 import { asCustomer, card } from './support/steps.js';
 import { eventually } from './support/user.js';
@@ -52,16 +53,48 @@ browserTest(
   },
 );
 
+/** Presses the button of this `name`, and sees `call` made once before the finger lifts. */
+async function seeAskedWhileDown({ user, world }, name, call) {
+  const page = user.page();
+  await page.getByRole('button', { name }).hover();
+  assert.equal(world.calls(call).length, 0);
+  await page.mouse.down();
+  await eventually(() => assert.equal(world.calls(call).length, 1));
+}
+
 browserTest("a booking's timeline is asked for before the finger lifts", async (scene) => {
-  const { user, world } = scene;
   const plates = [1, 2, 3, 4, 5].map((number) => ({ plate: `QAA${number}` }));
   const { booking } = await asCustomer(scene, ...plates);
-  const asked = () => world.calls(`^GET /bookings/${booking.id}`).length;
-  await user
-    .page()
-    .getByRole('button', { name: card(booking) })
-    .hover();
-  assert.equal(asked(), 0);
-  await user.page().mouse.down();
-  await eventually(() => assert.equal(asked(), 1));
+  await seeAskedWhileDown(scene, card(booking), `^GET /bookings/${booking.id}`);
+});
+
+browserTest("a port's counts are asked for before the finger lifts", async (scene) => {
+  await atDesk(scene, {});
+  await seeAskedWhileDown(scene, /^Port Klang$/, '^GET /bookings.*counts=KLG');
+});
+
+browserTest("one of a port's lists is asked for before the finger lifts", async (scene) => {
+  await atDesk(scene, {});
+  await scene.user.tap('Port Klang');
+  await seeAskedWhileDown(scene, 'In yard: 0', '^GET /bookings.*port=KLG.*list=in_yard');
+});
+
+browserTest('the desk loads the fares ahead, and not again for each booking', async (scene) => {
+  const { user, world } = scene;
+  const { bookings } = await atDesk(scene, { plate: 'QAA1' }, { plate: 'QAA2' });
+  for (const booking of bookings) {
+    await user.tap(card(booking));
+    await user.tap('Back');
+  }
+  const calls = world.calls('^(GET /fares|POST)').map(({ call }) => call);
+  const signedIn = calls.findLastIndex((call) => call.startsWith('POST'));
+  assert.deepEqual(calls.slice(signedIn + 1), ['GET /fares']);
+});
+
+browserTest('screens out of sight follow a change of language by themselves', async (scene) => {
+  const { user } = scene;
+  await asCustomer(scene, {});
+  await user.tap('Profile');
+  await user.tap('Bahasa Melayu');
+  await waiting(user, 'Penghantaran aktif').waitFor({ state: 'attached' });
 });

@@ -56,6 +56,12 @@ function filterOf({ status, route, port, list, ...rest }) {
   return Object.fromEntries(Object.entries({ ...narrowing, ...rest }).filter(([, value]) => value));
 }
 
+/** Returns `loadAhead(asked)`, which loads the list that `useBookingList(asked)` will show. */
+export function useListAhead() {
+  const cache = useQueryClient();
+  return (asked) => cache.prefetchQuery(listQuery(filterOf(asked)));
+}
+
 /** The list as the copies on this device give it, dated by the oldest that it shows. */
 function savedList(cache, { q, search, counts, ...filter }) {
   const typed = q ?? search ?? '';

@@ -8,7 +8,7 @@ import { SelectField } from '../kit/SelectField';
 import { Hint } from '../kit/Text';
 
 /** Asks a device that has no port yet. */
-export function PortQuestion() {
+export function PortQuestion({ onDown }) {
   const text = useText();
   return (
     <View style={layout.tightStack}>
@@ -19,6 +19,7 @@ export function PortQuestion() {
             key={port}
             label={text.queue.towns[port]}
             aria-label={text.ports[port]}
+            onDown={() => onDown(port)}
             onPress={() => choosePort(port)}
           />
         ))}

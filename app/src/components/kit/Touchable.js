@@ -5,8 +5,9 @@ import { singleTap } from './doubleTap';
 /**
  * Anything that can be tapped: thumb-sized, with a `role`, and showing when it is pressed. A double
  * tap calls `onPress` once, and does nothing to a control that its first half brought there.
+ * `onDown` is called as soon as a finger is on it, in time to load what the tap will show.
  */
-export function Touchable({ role = 'button', style, onPress, ...props }) {
+export function Touchable({ role = 'button', style, onDown, onPress, ...props }) {
   function onKeyDown(event) {
     // A key that is held down would go on to press whatever takes the focus.
     if (event.repeat && [' ', 'Enter'].includes(event.key)) return event.preventDefault();
@@ -18,6 +19,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
+      {...(onDown && { delayPressIn: 0, onPressIn: onDown })}
       onPress={singleTap(onPress)}
       onKeyDown={onKeyDown}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

@@ -8,7 +8,7 @@ import { Text } from '../../components/kit/Text';
 import { Touchable } from '../../components/kit/Touchable';
 
 /** The port's four lists with their counts. Pressing the chosen one goes back to every booking. */
-export function PortLists({ counts, value, onChange }) {
+export function PortLists({ counts, value, onDown, onChange }) {
   const text = useText();
   const column = useTextColumn(64);
   return (
@@ -16,6 +16,7 @@ export function PortLists({ counts, value, onChange }) {
       {DESK_LISTS.map((list) => {
         const name = text.queue.lists[list];
         const chosen = list === value;
+        const next = chosen ? undefined : list;
         const count = counts?.[list] ?? '–';
         return (
           <Touchable
@@ -23,7 +24,8 @@ export function PortLists({ counts, value, onChange }) {
             aria-label={`${name}: ${count}`}
             aria-pressed={chosen}
             accessibilityState={{ selected: chosen }}
-            onPress={() => onChange(chosen ? undefined : list)}
+            onDown={() => onDown(next)}
+            onPress={() => onChange(next)}
             style={[column, styles.list, chosen && styles.chosen]}
           >
             <Text

@@ -37,7 +37,7 @@ function Filters({ filter, onChange }) {
 }
 
 /** The port's lists and the filters. A list stands for a status, so each clears the other. */
-export function QueueControls({ filter, counts, searching, onChange }) {
+export function QueueControls({ filter, counts, searching, onDown, onChange }) {
   const text = useText();
   const wide = useWide();
   const port = usePort();
@@ -49,10 +49,11 @@ export function QueueControls({ filter, counts, searching, onChange }) {
           <PortLists
             counts={counts}
             value={searching ? undefined : filter.list}
+            onDown={(list) => onDown({ list, status: undefined })}
             onChange={(list) => onChange({ list, status: undefined })}
           />
         ) : (
-          <PortQuestion />
+          <PortQuestion onDown={(picked) => onDown({}, picked)} />
         )}
       </View>
       {searching ? (

@@ -41,7 +41,7 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
 
   const box = useRef(null);
   const [search, setSearch] = useState('');
-  const { filter, list, counts } = useQueue(params, search);
+  const { filter, list, counts, loadList } = useQueue(params, search);
   useWarmUp(list.data?.[0]);
   function narrow(edit) {
     box.current.clear();
@@ -67,6 +67,7 @@ export function StaffQueueScreen({ navigation, route: { params } }) {
       filter={filter}
       counts={counts}
       searching={Boolean(search)}
+      onDown={loadList}
       onChange={narrow}
     />
   );

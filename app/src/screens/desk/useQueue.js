@@ -3,7 +3,7 @@ import { DESK_LISTS } from '@seberang/domain/desk-lists';
 import { ROUTE_IDS } from '@seberang/domain/routes';
 import { STATUSES } from '@seberang/domain/status';
 import { useState } from 'react';
-import { useBookingList } from '../../api/bookingList';
+import { useBookingList, useListAhead } from '../../api/bookingList';
 import { useTimelinesAhead } from '../../api/bookings';
 import { usePort } from '../../stores/desk';
 
@@ -15,6 +15,8 @@ function filterIn(params = {}, port) {
   return { list, status, route: known(params.route, ROUTE_IDS) };
 }
 
+const askedFor = (filter, port) => ({ ...filter, port: filter.list && port, counts: port });
+
 /** The counts come with each page, and stay up while another list of the same `scope` loads. */
 function useCounts(scope, page) {
   const [held, setHeld] = useState({});
@@ -23,14 +25,18 @@ function useCounts(scope, page) {
   return held.scope === scope ? held.counts : undefined;
 }
 
-/** The desk's list for the screen's `params`, or for its `search`. */
+/**
+ * The desk's list for the screen's `params`, or for its `search`. `loadList(edit, port?)` loads the one
+ * that an edit of the params, or another port, is about to bring.
+ */
 export function useQueue(params, search) {
   const port = usePort();
   const filter = filterIn(params, port);
-  const asked = search ? { search } : { ...filter, port: filter.list && port };
-  const list = useBookingList({ ...asked, counts: port });
+  const list = useBookingList(search ? { search, counts: port } : askedFor(filter, port));
+  const loadAhead = useListAhead();
+  const loadList = (edit, at = port) => loadAhead(askedFor({ ...filter, ...edit }, at));
   // A whole ID names one booking, which Enter is about to open.
   useTimelinesAhead(wholeCode(search) ? list.data : undefined);
   const counts = useCounts(`${port} ${filter.route}`, list.page);
-  return { filter, list, counts };
+  return { filter, list, counts, loadList };
 }
