@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   departure: { flexDirection: 'row' },
   right: { textAlign: 'right' },
   crossing: { width: CROSSING_WIDTH, alignItems: 'center', justifyContent: 'center' },
-  line: { position: 'absolute', width: '100%', height: 2, borderRadius: 1 },
+  line: { position: 'absolute', width: CROSSING_WIDTH - space.s, height: 2, borderRadius: 1 },
   ring: { borderWidth: 2 },
 });
