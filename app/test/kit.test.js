@@ -4,7 +4,7 @@ import { Dimensions, Modal, Platform, StyleSheet } from 'react-native';
 import { Button } from '../src/components/kit/Button';
 import { DateField } from '../src/components/kit/DateField';
 import { TextField } from '../src/components/kit/TextField';
-import { chooseLanguage } from '../src/stores/language';
+import { Language } from '../src/stores/language';
 import { colours } from '../src/styles/theme';
 
 global.device = { storage: new Map(), readDelay: 0 };
@@ -49,15 +49,18 @@ test("the cursor is in the app's colour", () => {
   expect(Platform.select({ ios: selectionColor, android: cursorColor })).toBe(colours.accent);
 });
 
-function openPicker() {
-  render(<DateField label="Day" value="2027-03-02" earliest="2027-03-01" latest="2027-03-31" />);
+function openPicker(language = 'en') {
+  render(
+    <Language value={language}>
+      <DateField label="Day" value="2027-03-02" earliest="2027-03-01" latest="2027-03-31" />
+    </Language>,
+  );
   fireEvent.press(screen.getByLabelText(/^Day/));
   return screen.UNSAFE_getByType('DateTimePicker');
 }
 
 test("the date picker's buttons and months are in the language in use", () => {
-  chooseLanguage('ms');
-  const { locale, positiveButton, negativeButton } = openPicker().props;
+  const { locale, positiveButton, negativeButton } = openPicker('ms').props;
   if (Platform.OS === 'ios') {
     expect(locale).toBe('ms-MY');
     expect(screen.getAllByText(/^(Sahkan|Batal)$/)).toHaveLength(2);
