@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isUnbookable, withFare } from '@seberang/domain/tariff';
 import { useCheckedFare } from '../stores/fareCheck';
 import { call } from './client';
-import { useLive, useResource, useSlowResource } from './resource';
+import { useLive, useResource } from './resource';
 
 export const tariffKey = ['tariff'];
 
@@ -27,9 +27,6 @@ export function useTariff(blocked, enabled = true) {
     Boolean(state.data && blocked?.(state.data)) && refetchInterval();
   return useResource(useQuery({ ...tariffQuery, enabled, refetchInterval: whileBlocked }));
 }
-
-/** Loads the tariff if this device has never had it, so that a form that needs it opens whole. */
-export const useTariffAhead = () => useSlowResource({ ...tariffQuery, staleTime: Infinity });
 
 /** The visitor's `checked` fare, if any, and today's `tariff` to hold it against. */
 export function useCarriedFare() {

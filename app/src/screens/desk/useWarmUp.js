@@ -1,20 +1,15 @@
 import { usualClassOf } from '@seberang/domain/class-advice';
 import { formatPhone } from '@seberang/domain/phone';
 import { useEffect } from 'react';
-import { useSailings } from '../../api/sailings';
-import { useTariffAhead } from '../../api/tariff';
 
 /** Long enough for the queue to have been drawn. */
 const PAUSE_MS = 300;
 
 /**
  * The vehicle list and the numbering plan are read on first use, which would be a quarter of the time to
- * open the first booking. This reads them for any `row` while the clerk looks at the queue, and
- * loads what Change booking needs.
+ * open the first booking. This reads them for any `row` while the clerk looks at the queue.
  */
 export function useWarmUp(row) {
-  useTariffAhead();
-  useSailings();
   useEffect(() => {
     if (!row) return undefined;
     const timer = setTimeout(() => {
