@@ -36,6 +36,8 @@ function Filters({ filter, onChange }) {
   );
 }
 
+const toList = (list) => ({ list, status: undefined });
+
 /** The port's lists and the filters. A list stands for a status, so each clears the other. */
 export function QueueControls({ filter, counts, searching, onDown, onChange }) {
   const text = useText();
@@ -49,8 +51,8 @@ export function QueueControls({ filter, counts, searching, onDown, onChange }) {
           <PortLists
             counts={counts}
             value={searching ? undefined : filter.list}
-            onDown={(list) => onDown({ list, status: undefined })}
-            onChange={(list) => onChange({ list, status: undefined })}
+            onDown={(list) => onDown(toList(list))}
+            onChange={(list) => onChange(toList(list))}
           />
         ) : (
           <PortQuestion onDown={(picked) => onDown({}, picked)} />
